@@ -1,0 +1,89 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const typescriptEslint = require("typescript-eslint");
+
+/** Each layer may import the layers after it. */
+const LAYERS = ["app", "components", "hooks", "services", "stores", "utils", "schemas"];
+const SHARED_DIRECTORIES = ["types", "constants", "config", "locales"];
+const TOOLING_DIRECTORIES = ["dev", "scripts", "benchmarks", "e2e", "__tests__"];
+const TEST_FILES = ["**/__tests__/**", "e2e/**"];
+
+const toPaths = (directories) => directories.map((directory) => `./${directory}`);
+const createZone = (targets, sources) => ({ target: toPaths(targets), from: toPaths(sources) });
+const layersAboveSchemas = LAYERS.slice(0, -1);
+
+const importZones = [
+  ...LAYERS.slice(1).map((layer, index) => createZone([layer], LAYERS.slice(0, index + 1))),
+  createZone(SHARED_DIRECTORIES, layersAboveSchemas),
+  createZone([...LAYERS, ...SHARED_DIRECTORIES], ["lib", "server"]),
+  createZone(["lib"], ["app", "components", "hooks", "services", "stores", "server"]),
+  createZone(["server/src"], [...layersAboveSchemas, ...SHARED_DIRECTORIES, "lib"]),
+  createZone(
+    [...LAYERS, ...SHARED_DIRECTORIES, "lib", "plugins", "server/src", "index.tsx", "app.config.ts"],
+    TOOLING_DIRECTORIES,
+  ),
+];
+
+const DEVICE_MODULES = [
+  "expo-*",
+  "!expo-status-bar",
+  "@react-native-async-storage/*",
+  "@react-native-community/*",
+  "react-native-maps",
+  "axios",
+];
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "android", "ios", "**/expo-env.d.ts"]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } }, "import/ignore": ["node_modules"] },
+    rules: {
+      eqeqeq: "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones: importZones }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
+      "max-lines": ["error", 300],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project: "tsconfig.json", tsconfigRootDir: __dirname } },
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((config) => config.rules)),
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+    },
+  },
+  {
+    files: [...LAYERS, ...SHARED_DIRECTORIES].map((directory) => `${directory}/**`),
+    rules: {
+      "no-restricted-globals": ["error", "window", "document", "navigator", "localStorage", "fetch", "__DEV__"],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            { name: "date-fns", message: "Import each function from its own module: Metro does not tree-shake." },
+          ],
+          patterns: [{ group: DEVICE_MODULES, message: "Only lib/ imports device modules. Use an adapter." }],
+        },
+      ],
+    },
+  },
+  {
+    // A fake implements an asynchronous interface synchronously, and the preview's controls mutate the fakes.
+    files: ["dev/**"],
+    rules: { "@typescript-eslint/require-await": "off", "react-hooks/immutability": "off" },
+  },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+]);
