@@ -1,0 +1,26 @@
+import "intl-pluralrules";
+
+import { createInstance, type i18n } from "i18next";
+
+import { en } from "@/locales/en";
+import type { Language } from "@/schemas/settings";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const TRANSLATIONS: Record<Language, typeof en> = { en };
+
+/** Returns an initialized i18next instance for `language`. */
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

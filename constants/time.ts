@@ -1,0 +1,6 @@
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60_000;
+export const DAYS_PER_WEEK = 7;
+
+/** The duration for which a snackbar offers Undo. */
+export const UNDO_TIMEOUT_MS = 5000;

@@ -1,0 +1,33 @@
+import calendar from "./calendar.json";
+import callEditor from "./call-editor.json";
+import calls from "./calls.json";
+import common from "./common.json";
+import dayEditor from "./day-editor.json";
+import figures from "./figures.json";
+import location from "./location.json";
+import notes from "./notes.json";
+import publications from "./publications.json";
+import reminders from "./reminders.json";
+import settings from "./settings.json";
+import startup from "./startup.json";
+import timer from "./timer.json";
+import validation from "./validation.json";
+import visits from "./visits.json";
+
+export const en = {
+  calendar,
+  callEditor,
+  calls,
+  common,
+  dayEditor,
+  figures,
+  location,
+  notes,
+  publications,
+  reminders,
+  settings,
+  startup,
+  timer,
+  validation,
+  visits,
+};

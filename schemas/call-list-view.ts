@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+import { PRIORITIES } from "./call";
+
+export const CALL_SORT_ORDERS = ["nextVisit", "lastVisit", "name", "priority", "distance"] as const;
+export type CallSortOrder = (typeof CALL_SORT_ORDERS)[number];
+
+export const callFilterSchema = z.object({
+  /** Combined with OR. Empty matches every priority. */
+  priorities: z.array(z.enum(PRIORITIES)).default([]),
+  magazineRoute: z.enum(["any", "on", "off"]).default("any"),
+  hasCoordinates: z.boolean().default(false),
+});
+export type CallFilter = z.infer<typeof callFilterSchema>;

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "./limits";
+import { idSchema, localDateSchema, timestampSchema } from "./primitives";
+
+export const PRIORITIES = ["high", "medium", "low"] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+export const callSchema = z.object({
+  id: idSchema,
+  name: z.string().max(MAX_NAME_LENGTH),
+  address: z.string().max(MAX_ADDRESS_LENGTH),
+  ...coordinatesSchema.partial().shape,
+  phoneNote: z.string().max(MAX_PHONE_NOTE_LENGTH).optional(),
+  priority: z.enum(PRIORITIES),
+  magazineRoute: z.boolean(),
+  notes: z.string().max(MAX_CALL_NOTES_LENGTH),
+  nextVisit: localDateSchema.optional(),
+  lastVisit: localDateSchema.optional(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  /** True between deletion and the purge that follows the undo timeout. */
+  deleted: z.boolean(),
+});
+export type Call = z.infer<typeof callSchema>;
+
+export const callLinkSchema = z.object({
+  date: localDateSchema,
+  callId: idSchema,
+  /** True when made with "Link call". A manual link outlives the visits of its date. */
+  isManual: z.boolean(),
+});
+export type CallLink = z.infer<typeof callLinkSchema>;

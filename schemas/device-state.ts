@@ -1,0 +1,7 @@
+import { z } from "zod";
+
+/** State that belongs to one install. It is never part of a backup. */
+export const deviceStateSchema = z.object({
+  isExactAlarmExplained: z.boolean().default(false),
+});
+export type DeviceState = z.infer<typeof deviceStateSchema>;

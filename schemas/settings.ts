@@ -1,0 +1,21 @@
+import { z } from "zod";
+
+import { CALL_SORT_ORDERS, callFilterSchema } from "./call-list-view";
+import { dayMinutesSchema } from "./primitives";
+
+export const APPEARANCES = ["system", "light", "dark"] as const;
+export const WEEK_STARTS = ["system", "sunday", "monday"] as const;
+export const LANGUAGES = ["en"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** The user's preferences. They are part of a backup. */
+export const settingsSchema = z.object({
+  appearance: z.enum(APPEARANCES).default("system"),
+  language: z.enum(["system", ...LANGUAGES]).default("system"),
+  weekStart: z.enum(WEEK_STARTS).default("system"),
+  isShakeToClearEnabled: z.boolean().default(true),
+  reminderLeadMinutes: dayMinutesSchema.default(30),
+  callSortOrder: z.enum(CALL_SORT_ORDERS).default("nextVisit"),
+  callFilter: callFilterSchema.prefault({}),
+});
+export type Settings = z.infer<typeof settingsSchema>;

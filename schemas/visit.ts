@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import { dayFiguresSchema } from "./day-entry";
+import { MAX_VISIT_NOTES_LENGTH } from "./limits";
+import { idSchema, localDateSchema, placementsSchema } from "./primitives";
+
+export const VISIT_OUTCOMES = ["returnVisit", "study", "firstCall", "notAtHome"] as const;
+export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
+
+const visitContributionSchema = dayFiguresSchema.omit({ minutes: true, creditMinutes: true });
+export type VisitContribution = z.infer<typeof visitContributionSchema>;
+
+export const visitSchema = z.object({
+  id: idSchema,
+  callId: idSchema,
+  date: localDateSchema,
+  outcome: z.enum(VISIT_OUTCOMES),
+  notes: z.string().max(MAX_VISIT_NOTES_LENGTH),
+  /** Everything left or shown at the visit, videos included. */
+  placements: placementsSchema,
+  /** The date of the day entry that `contribution` was added to. */
+  dayEntryDate: localDateSchema.optional(),
+  /** The amounts added to that day entry. Editing or deleting the visit subtracts exactly these. */
+  contribution: visitContributionSchema.optional(),
+  /** True for a visit received in a call file. It never counts toward this publisher's totals. */
+  isImported: z.boolean().optional(),
+});
+export type Visit = z.infer<typeof visitSchema>;
+
+/** A study visit, stored with its month so that deleting the call changes no report. */
+export const studiedCallSchema = z.object({ date: localDateSchema, callId: idSchema, visitId: idSchema });
+export type StudiedCall = z.infer<typeof studiedCallSchema>;

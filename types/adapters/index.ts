@@ -1,0 +1,27 @@
+import type { ComponentType } from "react";
+
+import type { DateTimePickerProps } from "./date-time-picker";
+import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization, SystemUi } from "./device";
+import type { Location } from "./location";
+import type { Notifications } from "./notifications";
+import type { KeyValueStorage } from "./storage";
+
+/** Every effect of the app. An entry point creates these and passes them to `AppRoot`. */
+export interface Adapters {
+  storage: KeyValueStorage;
+  clock: Clock;
+  generateId: () => string;
+  lifecycle: AppLifecycle;
+  localization: Localization;
+  systemUi: SystemUi;
+  haptics: Haptics;
+  accelerometer: Accelerometer;
+  linking: Linking;
+  notifications: Notifications;
+  location: Location;
+}
+
+/** The native views, passed to `AppRoot` beside the adapters. */
+export interface NativeViews {
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

@@ -1,0 +1,40 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { LocalDate } from "@/schemas/primitives";
+
+export type TabParamList = {
+  /** `date` selects that day. */
+  Calendar: { date: LocalDate } | undefined;
+  Calls: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  DayEditor: { date: LocalDate };
+  CallDetail: { callId: string };
+  /** Without `callId`, creates a call. */
+  CallEditor: { callId: string } | undefined;
+  /** Without `visitId`, adds a visit dated today. */
+  VisitEditor: { callId: string; visitId?: string };
+  PublicationLibrary: undefined;
+  Reminders: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<"Tabs">
+>;
+
+declare global {
+  // React Navigation reads the parameter list of `useNavigation` from this global interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}

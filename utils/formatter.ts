@@ -1,0 +1,71 @@
+import type { LocalDate, LocalTime, MonthKey } from "@/schemas/primitives";
+
+import type { AppLocale } from "./app-locale";
+import { getFirstDateOfMonth, toLocalDate, toLocalTime } from "./local-date";
+
+const DATE_STYLES = {
+  weekday: { weekday: "long" },
+  shortWeekday: { weekday: "short" },
+  month: { month: "long" },
+  shortMonth: { month: "short" },
+  narrowMonth: { month: "narrow" },
+  monthYear: { month: "long", year: "numeric" },
+  shortMonthYear: { month: "short", year: "numeric" },
+  shortDate: { month: "short", day: "numeric" },
+  shortDateYear: { month: "short", day: "numeric", year: "numeric" },
+  shortWeekdayDate: { weekday: "short", month: "short", day: "numeric" },
+  weekdayDate: { weekday: "long", month: "long", day: "numeric" },
+  fullDate: { weekday: "long", month: "long", day: "numeric", year: "numeric" },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+const METERS_PER_KILOMETER = 1000;
+const METERS_PER_MILE = 1609.344;
+
+export interface Formatter {
+  formatDate: (date: LocalDate, style: DateStyle) => string;
+  formatMonth: (month: MonthKey, style: DateStyle) => string;
+  formatTime: (time: LocalTime) => string;
+  /** Formats `instant` as a short date and time in the device's time zone. */
+  formatInstant: (instant: Date) => string;
+  /** Formats `value` with at most one decimal. */
+  formatNumber: (value: number) => string;
+  formatDistance: (meters: number) => string;
+}
+
+/** Returns formatters for `locale`. Each `Intl` object is created once, because construction is slow in Hermes. */
+export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLocale): Formatter {
+  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
+    : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
+  const dateTimeFormats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  const numberFormat = new Intl.NumberFormat(localeTag, { maximumFractionDigits: 1 });
+
+  // An Intl object keeps the time zone of its construction, so wall-clock values are formatted as UTC.
+  function formatWallClock(date: LocalDate, time: LocalTime, options: Intl.DateTimeFormatOptions): string {
+    const format = dateTimeFormats.get(options) ?? new Intl.DateTimeFormat(localeTag, { ...options, timeZone: "UTC" });
+    dateTimeFormats.set(options, format);
+    return format.format(new Date(`${date}T${time}:00Z`));
+  }
+
+  const formatDate: Formatter["formatDate"] = (date, style) => formatWallClock(date, "12:00", DATE_STYLES[style]);
+  const formatTime: Formatter["formatTime"] = (time) => formatWallClock("2000-01-01", time, timeOptions);
+
+  return {
+    formatDate,
+    formatTime,
+    formatMonth: (month, style) => formatDate(getFirstDateOfMonth(month), style),
+    formatInstant: (instant) => `${formatDate(toLocalDate(instant), "shortDate")}, ${formatTime(toLocalTime(instant))}`,
+    formatNumber: (value) => numberFormat.format(value),
+    formatDistance: (meters) => {
+      if (!usesMiles && meters < METERS_PER_KILOMETER) return `${Math.floor(meters / 10) * 10}\u00A0m`;
+      const distance = Math.max(0.1, meters / (usesMiles ? METERS_PER_MILE : METERS_PER_KILOMETER));
+      return `${numberFormat.format(distance < 10 ? distance : Math.round(distance))}\u00A0${usesMiles ? "mi" : "km"}`;
+    },
+  };
+}
+
+/** Spanish, French and Italian write month and weekday names in lower case, except at the start of a heading. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

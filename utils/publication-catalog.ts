@@ -1,0 +1,30 @@
+import { BUILT_IN_PUBLICATIONS } from "@/constants/built-in-publications";
+import type { Publication } from "@/schemas/publication";
+import type { Records } from "@/schemas/records";
+
+import { memoizeByReference } from "./memoize-by-reference";
+import { normalizeSearchText } from "./search-text";
+
+/** Built-in and custom publications by id, hidden ones included. */
+export type PublicationCatalog = ReadonlyMap<string, Publication>;
+
+/** Returns the built-in publications overlaid with `storedPublications`. */
+export const getPublicationCatalog = memoizeByReference(
+  (storedPublications: Records["publications"]): PublicationCatalog =>
+    new Map([...BUILT_IN_PUBLICATIONS, ...storedPublications].map((publication) => [publication.id, publication])),
+);
+
+function normalizeTitle(title: string): string {
+  return normalizeSearchText(title).trim().replace(/\s+/g, " ");
+}
+
+/** Returns the publication with the same kind and title, ignoring case, accents and spacing. */
+export function findPublicationByTitle(
+  catalog: PublicationCatalog,
+  { kind, title }: Pick<Publication, "kind" | "title">,
+): Publication | undefined {
+  const normalizedTitle = normalizeTitle(title);
+  return [...catalog.values()].find(
+    (publication) => publication.kind === kind && normalizeTitle(publication.title) === normalizedTitle,
+  );
+}

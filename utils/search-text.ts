@@ -1,0 +1,23 @@
+/** Characters that Unicode does not decompose, with what a user types for them. */
+const CHARACTER_FOLDS: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", đ: "d", ł: "l", ı: "i", "’": "'" };
+const FOLDED_CHARACTER_PATTERN = /[\u0300-\u036f]|[ßæœøđłı’]/g;
+
+/** Returns `text` in lower case and without accents. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => CHARACTER_FOLDS[character] ?? "");
+}
+
+/** Returns the `items` whose normalized text contains every word of `query`. */
+export function filterBySearchQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getNormalizedText: (item: Item) => string,
+): readonly Item[] {
+  const words = normalizeSearchText(query).match(/\S+/g) ?? [];
+  let matches = items;
+  for (const word of words) matches = matches.filter((item) => getNormalizedText(item).includes(word));
+  return matches;
+}

@@ -1,0 +1,14 @@
+import { formatDuration } from "./duration";
+import { sumTimerParts, type TimerPart } from "./timer-split";
+import type { Translator } from "./translator";
+
+/** Returns the message that confirms what a stopped timer stored. */
+export function describeTimerParts({ t, formatDate }: Translator, parts: readonly TimerPart[]): string {
+  const storedParts = parts.filter((part) => part.minutes > 0);
+  const [firstPart] = storedParts;
+  if (!firstPart) return t("timer.nothingAdded");
+  const duration = formatDuration(sumTimerParts(storedParts));
+  return storedParts.length === 1
+    ? t("calendar.timeAdded", { duration, date: formatDate(firstPart.date, "shortDate") })
+    : t("timer.addedOverDays", { duration, dayCount: storedParts.length });
+}
