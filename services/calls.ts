@@ -1,0 +1,97 @@
+import type { Call, Coordinates } from "@/schemas/call";
+import type { Placements } from "@/schemas/primitives";
+import type { Records } from "@/schemas/records";
+import type { Success, Undo, WriteFailure } from "@/types/result";
+import { removeLinksToCall } from "@/utils/call-links";
+import { getCallRecord, listAllCallRecords, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/call-records";
+import { toLocalDate } from "@/utils/local-date";
+import type { VisitInput } from "@/utils/visit-contribution";
+import { putVisit, type VisitFailure } from "@/utils/visits";
+
+import type { ServiceContext } from "./service-context";
+
+/** The fields of a call that the user edits. */
+export type CallInput = Omit<Call, "id" | "lastVisit" | "createdAt" | "updatedAt" | "deleted">;
+
+type CallResult<Value = unknown> = Success<Value> | typeof NOT_FOUND | WriteFailure;
+
+/** Creates a call. With `firstCallPlacements`, the same commit records a first call dated today. */
+export function createCall(
+  { adapters, recordStore }: ServiceContext,
+  input: CallInput,
+  firstCallPlacements?: Placements,
+): Promise<Success<{ callId: string }> | VisitFailure | WriteFailure> {
+  const now = adapters.clock.getNow();
+  const callId = adapters.generateId();
+  const call: Call = {
+    id: callId,
+    ...input,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    deleted: false,
+  };
+
+  return recordStore.commitChange((records): Success<{ records: Records; callId: string }> | VisitFailure => {
+    const updatedRecords = putCallRecord(records, { call, visits: [] });
+    if (!firstCallPlacements) return { ok: true, records: updatedRecords, callId };
+    const firstCall: VisitInput = {
+      date: toLocalDate(now),
+      outcome: "firstCall",
+      notes: "",
+      placements: firstCallPlacements,
+      countAsReturnVisit: false,
+      nextVisit: input.nextVisit,
+    };
+    const result = putVisit(updatedRecords, { id: adapters.generateId(), callId }, firstCall, now);
+    return result.ok ? { ...result, callId } : result;
+  });
+}
+
+function changeCall(
+  { adapters, recordStore }: ServiceContext,
+  callId: string,
+  getChanges: (call: Call) => Partial<Call>,
+): Promise<CallResult> {
+  return recordStore.commitChange((records) => {
+    const callRecord = getCallRecord(records, callId);
+    if (!callRecord) return NOT_FOUND;
+    const call = {
+      ...callRecord.call,
+      ...getChanges(callRecord.call),
+      updatedAt: adapters.clock.getNow().toISOString(),
+    };
+    return { ok: true, records: putCallRecord(records, { ...callRecord, call }) };
+  });
+}
+
+export function updateCall(context: ServiceContext, callId: string, changes: Partial<CallInput>): Promise<CallResult> {
+  return changeCall(context, callId, () => changes);
+}
+
+/** Stores a position that arrived after the call was saved, unless the call has coordinates by now. */
+export function attachLateCoordinates(
+  context: ServiceContext,
+  callId: string,
+  { lat, lng }: Coordinates,
+): Promise<CallResult> {
+  return changeCall(context, callId, (call) => (call.lat === undefined ? { lat, lng } : {}));
+}
+
+/** Marks the call deleted. `purgeDeletedCalls` removes it once Undo is no longer offered. */
+export async function deleteCall(context: ServiceContext, callId: string): Promise<CallResult<{ undo: Undo }>> {
+  const result = await changeCall(context, callId, () => ({ deleted: true }));
+  return result.ok ? { ok: true, undo: () => changeCall(context, callId, () => ({ deleted: false })) } : result;
+}
+
+/** Removes the calls marked deleted, or only `onlyCallId` among them, with their visits and links. Day totals stay. */
+export function purgeDeletedCalls(
+  { recordStore }: ServiceContext,
+  onlyCallId?: string,
+): Promise<Success | WriteFailure> {
+  return recordStore.commitChange((records) => ({
+    ok: true,
+    records: listAllCallRecords(records.callBuckets)
+      .filter(({ call }) => call.deleted && (onlyCallId === undefined || call.id === onlyCallId))
+      .reduce((updated, { call }) => removeLinksToCall(removeCallRecord(updated, call.id), call.id), records),
+  }));
+}

@@ -1,0 +1,61 @@
+import type { Publication } from "@/schemas/publication";
+import type { Records } from "@/schemas/records";
+import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
+import { findPublicationByTitle, getPublicationCatalog } from "@/utils/publication-catalog";
+import { listUsedPublicationIds } from "@/utils/publication-usage";
+import { upsertById } from "@/utils/upsert-by-id";
+
+import type { ServiceContext } from "./service-context";
+
+type DuplicateTitleFailure = Failure<"duplicateTitle", { duplicate: Publication }>;
+
+function putPublication(records: Records, publication: Publication): Records {
+  return { ...records, publications: upsertById(records.publications, publication) };
+}
+
+function removePublication(records: Records, { id }: Publication): Records {
+  return { ...records, publications: records.publications.filter((publication) => publication.id !== id) };
+}
+
+/** Adds a custom publication, or renames the one with its id. Titles are unique within a kind. */
+export function saveCustomPublication(
+  { recordStore }: ServiceContext,
+  publication: Publication,
+): Promise<Success | DuplicateTitleFailure | WriteFailure> {
+  return recordStore.commitChange((records): Success<{ records: Records }> | DuplicateTitleFailure => {
+    const duplicate = findPublicationByTitle(getPublicationCatalog(records.publications), publication);
+    if (duplicate && duplicate.id !== publication.id) return { ok: false, reason: "duplicateTitle", duplicate };
+    return { ok: true, records: putPublication(records, publication) };
+  });
+}
+
+/** A built-in publication is stored only while it is hidden. */
+export function setPublicationHidden(
+  { recordStore }: ServiceContext,
+  publication: Publication,
+  hidden: boolean,
+): Promise<Success | WriteFailure> {
+  return recordStore.commitChange((records) => ({
+    ok: true,
+    records:
+      publication.builtIn && !hidden
+        ? removePublication(records, publication)
+        : putPublication(records, { ...publication, hidden }),
+  }));
+}
+
+/** Deletes a custom publication. One that is built in, or that a day or a visit references, is hidden instead. */
+export async function deletePublication(
+  context: ServiceContext,
+  publication: Publication,
+): Promise<Success<{ isHiddenInstead: boolean; undo: Undo }> | WriteFailure> {
+  const result = await context.recordStore.commitChange((records) => {
+    const isHiddenInstead = publication.builtIn || listUsedPublicationIds(records).includes(publication.id);
+    const updatedRecords = isHiddenInstead
+      ? putPublication(records, { ...publication, hidden: true })
+      : removePublication(records, publication);
+    return { ok: true, records: updatedRecords, isHiddenInstead };
+  });
+  if (!result.ok) return result;
+  return { ok: true, isHiddenInstead: result.isHiddenInstead, undo: () => saveCustomPublication(context, publication) };
+}

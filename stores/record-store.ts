@@ -1,0 +1,68 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Records } from "@/schemas/records";
+import type { KeyValueStorage } from "@/types/adapters/storage";
+import type { Failure, Success, WriteFailure } from "@/types/result";
+import { createSerialQueue } from "@/utils/serial-queue";
+
+import { NewerSchemaError } from "./persistence/manifest";
+import { createRecordRepository, type RecordRepository } from "./persistence/record-repository";
+
+export type ChangeResult = Success<{ records: Records }> | Failure<string>;
+
+export interface RecordStore extends Omit<StoreApi<Records>, "setState"> {
+  /**
+   * The only write path. Runs `change` on the current records after all earlier commits, stores the records
+   * that it returns, and only then publishes them. A failure that `change` returns is passed through unwritten.
+   */
+  commitChange: <Result extends ChangeResult>(change: (records: Records) => Result) => Promise<Result | WriteFailure>;
+}
+
+/** Called after each rejected write. Resolving to true repeats the write. */
+export type ShouldRetryWrite = (error: unknown) => Promise<boolean>;
+
+export type LoadFailure = Failure<"newerVersion" | "unreadable">;
+
+function createRecordStore(
+  repository: RecordRepository,
+  initialRecords: Records,
+  shouldRetryWrite: ShouldRetryWrite,
+): RecordStore {
+  const { setState, ...readonlyStore } = createStore<Records>(() => initialRecords);
+  const enqueue = createSerialQueue();
+
+  async function saveWithRetry(previous: Records, next: Records): Promise<boolean> {
+    try {
+      await repository.saveRecords(previous, next);
+      return true;
+    } catch (error) {
+      return (await shouldRetryWrite(error)) && saveWithRetry(previous, next);
+    }
+  }
+
+  return {
+    ...readonlyStore,
+    commitChange: (change) =>
+      enqueue(async () => {
+        const previous = readonlyStore.getState();
+        const result = change(previous);
+        if (!result.ok) return result;
+        if (!(await saveWithRetry(previous, result.records))) return { ok: false, reason: "writeFailed" };
+        setState(result.records, true);
+        return result;
+      }),
+  };
+}
+
+/** Loads the records. A store exists only after a successful load, so unreadable data is never overwritten. */
+export async function openRecordStore(
+  storage: KeyValueStorage,
+  shouldRetryWrite: ShouldRetryWrite,
+): Promise<Success<{ recordStore: RecordStore }> | LoadFailure> {
+  const repository = createRecordRepository(storage);
+  try {
+    return { ok: true, recordStore: createRecordStore(repository, await repository.loadRecords(), shouldRetryWrite) };
+  } catch (error) {
+    return { ok: false, reason: error instanceof NewerSchemaError ? "newerVersion" : "unreadable" };
+  }
+}
