@@ -1,0 +1,38 @@
+import type { ReactElement, Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { FONT_FAMILY, TEXT_VARIANTS, type ColorName, type TextVariant } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+export interface AppTextInputProps extends TextInputProps {
+  /** Accessibility label. */
+  label: string;
+  variant?: TextVariant;
+  color?: ColorName;
+  ref?: Ref<TextInput>;
+}
+
+/** A text input in the app's font and colours. The enclosing field draws the frame and the focus state. */
+export function AppTextInput({
+  label,
+  variant = "rowLabel",
+  color = "text",
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontSize, fontWeight } = TEXT_VARIANTS[variant];
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      {...inputProps}
+      style={[styles.input, { fontSize, fontWeight, color: colors[color] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: FONT_FAMILY, padding: 0, minWidth: 0, outlineStyle: "solid", outlineWidth: 0 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import { FONT_FAMILY, FONT_WEIGHTS, TEXT_VARIANTS, type ColorName, type TextVariant } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: keyof typeof FONT_WEIGHTS;
+  align?: "center" | "right";
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  weight,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        styles.text,
+        variantStyles[variant],
+        { color: colors[color] },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        align && { textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILY, flexShrink: 1, maxWidth: "100%" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+import { Touchable } from "./touchable";
+
+type ButtonVariant = "filled" | "tonal" | "text" | "destructive" | "destructiveTonal" | "destructiveText";
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  filled: { foreground: "onAccent", background: "accent" },
+  tonal: { foreground: "accent", background: "accentTint1" },
+  text: { foreground: "accent" },
+  destructive: { foreground: "onAccent", background: "error" },
+  destructiveTonal: { foreground: "error", background: "errorTint" },
+  destructiveText: { foreground: "error" },
+};
+
+export interface ButtonProps {
+  label: string;
+  /** Replaces `label` for screen readers when the visible text depends on its surroundings. */
+  accessibilityLabel?: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  /** Shares the width of a wrapping `Row` with its siblings. */
+  isFlexible?: boolean;
+  testID?: string;
+}
+
+export function Button({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  variant = "filled",
+  icon,
+  isDisabled,
+  isLoading,
+  isFlexible,
+  testID,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      onPress={() => onPress()}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      testID={testID}
+      style={[
+        styles.button,
+        background && [styles.contained, { backgroundColor: colors[background] }],
+        isFlexible && styles.flexible,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
+      {icon && !isLoading && <Icon name={icon} size={19} color={foreground} />}
+      <AppText weight="semibold" color={foreground} align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
+    paddingHorizontal: SPACING.xs,
+  },
+  contained: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADII.control },
+  flexible: { flexGrow: 1, minWidth: "45%" },
+});

@@ -1,0 +1,106 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from "@/constants/theme";
+import { useAdapters } from "@/hooks/use-adapters";
+import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+import { Touchable } from "./touchable";
+
+export interface ChipProps {
+  label: string;
+  accessibilityLabel?: string;
+  onPress: () => void;
+  /** A `button` chip runs an action. The others are toggles that show `isSelected`. */
+  role?: "button" | "checkbox" | "radio";
+  isSelected?: boolean;
+  icon?: IconName;
+  dotColor?: ColorName;
+  count?: number;
+  /** Shares the width of a `Row` with its siblings. */
+  isFlexible?: boolean;
+  testID?: string;
+}
+
+export function Chip({
+  label,
+  accessibilityLabel,
+  onPress,
+  role = "button",
+  isSelected = false,
+  icon,
+  dotColor,
+  count,
+  isFlexible,
+  testID,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { haptics } = useAdapters();
+  const isToggle = role !== "button";
+  const resolveColor = (unselectedColor: ColorName): ColorName => (isSelected ? "onAccent" : unselectedColor);
+  const labelColor = resolveColor(isToggle ? "text" : "accent");
+
+  function handlePress(): void {
+    haptics.playFeedback("selection");
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      label={accessibilityLabel ?? (count === undefined ? label : `${label}, ${count}`)}
+      aria-checked={isToggle ? isSelected : undefined}
+      onPress={handlePress}
+      testID={testID}
+      style={[styles.target, isFlexible && styles.flexibleTarget]}
+    >
+      <View
+        style={[
+          styles.chip,
+          isToggle && styles.toggle,
+          isSelected && styles.selected,
+          isFlexible && styles.flexibleChip,
+        ]}
+      >
+        {dotColor && <View style={[styles.dot, { backgroundColor: colors[resolveColor(dotColor)] }]} />}
+        {icon && <Icon name={icon} size={16} color={labelColor} />}
+        <AppText variant="secondary" weight="semibold" color={labelColor}>
+          {label}
+        </AppText>
+        {count !== undefined && (
+          <AppText variant="secondary" color={resolveColor("textSecondary")}>
+            {count}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: 3,
+  },
+  flexibleTarget: { flexGrow: 1 },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: 34,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.full,
+    backgroundColor: colors.accentTint1,
+  },
+  flexibleChip: { paddingHorizontal: 6 },
+  toggle: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  dot: { width: 8, height: 8, borderRadius: RADII.full },
+}));

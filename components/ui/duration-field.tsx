@@ -1,0 +1,97 @@
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, type TextInput } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { DurationText } from "@/utils/day-form";
+
+import { AppText } from "./app-text";
+import { AppTextInput, type AppTextInputProps } from "./app-text-input";
+import { FieldError } from "./field-error";
+import { Column, Row } from "./layout";
+import { useFieldFrame } from "./use-field-frame";
+
+const TWO_DIGIT_WIDTH = 40;
+
+interface UnitInputProps extends Omit<AppTextInputProps, "ref"> {
+  unit: string;
+  hasError: boolean;
+  ref?: Ref<Pick<TextInput, "focus">>;
+}
+
+/** A large numeric input with its unit. A tap anywhere in the frame focuses it. */
+export function UnitInput({ unit, hasError, ref, ...inputProps }: UnitInputProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const inputRef = useRef<TextInput>(null);
+  const { frameStyle, focusHandlers } = useFieldFrame(hasError, inputProps);
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={[frameStyle, styles.frame]}>
+      <AppTextInput
+        ref={inputRef}
+        variant="title"
+        placeholder="0"
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        {...inputProps}
+        {...focusHandlers}
+        style={[styles.input, { width: TWO_DIGIT_WIDTH * fontScale }]}
+      />
+      <AppText aria-hidden color="textSecondary">
+        {unit}
+      </AppText>
+    </Pressable>
+  );
+}
+
+interface DurationFieldProps {
+  /** The name of the duration, for screen readers. */
+  label: string;
+  value: DurationText;
+  onChange: (value: DurationText) => void;
+  error: string | undefined;
+  /** Precedes the `hours-input` and `minutes-input` test ids. */
+  testIDPrefix?: string;
+  /** Receives the hours input. */
+  ref?: UnitInputProps["ref"];
+}
+
+export function DurationField({
+  label,
+  value,
+  onChange,
+  error,
+  testIDPrefix = "",
+  ref,
+}: DurationFieldProps): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <Column gap="xs">
+      <Row gap="sm" isWrapping>
+        {(["hours", "minutes"] as const).map((part) => (
+          <Column key={part} style={styles.part}>
+            <UnitInput
+              ref={part === "hours" ? ref : undefined}
+              label={`${label}, ${t(`figures.unit.${part}`)}`}
+              unit={t(`figures.unit.${part}`)}
+              value={value[part]}
+              onChangeText={(text) => onChange({ ...value, [part]: text })}
+              hasError={error !== undefined}
+              testID={`${testIDPrefix}${part}-input`}
+            />
+          </Column>
+        ))}
+      </Row>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { flexGrow: 1, minWidth: "45%" },
+  frame: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACING.md },
+  input: { flexGrow: 1, minHeight: 52 },
+});

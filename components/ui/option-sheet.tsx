@@ -1,0 +1,97 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
+
+import { useCloseSheet } from "@/hooks/use-overlays";
+
+import { RuledList } from "./card";
+import { Icon } from "./icon";
+import { ListRow, type ListRowProps } from "./list-row";
+import { Sheet, type SheetProps } from "./sheet";
+
+export interface Option<Value> extends Pick<ListRowProps, "title" | "subtitle" | "icon"> {
+  value: Value;
+}
+
+export interface OptionListProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** Radio rows. Each has the test id `option-<value>`. */
+export function OptionList<Value extends string | number>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+}: OptionListProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={title}>
+      <RuledList>
+        {options.map(({ value, ...rowProps }) => (
+          <ListRow
+            key={value}
+            {...rowProps}
+            role="radio"
+            aria-checked={value === selectedValue}
+            trailingIcon={null}
+            onPress={() => onSelect(value)}
+            testID={`option-${value}`}
+          >
+            {value === selectedValue && <Icon name="check" color="accent" />}
+          </ListRow>
+        ))}
+      </RuledList>
+    </View>
+  );
+}
+
+/** A sheet that closes when one of its options is chosen. */
+export function OptionSheet<Value extends string | number>({
+  subtitle,
+  onSelect,
+  ...listProps
+}: OptionListProps<Value> & Pick<SheetProps, "subtitle">): ReactElement {
+  const closeSheet = useCloseSheet();
+
+  function handleSelect(value: Value): void {
+    closeSheet();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet title={listProps.title} subtitle={subtitle}>
+      <OptionList {...listProps} onSelect={handleSelect} />
+    </Sheet>
+  );
+}
+
+export interface SheetAction extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "isDestructive" | "testID"> {
+  onPress: () => void;
+}
+
+interface ActionSheetProps extends Pick<SheetProps, "title" | "subtitle"> {
+  actions: readonly SheetAction[];
+}
+
+/** A sheet that closes before it runs the chosen action. `children` are rendered above the actions. */
+export function ActionSheet({ actions, children, ...sheetProps }: PropsWithChildren<ActionSheetProps>): ReactElement {
+  const closeSheet = useCloseSheet();
+
+  function runAction(action: SheetAction): void {
+    closeSheet();
+    action.onPress();
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      {children}
+      <RuledList>
+        {actions.map((action) => (
+          <ListRow key={action.title} {...action} trailingIcon={null} onPress={() => runAction(action)} />
+        ))}
+      </RuledList>
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/use-theme";
+
+import { Snackbar } from "./snackbar";
+
+/** The padding of a screen's scrolling content. The bottom lets the last row scroll clear of a snackbar. */
+export const SCREEN_CONTENT_PADDING = { paddingHorizontal: SPACING.md, paddingBottom: 64 } as const;
+
+/** The space kept between the focused field and the keyboard, for the field's error message. */
+const KEYBOARD_CLEARANCE = 72;
+
+interface ScreenProps {
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Lets the content extend under the status bar. */
+  isFullBleed?: boolean;
+  testID?: string;
+}
+
+/** The frame of every screen: background, safe areas and the snackbar. */
+export function Screen({
+  header,
+  footer,
+  isFullBleed,
+  testID,
+  children,
+}: PropsWithChildren<ScreenProps>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      testID={testID}
+      style={[
+        styles.screen,
+        { paddingTop: isFullBleed ? 0 : insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom },
+      ]}
+    >
+      {header}
+      <View style={styles.body}>
+        {children}
+        <Snackbar />
+      </View>
+      {footer}
+    </View>
+  );
+}
+
+/** A screen's scrolling column of cards. It keeps the focused field above the keyboard. */
+export function ScreenScrollView({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    >
+      <View style={styles.content}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { ...SCREEN_CONTENT_PADDING, gap: SPACING.md },
+}));

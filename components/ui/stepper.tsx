@@ -1,0 +1,127 @@
+import type { ReactElement, Ref } from "react";
+import { useWindowDimensions, View, type TextInput } from "react-native";
+
+import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
+import { useAdapters } from "@/hooks/use-adapters";
+import { createThemedStyles } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import { MAX_COUNT } from "@/schemas/limits";
+
+import { AppText } from "./app-text";
+import { AppTextInput } from "./app-text-input";
+import { Icon } from "./icon";
+import { Row } from "./layout";
+import { Touchable } from "./touchable";
+import { useFieldFrame } from "./use-field-frame";
+
+const DIGIT_WIDTH = 14;
+const MAX_VISIBLE_DIGITS = 5;
+
+interface StepperProps {
+  /** The name of what is counted, for screen readers. */
+  label: string;
+  count: number;
+  onChange: (count: number) => void;
+  /** The prefix of the `-decrement`, `-input` and `-increment` test ids. */
+  testID: string;
+}
+
+function StepButton({
+  direction,
+  label,
+  count,
+  onChange,
+  testID,
+}: StepperProps & { direction: "increment" | "decrement" }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslator();
+  const { haptics } = useAdapters();
+  const isIncrement = direction === "increment";
+
+  function handlePress(): void {
+    haptics.playFeedback("selection");
+    onChange(Math.min(MAX_COUNT, Math.max(0, count + (isIncrement ? 1 : -1))));
+  }
+
+  return (
+    <Touchable
+      label={t(`common.${direction}`, { name: label })}
+      disabled={isIncrement ? count >= MAX_COUNT : count <= 0}
+      onPress={handlePress}
+      testID={`${testID}-${direction}`}
+      style={styles.target}
+    >
+      <View style={styles.circle}>
+        <Icon name={isIncrement ? "plus" : "minus"} size={20} color="accent" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A count in `[0, MAX_COUNT]` between a minus and a plus button. */
+export function Stepper(props: StepperProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row>
+      <StepButton {...props} direction="decrement" />
+      <AppText variant="rowTitle" align="center" isTabular style={styles.count}>
+        {props.count}
+      </AppText>
+      <StepButton {...props} direction="increment" />
+    </Row>
+  );
+}
+
+interface StepperFieldProps extends Pick<StepperProps, "label" | "testID"> {
+  text: string;
+  onChangeText: (text: string) => void;
+  hasError: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A stepper whose count can also be typed. The form's schema validates `text`. */
+export function StepperField({ label, text, onChangeText, hasError, testID, ref }: StepperFieldProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { frameStyle, isFocused, focusHandlers } = useFieldFrame(hasError);
+  const count = Number.parseInt(text, 10) || 0;
+  const buttonProps: StepperProps = { label, count, testID, onChange: (nextCount) => onChangeText(String(nextCount)) };
+  return (
+    <Row style={styles.field}>
+      <StepButton {...buttonProps} direction="decrement" />
+      <AppTextInput
+        ref={ref}
+        label={label}
+        value={text}
+        onChangeText={onChangeText}
+        variant={count === 0 ? "rowLabel" : "subheading"}
+        color={count === 0 ? "textSecondary" : "text"}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        testID={`${testID}-input`}
+        style={[
+          (isFocused || hasError) && frameStyle,
+          styles.input,
+          { width: Math.max(MIN_TOUCH_SIZE, Math.min(text.length, MAX_VISIBLE_DIGITS) * DIGIT_WIDTH * fontScale) },
+        ]}
+        {...focusHandlers}
+      />
+      <StepButton {...buttonProps} direction="increment" />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 4 },
+  circle: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.full,
+    backgroundColor: colors.accentTint1,
+  },
+  field: { marginLeft: "auto" },
+  count: { minWidth: 28 },
+  input: { minHeight: MIN_TOUCH_SIZE, textAlign: "center" },
+}));

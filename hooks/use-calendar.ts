@@ -1,0 +1,12 @@
+import { useStore, type StoreApi } from "zustand";
+
+import type { CalendarState } from "@/stores/calendar-store";
+
+import { createRequiredContext } from "./create-required-context";
+
+const [CalendarStoreContext, useCalendarStore] = createRequiredContext<StoreApi<CalendarState>>("CalendarStoreContext");
+export { CalendarStoreContext };
+
+export function useCalendar<Value>(select: (state: CalendarState) => Value): Value {
+  return useStore(useCalendarStore(), select);
+}

@@ -1,0 +1,25 @@
+import { useDeferredValue, useMemo } from "react";
+
+import type { Call } from "@/schemas/call";
+import type { CallRecord } from "@/schemas/records";
+import { getCallRecord, listActiveCallRecords, listActiveCalls } from "@/utils/call-records";
+import { searchCalls } from "@/utils/call-search";
+
+import { useRecords } from "./use-records";
+
+/** Returns the calls that are not deleted, in no particular order. */
+export function useActiveCalls(): readonly Call[] {
+  return useRecords((records) => listActiveCalls(records.callBuckets));
+}
+
+/** Returns the record of `callId` until it is purged. */
+export function useCallRecord(callId: string | undefined): CallRecord | undefined {
+  return useRecords((records) => (callId === undefined ? undefined : getCallRecord(records, callId)));
+}
+
+/** Returns the active calls that match `query`. The search is deferred, so it never delays a keystroke. */
+export function useSearchedCalls(query: string): readonly Call[] {
+  const callRecords = useRecords((records) => listActiveCallRecords(records.callBuckets));
+  const deferredQuery = useDeferredValue(query);
+  return useMemo(() => searchCalls(callRecords, deferredQuery).map(({ call }) => call), [callRecords, deferredQuery]);
+}

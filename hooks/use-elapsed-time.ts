@@ -1,0 +1,25 @@
+import { useCallback, useSyncExternalStore } from "react";
+
+import type { TimerState } from "@/schemas/timer-state";
+import { formatElapsedTime } from "@/utils/duration";
+import { calculateElapsedMs } from "@/utils/timer-split";
+
+import { useAdapters } from "./use-adapters";
+
+/** Shorter than a second, so that interval drift never skips a displayed second. */
+const POLL_INTERVAL_MS = 250;
+
+/** Returns the timer's time as `h:mm:ss`, and renders the caller only when that text changes. */
+export function useElapsedTime(timer: TimerState): string {
+  const { clock } = useAdapters();
+  const subscribeToTicks = useCallback(
+    (onTick: () => void) => {
+      const interval = timer.running ? setInterval(onTick, POLL_INTERVAL_MS) : undefined;
+      return () => clearInterval(interval);
+    },
+    [timer.running],
+  );
+  return useSyncExternalStore(subscribeToTicks, () =>
+    formatElapsedTime(timer.running ? calculateElapsedMs(timer, clock.getNow()) : 0),
+  );
+}

@@ -1,0 +1,35 @@
+import { useCallback } from "react";
+import { useStore } from "zustand";
+
+import type { SheetEntry, SheetStore } from "@/stores/sheet-store";
+import type { SnackbarOptions, SnackbarStore } from "@/stores/snackbar-store";
+
+import { createRequiredContext } from "./create-required-context";
+
+export interface OverlayStores {
+  sheetStore: SheetStore;
+  snackbarStore: SnackbarStore;
+}
+
+export const [OverlayStoresContext, useOverlayStores] = createRequiredContext<OverlayStores>("OverlayStoresContext");
+export const [SheetEntryContext, useSheetEntry] = createRequiredContext<SheetEntry>("SheetEntryContext");
+
+/** The element keeps the props that it was opened with, so a sheet owns its state and subscribes to what it shows. */
+export function useOpenSheet(): (element: SheetEntry["element"], onClose?: () => void) => void {
+  return useStore(useOverlayStores().sheetStore, (state) => state.openSheet);
+}
+
+/** Returns a function that closes the sheet in which the calling component is rendered. */
+export function useCloseSheet(): () => void {
+  const { sheetStore } = useOverlayStores();
+  const { id } = useSheetEntry();
+  return useCallback(() => sheetStore.getState().closeSheet(id), [sheetStore, id]);
+}
+
+export function useHasOpenSheet(): boolean {
+  return useStore(useOverlayStores().sheetStore, (state) => state.sheets.some((sheet) => !sheet.isClosing));
+}
+
+export function useShowSnackbar(): (options: SnackbarOptions) => void {
+  return useStore(useOverlayStores().snackbarStore, (state) => state.showSnackbar);
+}

@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+
+import type { CalendarNote } from "@/schemas/calendar-note";
+import { reconcileReminders } from "@/services/reminders";
+import type { PermissionStatus } from "@/types/adapters/device";
+import { listNotesFrom } from "@/utils/reminder-plan";
+import { createSerialQueue } from "@/utils/serial-queue";
+
+import { createRequiredContext } from "./create-required-context";
+import { useForegroundEffect } from "./use-foreground-effect";
+import { useRecords, useServiceContext, useSetting } from "./use-records";
+import { useToday } from "./use-today";
+import { useTranslator } from "./use-translator";
+
+interface ReminderScheduler {
+  /** The notification permission, or `failed` when the system rejected the last reconciliation. */
+  status: PermissionStatus | "loading" | "failed";
+  /** Prompts if the system still allows it, then reconciles. */
+  requestPermission: () => Promise<PermissionStatus>;
+}
+
+export const [ReminderSchedulerContext, useReminderScheduler] =
+  createRequiredContext<ReminderScheduler>("ReminderSchedulerContext");
+
+/** Returns the notes of today and later. The array is stable until one of them changes. */
+export function useUpcomingNotes(): CalendarNote[] {
+  const today = useToday();
+  return useRecords(useShallow((records) => listNotesFrom(records, today)));
+}
+
+/**
+ * Returns the value for `ReminderSchedulerContext`. Reconciles at launch, on foreground, and when a note,
+ * the lead time, the language or the permission changes.
+ */
+export function useReminderReconciliation(): ReminderScheduler {
+  const context = useServiceContext();
+  const { notifications } = context.adapters;
+  const translator = useTranslator();
+  const notes = useUpcomingNotes();
+  const [leadMinutes] = useSetting("reminderLeadMinutes");
+  const [enqueue] = useState(createSerialQueue);
+  const [status, setStatus] = useState<ReminderScheduler["status"]>("loading");
+
+  const enqueueReconciliation = useCallback(() => {
+    enqueue(() => reconcileReminders(context, translator).then(notifications.getPermission)).then(setStatus, () =>
+      setStatus("failed"),
+    );
+  }, [context, enqueue, notifications, translator]);
+
+  useEffect(enqueueReconciliation, [enqueueReconciliation, notes, leadMinutes]);
+  useForegroundEffect(enqueueReconciliation);
+
+  const requestPermission = useCallback(
+    () => notifications.requestPermission().finally(enqueueReconciliation),
+    [enqueueReconciliation, notifications],
+  );
+  return useMemo(() => ({ status, requestPermission }), [status, requestPermission]);
+}
