@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { memo, useMemo, useState, type PropsWithChildren, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+
+import { CrashMessage } from "@/components/startup/crash-message";
+import { PresentationProvider } from "@/components/startup/presentation-provider";
+import { OverlayHost } from "@/components/ui/overlay-host";
+import { useOverlayStores } from "@/hooks/use-overlays";
+import { DevicePositionContext, useDevicePositionState } from "@/hooks/use-position";
+import { useRecords } from "@/hooks/use-records";
+import { ReminderSchedulerContext, useReminderReconciliation } from "@/hooks/use-reminders";
+import { useTheme } from "@/hooks/use-theme";
+import { TodayContext, useClockDate } from "@/hooks/use-today";
+
+import { AppEffects } from "./app-effects";
+import { StackNavigator } from "./stack-navigator";
+
+const screens = (
+  <OverlayHost>
+    <StackNavigator />
+  </OverlayHost>
+);
+
+const AppNavigation = memo(function AppNavigation(): ReactElement {
+  const theme = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  const navigationTheme = useMemo(() => {
+    const { accent, background, surface, text, border, error } = theme.colors;
+    const colors = { primary: accent, background, card: surface, text, border, notification: error };
+    return { ...DefaultTheme, dark: theme.name === "dark", colors };
+  }, [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
+      {screens}
+      {isReady && <AppEffects />}
+    </NavigationContainer>
+  );
+});
+
+function DeviceStateProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ReminderSchedulerContext value={useReminderReconciliation()}>
+      <DevicePositionContext value={useDevicePositionState()}>{children}</DevicePositionContext>
+    </ReminderSchedulerContext>
+  );
+}
+
+export function LoadedApp(): ReactElement {
+  const settings = useRecords((records) => records.settings);
+  const today = useClockDate();
+  const { sheetStore } = useOverlayStores();
+  return (
+    <PresentationProvider settings={settings}>
+      <ErrorBoundary FallbackComponent={CrashMessage} onReset={sheetStore.getState().removeAllSheets}>
+        <TodayContext value={today}>
+          <DeviceStateProvider>
+            <AppNavigation />
+          </DeviceStateProvider>
+        </TodayContext>
+      </ErrorBoundary>
+    </PresentationProvider>
+  );
+}

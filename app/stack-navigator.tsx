@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { StackParamList } from "@/types/navigation";
+
+import { CallDetailScreen } from "./stack/call-detail-screen";
+import { CallEditorScreen } from "./stack/call-editor-screen";
+import { DayEditorScreen } from "./stack/day-editor-screen";
+import { PublicationLibraryScreen } from "./stack/publication-library-screen";
+import { RemindersScreen } from "./stack/reminders-screen";
+import { VisitEditorScreen } from "./stack/visit-editor-screen";
+import { TabNavigator } from "./tab-navigator";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** No screen uses a modal presentation: iOS would draw it above the app's sheets. */
+export function StackNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="DayEditor" component={DayEditorScreen} />
+      <Stack.Screen name="CallDetail" component={CallDetailScreen} />
+      <Stack.Screen name="CallEditor" component={CallEditorScreen} />
+      <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
+      <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { CallSummaryPage } from "@/components/calls/call-summary-page";
+import { NextVisitCard } from "@/components/calls/next-visit-card";
+import { useCallActions } from "@/components/calls/use-call-actions";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Column } from "@/components/ui/layout";
+import { Screen } from "@/components/ui/screen";
+import { BackHeader } from "@/components/ui/screen-headers";
+import { SectionList } from "@/components/ui/section-list";
+import { VisitRow } from "@/components/visits/visit-row";
+import { SPACING } from "@/constants/theme";
+import { useCallRecord } from "@/hooks/use-calls";
+import { useTranslator } from "@/hooks/use-translator";
+import type { StackScreenProps } from "@/types/navigation";
+import { sortVisitsNewestFirst } from "@/utils/visit-dates";
+
+export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDetail">): ReactElement {
+  const { t } = useTranslator();
+  const { callId } = route.params;
+  const callRecord = useCallRecord(callId);
+  const actions = useCallActions(callId);
+
+  const isDeleted = callRecord?.call.deleted ?? true;
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  return (
+    <Screen
+      testID="call-detail-screen"
+      header={
+        <BackHeader>
+          <Button
+            label={t("common.edit")}
+            variant="text"
+            onPress={() => navigation.navigate("CallEditor", { callId })}
+            testID="edit-call-button"
+          />
+        </BackHeader>
+      }
+    >
+      {callRecord && (
+        <SectionList
+          sections={[
+            {
+              key: "visits",
+              title: `${t("visits.history")} · ${callRecord.visits.length}`,
+              items: sortVisitsNewestFirst(callRecord.visits),
+            },
+          ]}
+          renderItem={(visit) => (
+            <VisitRow visit={visit} onPress={() => navigation.navigate("VisitEditor", { callId, visitId: visit.id })} />
+          )}
+          ListHeaderComponent={
+            <Column gap="md">
+              <CallSummaryPage call={callRecord.call} />
+              <NextVisitCard call={callRecord.call} />
+            </Column>
+          }
+          ListEmptyComponent={<EmptyState illustration="page" message={t("visits.empty")} />}
+          ListFooterComponent={
+            <Column style={styles.footer}>
+              <Button
+                label={t("calls.deleteCall")}
+                icon={actions.delete.icon}
+                variant="destructiveText"
+                onPress={actions.delete.onPress}
+                testID="delete-call-button"
+              />
+            </Column>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.lg },
+});

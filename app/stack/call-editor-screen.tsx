@@ -1,0 +1,110 @@
+import type { ReactElement } from "react";
+import { Controller } from "react-hook-form";
+
+import { FirstCallCard } from "@/components/call-editor/first-call-card";
+import { LocationField } from "@/components/call-editor/location-field";
+import { useCallEditor } from "@/components/call-editor/use-call-editor";
+import { PriorityPicker } from "@/components/calls/priority";
+import { Card, RuledPage } from "@/components/ui/card";
+import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { EditorHeader } from "@/components/ui/screen-headers";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { FormTextField } from "@/components/ui/text-field";
+import { NextVisitField } from "@/components/visits/next-visit-field";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { StackScreenProps } from "@/types/navigation";
+
+export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const callId = route.params?.callId;
+  const { form, location, saveCall } = useCallEditor(callId);
+  const { control } = form;
+
+  return (
+    <Screen
+      header={<EditorHeader title={callId ? t("callEditor.editTitle") : t("calls.newCall")} onSave={saveCall} />}
+      testID="call-editor-screen"
+    >
+      <ScreenScrollView>
+        <RuledPage>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t("callEditor.name")}
+            placeholder={t("callEditor.namePlaceholder")}
+            autoFocus={callId === undefined}
+            autoCapitalize="words"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus("address")}
+            testID="call-name-input"
+          />
+          <FormTextField
+            control={control}
+            name="address"
+            label={t("callEditor.address")}
+            autoCapitalize="words"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+            testID="call-address-input"
+          />
+          <LocationField control={control} location={location} />
+        </RuledPage>
+        <Card>
+          <Controller
+            control={control}
+            name="priority"
+            render={({ field }) => <PriorityPicker priority={field.value} onChange={field.onChange} />}
+          />
+          <Controller
+            control={control}
+            name="nextVisit"
+            render={({ field }) => (
+              <NextVisitField baseDate={today} nextVisit={field.value} onChange={field.onChange} />
+            )}
+          />
+          <Controller
+            control={control}
+            name="magazineRoute"
+            render={({ field }) => (
+              <SwitchRow
+                icon="newspaper-variant-outline"
+                title={t("calls.magazineRoute")}
+                isOn={field.value}
+                onChange={field.onChange}
+                testID="magazine-route-switch"
+              />
+            )}
+          />
+        </Card>
+        {callId === undefined && <FirstCallCard control={control} />}
+        <Card>
+          <FormTextField
+            control={control}
+            name="phoneNote"
+            label={t("callEditor.phoneNote")}
+            placeholder={t("callEditor.phoneNotePlaceholder")}
+            autoComplete="off"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus("notes")}
+            testID="call-phone-input"
+          />
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t("notes.title")}
+            placeholder={t("callEditor.notesPlaceholder")}
+            multiline
+            testID="call-notes-input"
+          />
+        </Card>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

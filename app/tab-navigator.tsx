@@ -1,0 +1,79 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/ui/app-text";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { COMPACT_MAX_FONT_SCALE } from "@/constants/theme";
+import { useAdapters } from "@/hooks/use-adapters";
+import { useTranslator } from "@/hooks/use-translator";
+import type { TabParamList } from "@/types/navigation";
+
+import { CalendarScreen } from "./tabs/calendar-screen";
+import { CallsScreen } from "./tabs/calls-screen";
+import { SettingsScreen } from "./tabs/settings-screen";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 56;
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslator();
+  const { haptics } = useAdapters();
+  const insets = useSafeAreaInsets();
+
+  function getTabOptions(
+    name: Lowercase<keyof TabParamList>,
+    icon: IconName,
+    focusedIcon: IconName,
+  ): BottomTabNavigationOptions {
+    const title = t(`common.tabs.${name}`);
+    return {
+      title,
+      tabBarAccessibilityLabel: title,
+      tabBarButtonTestID: `tab-${name}`,
+      tabBarIcon: ({ focused }) => (
+        <Icon name={focused ? focusedIcon : icon} size={25} color={focused ? "accent" : "textSecondary"} />
+      ),
+      tabBarLabel: ({ focused }) => (
+        <AppText
+          variant="caption"
+          weight={focused ? "semibold" : "medium"}
+          color={focused ? "accent" : "textSecondary"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+      ),
+    };
+  }
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+      screenListeners={{ tabPress: () => haptics.playFeedback("selection") }}
+    >
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={getTabOptions("calendar", "calendar-month-outline", "calendar-month")}
+      />
+      <Tab.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={getTabOptions("calls", "account-multiple-outline", "account-multiple")}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions("settings", "cog-outline", "cog")}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+
+import { LeadTimeRow } from "@/components/notes/lead-time-row";
+import { AppearanceRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
+import { SettingsSection } from "@/components/settings/settings-section";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { TabHeader } from "@/components/ui/screen-headers";
+import { useTranslator } from "@/hooks/use-translator";
+import type { TabScreenProps } from "@/types/navigation";
+
+export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <Screen header={<TabHeader title={t("common.tabs.settings")} />} testID="settings-screen">
+      <ScreenScrollView>
+        <SettingsSection title={t("settings.section.ministry")}>
+          <ListRow
+            icon="bookshelf"
+            title={t("publications.library")}
+            onPress={() => navigation.navigate("PublicationLibrary")}
+            testID="library-link"
+          />
+        </SettingsSection>
+        <SettingsSection title={t("common.tabs.calendar")}>
+          <LeadTimeRow />
+          <ListRow
+            icon="bell-ring-outline"
+            title={t("reminders.upcoming")}
+            onPress={() => navigation.navigate("Reminders")}
+            testID="reminders-link"
+          />
+          <WeekStartRow />
+          <ShakeRow />
+        </SettingsSection>
+        <SettingsSection title={t("settings.section.app")}>
+          <AppearanceRow />
+        </SettingsSection>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Touchable } from "@/components/ui/touchable";
+import { COMPACT_MAX_FONT_SCALE, RADII, type ColorName } from "@/constants/theme";
+import { useCalendar } from "@/hooks/use-calendar";
+import { useDoubleTap } from "@/hooks/use-double-tap";
+import { useRecords } from "@/hooks/use-records";
+import { createThemedStyles } from "@/hooks/use-theme";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { LocalDate } from "@/schemas/primitives";
+import { describeDuration, describeFigures } from "@/utils/day-text";
+import { getDayOfMonth, getMonthKey } from "@/utils/local-date";
+import { getShadeLevel } from "@/utils/month-grid";
+import { getDayEntry, getMonthRecords } from "@/utils/month-records";
+
+import { DayCellFigures } from "./day-cell-figures";
+
+/** One day of the grid. It subscribes to its own entry and selection, so a change renders only the cells it affects. */
+export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): ReactElement {
+  const styles = useStyles();
+  const translator = useTranslator();
+  const { t, formatDate } = translator;
+  const navigation = useNavigation();
+  const month = getMonthKey(date);
+  const isToday = useToday() === date;
+  const isSelected = useCalendar((state) => state.selectedDate === date);
+  const isInVisibleMonth = useCalendar((state) => state.visibleMonth === month);
+  const selectDate = useCalendar((state) => state.selectDate);
+  const entry = useRecords((records) => (isInVisibleMonth ? getDayEntry(records, date) : undefined));
+  const hasNote = useRecords((records) => getMonthRecords(records, month).notes.some((note) => note.date === date));
+
+  const openEditor = (): void => navigation.navigate("DayEditor", { date });
+  const handlePress = useDoubleTap(openEditor, () => selectDate(date));
+
+  const labelParts = [
+    isToday && t("common.today"),
+    formatDate(date, "weekdayDate"),
+    ...(entry ? describeFigures(translator, entry, (minutes) => describeDuration(translator, minutes)) : []),
+    hasNote && t("calendar.hasNote"),
+  ];
+  const plainTextColor: ColorName = isInVisibleMonth ? "text" : "textTertiary";
+  const textColor = isToday ? "onAccent" : plainTextColor;
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(", ")}
+      accessibilityState={{ selected: isSelected }}
+      accessibilityActions={[{ name: "edit", label: t("calendar.editDay") }]}
+      onAccessibilityAction={openEditor}
+      onPress={handlePress}
+      testID={`day-cell-${date}`}
+      style={styles.target}
+    >
+      <View style={[styles.cell, entry && styles[`shade${getShadeLevel(entry.minutes)}`], isToday && styles.today]}>
+        <AppText
+          weight={isInVisibleMonth ? "semibold" : "medium"}
+          color={textColor}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.dayNumber}
+        >
+          {getDayOfMonth(date)}
+        </AppText>
+        {entry && <DayCellFigures figures={entry} color={textColor} />}
+        {hasNote && <View testID="note-dot" style={[styles.noteDot, isToday && styles.todayNoteDot]} />}
+        {isSelected && !isToday && <View style={styles.selectionOutline} />}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { alignSelf: "stretch", height: 53, padding: 1.5 },
+  cell: { flex: 1, alignItems: "center", paddingTop: 3, borderRadius: RADII.cell },
+  shade1: { backgroundColor: colors.accentTint1 },
+  shade2: { backgroundColor: colors.accentTint2 },
+  shade3: { backgroundColor: colors.accentTint3 },
+  today: { backgroundColor: colors.accent },
+  selectionOutline: {
+    position: "absolute",
+    inset: -1,
+    borderWidth: 2,
+    borderRadius: RADII.cell + 1,
+    borderColor: colors.accent,
+  },
+  dayNumber: { fontSize: 12, lineHeight: 15 },
+  noteDot: {
+    position: "absolute",
+    top: 5,
+    right: 4,
+    width: 6,
+    height: 6,
+    borderRadius: RADII.full,
+    backgroundColor: colors.noteDot,
+  },
+  todayNoteDot: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card, Divider } from "@/components/ui/card";
+import { SPACING } from "@/constants/theme";
+import { useCalendar } from "@/hooks/use-calendar";
+import { useToday } from "@/hooks/use-today";
+
+import { MonthGrid } from "./month-grid";
+import { MonthPager } from "./month-pager";
+import { MonthSummary } from "./month-summary";
+import { WeekdayHeader } from "./weekday-header";
+
+export function MonthCard(): ReactElement {
+  const today = useToday();
+  const month = useCalendar((state) => state.visibleMonth);
+  const shiftVisibleMonth = useCalendar((state) => state.shiftVisibleMonth);
+  return (
+    <Card style={styles.card}>
+      <WeekdayHeader />
+      <MonthPager month={month} onSwipe={(monthCount) => shiftVisibleMonth(monthCount, today)}>
+        <MonthGrid month={month} />
+      </MonthPager>
+      <Divider />
+      <MonthSummary month={month} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, marginTop: SPACING.sm },
+});

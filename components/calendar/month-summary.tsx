@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { SPACING } from "@/constants/theme";
+import { useRecords } from "@/hooks/use-records";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MonthKey } from "@/schemas/primitives";
+import { formatDuration } from "@/utils/duration";
+import { getMonthRecords } from "@/utils/month-records";
+import { calculateMonthTotals } from "@/utils/totals";
+
+const SUMMARY_FIGURES = ["minutes", "placements", "videos", "returnVisits", "studies"] as const;
+
+export function MonthSummary({ month }: { month: MonthKey }): ReactElement {
+  const { t } = useTranslator();
+  const totals = calculateMonthTotals(useRecords((records) => getMonthRecords(records, month)));
+  return (
+    <View testID="month-summary" style={styles.strip}>
+      {SUMMARY_FIGURES.map((name) => (
+        <View key={name} accessible style={styles.figure}>
+          <AppText variant="subheading" color={name === "minutes" ? "accent" : "text"} testID={`month-${name}`}>
+            {name === "minutes" ? formatDuration(totals.minutes) : totals[name]}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t(`figures.name.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    gap: 6,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
+  },
+  figure: { alignItems: "center", gap: 2 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { Row } from "@/components/ui/layout";
+import { SPACING } from "@/constants/theme";
+import { useTranslator } from "@/hooks/use-translator";
+import { describeDuration } from "@/utils/day-text";
+import { splitMinutes } from "@/utils/duration";
+
+const DAY_PRESET_MINUTES = [30, 60, 90, 120, 180];
+
+interface TimePresetsProps {
+  presetMinutes?: readonly number[];
+  onAdd: (minutes: number) => void;
+  /** Each chip's test id is `<testID>-<minutes>`. */
+  testID: string;
+}
+
+export function TimePresets({ presetMinutes = DAY_PRESET_MINUTES, onAdd, testID }: TimePresetsProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+
+  function formatPreset(totalMinutes: number): string {
+    const parts = splitMinutes(totalMinutes);
+    if (parts.hours === 0) return t("calendar.preset.minutes", parts);
+    return parts.minutes === 0 ? t("calendar.preset.hours", parts) : t("calendar.preset.hoursAndMinutes", parts);
+  }
+
+  return (
+    <Row isWrapping style={styles.presets}>
+      {presetMinutes.map((minutes) => (
+        <Chip
+          key={minutes}
+          label={formatPreset(minutes)}
+          accessibilityLabel={t("calendar.preset.add", { duration: describeDuration(translator, minutes) })}
+          isFlexible
+          onPress={() => onAdd(minutes)}
+          testID={`${testID}-${minutes}`}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { columnGap: SPACING.xs },
+});

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { DAYS_PER_WEEK } from "@/constants/time";
+import { createThemedStyles } from "@/hooks/use-theme";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import { getFirstDateOfWeek, listDates } from "@/utils/local-date";
+
+/** The weekday names, each under a binder ring. Day cells read their own weekday, so screen readers skip this. */
+export const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
+  const styles = useStyles();
+  const { formatDate, locale } = useTranslator();
+  const weekDates = listDates(getFirstDateOfWeek(useToday(), locale.firstWeekday), DAYS_PER_WEEK);
+  return (
+    <View aria-hidden testID="weekday-header" style={styles.row}>
+      {weekDates.map((date) => (
+        <View key={date} style={styles.column}>
+          <View style={styles.ring} />
+          <AppText
+            variant="overline"
+            color="textTertiary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {formatDate(date, "shortWeekday").replace(".", "")}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: "row", marginTop: -7, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  column: { flex: 1, alignItems: "center", gap: 7 },
+  ring: {
+    width: 6,
+    height: 16,
+    borderRadius: RADII.note,
+    borderLeftWidth: 1.5,
+    borderColor: colors.binderRingHighlight,
+    backgroundColor: colors.binderRing,
+  },
+}));

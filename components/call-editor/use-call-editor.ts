@@ -1,0 +1,88 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
+import { useCallRecord } from "@/hooks/use-calls";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import { attachLateCoordinates, createCall, updateCall, type CallInput } from "@/services/calls";
+import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-form";
+import { describeDayLimit } from "@/utils/day-text";
+
+import { useCallLocation, type CallLocation } from "./use-call-location";
+
+interface CallEditor {
+  form: UseFormReturn<CallFormValues>;
+  location: CallLocation;
+  saveCall: () => void;
+}
+
+function toCallInput({
+  name,
+  address,
+  coordinates,
+  phoneNote,
+  priority,
+  magazineRoute,
+  notes,
+  nextVisit,
+}: CallFormValues): CallInput {
+  return {
+    name,
+    address,
+    lat: coordinates?.lat,
+    lng: coordinates?.lng,
+    phoneNote: phoneNote || undefined,
+    priority,
+    magazineRoute,
+    notes,
+    nextVisit: nextVisit ?? undefined,
+  };
+}
+
+/** Holds the form of the call `callId`, or of a new call when it is undefined. */
+export function useCallEditor(callId: string | undefined): CallEditor {
+  const translator = useTranslator();
+  const { t } = translator;
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+  const call = useCallRecord(callId)?.call;
+
+  const resolver = useMemo(() => zodResolver(createCallFormSchema(t)), [t]);
+  const form = useForm({ resolver, defaultValues: toCallFormValues(call) });
+  const location = useCallLocation(form, callId === undefined);
+  const markSaved = useDiscardPrompt(form.formState.isDirty);
+
+  function finishSave(savedCallId: string): void {
+    void location.getPendingRequest()?.then(async (result) => {
+      if (result.ok) await attachLateCoordinates(context, savedCallId, result.position);
+    });
+    context.adapters.haptics.playFeedback("success");
+    showSnackbar({ message: t("callEditor.saved") });
+    markSaved();
+    navigation.goBack();
+  }
+
+  const saveCall = useSingleFlight(
+    form.handleSubmit(async (values) => {
+      if (callId !== undefined) {
+        if ((await updateCall(context, callId, toCallInput(values))).ok) finishSave(callId);
+        return;
+      }
+      const result = await createCall(
+        context,
+        toCallInput(values),
+        values.hasFirstCall ? values.placements : undefined,
+      );
+      if (result.ok) finishSave(result.callId);
+      else if (result.reason === "dayLimit") showSnackbar({ message: describeDayLimit(translator, result) });
+    }),
+  );
+
+  return { form, location, saveCall };
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText, type AppTextProps } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { RADII, SPACING } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Call } from "@/schemas/call";
+import { getCallTitle } from "@/utils/call-text";
+
+import { getPriorityColor, PriorityBadge } from "./priority";
+
+/** The text under a row's priority badge, such as the next visit or the distance. */
+export interface CallRowDetail extends Pick<AppTextProps, "color" | "weight"> {
+  text: string;
+}
+
+interface CallRowProps extends Omit<TouchableProps, "label" | "children"> {
+  call: Call;
+  subtitle: string;
+  detail?: CallRowDetail;
+}
+
+/** A call as one pressable row: priority stripe, name, route icon, subtitle and priority badge. */
+export function CallRow({ call, subtitle, detail, style, ...touchableProps }: CallRowProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const { colors } = useTheme();
+  const title = getCallTitle(translator, call);
+  const labelParts = [
+    title,
+    subtitle,
+    t(`calls.group.${call.priority}`),
+    call.magazineRoute && t("calls.magazineRoute"),
+    detail?.text,
+  ];
+
+  return (
+    <Touchable {...touchableProps} label={labelParts.filter(Boolean).join(", ")} style={[styles.row, style]}>
+      <View style={[styles.stripe, { backgroundColor: colors[getPriorityColor(call.priority)] }]} />
+      <Column isFlexible style={styles.lines}>
+        <Row gap="sm">
+          <Row isFlexible gap="xs">
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {title}
+            </AppText>
+            {call.magazineRoute && (
+              <Icon name="newspaper-variant-outline" size={17} color="accent" testID="route-icon" />
+            )}
+          </Row>
+          <PriorityBadge priority={call.priority} />
+        </Row>
+        {(subtitle !== "" || detail) && (
+          <Row isWrapping isJustified style={styles.secondLine}>
+            <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+            {detail && (
+              <AppText variant="secondary" color={detail.color ?? "textSecondary"} weight={detail.weight}>
+                {detail.text}
+              </AppText>
+            )}
+          </Row>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md },
+  stripe: { width: 3, borderRadius: RADII.full },
+  lines: { justifyContent: "center", gap: 2 },
+  secondLine: { columnGap: SPACING.sm },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+
+import type { IconName } from "@/components/ui/icon";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import { deleteCall, purgeDeletedCalls } from "@/services/calls";
+import { recordNotAtHome } from "@/services/visits";
+
+export interface CallAction {
+  title: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+export type CallActions = Record<"visit" | "notAtHome" | "delete", CallAction>;
+
+/** Returns the quick actions on one call, for its swipe buttons, its long-press sheet and its page. */
+export function useCallActions(callId: string): CallActions {
+  const { t } = useTranslator();
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+
+  const handleNotAtHome = useSingleFlight(async () => {
+    const result = await recordNotAtHome(context, callId);
+    if (!result.ok) return;
+    context.adapters.haptics.playFeedback("success");
+    showSnackbar({ message: t("visits.notAtHomeRecorded"), undo: result.undo });
+  });
+
+  const handleDelete = useSingleFlight(async () => {
+    const result = await deleteCall(context, callId);
+    if (!result.ok) return;
+    context.adapters.haptics.playFeedback("warning");
+    showSnackbar({
+      message: t("calls.deleted"),
+      undo: result.undo,
+      onExpire: () => void purgeDeletedCalls(context, callId),
+    });
+  });
+
+  return {
+    visit: {
+      title: t("calls.visitNow"),
+      icon: "door-open",
+      onPress: () => navigation.navigate("VisitEditor", { callId }),
+      testID: "call-action-visit",
+    },
+    notAtHome: {
+      title: t("visits.outcome.notAtHome"),
+      icon: "door-closed",
+      onPress: handleNotAtHome,
+      testID: "call-action-not-at-home",
+    },
+    delete: {
+      title: t("common.delete"),
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onPress: handleDelete,
+      testID: "call-action-delete",
+    },
+  };
+}

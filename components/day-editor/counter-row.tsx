@@ -1,0 +1,70 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { FieldError } from "@/components/ui/field-error";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Column, Row } from "@/components/ui/layout";
+import { StepperField } from "@/components/ui/stepper";
+import { SPACING } from "@/constants/theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { CounterName } from "@/utils/day-form";
+
+import type { DayForm } from "./use-day-editor";
+
+interface CounterRowProps {
+  form: DayForm;
+  name: CounterName;
+  icon: IconName;
+  /** The part of the stored count that visits added. */
+  visitCount: number;
+}
+
+export function CounterRow({
+  form,
+  name,
+  icon,
+  visitCount,
+  children,
+}: PropsWithChildren<CounterRowProps>): ReactElement {
+  const { t } = useTranslator();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: `counts.${name}` });
+  const label = t(`figures.name.${name}`);
+  return (
+    <Column style={fieldState.invalid && styles.invalidRow}>
+      <Row isWrapping isJustified style={styles.row}>
+        <Row gap="md">
+          <Icon name={icon} />
+          <Column style={styles.labels}>
+            <AppText variant="rowLabel">{label}</AppText>
+            {visitCount > 0 && (
+              <AppText variant="caption" color="textSecondary">
+                {t("dayEditor.fromVisits", { count: visitCount })}
+              </AppText>
+            )}
+          </Column>
+        </Row>
+        <StepperField
+          ref={ref}
+          label={label}
+          text={value}
+          onChangeText={onChange}
+          hasError={fieldState.invalid}
+          testID={name}
+        />
+      </Row>
+      {children}
+      <FieldError message={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 47 },
+  invalidRow: { paddingBottom: SPACING.sm },
+  labels: { flexShrink: 1 },
+});

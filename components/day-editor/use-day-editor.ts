@@ -1,0 +1,89 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState, type Dispatch, type SetStateAction } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { useConfirm } from "@/components/ui/use-confirm";
+import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import type { DayFigures } from "@/schemas/day-entry";
+import type { LocalDate } from "@/schemas/primitives";
+import { clearDay, saveDay } from "@/services/days";
+import { getDayDraft, type DayDraft } from "@/utils/day-draft";
+import { getDayFigures } from "@/utils/day-entries";
+import { createDayFormSchema, toDayFormValues, type DayFormValues } from "@/utils/day-form";
+import { describeDayLimit } from "@/utils/day-text";
+
+export type DayForm = UseFormReturn<DayFormValues, unknown, DayFigures>;
+
+interface DayEditor extends Omit<DayDraft, "figures"> {
+  form: DayForm;
+  setNotes: Dispatch<SetStateAction<DayDraft["notes"]>>;
+  setLinkedCallIds: Dispatch<SetStateAction<DayDraft["linkedCallIds"]>>;
+  saveDraft: () => void;
+  /** Asks for confirmation, then stores the cleared day. */
+  requestClear: () => void;
+}
+
+/** Holds the draft of `date`: its figures in a form, and its notes and linked calls. */
+export function useDayEditor(date: LocalDate): DayEditor {
+  const translator = useTranslator();
+  const { t } = translator;
+  const context = useServiceContext();
+  const catalog = usePublicationCatalog();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showSnackbar = useShowSnackbar();
+
+  const [initialDraft, setInitialDraft] = useState(() => getDayDraft(context.recordStore.getState(), date));
+  const [notes, setNotes] = useState(initialDraft.notes);
+  const [linkedCallIds, setLinkedCallIds] = useState(initialDraft.linkedCallIds);
+  const resolver = useMemo(() => zodResolver(createDayFormSchema(t, catalog)), [t, catalog]);
+  const form: DayForm = useForm({
+    resolver,
+    mode: "onChange",
+    defaultValues: toDayFormValues(initialDraft.figures, catalog),
+  });
+  const markSaved = useDiscardPrompt(
+    form.formState.isDirty || notes !== initialDraft.notes || linkedCallIds !== initialDraft.linkedCallIds,
+  );
+
+  const saveDraft = useSingleFlight(
+    form.handleSubmit(async (figures) => {
+      const result = await saveDay(context, date, initialDraft, { figures, notes, linkedCallIds });
+      if (result.ok) {
+        context.adapters.haptics.playFeedback("success");
+        markSaved();
+        navigation.goBack();
+      } else if (result.reason === "dayLimit") {
+        showSnackbar({ message: describeDayLimit(translator, result) });
+      }
+    }),
+  );
+
+  function reloadFigures(): void {
+    const figures = getDayFigures(context.recordStore.getState(), date);
+    setInitialDraft((draft) => ({ ...draft, figures }));
+    form.reset(toDayFormValues(figures, catalog));
+  }
+
+  const requestClear = useSingleFlight(async () => {
+    context.adapters.haptics.playFeedback("warning");
+    const isConfirmed = await confirm({
+      title: t("dayEditor.clear.title"),
+      message: t("dayEditor.clear.message"),
+      confirmLabel: t("common.clear"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const result = await clearDay(context, date);
+    if (!result.ok) return;
+    reloadFigures();
+    showSnackbar({ message: t("dayEditor.clear.done"), undo: () => result.undo().finally(reloadFigures) });
+  });
+
+  return { form, notes, setNotes, linkedCallIds, setLinkedCallIds, saveDraft, requestClear };
+}

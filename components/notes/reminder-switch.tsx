@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useConfirm } from "@/components/ui/use-confirm";
+import { useServiceContext, useSetting } from "@/hooks/use-records";
+import { useReminderScheduler } from "@/hooks/use-reminders";
+import { useTranslator } from "@/hooks/use-translator";
+import type { CalendarNote } from "@/schemas/calendar-note";
+import type { LocalDate, LocalTime } from "@/schemas/primitives";
+import { updateDeviceState } from "@/services/settings";
+import { calculateFireAtMs, isReminderDelivered } from "@/utils/reminder-plan";
+
+interface ReminderSwitchProps {
+  date: LocalDate;
+  time: LocalTime | null;
+  storedNote: CalendarNote | undefined;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** Turns a note's reminder on, says when it will fire, and asks for what the system requires. */
+export function ReminderSwitch({ date, time, storedNote, isOn, onChange }: ReminderSwitchProps): ReactElement {
+  const { t, formatInstant } = useTranslator();
+  const context = useServiceContext();
+  const confirm = useConfirm();
+  const { requestPermission } = useReminderScheduler();
+  const [leadMinutes] = useSetting("reminderLeadMinutes");
+
+  function describeFireTime(): string {
+    if (time === null) return t("reminders.needsTime");
+    const now = context.adapters.clock.getNow();
+    if (storedNote && isReminderDelivered({ ...storedNote, date, time }, now)) return t("reminders.delivered");
+    const fireAtMs = calculateFireAtMs(date, time, leadMinutes, now);
+    return fireAtMs === undefined ? t("reminders.timePassed") : formatInstant(new Date(fireAtMs));
+  }
+
+  async function prepareSystem(): Promise<void> {
+    const { openExactAlarmSettings } = context.adapters.notifications;
+    const permission = await requestPermission();
+    if (
+      permission !== "granted" ||
+      !openExactAlarmSettings ||
+      context.recordStore.getState().device.isExactAlarmExplained
+    )
+      return;
+    const isConfirmed = await confirm({
+      title: t("reminders.exactAlarms.title"),
+      message: t("reminders.exactAlarms.message"),
+      confirmLabel: t("common.openSettings"),
+      cancelLabel: t("common.notNow"),
+    });
+    await updateDeviceState(context, { isExactAlarmExplained: true });
+    if (isConfirmed) await openExactAlarmSettings();
+  }
+
+  function handleChange(isNowOn: boolean): void {
+    onChange(isNowOn);
+    if (isNowOn) void prepareSystem();
+  }
+
+  return (
+    <SwitchRow
+      icon="bell-outline"
+      title={t("reminders.remindMe")}
+      subtitle={describeFireTime()}
+      disabled={time === null}
+      isOn={isOn}
+      onChange={handleChange}
+      testID="note-remind"
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/ui/list-row";
+import { Stepper } from "@/components/ui/stepper";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Placements } from "@/schemas/primitives";
+import type { Publication } from "@/schemas/publication";
+import { setPlacementCount } from "@/utils/placements";
+import { getPublicationTitle } from "@/utils/publication-text";
+
+import { PUBLICATION_ICONS } from "./publication-icons";
+
+interface PlacementRowProps {
+  publication: Publication;
+  placements: Placements;
+  subtitle?: string;
+  onChange: (placements: Placements) => void;
+}
+
+/** A publication with its count in `placements`. At 0, a tap anywhere on the row adds one. */
+export function PlacementRow({ publication, placements, subtitle, onChange }: PlacementRowProps): ReactElement {
+  const title = getPublicationTitle(useTranslator(), publication);
+  const count = placements[publication.id] ?? 0;
+  const setCount = (nextCount: number): void => onChange(setPlacementCount(placements, publication.id, nextCount));
+  const rowProps = {
+    title,
+    subtitle,
+    icon: PUBLICATION_ICONS[publication.kind],
+    testID: `placement-${publication.id}`,
+  };
+  return count === 0 ? (
+    <ListRow {...rowProps} iconColor="textSecondary" trailingIcon="plus" onPress={() => setCount(1)} />
+  ) : (
+    <ListRow {...rowProps}>
+      <Stepper label={title} count={count} onChange={setCount} testID={rowProps.testID} />
+    </ListRow>
+  );
+}

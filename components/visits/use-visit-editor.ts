@@ -1,0 +1,80 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { LocalDate } from "@/schemas/primitives";
+import type { CallRecord } from "@/schemas/records";
+import type { Visit } from "@/schemas/visit";
+import { addVisit, deleteVisit, updateVisit } from "@/services/visits";
+import type { SnackbarOptions } from "@/stores/snackbar-store";
+import { describeDayLimit } from "@/utils/day-text";
+import { isCountedByDefault } from "@/utils/visit-contribution";
+import { createVisitFormSchema, toVisitFormValues, toVisitInput, type VisitFormValues } from "@/utils/visit-form";
+
+export interface VisitEditor {
+  form: UseFormReturn<VisitFormValues>;
+  setDate: (date: LocalDate) => void;
+  setCountAsReturnVisit: (isCounted: boolean) => void;
+  saveVisit: () => void;
+  deleteStoredVisit: (visit: Visit) => void;
+}
+
+/** Holds the form of `visit`, or of a new visit to the call when it is undefined. */
+export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined): VisitEditor {
+  const translator = useTranslator();
+  const { t } = translator;
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+  const today = useToday();
+
+  const [initialValues] = useState(() => toVisitFormValues(callRecord, visit, today));
+  const [isCountChosen, setIsCountChosen] = useState(visit !== undefined);
+  const resolver = useMemo(() => zodResolver(createVisitFormSchema(t)), [t]);
+  const form = useForm({ resolver, defaultValues: initialValues });
+  const markSaved = useDiscardPrompt(form.formState.isDirty);
+
+  /** Until the user sets "Count as return visit", it follows the default for the chosen date. */
+  function setDate(date: LocalDate): void {
+    form.setValue("date", date, { shouldDirty: true });
+    if (!isCountChosen)
+      form.setValue("countAsReturnVisit", isCountedByDefault(context.recordStore.getState(), date, today));
+  }
+
+  function setCountAsReturnVisit(isCounted: boolean): void {
+    setIsCountChosen(true);
+    form.setValue("countAsReturnVisit", isCounted, { shouldDirty: true });
+  }
+
+  function closeEditor(snackbar: SnackbarOptions): void {
+    context.adapters.haptics.playFeedback("success");
+    showSnackbar(snackbar);
+    markSaved();
+    navigation.goBack();
+  }
+
+  const saveVisit = useSingleFlight(
+    form.handleSubmit(async (values) => {
+      const input = toVisitInput(values, initialValues);
+      const result = await (visit ? updateVisit(context, visit, input) : addVisit(context, callRecord.call.id, input));
+      if (result.ok) closeEditor({ message: t("visits.saved") });
+      else if (result.reason === "dayLimit") form.setError("root", { message: describeDayLimit(translator, result) });
+      else if (result.reason !== "writeFailed")
+        form.setError("root", { message: t(`visits.failure.${result.reason}`) });
+    }),
+  );
+
+  const deleteStoredVisit = useSingleFlight(async (storedVisit: Visit) => {
+    const result = await deleteVisit(context, storedVisit);
+    if (result.ok) closeEditor({ message: t("visits.deleted"), undo: result.undo });
+  });
+
+  return { form, setDate, setCountAsReturnVisit, saveVisit, deleteStoredVisit };
+}

@@ -1,0 +1,149 @@
+import type { ReactElement } from "react";
+import { Controller, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { PlacementsField } from "@/components/publications/placements-field";
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card, Divider, RuledPage } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { DateRow } from "@/components/ui/date-time-fields";
+import { Column, Row } from "@/components/ui/layout";
+import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { EditorHeader } from "@/components/ui/screen-headers";
+import { FormTextField } from "@/components/ui/text-field";
+import { SPACING } from "@/constants/theme";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { CallRecord } from "@/schemas/records";
+import { VISIT_OUTCOMES, type Visit, type VisitOutcome } from "@/schemas/visit";
+import { getCallTitle } from "@/utils/call-text";
+import { isNewestVisit, sortVisitsNewestFirst } from "@/utils/visit-dates";
+
+import { ContributionCard } from "./contribution-card";
+import { NextVisitField } from "./next-visit-field";
+import { useVisitEditor } from "./use-visit-editor";
+
+function OutcomePicker({
+  outcome,
+  onChange,
+}: {
+  outcome: VisitOutcome;
+  onChange: (outcome: VisitOutcome) => void;
+}): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <Row role="radiogroup" aria-label={t("visits.outcome.label")} isWrapping style={styles.outcomes}>
+      {VISIT_OUTCOMES.map((option) => (
+        <Column key={option} style={styles.outcome}>
+          <Chip
+            role="radio"
+            label={t(`visits.outcome.${option}`)}
+            isSelected={option === outcome}
+            onPress={() => onChange(option)}
+            testID={`outcome-${option}`}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit: Visit | undefined }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const today = useToday();
+  const editor = useVisitEditor(callRecord, visit);
+  const { control, formState } = editor.form;
+  const [date, outcome] = useWatch({ control, name: ["date", "outcome"] });
+  const otherVisits = callRecord.visits.filter(({ id }) => id !== visit?.id);
+  const previousNotes = visit ? undefined : sortVisitsNewestFirst(otherVisits).find(({ notes }) => notes !== "")?.notes;
+  const saveError = formState.errors.root?.message;
+
+  return (
+    <Screen
+      header={<EditorHeader title={visit ? t("visits.editTitle") : t("visits.add")} onSave={editor.saveVisit} />}
+      testID="visit-editor-screen"
+    >
+      {saveError !== undefined && (
+        <View style={styles.error}>
+          <Banner tone="error" message={saveError} />
+        </View>
+      )}
+      <ScreenScrollView>
+        <RuledPage style={styles.page}>
+          <Column>
+            <AppText role="heading" variant="heading">
+              {getCallTitle(translator, callRecord.call)}
+            </AppText>
+            {previousNotes !== undefined && (
+              <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
+                {t("visits.lastTime", { notes: previousNotes })}
+              </AppText>
+            )}
+          </Column>
+          <Column>
+            <Divider isAccent />
+            <DateRow
+              label={t("common.date")}
+              date={date}
+              maximumDate={today}
+              onChange={editor.setDate}
+              testID="visit-date"
+            />
+            <Controller
+              control={control}
+              name="outcome"
+              render={({ field }) => <OutcomePicker outcome={field.value} onChange={field.onChange} />}
+            />
+          </Column>
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t("notes.title")}
+            placeholder={t("visits.notesPlaceholder")}
+            multiline
+            testID="visit-notes-input"
+          />
+          <Controller
+            control={control}
+            name="placements"
+            render={({ field }) => (
+              <PlacementsField placements={field.value} earlierVisits={otherVisits} onChange={field.onChange} />
+            )}
+          />
+        </RuledPage>
+        {isNewestVisit(callRecord, visit?.id, { date, outcome }) && (
+          <Card style={styles.nextVisit}>
+            <Controller
+              control={control}
+              name="nextVisit"
+              render={({ field }) => (
+                <NextVisitField baseDate={date} nextVisit={field.value} onChange={field.onChange} />
+              )}
+            />
+          </Card>
+        )}
+        <ContributionCard editor={editor} visit={visit} />
+        {visit && (
+          <Button
+            label={t("visits.delete")}
+            icon="trash-can-outline"
+            variant="destructiveText"
+            onPress={() => editor.deleteStoredVisit(visit)}
+            testID="delete-visit-button"
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACING.sm },
+  error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  outcomes: { columnGap: SPACING.sm },
+  outcome: { flexGrow: 1, minWidth: "45%" },
+  nextVisit: { paddingBottom: SPACING.xs },
+});
