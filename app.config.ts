@@ -1,0 +1,82 @@
+// Lets Expo's config loader import the TypeScript modules below.
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { FONT_FAMILY, THEMES } from "./constants/theme";
+import { version } from "./package.json";
+import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
+import { withoutPushEntitlement } from "./plugins/without-push-entitlement";
+
+const APPLICATION_ID = "app.doorleaf";
+const { light, dark } = THEMES;
+
+const fontDefinitions = ["400Regular", "500Medium", "600SemiBold", "700Bold"].map((styleName) => ({
+  path: `./node_modules/@expo-google-fonts/inter/${styleName}/Inter_${styleName}.ttf`,
+  weight: Number.parseInt(styleName, 10),
+}));
+
+const config: ExpoConfig = {
+  name: "Doorleaf",
+  slug: "doorleaf",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  primaryColor: light.colors.accent,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: light.colors.accent,
+    },
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM", "android.permission.HIGH_SAMPLING_RATE_SENSORS"],
+    blockedPermissions: [
+      "android.permission.ACTIVITY_RECOGNITION",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
+  },
+  plugins: [
+    [
+      "expo-font",
+      {
+        ios: { fonts: fontDefinitions.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: FONT_FAMILY, fontDefinitions }] },
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/splash-light.png",
+        imageWidth: 180,
+        backgroundColor: light.colors.background,
+        dark: { image: "./assets/images/splash-dark.png", backgroundColor: dark.colors.background },
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: light.colors.accent }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Doorleaf uses your location to pin a call where you are and to show how far away your calls are.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-sensors", { motionPermission: false }],
+    ["expo-secure-store", { faceIDPermission: false }],
+  ],
+};
+
+// Mods run in reverse order of registration, so these run after the listed plugins.
+export default withoutPushEntitlement(withAsyncStorageSize(config));

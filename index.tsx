@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+
+import { AppRoot } from "@/app/app-root";
+import { createNativeAdapters } from "@/lib/native-adapters";
+import { NATIVE_VIEWS } from "@/lib/native-views";
+
+const adapters = createNativeAdapters();
+
+registerRootComponent(() => <AppRoot adapters={adapters} views={NATIVE_VIEWS} />);

@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type { Adapters } from "@/types/adapters";
+
+import { nativeAccelerometer } from "./accelerometer";
+import { nativeHaptics } from "./haptics";
+import { nativeLifecycle } from "./lifecycle";
+import { nativeLinking } from "./linking";
+import { nativeLocalization } from "./localization";
+import { nativeLocation } from "./location";
+import { createNativeNotifications } from "./notifications";
+import { createNativeSystemUi } from "./system-ui";
+
+/** Call this once, before the first render: it keeps the splash screen up and installs the notification handler. */
+export function createNativeAdapters(): Adapters {
+  return {
+    storage: AsyncStorage,
+    clock: { getNow: () => new Date() },
+    generateId: randomUUID,
+    lifecycle: nativeLifecycle,
+    localization: nativeLocalization,
+    systemUi: createNativeSystemUi(),
+    haptics: nativeHaptics,
+    accelerometer: nativeAccelerometer,
+    linking: nativeLinking,
+    notifications: createNativeNotifications(),
+    location: nativeLocation,
+  };
+}

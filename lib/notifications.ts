@@ -1,0 +1,67 @@
+import { applicationId } from "expo-application";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
+import * as ExpoNotifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { localDateSchema } from "@/schemas/primitives";
+import type { Notifications } from "@/types/adapters/notifications";
+
+import { toPermissionStatus } from "./permission-status";
+
+const CHANNEL_ID = "reminders";
+const ANDROID_12_API_LEVEL = 31;
+
+async function openExactAlarmSettings(): Promise<void> {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data: `package:${applicationId}` });
+}
+
+const subscribeToTaps: Notifications["subscribeToTaps"] = (listener) => {
+  function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
+    if (!response) return;
+    ExpoNotifications.clearLastNotificationResponse();
+    const date = localDateSchema.safeParse(response.notification.request.content.data?.date);
+    if (date.success) listener(date.data);
+  }
+  handleResponse(ExpoNotifications.getLastNotificationResponse());
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+};
+
+/** Local notifications only: the app never requests a push token. */
+export function createNativeNotifications(): Notifications {
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  });
+
+  return {
+    setChannelName: async (name) => {
+      if (Platform.OS !== "android") return;
+      await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name,
+        importance: ExpoNotifications.AndroidImportance.HIGH,
+      });
+    },
+    getPermission: () => ExpoNotifications.getPermissionsAsync().then(toPermissionStatus),
+    requestPermission: () => ExpoNotifications.requestPermissionsAsync().then(toPermissionStatus),
+    listPending: async () => {
+      const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier, content }) => ({
+        id: identifier,
+        title: content.title ?? "",
+        body: content.body ?? "",
+      }));
+    },
+    scheduleNotification: async ({ id, title, body, date, fireAtMs }) => {
+      await ExpoNotifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { date } },
+        trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: CHANNEL_ID },
+      });
+    },
+    cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
+    subscribeToTaps,
+    openExactAlarmSettings:
+      Platform.OS === "android" && Platform.Version >= ANDROID_12_API_LEVEL ? openExactAlarmSettings : null,
+  };
+}
