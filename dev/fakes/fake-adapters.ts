@@ -1,0 +1,41 @@
+import type { Adapters } from "@/types/adapters";
+
+import { createFakeAccelerometer, type FakeAccelerometer } from "./fake-accelerometer";
+import {
+  createFakeLifecycle,
+  createFakeLinking,
+  createFakeLocalization,
+  type FakeLifecycle,
+  type FakeLinking,
+  type FakeLocalization,
+} from "./fake-device";
+import { createFakeLocation, type FakeLocation } from "./fake-location";
+import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
+import type { InMemoryStorage } from "./in-memory-storage";
+
+/** The adapters of the preview, the tests and the benchmarks, with their controls. */
+export interface FakeAdapters extends Adapters {
+  storage: InMemoryStorage;
+  lifecycle: FakeLifecycle;
+  localization: FakeLocalization;
+  accelerometer: FakeAccelerometer;
+  linking: FakeLinking;
+  notifications: FakeNotifications;
+  location: FakeLocation;
+}
+
+export function createFakeAdapters({ clock, storage }: Pick<FakeAdapters, "clock" | "storage">): FakeAdapters {
+  return {
+    storage,
+    clock,
+    generateId: () => crypto.randomUUID(),
+    lifecycle: createFakeLifecycle(),
+    localization: createFakeLocalization(),
+    systemUi: { hideSplashScreen: () => {}, applyAppearance: () => {} },
+    haptics: { playFeedback: () => {} },
+    accelerometer: createFakeAccelerometer(),
+    linking: createFakeLinking(),
+    notifications: createFakeNotifications(clock),
+    location: createFakeLocation(),
+  };
+}

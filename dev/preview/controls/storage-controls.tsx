@@ -1,0 +1,27 @@
+import { clear } from "idb-keyval";
+import type { ReactElement } from "react";
+
+import { RECORD_SEEDS } from "../preview-adapters";
+import { CheckboxControl, ControlGroup, type ControlProps } from "./control-inputs";
+
+async function resetStorage(seedName: string): Promise<void> {
+  await clear();
+  location.search = `?seed=${seedName}`;
+}
+
+export function StorageControls({ adapters: { storage } }: ControlProps): ReactElement {
+  return (
+    <ControlGroup title="Storage">
+      <CheckboxControl
+        label="Fail every write"
+        isChecked={storage.shouldFailWrite(storage.writeCount)}
+        onChange={(isChecked) => (storage.shouldFailWrite = () => isChecked)}
+      />
+      {Object.keys(RECORD_SEEDS).map((seedName) => (
+        <button key={seedName} onClick={() => void resetStorage(seedName)}>
+          Reset to {seedName}
+        </button>
+      ))}
+    </ControlGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes/fake-adapters";
+import { createInMemoryStorage, type StorageWrite } from "@/dev/fakes/in-memory-storage";
+import { generateRecords } from "@/dev/sample-data/generated-records";
+import { createSampleRecords } from "@/dev/sample-data/sample-records";
+import { seedStorage } from "@/dev/sample-data/seed-storage";
+import type { Records } from "@/schemas/records";
+import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
+import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { delMany, entries, setMany } from "idb-keyval";
+
+import { getBrowserLocale } from "./browser-locale";
+
+export const RECORD_SEEDS: Record<string, (now: Date) => Records> = {
+  sample: createSampleRecords,
+  empty: () => EMPTY_RECORDS,
+  large: (now) => generateRecords("10y", now, 1),
+};
+
+/** A batch has either only writes or only removals. */
+function persistWrites(writes: readonly StorageWrite[]): Promise<void> {
+  return writes.some(([, value]) => value === null)
+    ? delMany(writes.map(([key]) => key))
+    : setMany(writes.map(([key, value]) => [key, value]));
+}
+
+/**
+ * Returns fake adapters on the browser's clock, locale and IndexedDB.
+ * `seed` selects the records that fill an empty storage, and `storage=unreadable` makes the load fail.
+ */
+export async function createPreviewAdapters(parameters: URLSearchParams): Promise<FakeAdapters> {
+  const seedName = parameters.get("seed") ?? "sample";
+  const createRecords = RECORD_SEEDS[seedName];
+  if (!createRecords)
+    throw new RangeError(`seed must be one of ${Object.keys(RECORD_SEEDS).join(", ")}, got ${seedName}`);
+
+  const storage = createInMemoryStorage({ entries: await entries<string, string>(), persistWrites });
+  await seedStorage(storage, () => createRecords(new Date()));
+  if (parameters.get("storage") === "unreadable") storage.unreadableKeys.add(MANIFEST_KEY);
+
+  const adapters = createFakeAdapters({ clock: { getNow: () => new Date() }, storage });
+  adapters.localization.deviceLocale = getBrowserLocale();
+  if (seedName !== "empty") {
+    adapters.notifications.permission.status = "granted";
+    adapters.location.permission.status = "granted";
+  }
+  document.addEventListener("visibilitychange", () => {
+    if (!document.hidden) adapters.lifecycle.enterForeground();
+  });
+  return adapters;
+}

@@ -1,0 +1,42 @@
+import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+
+import { DeviceControls } from "./controls/device-controls";
+import { LocationControls } from "./controls/location-controls";
+import { ReminderControls } from "./controls/reminder-controls";
+import { StorageControls } from "./controls/storage-controls";
+
+const POLL_INTERVAL_MS = 300;
+
+/** Shows the app in a phone-sized frame, beside controls for that frame's fake adapters. */
+export function Workbench(): ReactElement {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  // The fakes are mutable objects, so each poll stores a new wrapper to render their current state.
+  const [{ adapters }, setPollResult] = useState<{ adapters?: FakeAdapters }>({});
+
+  useEffect(() => {
+    const interval = setInterval(
+      () => setPollResult({ adapters: frameRef.current?.contentWindow?.doorleaf }),
+      POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(interval);
+  }, []);
+
+  return (
+    <main className="workbench">
+      <iframe ref={frameRef} title="Doorleaf" src={location.href} />
+      <aside>
+        <h1>Doorleaf preview</h1>
+        <p>These controls replace the parts of a phone that a browser lacks.</p>
+        {adapters && (
+          <div className="control-groups">
+            <DeviceControls adapters={adapters} />
+            <ReminderControls adapters={adapters} />
+            <LocationControls adapters={adapters} />
+            <StorageControls adapters={adapters} />
+          </div>
+        )}
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,141 @@
+import { BUILT_IN_PUBLICATIONS } from "@/constants/built-in-publications";
+import type { CalendarNote } from "@/schemas/calendar-note";
+import { PRIORITIES, type CallLink } from "@/schemas/call";
+import type { DayEntry } from "@/schemas/day-entry";
+import type { LocalDate } from "@/schemas/primitives";
+import type { CallRecord, MonthRecords, Records } from "@/schemas/records";
+import type { Visit } from "@/schemas/visit";
+import { getCallBucketIndex } from "@/utils/call-records";
+import { addFigures, ZERO_FIGURES } from "@/utils/day-figures";
+import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { getMonthKey, getYearKey, listDates, shiftDate, toLocalDate } from "@/utils/local-date";
+import { EMPTY_MONTH_RECORDS } from "@/utils/month-records";
+import { getLastVisitDate } from "@/utils/visit-dates";
+
+import { createSeededRandom, type SeededRandom } from "./random";
+
+export const DATASET_SIZES = {
+  "1y": { dayCount: 250, callCount: 100 },
+  "10y": { dayCount: 3650, callCount: 2000 },
+  "100y": { dayCount: 36_500, callCount: 20_000 },
+};
+export type DatasetName = keyof typeof DATASET_SIZES;
+
+const VISITS_PER_CALL = 5;
+const DAYS_PER_NOTE = 5;
+
+const GIVEN_NAMES =
+  "Ana Björn Chloé David Elif Farid Grace Hiro Inés Jamal Kwame Lucía Mei Noah Olga Pedro Ruth Søren Tariq Zoë".split(
+    " ",
+  );
+const FAMILY_NAMES =
+  "Abara Bianchi Costa Dubois Evans Fischer García Hansen Ito Jović Kim López Müller Novák O'Neil Patel Rossi Silva".split(
+    " ",
+  );
+const STREETS = [
+  "Alder Close",
+  "Beech Avenue",
+  "Church Street",
+  "Mill Road",
+  "Orchard Lane",
+  "Quarry Hill",
+  "Station Terrace",
+];
+const NOTE_WORDS =
+  "asked about family prayer future suffering kingdom brochure evening weekend daughter work garden question lesson hope read scripture friendly busy".split(
+    " ",
+  );
+const PLACEMENT_IDS = BUILT_IN_PUBLICATIONS.filter(({ kind }) => kind !== "video").map(({ id }) => id);
+
+interface MutableMonth extends MonthRecords {
+  dayEntries: Record<LocalDate, DayEntry>;
+  notes: CalendarNote[];
+  callLinks: CallLink[];
+}
+
+function drawText(random: SeededRandom, wordCount: number): string {
+  return Array.from({ length: wordCount }, () => random.drawItem(NOTE_WORDS)).join(" ");
+}
+
+function drawCallRecord(
+  random: SeededRandom,
+  pastDates: readonly LocalDate[],
+  plannedDates: readonly LocalDate[],
+  now: Date,
+): CallRecord {
+  const callId = random.drawId();
+  const visitDates = new Set<LocalDate>();
+  while (visitDates.size < VISITS_PER_CALL) visitDates.add(random.drawItem(pastDates));
+  const visits = [...visitDates].sort().map((date): Visit => {
+    const placements = { [random.drawItem(PLACEMENT_IDS)]: 1 };
+    const contribution = { placements, videos: 0, returnVisits: 1, studies: 0 };
+    return {
+      id: random.drawId(),
+      callId,
+      date,
+      outcome: "returnVisit",
+      notes: drawText(random, 8),
+      placements,
+      dayEntryDate: date,
+      contribution,
+    };
+  });
+  const call = {
+    id: callId,
+    name: `${random.drawItem(GIVEN_NAMES)} ${random.drawItem(FAMILY_NAMES)}`,
+    address: `${random.drawInteger(1, 240)} ${random.drawItem(STREETS)}`,
+    ...(random.drawInteger(0, 9) > 0 && random.drawTownCoordinates(0.03)),
+    priority: random.drawItem(PRIORITIES),
+    magazineRoute: random.drawInteger(0, 4) === 0,
+    notes: drawText(random, 12),
+    ...(random.drawInteger(0, 2) === 0 && { nextVisit: random.drawItem(plannedDates) }),
+    lastVisit: getLastVisitDate(visits),
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    deleted: false,
+  };
+  return { call, visits };
+}
+
+/** Returns consistent random records that end yesterday. It mutates its own shards, which is faster than the use cases. */
+export function generateRecords(datasetName: DatasetName, now: Date, seed: number): Records {
+  const { dayCount, callCount } = DATASET_SIZES[datasetName];
+  const random = createSeededRandom(seed);
+  const today = toLocalDate(now);
+  const updatedAt = now.toISOString();
+  const pastDates = listDates(shiftDate(today, -dayCount), dayCount);
+  const plannedDates = listDates(shiftDate(today, -10), 70);
+
+  const years: Record<string, Record<string, MutableMonth>> = {};
+  const getMonth = (date: LocalDate): MutableMonth =>
+    ((years[getYearKey(date)] ??= {})[getMonthKey(date)] ??= {
+      ...EMPTY_MONTH_RECORDS,
+      dayEntries: {},
+      notes: [],
+      callLinks: [],
+    });
+
+  pastDates.forEach((date, index) => {
+    getMonth(date).dayEntries[date] = {
+      id: date,
+      date,
+      ...ZERO_FIGURES,
+      minutes: 15 * random.drawInteger(2, 18),
+      updatedAt,
+    };
+    if (index % DAYS_PER_NOTE === 0)
+      getMonth(date).notes.push({ id: random.drawId(), date, text: drawText(random, 6), remind: false });
+  });
+
+  const callBuckets = EMPTY_RECORDS.callBuckets.map((): Record<string, CallRecord> => ({}));
+  for (let index = 0; index < callCount; index++) {
+    const callRecord = drawCallRecord(random, pastDates, plannedDates, now);
+    (callBuckets[getCallBucketIndex(callRecord.call.id)] ??= {})[callRecord.call.id] = callRecord;
+    for (const { date, callId, contribution = {} } of callRecord.visits) {
+      const { dayEntries, callLinks } = getMonth(date);
+      dayEntries[date] = { id: date, date, ...addFigures(dayEntries[date] ?? {}, contribution), updatedAt };
+      callLinks.push({ date, callId, isManual: false });
+    }
+  }
+  return { ...EMPTY_RECORDS, years, callBuckets };
+}

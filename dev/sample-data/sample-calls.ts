@@ -1,0 +1,141 @@
+import type { Call } from "@/schemas/call";
+import type { VisitOutcome } from "@/schemas/visit";
+
+export type SampleVisit = [daysAgo: number, outcome: VisitOutcome, notes?: string, publicationId?: string];
+
+export interface SampleCall
+  extends Pick<Call, "name" | "address" | "priority">, Partial<Pick<Call, "phoneNote" | "notes" | "magazineRoute">> {
+  /** Days from today. */
+  nextVisitOffset?: number;
+  isOffMap?: boolean;
+  /** Oldest first. */
+  visits: SampleVisit[];
+}
+
+/** Invented people. */
+export const SAMPLE_CALLS: SampleCall[] = [
+  {
+    name: "Nadia Haddad",
+    address: "7 Orchard Lane",
+    priority: "high",
+    phoneNote: "555-0142, after 3",
+    notes: "Nurse on early shifts. Use the side door.",
+    nextVisitOffset: 0,
+    visits: [
+      [33, "firstCall", "Recently lost her father.", "tract-prayers"],
+      [14, "returnVisit", "Agreed to try a lesson next week.", "book-enjoy-life"],
+      [12, "notAtHome"],
+      [7, "study", "Finished lesson 11. She asked why there are so many translations."],
+    ],
+  },
+  {
+    name: "Tomas Lindqvist",
+    address: "41 Alder Close",
+    priority: "high",
+    notes: "Teaches biology. Likes to see the evidence.",
+    nextVisitOffset: -2,
+    visits: [
+      [30, "firstCall", "Talked about design in nature.", "brochure-created"],
+      [9, "returnVisit", "Had read half the brochure. Next time: why is there suffering?", "video-why-study"],
+    ],
+  },
+  {
+    name: "Mrs Okafor",
+    address: "28 Mill Road",
+    priority: "medium",
+    magazineRoute: true,
+    notes: "Needs large print. Ring twice.",
+    nextVisitOffset: 0,
+    visits: [
+      [56, "firstCall", "", "magazine-awake"],
+      [28, "returnVisit", "Her granddaughter is visiting in spring.", "magazine-watchtower"],
+    ],
+  },
+  {
+    name: "Man with the beagle",
+    address: "3 Station Terrace",
+    priority: "medium",
+    nextVisitOffset: 2,
+    visits: [[5, "firstCall", "Walks the dog around ten.", "tract-kingdom"]],
+  },
+  {
+    name: "Bao Nguyen",
+    address: "16 Church Street",
+    priority: "low",
+    magazineRoute: true,
+    nextVisitOffset: 2,
+    visits: [
+      [47, "firstCall"],
+      [19, "returnVisit", "", "magazine-awake"],
+    ],
+  },
+  {
+    name: "Inés Carrasco",
+    address: "19 Beech Avenue",
+    priority: "high",
+    phoneNote: "555-0177",
+    notes: "Prefers Spanish. Two children at school.",
+    nextVisitOffset: 5,
+    visits: [
+      [23, "firstCall", "", "brochure-family"],
+      [16, "returnVisit", "Asked how to teach her children to pray.", "brochure-enjoy-life"],
+      [2, "study", "Lesson 2."],
+    ],
+  },
+  {
+    name: "Walter Brandt",
+    address: "2 Quarry Hill",
+    priority: "low",
+    magazineRoute: true,
+    nextVisitOffset: 6,
+    visits: [
+      [43, "firstCall"],
+      [15, "returnVisit", "Recovering from a knee operation.", "magazine-watchtower"],
+    ],
+  },
+  {
+    name: "Priya Raman",
+    address: "12 Alder Close",
+    priority: "medium",
+    nextVisitOffset: 9,
+    visits: [
+      [12, "firstCall", "", "tract-family"],
+      [5, "returnVisit", "Busy, but asked us to come back."],
+    ],
+  },
+  {
+    name: "Daniel Osei",
+    address: "22 Orchard Lane",
+    priority: "high",
+    nextVisitOffset: 13,
+    visits: [
+      [8, "firstCall", "Wonders why religions disagree.", "tract-religions"],
+      [1, "returnVisit", "Away next week.", "video-bible-study"],
+    ],
+  },
+  {
+    name: "Green gate past the well",
+    address: "",
+    priority: "medium",
+    nextVisitOffset: 16,
+    visits: [[19, "firstCall", "Elderly couple, very hospitable.", "tract-enjoy-life"]],
+  },
+  {
+    name: "Chloé Marchand",
+    address: "8 Mill Road",
+    priority: "low",
+    visits: [
+      [61, "firstCall", "", "tract-meeting"],
+      [40, "notAtHome"],
+      [26, "notAtHome"],
+    ],
+  },
+  {
+    name: "Sam from the market",
+    address: "",
+    priority: "medium",
+    phoneNote: "555-0119, text first",
+    isOffMap: true,
+    visits: [[16, "firstCall", "Runs the fruit stall on Saturdays.", "tract-contact-card"]],
+  },
+];
