@@ -1,0 +1,35 @@
+import { screen } from "@testing-library/react-native";
+
+import { createRecordsFixture } from "@/__tests__/support/fixtures";
+import { pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
+import { TODAY } from "@/__tests__/support/test-context";
+import { THEMES } from "@/constants/theme";
+import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
+
+test("opens the records when a failed load is retried", async () => {
+  const { adapters } = await renderApp({
+    records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
+    arrangeAdapters: ({ storage }) => storage.unreadableKeys.add(MANIFEST_KEY),
+  });
+  adapters.storage.unreadableKeys.clear();
+  await pressElements("retry-button");
+  expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:30");
+});
+
+test("restarts on Calendar after a render error", async () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  function ThrowingPicker() {
+    throw new Error("render failed");
+  }
+  await renderApp({ views: { DateTimePicker: ThrowingPicker } });
+  await pressElements("add-note-button");
+  await pressText("Restart Doorleaf");
+  expect(screen.getByTestId("calendar-screen")).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+test("applies the chosen appearance", async () => {
+  await renderApp();
+  await pressElements("tab-settings", "appearance-row", "option-dark");
+  expect(screen.getByTestId("settings-screen")).toHaveStyle({ backgroundColor: THEMES.dark.colors.background });
+});

@@ -1,0 +1,133 @@
+import { screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { TODAY } from "@/__tests__/support/test-context";
+
+const listDayCells = () => screen.getAllByTestId(/^day-cell-/);
+
+/** Returns a function that lists the test ids of the host elements rendered since this call. */
+function trackRenders(testIdPattern) {
+  const initialProps = new Map(screen.getAllByTestId(testIdPattern).map(({ props }) => [props.testID, props]));
+  return () =>
+    screen
+      .getAllByTestId(testIdPattern)
+      .filter(({ props }) => props !== initialProps.get(props.testID))
+      .map(({ props }) => props.testID);
+}
+
+test.each([
+  ["2026-02", "sunday", "2026-02-01", "2026-03-14"],
+  ["2027-01", "monday", "2026-12-28", "2027-02-07"],
+  ["2027-08", "monday", "2027-07-26", "2027-09-05"],
+])("shows six weeks for %s with %s first", async (month, weekStart, firstDate, lastDate) => {
+  await renderApp({ now: `${month}-10T12:00`, records: createRecordsFixture({ settings: { weekStart } }) });
+  const testIds = listDayCells().map(({ props }) => props.testID);
+  expect([new Set(testIds).size, testIds[0], testIds.at(-1)]).toEqual([
+    42,
+    `day-cell-${firstDate}`,
+    `day-cell-${lastDate}`,
+  ]);
+});
+
+test("totals only the named month", async () => {
+  await renderApp({
+    records: createRecordsFixture({ days: { "2026-12-31": { minutes: 60 }, "2027-01-01": { minutes: 45 } } }),
+  });
+  expect(screen.getByTestId("month-minutes")).toHaveTextContent("0:45");
+});
+
+test("reads a day's figures and note to a screen reader", async () => {
+  const days = { "2027-01-05": { minutes: 150, placements: { "other-tract": 1 } } };
+  await renderApp({ records: createRecordsFixture({ days, notes: [createNoteFixture({ date: "2027-01-05" })] }) });
+  expect(screen.getByLabelText("Tuesday, January 5, 2 hours 30 minutes, 1 placement, has a note")).toBeOnTheScreen();
+});
+
+test("marks a day that has only credit", async () => {
+  await renderApp({ records: createRecordsFixture({ days: { "2027-01-05": { creditMinutes: 240 } } }) });
+  expect(screen.getByTestId("day-cell-2027-01-05")).toHaveTextContent(/4:00/);
+});
+
+test("moves to the next month on a swipe to the left", async () => {
+  await renderApp();
+  await emitDeviceEvent(() =>
+    fireGestureHandler(getByGestureTestId("month-swipe"), [
+      { state: State.ACTIVE },
+      { state: State.END, translationX: -300 },
+    ]),
+  );
+  expect(screen.getByTestId("month-label")).toHaveTextContent("February 2027");
+});
+
+test("offers no time presets on a future day", async () => {
+  await renderApp();
+  await pressElements("day-cell-2027-01-22");
+  expect(screen.queryByTestId("day-preset-60")).toBeNull();
+});
+
+test("stops offering Undo after 5 seconds", async () => {
+  await renderApp();
+  await pressElements("day-preset-60");
+  expect(screen.getByTestId("undo-button")).toBeOnTheScreen();
+  await advanceTimers(5000);
+  expect(screen.queryByTestId("undo-button")).toBeNull();
+});
+
+test("selects the new today when the app returns on a later date", async () => {
+  const { adapters } = await renderApp();
+  adapters.clock.setNow("2027-02-01T07:00");
+  await emitDeviceEvent(adapters.lifecycle.enterForeground);
+  expect(screen.getByTestId("day-cell-2027-02-01")).toBeSelected();
+});
+
+test("lists an overdue call under today", async () => {
+  await renderApp({ records: createRecordsFixture({ calls: [createCallFixture({ nextVisit: "2027-01-19" })] }) });
+  expect(screen.getByTestId("due-calls")).toHaveTextContent(/Nadia Haddad.*2 days ago/);
+});
+
+test("renders two cells when a day is selected", async () => {
+  await renderApp();
+  const listRenderedIds = trackRenders(/^day-cell-/);
+  await pressElements("day-cell-2027-01-05");
+  expect(listRenderedIds()).toEqual(["day-cell-2027-01-05", `day-cell-${TODAY}`]);
+});
+
+describe("timer", () => {
+  test("renders only the elapsed time on a tick", async () => {
+    const { adapters } = await renderApp();
+    await pressElements("timer-start");
+    const listRenderedIds = trackRenders(/./);
+    adapters.clock.advanceMinutes(1);
+    await advanceTimers(1000);
+    expect(listRenderedIds()).toEqual(["timer-elapsed"]);
+  });
+
+  test.each(["0", "601"])("refuses to add %s minutes", async (text) => {
+    await renderApp();
+    await pressElements("timer-add");
+    await fillField("add-minutes-input", text);
+    await pressElements("add-minutes-submit");
+    expect(screen.getByText("Enter between 1 and 600 minutes.")).toBeOnTheScreen();
+  });
+
+  test("stores the corrected time of a long run", async () => {
+    const { adapters } = await renderApp();
+    await pressElements("timer-start");
+    adapters.clock.advanceMinutes(600);
+    await pressElements("timer-stop", "timer-correct");
+    await fillField(`timer-${TODAY}-hours-input`, "2");
+    await pressElements("timer-keep");
+    expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
+  });
+
+  test("does not offer to keep a run that overfills the day", async () => {
+    const { adapters } = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 1400 } } }) });
+    await pressElements("timer-start");
+    adapters.clock.advanceMinutes(60);
+    await pressElements("timer-stop");
+    expect(screen.getByText(/more than 24 hours/)).toBeOnTheScreen();
+    expect(screen.queryByTestId("timer-keep")).toBeNull();
+  });
+});

@@ -1,0 +1,59 @@
+import { screen } from "@testing-library/react-native";
+
+import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
+import { listActiveCalls } from "@/utils/call-records";
+
+async function openNewCall(arrangeLocation = () => {}) {
+  const { adapters, loadStoredRecords } = await renderApp({
+    arrangeAdapters: ({ location }) => arrangeLocation(location),
+  });
+  await pressElements("tab-calls", "new-call-button");
+  return { adapters, loadCalls: async () => listActiveCalls((await loadStoredRecords()).callBuckets) };
+}
+
+test("saves a call that has only coordinates", async () => {
+  const { loadCalls } = await openNewCall();
+  await pressElements("save-button");
+  expect(await loadCalls()).toMatchObject([{ name: "", address: "", ...SAMPLE_TOWN_CENTER }]);
+});
+
+test("requires a name, an address or coordinates", async () => {
+  await openNewCall();
+  await pressElements("remove-location-button", "save-button");
+  expect(screen.getByText("Enter a name or an address, or use your location.")).toBeOnTheScreen();
+});
+
+test("names the limit of an overlong name", async () => {
+  await openNewCall();
+  await fillField("call-name-input", "n".repeat(121));
+  await pressElements("save-button");
+  expect(screen.getByText("That's too long. The limit is 120 characters.")).toBeOnTheScreen();
+});
+
+test("does not treat the automatic position as an unsaved edit", async () => {
+  await openNewCall();
+  await pressElements("cancel-button");
+  expect(screen.getByTestId("calls-screen")).toBeOnTheScreen();
+});
+
+test("disables Use my location with an explanation when permission is denied", async () => {
+  await openNewCall((location) => (location.permission.promptResponse = "denied"));
+  expect(screen.getByTestId("use-location-button")).toBeDisabled();
+  expect(screen.getByTestId("location-banner")).toHaveTextContent(/doesn't have permission/);
+});
+
+test("attaches a position that arrives after Save", async () => {
+  const { adapters, loadCalls } = await openNewCall((location) => location.setPosition(null));
+  await fillField("call-name-input", "Green gate past the well");
+  await pressElements("save-button");
+  await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
+  expect(await loadCalls()).toMatchObject([{ name: "Green gate past the well", lat: 1, lng: 2 }]);
+});
+
+test("ignores a position that arrives after its request was cancelled", async () => {
+  const { adapters } = await openNewCall((location) => location.setPosition(null));
+  await pressElements("remove-location-button");
+  await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
+  expect(screen.queryByTestId("call-coordinates")).toBeNull();
+});

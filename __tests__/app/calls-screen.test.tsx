@@ -1,0 +1,85 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { advanceTimers, fillField, pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
+import { getCallBucketIndex, getCallRecord } from "@/utils/call-records";
+import { EMPTY_RECORDS } from "@/utils/empty-records";
+
+const calls = [
+  createCallFixture({ priority: "high", phoneNote: "010-5550-0142, after 6" }),
+  createCallFixture({ id: "call-2", name: "Tomas" }),
+];
+
+async function openCalls(records = createRecordsFixture({ calls })) {
+  const app = await renderApp({ records });
+  await pressElements("tab-calls");
+  return app;
+}
+
+test("shows the empty state without calls", async () => {
+  await openCalls(EMPTY_RECORDS);
+  expect(screen.getByText("No calls yet. Tap + to record interest.")).toBeOnTheScreen();
+});
+
+test("resets search and filter from the no-match state", async () => {
+  await openCalls();
+  await pressElements("priority-filter-high");
+  await fillField("call-search-input", "tomas");
+  await pressText("Show all calls");
+  expect(screen.getAllByTestId("call-row")).toHaveLength(2);
+});
+
+test("stores the sort order and the filter", async () => {
+  const { loadStoredRecords } = await openCalls();
+  await pressElements("priority-filter-high", "sort-button", "option-name");
+  expect((await loadStoredRecords()).settings).toMatchObject({
+    callSortOrder: "name",
+    callFilter: { priorities: ["high"] },
+  });
+});
+
+test("changes the priority from a long press", async () => {
+  const { loadStoredRecords } = await openCalls();
+  fireEvent(screen.getAllByTestId("call-row")[0], "longPress");
+  await pressElements("priority-option-low");
+  expect(getCallRecord(await loadStoredRecords(), CALL_ID).call.priority).toBe("low");
+});
+
+test("restores a deleted call on Undo", async () => {
+  await openCalls();
+  await pressElements("call-row", "delete-call-button");
+  expect(screen.getAllByTestId("call-row")).toHaveLength(1);
+  await pressElements("undo-button");
+  expect(screen.getAllByTestId("call-row")).toHaveLength(2);
+});
+
+test("purges a deleted call when Undo expires", async () => {
+  const { loadStoredRecords } = await openCalls();
+  await pressElements("call-row", "delete-call-button");
+  await advanceTimers(5000);
+  expect(getCallRecord(await loadStoredRecords(), CALL_ID)).toBeUndefined();
+});
+
+test("finishes an interrupted purge at launch", async () => {
+  const { loadStoredRecords } = await renderApp({
+    records: createRecordsFixture({ calls: [createCallFixture({ deleted: true })] }),
+  });
+  expect(getCallRecord(await loadStoredRecords(), CALL_ID)).toBeUndefined();
+});
+
+test("dials the number in a phone note", async () => {
+  const { adapters } = await openCalls();
+  await pressElements("call-row");
+  await pressText("010-5550-0142");
+  expect(adapters.linking.openedUrls).toEqual(["tel:01055500142"]);
+});
+
+test("mounts only the rows near the screen for 20,000 calls", async () => {
+  const callBuckets = EMPTY_RECORDS.callBuckets.map(() => ({}));
+  for (let index = 0; index < 20_000; index++) {
+    const id = `call-${index}`;
+    callBuckets[getCallBucketIndex(id)][id] = { call: createCallFixture({ id }), visits: [] };
+  }
+  await openCalls({ ...EMPTY_RECORDS, callBuckets });
+  expect(screen.getAllByTestId("call-row").length).toBeLessThan(40);
+});

@@ -1,0 +1,90 @@
+import { screen } from "@testing-library/react-native";
+
+import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { TODAY } from "@/__tests__/support/test-context";
+import { getDayFigures } from "@/utils/day-entries";
+
+const CLEAR_PROMPT = "Clear all activities for this day?";
+
+async function openEditor(fixture = {}) {
+  const app = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 150 } }, ...fixture }) });
+  await pressElements("edit-day-button");
+  return { ...app, loadFigures: async () => getDayFigures(await app.loadStoredRecords(), TODAY) };
+}
+
+test("shows the cause and saves nothing for invalid input", async () => {
+  const { loadFigures } = await openEditor();
+  await fillField("hours-input", "24");
+  await pressElements("save-button");
+  expect(screen.getByText("A day can't have more than 24 hours.")).toBeOnTheScreen();
+  expect((await loadFigures()).minutes).toBe(150);
+});
+
+test("leaves without a prompt when nothing changed", async () => {
+  await openEditor();
+  await pressElements("cancel-button");
+  expect(screen.getByTestId("calendar-screen")).toBeOnTheScreen();
+});
+
+test("keeps the draft when the discard prompt is declined", async () => {
+  await openEditor();
+  await pressElements("tract-increment", "cancel-button", "confirm-cancel");
+  expect(screen.getByTestId("tract-input")).toHaveDisplayValue("1");
+});
+
+test("saves the same time again after the day was cleared", async () => {
+  const { loadFigures } = await openEditor();
+  await pressElements("clear-day-button", "confirm-accept");
+  await fillField("hours-input", "2");
+  await fillField("minutes-input", "30");
+  await pressElements("save-button");
+  expect((await loadFigures()).minutes).toBe(150);
+});
+
+test("refills the form when clearing is undone", async () => {
+  await openEditor();
+  await pressElements("clear-day-button", "confirm-accept", "undo-button");
+  expect(screen.getByTestId("hours-input")).toHaveDisplayValue("2");
+});
+
+test.each([true, false])("prompts on a shake only when the setting is on: %s", async (isShakeToClearEnabled) => {
+  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled } });
+  await emitDeviceEvent(adapters.accelerometer.simulateShake);
+  expect(screen.queryByText(CLEAR_PROMPT) !== null).toBe(isShakeToClearEnabled);
+});
+
+test("ignores a shake after the editor is closed", async () => {
+  const { adapters } = await openEditor();
+  await pressElements("cancel-button");
+  await emitDeviceEvent(adapters.accelerometer.simulateShake);
+  expect(screen.queryByText(CLEAR_PROMPT)).toBeNull();
+});
+
+test("stores a placement under its chosen title", async () => {
+  const { loadFigures } = await openEditor();
+  await pressElements("book-increment", "choose-titles-button", "placement-book-bible", "picker-done", "save-button");
+  expect((await loadFigures()).placements).toEqual({ "other-book": 1, "book-bible": 1 });
+});
+
+test("shows a linked call on Calendar", async () => {
+  await openEditor({ calls: [createCallFixture()] });
+  await pressElements("link-call-button", "call-picker-row", "save-button");
+  expect(screen.getByTestId("day-linked-calls")).toHaveTextContent(/Nadia Haddad/);
+});
+
+test("keeps the input when a failed write is not retried", async () => {
+  const { adapters } = await openEditor();
+  adapters.storage.shouldFailWrite = () => true;
+  await pressElements("tract-increment", "save-button", "confirm-cancel");
+  expect(screen.getByTestId("tract-input")).toHaveDisplayValue("1");
+});
+
+test("finishes the save when a failed write is retried", async () => {
+  const { adapters } = await openEditor();
+  adapters.storage.shouldFailWrite = () => true;
+  await pressElements("tract-increment", "save-button");
+  adapters.storage.shouldFailWrite = () => false;
+  await pressElements("confirm-accept");
+  expect(screen.getByTestId("month-placements")).toHaveTextContent("1");
+});

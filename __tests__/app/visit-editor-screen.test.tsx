@@ -1,0 +1,80 @@
+import { screen } from "@testing-library/react-native";
+
+import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { fillField, pickDateTime, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { TODAY } from "@/__tests__/support/test-context";
+import { getPublicationCatalog } from "@/utils/publication-catalog";
+
+async function openCall(fixture = {}) {
+  await renderApp({ records: createRecordsFixture({ calls: [createCallFixture()], ...fixture }) });
+  await pressElements("tab-calls", "call-row");
+}
+
+test.each([
+  [TODAY, true],
+  ["2027-01-05", true],
+  ["2027-01-06", false],
+])("defaults Count as return visit on %s to %s", async (date, isChecked) => {
+  await openCall({ days: { "2027-01-05": { minutes: 60 } } });
+  await pressElements("add-visit-button");
+  await pickDateTime("visit-date", `${date}T12:00`);
+  expect(screen.getByRole("switch", { checked: isChecked })).toBeOnTheScreen();
+});
+
+test("says what the visit will add", async () => {
+  await openCall();
+  await pressElements(
+    "add-visit-button",
+    "outcome-study",
+    "add-placement-button",
+    "placement-book-bible",
+    "picker-done",
+  );
+  expect(screen.getByText("1 placement · 1 return visit · 1 study")).toBeOnTheScreen();
+});
+
+test("names the count that would pass 999", async () => {
+  await openCall({ days: { [TODAY]: { returnVisits: 999 } } });
+  await pressElements("add-visit-button", "save-button");
+  expect(screen.getByText("Return visits on Jan 21 can't be more than 999.")).toBeOnTheScreen();
+});
+
+test("lists a recent title first and marks that the person has it", async () => {
+  await openCall({ visits: [{ placements: { "tract-prayers": 1 } }] });
+  await pressElements("add-visit-button", "add-placement-button");
+  expect(screen.getByTestId("placement-picker")).toHaveTextContent(
+    /Recent.*Is Anyone Listening to Our Prayers\?Already has this.*Books/,
+  );
+});
+
+test("adds a title without losing the half-written visit", async () => {
+  await openCall();
+  await pressElements("add-visit-button");
+  await fillField("visit-notes-input", "Asked about prayer");
+  await pressElements("add-placement-button", "picker-new-title");
+  await fillField("publication-title-input", "Sample Study Guide");
+  await pressElements("publication-save", "picker-done", "save-button");
+  expect(screen.getByTestId("visit-row")).toHaveTextContent(/Asked about prayer.*Sample Study Guide/);
+});
+
+test("keeps a hidden title in the history and out of the picker", async () => {
+  const hiddenBook = { ...getPublicationCatalog([]).get("book-bible"), hidden: true };
+  await openCall({ publications: [hiddenBook], visits: [{ placements: { "book-bible": 1 } }] });
+  expect(screen.getByText(hiddenBook.title)).toBeOnTheScreen();
+  await pressElements("add-visit-button", "add-placement-button");
+  expect(screen.queryByText(hiddenBook.title)).toBeNull();
+});
+
+test("records Not at home in one tap, with Undo", async () => {
+  await openCall();
+  await pressElements("not-at-home-button");
+  expect(screen.getByTestId("visit-row")).toHaveTextContent(/Not at home/);
+  await pressElements("undo-button");
+  expect(screen.queryByTestId("visit-row")).toBeNull();
+});
+
+test("deletes a visit from its editor", async () => {
+  await openCall({ visits: [{}] });
+  await pressElements("visit-row", "delete-visit-button");
+  expect(screen.getByText(/No visits yet/)).toBeOnTheScreen();
+});

@@ -1,0 +1,27 @@
+import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+const BUILD_TIMEOUT_MS = 15 * 60_000;
+
+function listBundledSources(platform) {
+  const bundleDirectory = path.join("dist/native/_expo/static/js", platform);
+  const sourceMapName = readdirSync(bundleDirectory).find((fileName) => fileName.endsWith(".hbc.map"));
+  return JSON.parse(readFileSync(path.join(bundleDirectory, sourceMapName), "utf8")).sources;
+}
+
+beforeAll(() => {
+  const env = { ...process.env, NODE_ENV: "production", JEST_WORKER_ID: undefined };
+  execFileSync("npm", ["run", "build:native"], { env, stdio: "pipe" });
+}, BUILD_TIMEOUT_MS);
+
+describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
+  test("contains the native adapters", () => {
+    expect(listBundledSources(platform)).toContain("/lib/native-adapters.ts");
+  });
+
+  test("contains no development or browser code", () => {
+    const forbiddenPattern = /^\/(dev|server|scripts|__tests__)\/|node_modules\/(react-native-web|react-dom|leaflet)\//;
+    expect(listBundledSources(platform).filter((source) => forbiddenPattern.test(source))).toEqual([]);
+  });
+});

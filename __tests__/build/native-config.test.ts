@@ -1,0 +1,51 @@
+import { execFileSync } from "node:child_process";
+
+let android;
+let ios;
+
+beforeAll(() => {
+  const output = execFileSync("npm", ["run", "--silent", "expo", "--", "config", "--type", "introspect", "--json"], {
+    encoding: "utf8",
+  });
+  ({ android, ios } = JSON.parse(output)._internal.modResults);
+});
+
+test("requests only the Android permissions that the app needs", () => {
+  const permissions = android.manifest.manifest["uses-permission"]
+    .map(({ $ }) => $)
+    .filter((attributes) => attributes["tools:node"] !== "remove");
+  expect(permissions.map((attributes) => attributes["android:name"].replace("android.permission.", "")).sort()).toEqual(
+    [
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "HIGH_SAMPLING_RATE_SENSORS",
+      "INTERNET",
+      "SCHEDULE_EXACT_ALARM",
+      "VIBRATE",
+    ],
+  );
+});
+
+test("keeps the records out of Android's cloud backup", () => {
+  expect(android.manifest.manifest.application[0].$["android:allowBackup"]).toBe("false");
+});
+
+test("raises AsyncStorage's size on Android", () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: "property",
+    key: "AsyncStorage_db_size_in_MB",
+    value: "256",
+  });
+});
+
+test("describes only the iOS permissions that the app needs", () => {
+  // expo-dev-client adds the local network description, and its build phase removes it from a release.
+  const usageKeys = Object.keys(ios.infoPlist).filter(
+    (key) => key.endsWith("UsageDescription") && key !== "NSLocalNetworkUsageDescription",
+  );
+  expect(usageKeys).toEqual(["NSLocationWhenInUseUsageDescription"]);
+});
+
+test("has no push entitlement", () => {
+  expect(ios.entitlements).not.toHaveProperty("aps-environment");
+});

@@ -1,0 +1,65 @@
+import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { createTestContext, getStoredFigures, TODAY } from "@/__tests__/support/test-context";
+import { attachLateCoordinates, createCall, deleteCall, purgeDeletedCalls } from "@/services/calls";
+import { getCallRecord, listActiveCalls } from "@/utils/call-records";
+import { getMonthRecords } from "@/utils/month-records";
+
+const records = createRecordsFixture({
+  calls: [createCallFixture(), createCallFixture({ id: "call-2", lat: 1, lng: 2 })],
+  visits: [{ outcome: "study" }],
+});
+
+const getRecord = (context, callId = CALL_ID) => getCallRecord(context.recordStore.getState(), callId);
+
+test("records the first call together with a new call", async () => {
+  const context = await createTestContext();
+  const input = {
+    name: "Ana",
+    address: "",
+    priority: "high",
+    magazineRoute: false,
+    notes: "",
+    nextVisit: "2027-01-28",
+  };
+  const { callId } = await createCall(context, input, { "tract-prayers": 1 });
+  expect(getRecord(context, callId)).toMatchObject({
+    call: { ...input, lastVisit: TODAY },
+    visits: [{ outcome: "firstCall", date: TODAY }],
+  });
+  expect(getStoredFigures(context)).toMatchObject({ placements: { "tract-prayers": 1 }, returnVisits: 0 });
+});
+
+test.each([
+  [CALL_ID, { lat: 5, lng: 6 }],
+  ["call-2", { lat: 1, lng: 2 }],
+])("attaches a late position only to a call without coordinates: %s", async (callId, expectedCoordinates) => {
+  const context = await createTestContext({ records });
+  await attachLateCoordinates(context, callId, { lat: 5, lng: 6 });
+  expect(getRecord(context, callId).call).toMatchObject(expectedCoordinates);
+});
+
+test("omits a deleted call from the active calls", async () => {
+  const context = await createTestContext({ records });
+  await deleteCall(context, CALL_ID);
+  expect(listActiveCalls(context.recordStore.getState().callBuckets).map(({ id }) => id)).toEqual(["call-2"]);
+});
+
+test("purges a call with its links and leaves the month's figures", async () => {
+  const context = await createTestContext({ records });
+  await deleteCall(context, CALL_ID);
+  await purgeDeletedCalls(context);
+  expect(getRecord(context)).toBeUndefined();
+  expect(getMonthRecords(context.recordStore.getState(), "2027-01")).toEqual({
+    ...getMonthRecords(records, "2027-01"),
+    callLinks: [],
+  });
+});
+
+test("can undo one deletion after another call is purged", async () => {
+  const context = await createTestContext({ records });
+  await deleteCall(context, "call-2");
+  const { undo } = await deleteCall(context, CALL_ID);
+  await purgeDeletedCalls(context, "call-2");
+  await undo();
+  expect(getRecord(context)).toMatchObject({ call: { deleted: false }, visits: [{ outcome: "study" }] });
+});

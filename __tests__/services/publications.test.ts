@@ -1,0 +1,55 @@
+import { createCallFixture, createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { createTestContext, TODAY } from "@/__tests__/support/test-context";
+import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
+import { getPublicationCatalog } from "@/utils/publication-catalog";
+
+const publication = createPublicationFixture();
+
+const createLibraryContext = (fixture = {}) =>
+  createTestContext({ records: createRecordsFixture({ publications: [publication], ...fixture }) });
+const listStoredPublications = (context) => context.recordStore.getState().publications;
+
+test.each(["sample  study guide", "ENJOY LIFE FOREVER!"])("refuses the duplicate title %j", async (title) => {
+  const result = await saveCustomPublication(await createLibraryContext(), { ...publication, id: "custom-2", title });
+  expect(result).toMatchObject({ reason: "duplicateTitle" });
+});
+
+test("accepts the same title under another kind", async () => {
+  expect(
+    await saveCustomPublication(await createLibraryContext(), { ...publication, id: "custom-2", kind: "video" }),
+  ).toMatchObject({ ok: true });
+});
+
+test("renames a publication to another spelling of its own title", async () => {
+  const context = await createLibraryContext();
+  await saveCustomPublication(context, { ...publication, title: "Sample study guide" });
+  expect(listStoredPublications(context)).toEqual([{ ...publication, title: "Sample study guide" }]);
+});
+
+test("deletes an unused publication", async () => {
+  const context = await createLibraryContext();
+  await deletePublication(context, publication);
+  expect(listStoredPublications(context)).toEqual([]);
+});
+
+test.each([
+  ["a day", publication, { days: { [TODAY]: { placements: { [publication.id]: 1 } } } }],
+  [
+    "a visit",
+    { ...publication, kind: "video" },
+    { calls: [createCallFixture()], visits: [{ placements: { [publication.id]: 1 } }] },
+  ],
+])("hides a publication that %s uses", async (_source, usedPublication, fixture) => {
+  const context = await createLibraryContext({ ...fixture, publications: [usedPublication] });
+  await deletePublication(context, usedPublication);
+  expect(listStoredPublications(context)).toEqual([{ ...usedPublication, hidden: true }]);
+});
+
+test("stores a built-in publication only while it is hidden", async () => {
+  const context = await createTestContext();
+  const builtIn = getPublicationCatalog([]).get("book-bible");
+  await setPublicationHidden(context, builtIn, true);
+  expect(listStoredPublications(context)).toEqual([{ ...builtIn, hidden: true }]);
+  await setPublicationHidden(context, builtIn, false);
+  expect(listStoredPublications(context)).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
+import { ZERO_FIGURES } from "@/utils/day-figures";
+import { createDayFormSchema, toDayFormValues } from "@/utils/day-form";
+import { getPublicationCatalog } from "@/utils/publication-catalog";
+
+const catalog = getPublicationCatalog([]);
+
+function parseForm({ time = {}, counts = {}, placements = {} }) {
+  const values = toDayFormValues({ ...ZERO_FIGURES, placements }, catalog);
+  return createDayFormSchema(ENGLISH_TRANSLATOR.t, catalog).safeParse({
+    ...values,
+    time: { ...values.time, ...time },
+    counts: { ...values.counts, ...counts },
+  });
+}
+
+test.each([
+  [{ hours: "2", minutes: "30" }, 150],
+  [{ minutes: "90" }, 90],
+  [{ hours: " 24 " }, 1440],
+  [{}, 0],
+])("parses the time %j as %i minutes", (time, expectedMinutes) => {
+  expect(parseForm({ time }).data.minutes).toBe(expectedMinutes);
+});
+
+test.each([
+  [{ time: { hours: "24", minutes: "1" } }, "A day can't have more than 24 hours."],
+  [{ time: { hours: "9".repeat(400) } }, "A day can't have more than 24 hours."],
+  [{ time: { hours: "1.5" } }, "Use a whole number, in digits only."],
+  [{ time: { minutes: "-1" } }, "This can't be negative."],
+  [{ counts: { tract: "1000" } }, "A count can't be more than 999."],
+  [{ counts: { studies: "-1" } }, "This can't be negative."],
+  [{ counts: { videos: "1e2" } }, "Use a whole number, in digits only."],
+])("rejects invalid input %# with its cause", (input, expectedMessage) => {
+  expect(parseForm(input).error.issues[0].message).toBe(expectedMessage);
+});
+
+test.each([
+  ["4", { "tract-prayers": 2, "other-tract": 2 }],
+  ["2", { "tract-prayers": 2 }],
+  ["1", { "tract-prayers": 1 }],
+  ["0", {}],
+])("changes the kind's Other item first when the counter is set to %s", (tractCount, expectedPlacements) => {
+  const placements = { "tract-prayers": 2, "other-tract": 1 };
+  expect(parseForm({ placements, counts: { tract: tractCount } }).data.placements).toEqual(expectedPlacements);
+});

@@ -1,0 +1,49 @@
+import { expect, test } from "./support/app-page";
+
+async function addCall(app, name, ...optionIds) {
+  await app.tapElements("tab-calls", "new-call-button");
+  await app.fillField("call-name-input", name);
+  await app.tapElements(...optionIds, "save-button");
+}
+
+test("acceptance 6: a new call's row has its priority badge and route icon", async ({ app }) => {
+  await app.openApp();
+  await addCall(app, "Ana Costa", "priority-option-high", "magazine-route-switch");
+  await expect(app.getElement("call-row")).toContainText(/Ana Costa.*High/);
+  await expect(app.getElement("route-icon")).toBeVisible();
+});
+
+test("acceptance 7: the High filter shows one of three calls", async ({ app }) => {
+  await app.openApp();
+  await addCall(app, "Ana", "priority-option-high");
+  await addCall(app, "Ben");
+  await addCall(app, "Cleo", "priority-option-low");
+  await expect(app.getElement("call-row")).toHaveCount(3);
+  await app.tapElements("priority-filter-high");
+  await expect(app.getElement("call-row")).toHaveText([/Ana/]);
+});
+
+test("acceptance 8: a custom book appears in the placement picker under Books", async ({ app }) => {
+  await app.openApp();
+  await app.tapElements("tab-settings", "library-link", "new-publication-button");
+  await app.fillField("publication-title-input", "Sample Study Guide");
+  await app.tapElements("publication-save", "back-button");
+  await addCall(app, "Ana");
+  await app.tapElements("call-row", "add-visit-button", "add-placement-button");
+  await expect(app.getElement("placement-picker")).toContainText(/Books.*Sample Study Guide.*Brochures/);
+});
+
+test("a due visit is recorded in two taps from Calendar", async ({ app }) => {
+  await app.openApp({ seed: "sample" });
+  await expect(app.getElement("day-summary")).toContainText("1 return visit");
+  await app.tapElements("due-visit-button", "save-button");
+  await expect(app.getElement("day-summary")).toContainText("2 return visits");
+});
+
+test("a call is deleted from its swipe actions", async ({ app }) => {
+  await app.openApp();
+  await addCall(app, "Ana");
+  await app.swipeElement("call-row", -220);
+  await app.tapElements("call-action-delete");
+  await expect(app.getText("No calls yet. Tap + to record interest.")).toBeVisible();
+});

@@ -1,0 +1,24 @@
+import { test } from "../support/app-page";
+import { captureScreen } from "../support/screenshot";
+
+test("settings", async ({ app }) => {
+  await app.openApp({ seed: "sample" });
+  await app.tapElements("tab-settings");
+  await captureScreen(app, "settings");
+  await app.tapElements("lead-time-row");
+  await captureScreen(app, "settings-lead-time");
+});
+
+test("publication library", async ({ app }) => {
+  await app.openApp();
+  await app.tapElements("tab-settings", "library-link");
+  await captureScreen(app, "library");
+  await app.tapElements("publication-visibility", "new-publication-button", "publication-save");
+  await captureScreen(app, "library-new-invalid");
+  await app.fillField("publication-title-input", "Sample Study Guide");
+  await app.tapElements("publication-save", "publication-actions");
+  await captureScreen(app, "library-actions");
+  await app.tapElements("sheet-close");
+  await app.fillField("library-search", "zebra");
+  await captureScreen(app, "library-no-match");
+});

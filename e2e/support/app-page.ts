@@ -1,0 +1,108 @@
+import { expect, test as baseTest, type Page } from "@playwright/test";
+
+/** Thursday, 21 January 2027, 9:41 in the configured time zone. */
+const DEFAULT_NOW = "2027-01-21T09:41:00-08:00";
+const SWIPE_STEP_COUNT = 8;
+const SWIPE_RELEASE_DELAY_MS = 150;
+
+/** Drives the preview by test id, with touch input. */
+export class AppPage {
+  constructor(readonly page: Page) {}
+
+  async openApp({ seed = "empty", now = DEFAULT_NOW, ...parameters }: Record<string, string> = {}) {
+    await this.page.clock.setSystemTime(new Date(now));
+    await this.page.goto(`/?${new URLSearchParams({ seed, ...parameters })}`);
+    await this.waitForLaunch();
+  }
+
+  /** Ends the page's process and starts the app again on the same storage. */
+  async restartApp() {
+    await this.page.reload();
+    await this.waitForLaunch();
+  }
+
+  async waitForLaunch() {
+    await expect(this.page.getByTestId(/^(calendar-screen|load-failure)$/)).toBeAttached({ timeout: 60_000 });
+  }
+
+  /** Returns the visible elements with `testId`. */
+  getElement(testId: string) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  /** Taps the first visible element of each test id, in order. */
+  async tapElements(...testIds: string[]) {
+    for (const testId of testIds) await this.getElement(testId).first().tap();
+  }
+
+  fillField(testId: string, text: string) {
+    return this.getElement(testId).fill(text);
+  }
+
+  async doubleTapElement(testId: string) {
+    const { session, center } = await this.prepareTouch(testId);
+    const timestamp = Date.now() / 1000;
+    for (const offsetSeconds of [0, 0.15]) {
+      await session.send("Input.dispatchTouchEvent", {
+        type: "touchStart",
+        touchPoints: [center],
+        timestamp: timestamp + offsetSeconds,
+      });
+      await session.send("Input.dispatchTouchEvent", {
+        type: "touchEnd",
+        touchPoints: [],
+        timestamp: timestamp + offsetSeconds + 0.04,
+      });
+    }
+  }
+
+  /** Holds a finger on `testId` until a sheet opens. */
+  async longPressElement(testId: string) {
+    const { session, center } = await this.prepareTouch(testId);
+    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [center] });
+    await expect(this.page.getByRole("dialog")).toBeVisible();
+    await session.send("Input.dispatchTouchEvent", { type: "touchCancel", touchPoints: [] });
+  }
+
+  /** Drags a finger across the centre of `testId`. */
+  async swipeElement(testId: string, deltaX: number, deltaY = 0) {
+    const { session, center } = await this.prepareTouch(testId);
+    const getTouchPoints = (fraction: number) => [
+      { x: center.x + deltaX * (fraction - 0.5), y: center.y + deltaY * fraction },
+    ];
+    await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: getTouchPoints(0) });
+    for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
+      await session.send("Input.dispatchTouchEvent", {
+        type: "touchMove",
+        touchPoints: getTouchPoints(step / SWIPE_STEP_COUNT),
+      });
+    }
+    // A finger that leaves while moving starts a fling, and Chromium uses the next tap only to stop it.
+    await this.page.waitForTimeout(SWIPE_RELEASE_DELAY_MS);
+    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  private async prepareTouch(testId: string) {
+    const element = this.getElement(testId).first();
+    await element.scrollIntoViewIfNeeded();
+    const box = await element.boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    return { session, center: { x: box.x + box.width / 2, y: box.y + box.height / 2 } };
+  }
+}
+
+/** A test with an `app` fixture, which fails on any uncaught error in the page. */
+export const test = baseTest.extend<{ app: AppPage }>({
+  app: async ({ page }, runTest) => {
+    const pageErrors: Error[] = [];
+    page.on("pageerror", (error) => pageErrors.push(error));
+    await runTest(new AppPage(page));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,50 @@
+import { defineConfig, type Project } from "@playwright/test";
+
+import { findChromium } from "./scripts/find-chromium";
+
+const STATIC_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+/** The address of a preview that is already running, such as that of `npm run dev`. By default `dist/preview` is served. */
+const runningPreviewUrl = process.env.PREVIEW_URL;
+
+const SCREENSHOT_VARIANTS: Record<string, Project["use"]> = {
+  light: {},
+  dark: { colorScheme: "dark" },
+  narrow: { viewport: { width: 320, height: 568 } },
+  "large-text": {},
+  french: { locale: "fr-FR" },
+};
+
+export default defineConfig({
+  outputDir: "dist/test-results",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    baseURL: runningPreviewUrl ?? `http://127.0.0.1:${STATIC_PREVIEW_PORT}`,
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: "en-US",
+    timezoneId: "America/Los_Angeles",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
+      name: `screenshots-${variant}`,
+      testDir: "e2e/screenshots",
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" as const }, ...options },
+    })),
+  ],
+  webServer: runningPreviewUrl
+    ? undefined
+    : {
+        command: `sirv dist/preview --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}`,
+        port: STATIC_PREVIEW_PORT,
+      },
+});
