@@ -4,12 +4,14 @@ import { randomUUID } from "expo-crypto";
 import type { Adapters } from "@/types/adapters";
 
 import { nativeAccelerometer } from "./accelerometer";
+import { nativeFiles } from "./files";
 import { nativeHaptics } from "./haptics";
 import { nativeLifecycle } from "./lifecycle";
 import { nativeLinking } from "./linking";
 import { nativeLocalization } from "./localization";
 import { nativeLocation } from "./location";
 import { createNativeNotifications } from "./notifications";
+import { nativeMail, nativeSharing } from "./sharing";
 import { createNativeSystemUi } from "./system-ui";
 
 /** Call this once, before the first render: it keeps the splash screen up and installs the notification handler. */
@@ -26,5 +28,8 @@ export function createNativeAdapters(): Adapters {
     linking: nativeLinking,
     notifications: createNativeNotifications(),
     location: nativeLocation,
+    files: nativeFiles,
+    sharing: nativeSharing,
+    mail: nativeMail,
   };
 }

@@ -9,8 +9,10 @@ import {
   type FakeLinking,
   type FakeLocalization,
 } from "./fake-device";
+import { createFakeFiles, type FakeFiles } from "./fake-files";
 import { createFakeLocation, type FakeLocation } from "./fake-location";
 import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
+import { createFakeMail, createFakeSharing, type FakeMail, type FakeSharing } from "./fake-sharing";
 import type { InMemoryStorage } from "./in-memory-storage";
 
 /** The adapters of the preview, the tests and the benchmarks, with their controls. */
@@ -22,6 +24,9 @@ export interface FakeAdapters extends Adapters {
   linking: FakeLinking;
   notifications: FakeNotifications;
   location: FakeLocation;
+  files: FakeFiles;
+  sharing: FakeSharing;
+  mail: FakeMail;
 }
 
 export function createFakeAdapters({ clock, storage }: Pick<FakeAdapters, "clock" | "storage">): FakeAdapters {
@@ -37,5 +42,8 @@ export function createFakeAdapters({ clock, storage }: Pick<FakeAdapters, "clock
     linking: createFakeLinking(),
     notifications: createFakeNotifications(clock),
     location: createFakeLocation(),
+    files: createFakeFiles(),
+    sharing: createFakeSharing(),
+    mail: createFakeMail(),
   };
 }

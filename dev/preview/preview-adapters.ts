@@ -8,6 +8,7 @@ import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 import { delMany, entries, setMany } from "idb-keyval";
 
+import { pickBrowserFile } from "./browser-file-picker";
 import { getBrowserLocale } from "./browser-locale";
 
 export const RECORD_SEEDS: Record<string, (now: Date) => Records> = {
@@ -39,6 +40,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
 
   const adapters = createFakeAdapters({ clock: { getNow: () => new Date() }, storage });
   adapters.localization.deviceLocale = getBrowserLocale();
+  adapters.files.pickFile = () => pickBrowserFile(adapters.files);
   if (seedName !== "empty") {
     adapters.notifications.permission.status = "granted";
     adapters.location.permission.status = "granted";

@@ -2,8 +2,10 @@ import type { ComponentType } from "react";
 
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization, SystemUi } from "./device";
+import type { Files } from "./files";
 import type { Location } from "./location";
 import type { Notifications } from "./notifications";
+import type { Mail, Sharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
 /** Every effect of the app. An entry point creates these and passes them to `AppRoot`. */
@@ -19,6 +21,9 @@ export interface Adapters {
   linking: Linking;
   notifications: Notifications;
   location: Location;
+  files: Files;
+  sharing: Sharing;
+  mail: Mail;
 }
 
 /** The native views, passed to `AppRoot` beside the adapters. */

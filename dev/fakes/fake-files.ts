@@ -1,0 +1,45 @@
+import type { Files, PickedFile } from "@/types/adapters/files";
+
+const TEMPORARY_DIRECTORY_URI = "file:///cache/";
+
+export interface FakeFiles extends Files {
+  readonly contentsByUri: Map<string, Uint8Array>;
+  /** What `pickFile` resolves to. */
+  nextPickedFile: PickedFile | null;
+  /** Stores a file outside the temporary directory, as another app would. */
+  addFile: (name: string, content: string | Uint8Array) => PickedFile;
+}
+
+export function createFakeFiles(): FakeFiles {
+  const contentsByUri = new Map<string, Uint8Array>();
+
+  function storeContent(uri: string, content: string | Uint8Array): string {
+    contentsByUri.set(uri, typeof content === "string" ? new TextEncoder().encode(content) : content);
+    return uri;
+  }
+
+  function getContent(uri: string): Uint8Array {
+    const content = contentsByUri.get(uri);
+    if (!content) throw new Error(`file ${uri} does not exist`);
+    return content;
+  }
+
+  const files: FakeFiles = {
+    contentsByUri,
+    nextPickedFile: null,
+    addFile: (name, content) => ({ name, uri: storeContent(`file:///downloads/${encodeURIComponent(name)}`, content) }),
+    pickFile: async () => files.nextPickedFile,
+    getSizeBytes: async (uri) => getContent(uri).length,
+    readBytes: async (uri) => getContent(uri),
+    writeTemporaryFile: async (fileName, content) => {
+      if (/[/\\]/.test(fileName)) throw new Error(`fileName must not contain a path, got ${fileName}`);
+      return storeContent(TEMPORARY_DIRECTORY_URI + encodeURIComponent(fileName), content);
+    },
+    deleteTemporaryFiles: async () => {
+      for (const uri of contentsByUri.keys()) {
+        if (uri.startsWith(TEMPORARY_DIRECTORY_URI)) contentsByUri.delete(uri);
+      }
+    },
+  };
+  return files;
+}

@@ -1,0 +1,37 @@
+import type { Mail, MailDraft, SharedFile, SharedText, Sharing } from "@/types/adapters/sharing";
+
+export interface FakeSharing extends Sharing {
+  readonly sharedFiles: SharedFile[];
+  readonly sharedTexts: SharedText[];
+}
+
+export function createFakeSharing(): FakeSharing {
+  const sharedFiles: SharedFile[] = [];
+  const sharedTexts: SharedText[] = [];
+  return {
+    sharedFiles,
+    sharedTexts,
+    shareFile: async (file) => {
+      if (!file.uri.startsWith("file://")) throw new Error(`uri must have the file scheme, got ${file.uri}`);
+      sharedFiles.push(file);
+    },
+    shareText: async (text) => void sharedTexts.push(text),
+  };
+}
+
+export interface FakeMail extends Mail {
+  readonly drafts: MailDraft[];
+  hasAccount: boolean;
+}
+
+export function createFakeMail(): FakeMail {
+  const mail: FakeMail = {
+    drafts: [],
+    hasAccount: true,
+    composeMail: async (draft) => {
+      if (!mail.hasAccount) throw new Error("no mail account is configured");
+      mail.drafts.push(draft);
+    },
+  };
+  return mail;
+}

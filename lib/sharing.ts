@@ -1,0 +1,18 @@
+import { composeAsync } from "expo-mail-composer";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import type { Mail, Sharing } from "@/types/adapters/sharing";
+
+export const nativeSharing: Sharing = {
+  shareFile: ({ uri, mimeType, dialogTitle }) => shareAsync(uri, { mimeType, dialogTitle }),
+  shareText: async ({ subject, body }) => {
+    await Share.share({ title: subject, message: body }, { subject });
+  },
+};
+
+export const nativeMail: Mail = {
+  composeMail: async ({ recipients, subject, body, attachmentUris }) => {
+    await composeAsync({ recipients, subject, body, attachments: attachmentUris });
+  },
+};

@@ -1,0 +1,16 @@
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
+
+export interface Files {
+  /** Opens the system's document picker for any file type. Resolves to null when the user cancels. */
+  pickFile: () => Promise<PickedFile | null>;
+  /** Rejects when `uri` cannot be read. */
+  getSizeBytes: (uri: string) => Promise<number>;
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  /** Writes `fileName`, which must not contain a path, to the temporary directory and returns its `file://` URI. */
+  writeTemporaryFile: (fileName: string, content: string | Uint8Array) => Promise<string>;
+  /** Deletes what `writeTemporaryFile` wrote and what `pickFile` copied. */
+  deleteTemporaryFiles: () => Promise<void>;
+}

@@ -1,0 +1,27 @@
+export interface SharedFile {
+  /** A `file://` URI. */
+  uri: string;
+  mimeType: string;
+  dialogTitle: string;
+}
+
+export interface SharedText {
+  subject: string;
+  body: string;
+}
+
+/** The system's share sheet. A cancelled share resolves like a completed one. */
+export interface Sharing {
+  shareFile: (file: SharedFile) => Promise<void>;
+  shareText: (text: SharedText) => Promise<void>;
+}
+
+export interface MailDraft extends SharedText {
+  recipients: string[];
+  attachmentUris: string[];
+}
+
+export interface Mail {
+  /** Rejects when the phone has no mail account or app. Resolving does not mean that the message was sent. */
+  composeMail: (draft: MailDraft) => Promise<void>;
+}
