@@ -2,6 +2,7 @@ import type { CalendarNote } from "./calendar-note";
 import type { Call, CallLink } from "./call";
 import type { DayEntry } from "./day-entry";
 import type { DeviceState } from "./device-state";
+import type { MonthlyReport } from "./monthly-report";
 import type { LocalDate, MonthKey } from "./primitives";
 import type { Publication } from "./publication";
 import type { Settings } from "./settings";
@@ -17,6 +18,7 @@ export interface MonthRecords {
   readonly notes: readonly CalendarNote[];
   readonly callLinks: readonly CallLink[];
   readonly studiedCalls: readonly StudiedCall[];
+  readonly report?: MonthlyReport;
 }
 
 /** A call with its visits, in insertion order. */

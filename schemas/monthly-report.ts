@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import { countSchema, timestampSchema } from "./primitives";
+
+export const MAX_REPORT_COMMENTS_LENGTH = 500;
+
+export const monthKeySchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+
+const commentsSchema = z.string().max(MAX_REPORT_COMMENTS_LENGTH);
+
+/** What the congregation receives for one month. Only a pioneer's figures have `hours` and `creditMinutes`. */
+const handInFiguresSchema = z.object({
+  hasParticipated: z.boolean(),
+  bibleStudies: z.int().min(0),
+  hours: z.int().min(0).optional(),
+  creditMinutes: z.int().min(0).optional(),
+  comments: commentsSchema,
+});
+export type HandInFigures = z.infer<typeof handInFiguresSchema>;
+
+/** The part of a month's report that cannot be derived from its day entries. */
+export const monthlyReportSchema = z.object({
+  month: monthKeySchema,
+  /** Overrides the derived value. */
+  hasParticipated: z.boolean().optional(),
+  /** Overrides the derived value. */
+  bibleStudies: countSchema.optional(),
+  comments: commentsSchema,
+  /** When the user marked the report as sent, and its figures at that time. */
+  submission: z.object({ sentAt: timestampSchema, figures: handInFiguresSchema }).optional(),
+});
+export type MonthlyReport = z.infer<typeof monthlyReportSchema>;
