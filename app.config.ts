@@ -3,6 +3,7 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
+import { parseBuildSettings, type EmbeddedSettings } from "./config/build-settings";
 import { FONT_FAMILY, THEMES } from "./constants/theme";
 import { version } from "./package.json";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
@@ -10,6 +11,7 @@ import { withoutPushEntitlement } from "./plugins/without-push-entitlement";
 
 const APPLICATION_ID = "app.doorleaf";
 const { light, dark } = THEMES;
+const { API_URL, GOOGLE_MAPS_ANDROID_API_KEY } = parseBuildSettings(process.env);
 
 const fontDefinitions = ["400Regular", "500Medium", "600SemiBold", "700Bold"].map((styleName) => ({
   path: `./node_modules/@expo-google-fonts/inter/${styleName}/Inter_${styleName}.ttf`,
@@ -25,6 +27,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
   primaryColor: light.colors.accent,
+  extra: { apiUrl: API_URL, hasMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) } satisfies EmbeddedSettings,
   ios: {
     bundleIdentifier: APPLICATION_ID,
   },
@@ -73,6 +76,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
     ["expo-sensors", { motionPermission: false }],
     ["expo-secure-store", { faceIDPermission: false }],
   ],

@@ -1,21 +1,25 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 
+import type { EmbeddedSettings } from "@/config/build-settings";
 import type { Adapters } from "@/types/adapters";
 
 import { nativeAccelerometer } from "./accelerometer";
 import { nativeFiles } from "./files";
 import { nativeHaptics } from "./haptics";
+import { createHttpClient } from "./http-client";
 import { nativeLifecycle } from "./lifecycle";
 import { nativeLinking } from "./linking";
 import { nativeLocalization } from "./localization";
 import { nativeLocation } from "./location";
 import { createNativeNotifications } from "./notifications";
+import { createPlacesApi } from "./places-api";
 import { nativeMail, nativeSharing } from "./sharing";
 import { createNativeSystemUi } from "./system-ui";
 
 /** Call this once, before the first render: it keeps the splash screen up and installs the notification handler. */
-export function createNativeAdapters(): Adapters {
+export function createNativeAdapters({ apiUrl }: EmbeddedSettings): Adapters {
+  const httpClient = createHttpClient(apiUrl);
   return {
     storage: AsyncStorage,
     clock: { getNow: () => new Date() },
@@ -28,6 +32,7 @@ export function createNativeAdapters(): Adapters {
     linking: nativeLinking,
     notifications: createNativeNotifications(),
     location: nativeLocation,
+    placesApi: createPlacesApi(httpClient),
     files: nativeFiles,
     sharing: nativeSharing,
     mail: nativeMail,

@@ -15,6 +15,7 @@ export const settingsSchema = z.object({
   weekStart: z.enum(WEEK_STARTS).default("system"),
   isShakeToClearEnabled: z.boolean().default(true),
   reminderLeadMinutes: dayMinutesSchema.default(30),
+  addressLookup: z.enum(["unasked", "on", "off"]).default("unasked"),
   callSortOrder: z.enum(CALL_SORT_ORDERS).default("nextVisit"),
   callFilter: callFilterSchema.prefault({}),
 });

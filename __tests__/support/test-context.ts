@@ -10,10 +10,10 @@ export const TODAY = "2027-01-21";
 export const NOW = `${TODAY}T09:41:00`;
 
 /** Returns a service context on fake adapters whose storage holds `records`. */
-export async function createTestContext({ records = EMPTY_RECORDS, now = NOW, platform = "android" } = {}) {
+export async function createTestContext({ records = EMPTY_RECORDS, now = NOW, platform = "android", httpClient } = {}) {
   const storage = createInMemoryStorage({ platform });
   await seedStorage(storage, () => records);
-  return openServiceContext(createFakeAdapters({ clock: createFakeClock(now), storage }));
+  return openServiceContext(createFakeAdapters({ clock: createFakeClock(now), storage, httpClient }));
 }
 
 /** Returns the context that a relaunch gives. */

@@ -1,3 +1,6 @@
+import type { AxiosInstance } from "axios";
+
+import { createPlacesApi } from "@/lib/places-api";
 import type { Adapters } from "@/types/adapters";
 
 import { createFakeAccelerometer, type FakeAccelerometer } from "./fake-accelerometer";
@@ -11,6 +14,7 @@ import {
 } from "./fake-device";
 import { createFakeFiles, type FakeFiles } from "./fake-files";
 import { createFakeLocation, type FakeLocation } from "./fake-location";
+import { createDisconnectedHttpClient, createFakeNetwork, type FakeNetwork } from "./fake-network";
 import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
 import { createFakeMail, createFakeSharing, type FakeMail, type FakeSharing } from "./fake-sharing";
 import type { InMemoryStorage } from "./in-memory-storage";
@@ -24,12 +28,21 @@ export interface FakeAdapters extends Adapters {
   linking: FakeLinking;
   notifications: FakeNotifications;
   location: FakeLocation;
+  network: FakeNetwork;
   files: FakeFiles;
   sharing: FakeSharing;
   mail: FakeMail;
 }
 
-export function createFakeAdapters({ clock, storage }: Pick<FakeAdapters, "clock" | "storage">): FakeAdapters {
+interface FakeAdapterOptions extends Pick<FakeAdapters, "clock" | "storage"> {
+  httpClient?: AxiosInstance;
+}
+
+export function createFakeAdapters({
+  clock,
+  storage,
+  httpClient = createDisconnectedHttpClient(),
+}: FakeAdapterOptions): FakeAdapters {
   return {
     storage,
     clock,
@@ -42,6 +55,8 @@ export function createFakeAdapters({ clock, storage }: Pick<FakeAdapters, "clock
     linking: createFakeLinking(),
     notifications: createFakeNotifications(clock),
     location: createFakeLocation(),
+    network: createFakeNetwork(httpClient),
+    placesApi: createPlacesApi(httpClient),
     files: createFakeFiles(),
     sharing: createFakeSharing(),
     mail: createFakeMail(),

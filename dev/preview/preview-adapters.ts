@@ -1,8 +1,10 @@
+import { getDevApiUrl } from "@/dev/api-url";
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes/fake-adapters";
 import { createInMemoryStorage, type StorageWrite } from "@/dev/fakes/in-memory-storage";
 import { generateRecords } from "@/dev/sample-data/generated-records";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
+import { createHttpClient } from "@/lib/http-client";
 import type { Records } from "@/schemas/records";
 import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
@@ -16,6 +18,11 @@ export const RECORD_SEEDS: Record<string, (now: Date) => Records> = {
   empty: () => EMPTY_RECORDS,
   large: (now) => generateRecords("10y", now, 1),
 };
+
+/** Returns the `api` parameter, or the address of the development API. */
+export function getPreviewApiUrl(parameters: URLSearchParams): string {
+  return parameters.get("api") ?? getDevApiUrl(location.hostname);
+}
 
 /** A batch has either only writes or only removals. */
 function persistWrites(writes: readonly StorageWrite[]): Promise<void> {
@@ -38,7 +45,8 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
   await seedStorage(storage, () => createRecords(new Date()));
   if (parameters.get("storage") === "unreadable") storage.unreadableKeys.add(MANIFEST_KEY);
 
-  const adapters = createFakeAdapters({ clock: { getNow: () => new Date() }, storage });
+  const httpClient = createHttpClient(getPreviewApiUrl(parameters));
+  const adapters = createFakeAdapters({ clock: { getNow: () => new Date() }, storage, httpClient });
   adapters.localization.deviceLocale = getBrowserLocale();
   adapters.files.pickFile = () => pickBrowserFile(adapters.files);
   if (seedName !== "empty") {

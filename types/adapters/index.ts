@@ -5,6 +5,7 @@ import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization
 import type { Files } from "./files";
 import type { Location } from "./location";
 import type { Notifications } from "./notifications";
+import type { PlacesApi } from "./places-api";
 import type { Mail, Sharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
@@ -21,6 +22,7 @@ export interface Adapters {
   linking: Linking;
   notifications: Notifications;
   location: Location;
+  placesApi: PlacesApi;
   files: Files;
   sharing: Sharing;
   mail: Mail;
