@@ -6,10 +6,21 @@ import type { Files } from "@/types/adapters/files";
 const OUTGOING_DIRECTORY_NAME = "outgoing";
 /** Where expo-document-picker copies a picked file. */
 const PICKER_DIRECTORY_NAME = "DocumentPicker";
+/** Where iOS copies a file that is opened with the app. */
+const INBOX_DIRECTORY_NAME = "Inbox";
 
 /** Turns the result or exception of a synchronous file operation into a promise. */
 function runAsync<Value>(operation: () => Value): Promise<Value> {
   return Promise.resolve().then(operation);
+}
+
+function listTemporaryEntries(): (File | Directory)[] {
+  const directories = [
+    new Directory(Paths.cache, OUTGOING_DIRECTORY_NAME),
+    new Directory(Paths.cache, PICKER_DIRECTORY_NAME),
+    new Directory(Paths.document, INBOX_DIRECTORY_NAME),
+  ];
+  return directories.filter((directory) => directory.exists).flatMap((directory) => directory.list());
 }
 
 export const nativeFiles: Files = {
@@ -19,11 +30,12 @@ export const nativeFiles: Files = {
   },
   getSizeBytes: (uri) =>
     runAsync(() => {
-      const file = new File(uri);
-      if (!file.exists) throw new Error(`file ${uri} does not exist or is unreadable`);
-      return file.size;
+      // Despite its declared type, `size` is null when the native call fails.
+      const { exists, size } = new File(uri);
+      if (!exists || size === null) throw new Error(`file ${uri} does not exist or is unreadable`);
+      return size;
     }),
-  readBytes: (uri) => new File(uri).bytes(),
+  readBytes: async (uri) => new File(uri).bytes(),
   writeTemporaryFile: (fileName, content) =>
     runAsync(() => {
       const file = new File(Paths.cache, OUTGOING_DIRECTORY_NAME, fileName);
@@ -31,11 +43,12 @@ export const nativeFiles: Files = {
       file.write(content);
       return file.uri;
     }),
-  deleteTemporaryFiles: () =>
+  deleteTemporaryFiles: (excludedUri) =>
     runAsync(() => {
-      for (const directoryName of [OUTGOING_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-        const directory = new Directory(Paths.cache, directoryName);
-        if (directory.exists) directory.delete();
+      // iOS spells one path both with and without `/private`, so names are compared instead of URIs.
+      const excludedName = excludedUri && new File(excludedUri).name;
+      for (const entry of listTemporaryEntries()) {
+        if (entry.name !== excludedName) entry.delete();
       }
     }),
 };

@@ -1,10 +1,11 @@
 import { composeAsync } from "expo-mail-composer";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 
 import type { Mail, Sharing } from "@/types/adapters/sharing";
 
 export const nativeSharing: Sharing = {
+  supportsBluetooth: Platform.OS === "android",
   shareFile: ({ uri, mimeType, dialogTitle }) => shareAsync(uri, { mimeType, dialogTitle }),
   shareText: async ({ subject, body }) => {
     await Share.share({ title: subject, message: body }, { subject });

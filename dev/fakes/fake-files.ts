@@ -1,4 +1,6 @@
-import type { Files, PickedFile } from "@/types/adapters/files";
+import type { Files, IncomingFiles, PickedFile } from "@/types/adapters/files";
+
+import { createEventSource } from "./event-source";
 
 const TEMPORARY_DIRECTORY_URI = "file:///cache/";
 
@@ -8,6 +10,10 @@ export interface FakeFiles extends Files {
   nextPickedFile: PickedFile | null;
   /** Stores a file outside the temporary directory, as another app would. */
   addFile: (name: string, content: string | Uint8Array) => PickedFile;
+}
+
+export function getFileName(uri: string): string {
+  return decodeURIComponent(uri.slice(uri.lastIndexOf("/") + 1));
 }
 
 export function createFakeFiles(): FakeFiles {
@@ -35,11 +41,33 @@ export function createFakeFiles(): FakeFiles {
       if (/[/\\]/.test(fileName)) throw new Error(`fileName must not contain a path, got ${fileName}`);
       return storeContent(TEMPORARY_DIRECTORY_URI + encodeURIComponent(fileName), content);
     },
-    deleteTemporaryFiles: async () => {
+    deleteTemporaryFiles: async (excludedUri) => {
       for (const uri of contentsByUri.keys()) {
-        if (uri.startsWith(TEMPORARY_DIRECTORY_URI)) contentsByUri.delete(uri);
+        if (uri.startsWith(TEMPORARY_DIRECTORY_URI) && uri !== excludedUri) contentsByUri.delete(uri);
       }
     },
   };
   return files;
+}
+
+export interface FakeIncomingFiles extends IncomingFiles {
+  /** The file that the app is launched with. */
+  launchUri: string | undefined;
+  /** Opens `uri` with the running app. */
+  openFile: (uri: string) => void;
+}
+
+export function createFakeIncomingFiles(): FakeIncomingFiles {
+  const { subscribe, emit } = createEventSource<string>();
+  const incomingFiles: FakeIncomingFiles = {
+    launchUri: undefined,
+    openFile: emit,
+    subscribeToUris: subscribe,
+    consumeLaunchUri: () => {
+      const { launchUri } = incomingFiles;
+      incomingFiles.launchUri = undefined;
+      return launchUri;
+    },
+  };
+  return incomingFiles;
 }

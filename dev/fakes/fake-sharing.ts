@@ -11,6 +11,7 @@ export function createFakeSharing(): FakeSharing {
   return {
     sharedFiles,
     sharedTexts,
+    supportsBluetooth: true,
     shareFile: async (file) => {
       if (!file.uri.startsWith("file://")) throw new Error(`uri must have the file scheme, got ${file.uri}`);
       sharedFiles.push(file);

@@ -1,3 +1,5 @@
+import type { Unsubscribe } from "./device";
+
 export interface PickedFile {
   uri: string;
   name: string;
@@ -11,6 +13,13 @@ export interface Files {
   readBytes: (uri: string) => Promise<Uint8Array>;
   /** Writes `fileName`, which must not contain a path, to the temporary directory and returns its `file://` URI. */
   writeTemporaryFile: (fileName: string, content: string | Uint8Array) => Promise<string>;
-  /** Deletes what `writeTemporaryFile` wrote and what `pickFile` copied. */
-  deleteTemporaryFiles: () => Promise<void>;
+  /** Deletes what `writeTemporaryFile` wrote and the copies of picked and incoming files, except `excludedUri`. */
+  deleteTemporaryFiles: (excludedUri?: string) => Promise<void>;
+}
+
+/** The files that the user opens with this app from another app. */
+export interface IncomingFiles {
+  /** Returns the URI of a file opened before `subscribeToUris` was called, only once. */
+  consumeLaunchUri: () => string | undefined;
+  subscribeToUris: (listener: (uri: string) => void) => Unsubscribe;
 }

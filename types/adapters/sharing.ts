@@ -12,6 +12,8 @@ export interface SharedText {
 
 /** The system's share sheet. A cancelled share resolves like a completed one. */
 export interface Sharing {
+  /** Whether the share sheet lists Bluetooth. Only Android's does. */
+  supportsBluetooth: boolean;
   shareFile: (file: SharedFile) => Promise<void>;
   shareText: (text: SharedText) => Promise<void>;
 }

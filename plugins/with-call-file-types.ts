@@ -1,0 +1,37 @@
+import type { ConfigPlugin } from "expo/config-plugins";
+
+/** Bluetooth delivers a call file as text, and some mail and chat apps give a JSON attachment no specific type. */
+const ANDROID_MIME_TYPES = ["application/json", "text/plain", "application/octet-stream"];
+const IOS_CONTENT_TYPES = ["public.json", "public.plain-text"];
+
+/** Lists the app under "Open with" for call files. */
+export const withCallFileTypes: ConfigPlugin = (config) => ({
+  ...config,
+  android: {
+    ...config.android,
+    intentFilters: [
+      ...(config.android?.intentFilters ?? []),
+      {
+        action: "VIEW",
+        category: ["DEFAULT"],
+        data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: "content", mimeType })),
+      },
+    ],
+  },
+  ios: {
+    ...config.ios,
+    infoPlist: {
+      ...config.ios?.infoPlist,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: "Doorleaf call",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: IOS_CONTENT_TYPES,
+        },
+      ],
+      // iOS then passes a copy inside the app's sandbox, which needs no security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
+  },
+});
