@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { CALL_SORT_ORDERS, callFilterSchema } from "./call-list-view";
 import { dayMinutesSchema } from "./primitives";
+import { reportSettingsSchema } from "./report-settings";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export const WEEK_STARTS = ["system", "sunday", "monday"] as const;
@@ -10,6 +11,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 /** The user's preferences. They are part of a backup. */
 export const settingsSchema = z.object({
+  ...reportSettingsSchema.shape,
   appearance: z.enum(APPEARANCES).default("system"),
   language: z.enum(["system", ...LANGUAGES]).default("system"),
   weekStart: z.enum(WEEK_STARTS).default("system"),
