@@ -7,6 +7,7 @@ import { parseBuildSettings, type EmbeddedSettings } from "./config/build-settin
 import { FONT_FAMILY, THEMES } from "./constants/theme";
 import { version } from "./package.json";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
+import { withCallFileTypes } from "./plugins/with-call-file-types";
 import { withoutPushEntitlement } from "./plugins/without-push-entitlement";
 
 const APPLICATION_ID = "app.doorleaf";
@@ -83,4 +84,4 @@ const config: ExpoConfig = {
 };
 
 // Mods run in reverse order of registration, so these run after the listed plugins.
-export default withoutPushEntitlement(withAsyncStorageSize(config));
+export default withoutPushEntitlement(withAsyncStorageSize(withCallFileTypes(config)));

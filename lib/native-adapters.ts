@@ -8,6 +8,7 @@ import { nativeAccelerometer } from "./accelerometer";
 import { nativeFiles } from "./files";
 import { nativeHaptics } from "./haptics";
 import { createHttpClient } from "./http-client";
+import { nativeIncomingFiles } from "./incoming-files";
 import { nativeLifecycle } from "./lifecycle";
 import { nativeLinking } from "./linking";
 import { nativeLocalization } from "./localization";
@@ -34,6 +35,7 @@ export function createNativeAdapters({ apiUrl }: EmbeddedSettings): Adapters {
     location: nativeLocation,
     placesApi: createPlacesApi(httpClient),
     files: nativeFiles,
+    incomingFiles: nativeIncomingFiles,
     sharing: nativeSharing,
     mail: nativeMail,
   };

@@ -15,6 +15,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   DayEditor: { date: LocalDate };
   CallDetail: { callId: string };
+  /** Previews the call file at `uri`. */
+  ReceiveCall: { uri: string };
   /** Without `callId`, creates a call. */
   CallEditor: { callId: string } | undefined;
   /** Without `visitId`, adds a visit dated today. */

@@ -14,8 +14,9 @@ export const getPublicationCatalog = memoizeByReference(
     new Map([...BUILT_IN_PUBLICATIONS, ...storedPublications].map((publication) => [publication.id, publication])),
 );
 
-function normalizeTitle(title: string): string {
-  return normalizeSearchText(title).trim().replace(/\s+/g, " ");
+/** Returns a key that is equal for the same kind and title, ignoring case, accents and spacing. */
+export function getTitleKey({ kind, title }: Pick<Publication, "kind" | "title">): string {
+  return `${kind}:${normalizeSearchText(title).trim().replace(/\s+/g, " ")}`;
 }
 
 /** Returns the publication with the same kind and title, ignoring case, accents and spacing. */
@@ -23,8 +24,6 @@ export function findPublicationByTitle(
   catalog: PublicationCatalog,
   { kind, title }: Pick<Publication, "kind" | "title">,
 ): Publication | undefined {
-  const normalizedTitle = normalizeTitle(title);
-  return [...catalog.values()].find(
-    (publication) => publication.kind === kind && normalizeTitle(publication.title) === normalizedTitle,
-  );
+  const titleKey = getTitleKey({ kind, title });
+  return [...catalog.values()].find((publication) => getTitleKey(publication) === titleKey);
 }

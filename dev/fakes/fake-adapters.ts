@@ -12,7 +12,7 @@ import {
   type FakeLinking,
   type FakeLocalization,
 } from "./fake-device";
-import { createFakeFiles, type FakeFiles } from "./fake-files";
+import { createFakeFiles, createFakeIncomingFiles, type FakeFiles, type FakeIncomingFiles } from "./fake-files";
 import { createFakeLocation, type FakeLocation } from "./fake-location";
 import { createDisconnectedHttpClient, createFakeNetwork, type FakeNetwork } from "./fake-network";
 import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
@@ -30,6 +30,7 @@ export interface FakeAdapters extends Adapters {
   location: FakeLocation;
   network: FakeNetwork;
   files: FakeFiles;
+  incomingFiles: FakeIncomingFiles;
   sharing: FakeSharing;
   mail: FakeMail;
 }
@@ -58,6 +59,7 @@ export function createFakeAdapters({
     network: createFakeNetwork(httpClient),
     placesApi: createPlacesApi(httpClient),
     files: createFakeFiles(),
+    incomingFiles: createFakeIncomingFiles(),
     sharing: createFakeSharing(),
     mail: createFakeMail(),
   };

@@ -9,6 +9,7 @@ import notes from "./notes.json";
 import publications from "./publications.json";
 import reminders from "./reminders.json";
 import settings from "./settings.json";
+import sharing from "./sharing.json";
 import startup from "./startup.json";
 import timer from "./timer.json";
 import validation from "./validation.json";
@@ -26,6 +27,7 @@ export const en = {
   publications,
   reminders,
   settings,
+  sharing,
   startup,
   timer,
   validation,

@@ -2,7 +2,7 @@ import type { ComponentType } from "react";
 
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization, SystemUi } from "./device";
-import type { Files } from "./files";
+import type { Files, IncomingFiles } from "./files";
 import type { Location } from "./location";
 import type { Notifications } from "./notifications";
 import type { PlacesApi } from "./places-api";
@@ -24,6 +24,7 @@ export interface Adapters {
   location: Location;
   placesApi: PlacesApi;
   files: Files;
+  incomingFiles: IncomingFiles;
   sharing: Sharing;
   mail: Mail;
 }
