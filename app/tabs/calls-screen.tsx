@@ -4,6 +4,7 @@ import { CallFilterBar } from "@/components/calls/call-filter-bar";
 import { CallSearchBar } from "@/components/calls/call-search-bar";
 import { LocationBanner } from "@/components/calls/location-banner";
 import { SwipeableCallRow } from "@/components/calls/swipeable-call-row";
+import { ImportCallButton } from "@/components/sharing/import-call-controls";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
@@ -90,6 +91,7 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">): ReactEleme
       testID="calls-screen"
       header={
         <TabHeader title={t("common.tabs.calls")}>
+          <ImportCallButton />
           <IconButton
             label={t("calls.newCall")}
             icon="plus"

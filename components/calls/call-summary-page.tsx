@@ -17,7 +17,7 @@ import { splitPhoneNote } from "@/utils/phone-note";
 
 import { PriorityBadge } from "./priority";
 
-function DetailLine({ icon, children }: PropsWithChildren<{ icon: IconName }>): ReactElement {
+export function DetailLine({ icon, children }: PropsWithChildren<{ icon: IconName }>): ReactElement {
   return (
     <Row style={styles.line}>
       <Icon name={icon} size={17} />

@@ -23,7 +23,7 @@ import { CallActionsSheet } from "./call-actions-sheet";
 import { CallRow, type CallRowDetail } from "./call-row";
 import { useCallActions, type CallAction } from "./use-call-actions";
 
-const SWIPE_ACTION_WIDTH = 80;
+const SWIPE_ACTION_WIDTH = 72;
 
 function describeNextVisit(translator: Translator, { nextVisit }: Call, today: LocalDate): CallRowDetail | undefined {
   if (nextVisit === undefined) return undefined;
@@ -40,7 +40,7 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({ call }: { call:
   const today = useToday();
   const { position } = useDevicePosition();
   const actions = useCallActions(call.id);
-  const swipeActions = [actions.visit, actions.delete];
+  const swipeActions = [actions.visit, actions.share, actions.delete];
 
   // The list recycles this component for other calls, so the open state is tied to a call id.
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -66,7 +66,11 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({ call }: { call:
             label={action.title}
             onPress={() => runSwipeAction(action)}
             testID={action.testID}
-            style={[styles.action, action.isDestructive && styles.destructiveAction]}
+            style={[
+              styles.action,
+              action === actions.share && styles.shareAction,
+              action.isDestructive && styles.destructiveAction,
+            ]}
           >
             <Icon name={action.icon} color="onAccent" />
             <AppText
@@ -121,5 +125,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.xs,
     backgroundColor: colors.accent,
   },
+  shareAction: { backgroundColor: colors.neutral },
   destructiveAction: { backgroundColor: colors.error },
 }));

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { useShareCall } from "@/components/sharing/use-share-call";
 import type { IconName } from "@/components/ui/icon";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
@@ -16,7 +17,7 @@ export interface CallAction {
   testID: string;
 }
 
-export type CallActions = Record<"visit" | "notAtHome" | "delete", CallAction>;
+export type CallActions = Record<"visit" | "notAtHome" | "share" | "delete", CallAction>;
 
 /** Returns the quick actions on one call, for its swipe buttons, its long-press sheet and its page. */
 export function useCallActions(callId: string): CallActions {
@@ -24,6 +25,7 @@ export function useCallActions(callId: string): CallActions {
   const context = useServiceContext();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
+  const shareCall = useShareCall(callId);
 
   const handleNotAtHome = useSingleFlight(async () => {
     const result = await recordNotAtHome(context, callId);
@@ -55,6 +57,12 @@ export function useCallActions(callId: string): CallActions {
       icon: "door-closed",
       onPress: handleNotAtHome,
       testID: "call-action-not-at-home",
+    },
+    share: {
+      title: t("sharing.share"),
+      icon: "share-variant-outline",
+      onPress: shareCall,
+      testID: "call-action-share",
     },
     delete: {
       title: t("common.delete"),

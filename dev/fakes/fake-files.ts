@@ -51,23 +51,27 @@ export function createFakeFiles(): FakeFiles {
 }
 
 export interface FakeIncomingFiles extends IncomingFiles {
-  /** The file that the app is launched with. */
-  launchUri: string | undefined;
-  /** Opens `uri` with the running app. */
+  /** Opens `uri` with the app. Until the app subscribes, it is kept as the launch URI. */
   openFile: (uri: string) => void;
 }
 
 export function createFakeIncomingFiles(): FakeIncomingFiles {
   const { subscribe, emit } = createEventSource<string>();
-  const incomingFiles: FakeIncomingFiles = {
-    launchUri: undefined,
-    openFile: emit,
-    subscribeToUris: subscribe,
-    consumeLaunchUri: () => {
-      const { launchUri } = incomingFiles;
-      incomingFiles.launchUri = undefined;
-      return launchUri;
+  let launchUri: string | undefined;
+  return {
+    openFile: (uri) => {
+      launchUri = uri;
+      emit(uri);
     },
+    consumeLaunchUri: () => {
+      const uri = launchUri;
+      launchUri = undefined;
+      return uri;
+    },
+    subscribeToUris: (listener) =>
+      subscribe((uri) => {
+        launchUri = undefined;
+        listener(uri);
+      }),
   };
-  return incomingFiles;
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScreenScrollView } from "@/components/ui/screen";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePickCallFile } from "@/hooks/use-call-file";
+import { useTranslator } from "@/hooks/use-translator";
+import { MAX_CALL_FILE_MEGABYTES } from "@/schemas/share-packet";
+import type { CallFileFailure } from "@/services/call-import";
+
+export function InvalidCallFile({ reason }: Pick<CallFileFailure, "reason">): ReactElement {
+  const { t } = useTranslator();
+  const pickCallFile = usePickCallFile();
+  const title = t("sharing.receive.invalid");
+  useAnnouncement(title);
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration="warning"
+        title={title}
+        message={t(`sharing.receive.failure.${reason}`, { megabytes: MAX_CALL_FILE_MEGABYTES })}
+        action={{
+          label: t("sharing.receive.chooseFile"),
+          icon: "folder-open-outline",
+          onPress: pickCallFile,
+          testID: "choose-file-button",
+        }}
+        testID={`call-file-${reason}`}
+      />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,96 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Divider } from "@/components/ui/card";
+import { Row } from "@/components/ui/layout";
+import { SPACING } from "@/constants/theme";
+import { useActiveCalls } from "@/hooks/use-calls";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Call } from "@/schemas/call";
+import type { SharedCall } from "@/schemas/share-packet";
+import { importCall } from "@/services/call-import";
+import { getCallTitle } from "@/utils/call-text";
+import { findDuplicateCall } from "@/utils/duplicate-call";
+
+import { SharedCallPreview } from "./shared-call-preview";
+
+/** Searches only the calls that existed at mount, so that the import's own result is not reported as a duplicate. */
+function useDuplicateCall({ call }: SharedCall): Call | undefined {
+  const calls = useActiveCalls();
+  const [initialCalls] = useState(calls);
+  const duplicateId = useMemo(() => findDuplicateCall(initialCalls, call)?.id, [initialCalls, call]);
+  return calls.find(({ id }) => id === duplicateId);
+}
+
+/** A valid call file, with Import and Discard. */
+export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const context = useServiceContext();
+  const navigation = useNavigation();
+  const showSnackbar = useShowSnackbar();
+  const duplicate = useDuplicateCall(sharedCall);
+
+  const handleImport = useSingleFlight(async () => {
+    // The screen stays mounted during its exit transition, when a second tap would import twice.
+    if (!navigation.isFocused()) return;
+    const result = await importCall(context, sharedCall);
+    if (!result.ok) return;
+    context.adapters.haptics.playFeedback("success");
+    navigation.dispatch(StackActions.replace("CallDetail", { callId: result.callId }));
+    showSnackbar({ message: t("sharing.receive.imported") });
+  });
+
+  return (
+    <>
+      <SharedCallPreview sharedCall={sharedCall}>
+        {duplicate ? (
+          <Banner
+            tone="warning"
+            title={t("sharing.receive.duplicateTitle")}
+            message={t("sharing.receive.duplicateMessage", { name: getCallTitle(translator, duplicate) })}
+            actions={[
+              {
+                label: t("sharing.receive.openDuplicate"),
+                onPress: () => navigation.navigate("CallDetail", { callId: duplicate.id }),
+                testID: "open-duplicate-button",
+              },
+            ]}
+            testID="duplicate-warning"
+          />
+        ) : (
+          <Banner
+            tone="accent"
+            message={t(sharedCall.visits.length > 0 ? "sharing.receive.hint" : "sharing.receive.hintWithoutVisits")}
+          />
+        )}
+      </SharedCallPreview>
+      <Divider />
+      <Row gap="sm" isWrapping style={styles.actions}>
+        <Button
+          label={t("sharing.receive.discard")}
+          variant="tonal"
+          isFlexible
+          onPress={() => navigation.goBack()}
+          testID="receive-discard"
+        />
+        <Button
+          label={t(duplicate ? "sharing.receive.importAnyway" : "sharing.receive.import")}
+          isFlexible
+          onPress={handleImport}
+          testID="receive-import"
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { padding: SPACING.md },
+});

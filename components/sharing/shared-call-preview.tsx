@@ -1,0 +1,77 @@
+import { useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { CallSummaryPage, DetailLine } from "@/components/calls/call-summary-page";
+import { AppText } from "@/components/ui/app-text";
+import { Divider } from "@/components/ui/card";
+import { Column } from "@/components/ui/layout";
+import { SectionHeader } from "@/components/ui/section-header";
+import { SectionList } from "@/components/ui/section-list";
+import { VisitRow } from "@/components/visits/visit-row";
+import { SPACING } from "@/constants/theme";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { SharedCall } from "@/schemas/share-packet";
+import { describeRelativeDate } from "@/utils/day-text";
+import { getPublicationCatalog } from "@/utils/publication-catalog";
+import { sortVisitsNewestFirst } from "@/utils/visit-dates";
+
+interface SharedCallPreviewProps {
+  sharedCall: SharedCall;
+  heading?: string;
+  /** The list scrolls to its top whenever this value changes. */
+  scrollResetKey?: string;
+}
+
+/** The content of a call file, as its sender and its recipient see it. `children` are rendered above it. */
+export function SharedCallPreview({
+  sharedCall: { call, visits, publications },
+  heading,
+  scrollResetKey,
+  children,
+}: PropsWithChildren<SharedCallPreviewProps>): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const today = useToday();
+  const catalog = getPublicationCatalog(publications);
+  const items = useMemo(
+    () => sortVisitsNewestFirst(visits).map((visit, index) => ({ id: String(index), visit })),
+    [visits],
+  );
+
+  return (
+    <SectionList
+      sections={[{ key: "visits", title: `${t("visits.history")} · ${visits.length}`, items }]}
+      renderItem={({ visit }) => <VisitRow visit={visit} catalog={catalog} />}
+      scrollResetKey={scrollResetKey}
+      ListHeaderComponent={
+        <Column gap="md">
+          {children}
+          <Column>
+            {heading !== undefined && <SectionHeader title={heading} />}
+            <CallSummaryPage call={call}>
+              {call.nextVisit !== undefined && (
+                <>
+                  <Divider />
+                  <DetailLine icon="calendar-blank-outline">
+                    {t("sharing.nextVisit", { date: describeRelativeDate(translator, call.nextVisit, today) })}
+                  </DetailLine>
+                </>
+              )}
+            </CallSummaryPage>
+          </Column>
+        </Column>
+      }
+      ListEmptyComponent={
+        <AppText color="textSecondary" align="center" style={styles.noVisits}>
+          {t("sharing.noVisits")}
+        </AppText>
+      }
+      testID="shared-call-preview"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  noVisits: { padding: SPACING.xl },
+});

@@ -1,0 +1,70 @@
+import { z } from "zod";
+
+import { callSchema, type Call } from "./call";
+import { placementsSchema } from "./primitives";
+import { publicationSchema, type Publication } from "./publication";
+import { visitSchema, type Visit } from "./visit";
+
+export const SHARE_FORMAT_VERSION = 1;
+export const SHARE_FORMAT = `call-share/${SHARE_FORMAT_VERSION}` as const;
+
+export const MAX_CALL_FILE_MEGABYTES = 1;
+export const MAX_CALL_FILE_BYTES = MAX_CALL_FILE_MEGABYTES * 1024 * 1024;
+
+/** What the app writes to a call file. */
+export interface SharePacket {
+  format: typeof SHARE_FORMAT;
+  call: Omit<Call, "id">;
+  visits: Pick<Visit, "id" | "callId" | "date" | "outcome" | "notes" | "placements">[];
+  publications: Publication[];
+}
+
+/** Returns a schema that treats null like a missing value. */
+function acceptNull<Schema extends z.ZodType>(schema: Schema): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
+const sharedDetailsSchema = callSchema
+  .pick({ name: true, address: true, priority: true, magazineRoute: true, notes: true })
+  .extend({
+    lat: acceptNull(callSchema.shape.lat),
+    lng: acceptNull(callSchema.shape.lng),
+    phoneNote: acceptNull(callSchema.shape.phoneNote),
+    nextVisit: acceptNull(callSchema.shape.nextVisit),
+  })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), "lat and lng must be given together")
+  .refine(
+    ({ name, address, lat }) => (name + address).trim() !== "" || lat !== undefined,
+    "one of name, address and coordinates is required",
+  );
+
+const sharedVisitSchema = visitSchema.pick({ date: true, notes: true }).extend({
+  outcome: visitSchema.shape.outcome.nullish().transform((outcome) => outcome ?? "returnVisit"),
+  // A zod record drops a `__proto__` key without validating it.
+  placements: z.custom((value) => !Object.hasOwn(value ?? {}, "__proto__")).pipe(placementsSchema),
+});
+
+/** The part of a `SharePacket` that an import uses. Parsing removes every other key. */
+export const sharedCallSchema = z
+  .object({
+    format: z.literal(SHARE_FORMAT),
+    call: sharedDetailsSchema,
+    visits: z.array(sharedVisitSchema),
+    publications: z.array(publicationSchema),
+  })
+  .refine(({ visits, publications }) => {
+    const publicationIds = new Set(publications.map(({ id }) => id));
+    return (
+      publicationIds.size === publications.length &&
+      visits.every(({ placements }) => Object.keys(placements).every((id) => publicationIds.has(id)))
+    );
+  }, "publications must list each id in placements exactly once");
+export type SharedCall = z.infer<typeof sharedCallSchema>;
+
+/** Matches a packet of any later version, whatever its other keys are. */
+export const newerPacketSchema = z.object({
+  format: z.string().refine((format) => Number(/^call-share\/(\d+)$/.exec(format)?.[1]) > SHARE_FORMAT_VERSION),
+});
