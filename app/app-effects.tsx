@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { useIncomingFiles } from "@/hooks/use-incoming-files";
 import { useServiceContext } from "@/hooks/use-records";
 import { purgeDeletedCalls } from "@/services/calls";
 
@@ -9,6 +10,8 @@ export function AppEffects(): null {
   const context = useServiceContext();
   const { notifications } = context.adapters;
   const navigation = useNavigation();
+
+  useIncomingFiles();
 
   useEffect(() => {
     void purgeDeletedCalls(context);

@@ -8,6 +8,7 @@ import { CallDetailScreen } from "./stack/call-detail-screen";
 import { CallEditorScreen } from "./stack/call-editor-screen";
 import { DayEditorScreen } from "./stack/day-editor-screen";
 import { PublicationLibraryScreen } from "./stack/publication-library-screen";
+import { ReceiveCallScreen } from "./stack/receive-call-screen";
 import { RemindersScreen } from "./stack/reminders-screen";
 import { VisitEditorScreen } from "./stack/visit-editor-screen";
 import { TabNavigator } from "./tab-navigator";
@@ -22,6 +23,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="DayEditor" component={DayEditorScreen} />
       <Stack.Screen name="CallDetail" component={CallDetailScreen} />
+      <Stack.Screen name="ReceiveCall" component={ReceiveCallScreen} />
       <Stack.Screen name="CallEditor" component={CallEditorScreen} />
       <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />

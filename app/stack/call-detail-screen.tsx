@@ -4,9 +4,10 @@ import { StyleSheet } from "react-native";
 import { CallSummaryPage } from "@/components/calls/call-summary-page";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
 import { useCallActions } from "@/components/calls/use-call-actions";
+import { ShareCallTile } from "@/components/sharing/share-call-tile";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Column } from "@/components/ui/layout";
+import { Column, Row } from "@/components/ui/layout";
 import { Screen } from "@/components/ui/screen";
 import { BackHeader } from "@/components/ui/screen-headers";
 import { SectionList } from "@/components/ui/section-list";
@@ -56,7 +57,11 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
           )}
           ListHeaderComponent={
             <Column gap="md">
-              <CallSummaryPage call={callRecord.call} />
+              <CallSummaryPage call={callRecord.call}>
+                <Row gap="sm" isWrapping>
+                  <ShareCallTile callId={callId} />
+                </Row>
+              </CallSummaryPage>
               <NextVisitCard call={callRecord.call} />
             </Column>
           }

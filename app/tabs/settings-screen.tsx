@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { LeadTimeRow } from "@/components/notes/lead-time-row";
 import { AppearanceRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
+import { ImportCallRow } from "@/components/sharing/import-call-controls";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             onPress={() => navigation.navigate("PublicationLibrary")}
             testID="library-link"
           />
+          <ImportCallRow />
         </SettingsSection>
         <SettingsSection title={t("common.tabs.calendar")}>
           <LeadTimeRow />

@@ -4,6 +4,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { DeviceControls } from "./controls/device-controls";
 import { LocationControls } from "./controls/location-controls";
 import { ReminderControls } from "./controls/reminder-controls";
+import { SharingControls } from "./controls/sharing-controls";
 import { StorageControls } from "./controls/storage-controls";
 
 const POLL_INTERVAL_MS = 300;
@@ -33,6 +34,7 @@ export function Workbench(): ReactElement {
             <DeviceControls adapters={adapters} />
             <ReminderControls adapters={adapters} />
             <LocationControls adapters={adapters} />
+            <SharingControls adapters={adapters} />
             <StorageControls adapters={adapters} />
           </div>
         )}
