@@ -1,0 +1,49 @@
+import { randomBytes } from "node:crypto";
+
+import { startServerProcess, type ServerCommand, type ServerProcess } from "./server-process";
+import { startSmtpReceiver, type SmtpReceiver } from "./smtp-receiver";
+import { createTemporaryDatabase, type TemporaryDatabase } from "./temporary-database";
+
+export interface ProductionServer {
+  /** It sends no CORS headers, so a browser test forwards requests to it with `page.route`. */
+  url: string;
+  process: ServerProcess;
+  database: TemporaryDatabase;
+  smtp: SmtpReceiver;
+  /** Starts another process with the same settings. */
+  startInstance: () => Promise<ServerProcess>;
+  /** Stops every process and the SMTP receiver, and drops the database. */
+  stop: () => Promise<void>;
+}
+
+/** Starts the production entry point on a temporary database, with its mail going to a loopback SMTP receiver. */
+export async function startProductionServer(command?: ServerCommand): Promise<ProductionServer> {
+  const database = await createTemporaryDatabase();
+  const smtp = await startSmtpReceiver();
+  const environment = {
+    DATABASE_URL: database.url,
+    SMTP_URL: smtp.url,
+    MAIL_FROM: "Doorleaf <backup@doorleaf.example>",
+    SECRET_KEY: randomBytes(32).toString("base64"),
+  };
+  const instances: ServerProcess[] = [];
+
+  async function startInstance(): Promise<ServerProcess> {
+    const instance = await startServerProcess(environment, command);
+    instances.push(instance);
+    return instance;
+  }
+
+  async function stop(): Promise<void> {
+    await Promise.all(instances.map((instance) => instance.stop()));
+    await Promise.all([smtp.stop(), database.drop()]);
+  }
+
+  try {
+    const firstInstance = await startInstance();
+    return { url: firstInstance.url, process: firstInstance, database, smtp, startInstance, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

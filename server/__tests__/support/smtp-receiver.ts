@@ -1,0 +1,53 @@
+import type { AddressInfo } from "node:net";
+import { text } from "node:stream/consumers";
+
+import { SMTPServer } from "smtp-server";
+
+export interface ReceivedMail {
+  recipients: string[];
+  /** The message as transmitted, headers included. */
+  source: string;
+}
+
+export interface SmtpReceiver {
+  url: string;
+  /** Newest first. */
+  messages: ReceivedMail[];
+  /** Returns the code in the newest message to `email`. */
+  getSignInCode: (email: string) => string;
+  /** With false, refuses every connection. */
+  setAvailable: (isAvailable: boolean) => void;
+  stop: () => Promise<void>;
+}
+
+/** Starts an SMTP server without TLS on a free port of the loopback address `host`. */
+export async function startSmtpReceiver(host = "127.0.0.1"): Promise<SmtpReceiver> {
+  const messages: ReceivedMail[] = [];
+  let isAccepting = true;
+  const receiver = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onConnect: (_session, done) => done(isAccepting ? undefined : new Error("Service unavailable")),
+    onData(stream, { envelope }, done) {
+      text(stream).then((source) => {
+        messages.unshift({ recipients: envelope.rcptTo.map(({ address }) => address), source });
+        done();
+      }, done);
+    },
+  });
+  await new Promise<void>((resolve) => receiver.listen(0, host, resolve));
+
+  return {
+    url: `smtp://${host}:${(receiver.server.address() as AddressInfo).port}`,
+    messages,
+    getSignInCode(email) {
+      const code = messages.find(({ recipients }) => recipients.includes(email))?.source.match(/^\d{8}$/m)?.[0];
+      if (!code) throw new Error(`no sign-in code was received for email ${email}`);
+      return code;
+    },
+    setAvailable(isAvailable) {
+      isAccepting = isAvailable;
+    },
+    stop: () => new Promise((resolve) => receiver.close(resolve)),
+  };
+}

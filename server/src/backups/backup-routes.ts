@@ -1,0 +1,85 @@
+import type { FastifyInstance, FastifyReply } from "fastify";
+
+import { backupMetaSchema, backupSchema, MAX_SNAPSHOT_BYTES, type BackupMeta } from "@/schemas/backup-api";
+
+import { createAuthenticationHook } from "../auth/sessions";
+import { HOUR_MS } from "../durations";
+import { ApiError, parseInput } from "../http/api-error";
+import { createRateLimiter, type RateLimit } from "../http/rate-limits";
+import type { ServerContext } from "../server-context";
+import { decodeBackup, encodeBackup, type BackupIdentity } from "./backup-encoding";
+
+const ENVELOPE_OVERHEAD_BYTES = 64 * 1024;
+/** The largest snapshot, encrypted on the phone and therefore in base64. */
+export const MAX_UPLOAD_BYTES = Math.ceil((MAX_SNAPSHOT_BYTES * 4) / 3) + ENVELOPE_OVERHEAD_BYTES;
+
+const TRANSFER_LIMIT: RateLimit = {
+  name: "transfersPerAccount",
+  maxCount: 120,
+  windowMs: HOUR_MS,
+  getSubject: (request) => request.accountId,
+};
+
+const backupParamsSchema = backupMetaSchema.pick({ id: true });
+
+/** Validates a whole upload and returns its metadata. */
+function parseUpload(json: Buffer): BackupMeta {
+  try {
+    return backupSchema.parse(JSON.parse(json.toString())).meta;
+  } catch {
+    throw new ApiError("invalidRequest");
+  }
+}
+
+function addRoutes(scope: FastifyInstance, context: ServerContext): void {
+  const { backups } = context.repositories;
+  const { backupKey } = context.keys;
+  const authenticateRequest = createAuthenticationHook(context);
+  const transferHooks = [authenticateRequest, createRateLimiter(scope, [TRANSFER_LIMIT]).consumeQuota];
+
+  async function sendBackup(reply: FastifyReply, identity: BackupIdentity): Promise<FastifyReply> {
+    const content = await backups.findContent(identity.accountId, identity.backupId);
+    if (!content) throw new ApiError("notFound");
+    const json = await decodeBackup(backupKey, identity, content);
+    return reply.type("application/json; charset=utf-8").send(json);
+  }
+
+  scope.post<{ Body: Buffer }>(
+    "/backups",
+    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: transferHooks },
+    async ({ accountId, body }, reply) => {
+      const meta = parseUpload(body);
+      const content = await encodeBackup(backupKey, { accountId, backupId: meta.id }, body);
+      const storedMeta = await backups.saveBackup(accountId, meta, content);
+      // The account was deleted during the upload.
+      if (!storedMeta) throw new ApiError("unauthorized");
+      return reply.code(201).send({ meta: storedMeta });
+    },
+  );
+
+  scope.get("/backups", { onRequest: authenticateRequest }, async ({ accountId }) => ({
+    backups: await backups.listBackups(accountId),
+  }));
+
+  scope.get("/backups/latest", { onRequest: transferHooks }, async ({ accountId }, reply) => {
+    const [latestMeta] = await backups.listBackups(accountId);
+    if (!latestMeta) throw new ApiError("notFound");
+    return sendBackup(reply, { accountId, backupId: latestMeta.id });
+  });
+
+  scope.get("/backups/:id", { onRequest: transferHooks }, async ({ accountId, params }, reply) =>
+    sendBackup(reply, { accountId, backupId: parseInput(backupParamsSchema, params).id }),
+  );
+}
+
+export function registerBackupRoutes(server: FastifyInstance, context: ServerContext): void {
+  server.register((scope, _options, done) => {
+    // An upload is stored and returned byte for byte, so it is never serialized again.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser("application/json", { parseAs: "buffer" }, (_request, body, onParsed) =>
+      onParsed(null, body),
+    );
+    addRoutes(scope, context);
+    done();
+  });
+}

@@ -1,0 +1,70 @@
+import { fastify, type FastifyInstance } from "fastify";
+
+import { registerAuthRoutes } from "./auth/auth-routes";
+import { registerBackupRoutes } from "./backups/backup-routes";
+import { HOUR_MS, MINUTE_MS } from "./durations";
+import { ApiError, handleError } from "./http/api-error";
+import { createLoggerOptions, type LogStream } from "./http/logging";
+import { registerRateLimitPlugin } from "./http/rate-limits";
+import { deriveKeys } from "./keys";
+import type { ServerContext } from "./server-context";
+
+/** Long enough for the largest upload on a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
+const SOCKET_IDLE_TIMEOUT_MS = MINUTE_MS;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
+
+export interface ServerOptions extends Omit<ServerContext, "keys"> {
+  secretKey: Buffer;
+  /** The reverse proxies whose `X-Forwarded-For` header identifies the client. */
+  trustedProxies?: string[];
+  /** Without it, nothing is logged. */
+  logStream?: LogStream;
+}
+
+function scheduleCleanup(server: FastifyInstance, { repositories, clock }: ServerContext): void {
+  const timer = setInterval(() => {
+    const now = clock.getNow();
+    Promise.all([repositories.auth.deleteExpired(now), repositories.rateLimits.deleteExpired(now)]).catch(
+      (error: unknown) => server.log.error({ err: error }, "deleting expired rows failed"),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  timer.unref();
+  server.addHook("onClose", (_server, done) => {
+    clearInterval(timer);
+    done();
+  });
+}
+
+/** Returns the API, not yet listening. Hooks that the caller adds apply to every route. */
+export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { secretKey, trustedProxies = [], logStream, ...dependencies } = options;
+  const context = { ...dependencies, keys: deriveKeys(secretKey) };
+  const server = fastify({
+    logger: logStream ? createLoggerOptions(logStream) : false,
+    trustProxy: trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new ApiError("notFound");
+  });
+  server.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+  server.decorateRequest("accountId", "");
+  await registerRateLimitPlugin(server, context);
+
+  server.get("/health", async () => {
+    await context.repositories.checkHealth();
+    return { status: "ok" };
+  });
+  registerAuthRoutes(server, context);
+  registerBackupRoutes(server, context);
+  scheduleCleanup(server, context);
+  return server;
+}

@@ -1,0 +1,43 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { z } from "zod";
+
+import type { ApiErrorCode } from "@/schemas/backup-api";
+
+const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
+  invalidRequest: 400,
+  wrongCode: 400,
+  expiredCode: 400,
+  unauthorized: 401,
+  notFound: 404,
+  tooLarge: 413,
+  tooManyAttempts: 429,
+  tooManyRequests: 429,
+  serverError: 500,
+};
+
+/** An expected refusal. Its response is `{ error: code }`. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    readonly headers: Record<string, string | number> = {},
+  ) {
+    super(code);
+  }
+}
+
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (!result.success) throw new ApiError("invalidRequest");
+  return result.data;
+}
+
+function convertError({ statusCode = 500 }: FastifyError): ApiError {
+  if (statusCode === STATUS_BY_CODE.tooLarge) return new ApiError("tooLarge");
+  return new ApiError(statusCode < 500 ? "invalidRequest" : "serverError");
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, headers } = error instanceof ApiError ? error : convertError(error);
+  if (code === "serverError") request.log.error({ err: error }, "request failed");
+  reply.code(STATUS_BY_CODE[code]).headers(headers).send({ error: code });
+}

@@ -1,0 +1,12 @@
+export interface RateLimitCounter {
+  count: number;
+  expiresAt: Date;
+}
+
+/** Fixed-window counters. Every method is atomic. */
+export interface RateLimitRepository {
+  /** Starts a new window of `windowMs` when `key` has none or it has expired. */
+  incrementCounter: (key: string, now: Date, windowMs: number) => Promise<RateLimitCounter>;
+  decrementCounter: (key: string) => Promise<void>;
+  deleteExpired: (now: Date) => Promise<void>;
+}

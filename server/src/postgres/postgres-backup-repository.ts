@@ -1,0 +1,54 @@
+import type { BackupMeta } from "@/schemas/backup-api";
+
+import { MAX_BACKUPS_PER_ACCOUNT, type BackupRepository } from "../backups/backup-repository";
+import type { Database } from "./tables";
+
+async function listBackups(database: Database, accountId: string): Promise<BackupMeta[]> {
+  const rows = await database
+    .selectFrom("backups")
+    .select("metaJson")
+    .where("accountId", "=", accountId)
+    .orderBy("sequenceNumber", "desc")
+    .execute();
+  return rows.map(({ metaJson }) => JSON.parse(metaJson) as BackupMeta);
+}
+
+export function createPostgresBackupRepository(database: Database): BackupRepository {
+  return {
+    saveBackup: (accountId, meta, content) =>
+      database.transaction().execute(async (transaction) => {
+        // The row lock serializes the account's uploads with each other and with its deletion.
+        const account = await transaction
+          .selectFrom("accounts")
+          .select("id")
+          .where("id", "=", accountId)
+          .forNoKeyUpdate()
+          .executeTakeFirst();
+        if (!account) return undefined;
+
+        await transaction
+          .insertInto("backups")
+          .values({ accountId, id: meta.id, metaJson: JSON.stringify(meta), content })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+
+        const backups = await listBackups(transaction, accountId);
+        for (const { id } of backups.slice(MAX_BACKUPS_PER_ACCOUNT)) {
+          await transaction.deleteFrom("backups").where("accountId", "=", accountId).where("id", "=", id).execute();
+        }
+        return backups.find(({ id }) => id === meta.id);
+      }),
+
+    listBackups: (accountId) => listBackups(database, accountId),
+
+    async findContent(accountId, backupId) {
+      const row = await database
+        .selectFrom("backups")
+        .select("content")
+        .where("accountId", "=", accountId)
+        .where("id", "=", backupId)
+        .executeTakeFirst();
+      return row?.content;
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { sql } from "kysely";
+
+import type { Repositories } from "../server-context";
+import { createPostgresAuthRepository } from "./postgres-auth-repository";
+import { createPostgresBackupRepository } from "./postgres-backup-repository";
+import { createPostgresRateLimitRepository } from "./postgres-rate-limit-repository";
+import type { Database } from "./tables";
+
+export function createPostgresRepositories(database: Database): Repositories {
+  return {
+    auth: createPostgresAuthRepository(database),
+    backups: createPostgresBackupRepository(database),
+    rateLimits: createPostgresRateLimitRepository(database),
+    async checkHealth() {
+      await sql`select 1`.execute(database);
+    },
+  };
+}

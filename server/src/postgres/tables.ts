@@ -1,0 +1,15 @@
+import type { Generated, Kysely } from "kysely";
+
+import type { Session, SignInCode } from "../auth/auth-repository";
+import type { RateLimitCounter } from "../http/rate-limit-repository";
+
+/** The result of the migrations. Kysely converts these names to snake case. */
+export interface Tables {
+  accounts: { id: string };
+  signInCodes: SignInCode & { attemptCount: number };
+  sessions: Session;
+  backups: { accountId: string; id: string; sequenceNumber: Generated<string>; metaJson: string; content: Buffer };
+  rateLimits: RateLimitCounter & { key: string };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,20 @@
+import type { FastifyInstance } from "fastify";
+
+/** A connection to a host with several addresses fails with an `AggregateError`, whose own message is empty. */
+export function describeError(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(describeError).join("; ");
+  return (error as Error).message;
+}
+
+/** Runs an entry point. A failure prints its message and exits with status 1. */
+export function runMain(main: () => Promise<unknown>): void {
+  main().catch((error: unknown) => {
+    console.error(describeError(error));
+    process.exit(1);
+  });
+}
+
+/** On SIGINT or SIGTERM, stops accepting connections and lets the requests in progress finish. */
+export function closeOnSignal(server: FastifyInstance): void {
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => runMain(() => server.close()));
+}

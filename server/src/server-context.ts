@@ -1,0 +1,25 @@
+import type { AuthRepository } from "./auth/auth-repository";
+import type { BackupRepository } from "./backups/backup-repository";
+import type { RateLimitRepository } from "./http/rate-limit-repository";
+import type { ServerKeys } from "./keys";
+import type { Mailer } from "./mail/mailer";
+
+export interface Repositories {
+  auth: AuthRepository;
+  backups: BackupRepository;
+  rateLimits: RateLimitRepository;
+  /** Rejects when the storage is unreachable. */
+  checkHealth: () => Promise<void>;
+}
+
+export interface Clock {
+  getNow: () => Date;
+}
+
+/** The dependencies of every route. */
+export interface ServerContext {
+  repositories: Repositories;
+  mailer: Mailer;
+  clock: Clock;
+  keys: ServerKeys;
+}
