@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MAX_NAME_LENGTH } from "./limits";
 import { monthKeySchema } from "./monthly-report";
 
-export const ROLES = ["publisher", "personalGoal", "auxiliaryPioneer", "regularPioneer", "specialPioneer"] as const;
+export const ROLES = ["publisher", "auxiliaryPioneer", "regularPioneer", "specialPioneer", "personalGoal"] as const;
 export type Role = (typeof ROLES)[number];
 
 export const MAX_GOAL_HOURS = 300;
@@ -31,4 +31,3 @@ export const reportSettingsSchema = z.object({
     })
     .default([]),
 });
-export type ReportSettings = z.infer<typeof reportSettingsSchema>;
