@@ -14,6 +14,7 @@ const DATE_STYLES = {
   shortDate: { month: "short", day: "numeric" },
   shortDateYear: { month: "short", day: "numeric", year: "numeric" },
   shortWeekdayDate: { weekday: "short", month: "short", day: "numeric" },
+  shortFullDate: { weekday: "short", month: "short", day: "numeric", year: "numeric" },
   weekdayDate: { weekday: "long", month: "long", day: "numeric" },
   fullDate: { weekday: "long", month: "long", day: "numeric", year: "numeric" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;

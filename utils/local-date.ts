@@ -63,6 +63,6 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
 }
 
 export function listMonthDates(month: MonthKey): LocalDate[] {
-  const firstDate = getFirstDateOfMonth(month);
-  return listDates(firstDate, getDaysInMonth(parseLocalDate(firstDate)));
+  const dayCount = getDaysInMonth(parseLocalDate(getFirstDateOfMonth(month)));
+  return Array.from({ length: dayCount }, (_, index) => `${month}-${String(index + 1).padStart(2, "0")}`);
 }

@@ -6,7 +6,12 @@ import type { Weekday } from "@/types/adapters/device";
 
 import { getFirstDateOfMonth, getFirstDateOfWeek, listDates, parseLocalDate, shiftDate } from "./local-date";
 
-const GRID_WEEK_COUNT = 6;
+export const GRID_WEEK_COUNT = 6;
+
+/** Returns the number of cells that precede the first day of `month` in its grid. */
+export function countLeadingCells(month: MonthKey, firstWeekday: Weekday): number {
+  return (parseLocalDate(getFirstDateOfMonth(month)).getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
 
 /** Returns the whole weeks of the following month that pad the grid of `month` to six rows. */
 export function listPaddingWeeks(month: MonthKey, firstWeekday: Weekday): LocalDate[][] {
