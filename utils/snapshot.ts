@@ -1,0 +1,113 @@
+import type { DayEntry } from "@/schemas/day-entry";
+import type { LocalDate, MonthKey, Placements } from "@/schemas/primitives";
+import { SCHEMA_VERSION, type MonthRecords, type Records } from "@/schemas/records";
+import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
+
+import { getCallBucketIndex, listActiveCallRecords } from "./call-records";
+import { compareValues } from "./compare-values";
+import { EMPTY_RECORDS } from "./empty-records";
+import { getMonthKey, getYearKey } from "./local-date";
+import { listMonthRecords } from "./month-records";
+import { filterPlacements } from "./placements";
+import { getPublicationCatalog, type PublicationCatalog } from "./publication-catalog";
+
+/** The part of `Records` that a backup holds and a restore replaces. */
+export type BackedUpRecords = Omit<Records, "timer" | "device">;
+
+interface MutableMonth extends Pick<Snapshot, "notes" | "callLinks" | "studiedCalls"> {
+  dayEntries: Record<LocalDate, DayEntry>;
+  report?: MonthRecords["report"];
+}
+
+interface MutableCallRecord extends Pick<Snapshot, "visits"> {
+  call: Snapshot["calls"][number];
+}
+
+export function hasUnknownPublication(placements: Placements, catalog: PublicationCatalog): boolean {
+  return Object.keys(placements).some((id) => !catalog.has(id));
+}
+
+function omitUnknownPublications<Value extends { placements: Placements }>(
+  value: Value,
+  catalog: PublicationCatalog,
+): Value {
+  return hasUnknownPublication(value.placements, catalog)
+    ? { ...value, placements: filterPlacements(value.placements, catalog) }
+    : value;
+}
+
+/**
+ * Returns the snapshot of `records`. It omits references to calls and publications that are deleted or were lost
+ * with an unreadable shard, because a restore refuses a snapshot with a dangling reference.
+ */
+export function createSnapshot(records: BackedUpRecords): Snapshot {
+  const months = listMonthRecords(records)
+    .sort(([leftMonth], [rightMonth]) => compareValues(leftMonth, rightMonth))
+    .map(([, monthRecords]) => monthRecords);
+  const callRecords = listActiveCallRecords(records.callBuckets);
+  const callIds = new Set(callRecords.map(({ call }) => call.id));
+  const catalog = getPublicationCatalog(records.publications);
+  return {
+    schemaVersion: SCHEMA_VERSION,
+    days: months
+      .flatMap(({ dayEntries }) => Object.values(dayEntries))
+      .map((dayEntry) => omitUnknownPublications(dayEntry, catalog)),
+    notes: months.flatMap(({ notes }) => notes).map(({ notificationId, ...note }) => note),
+    calls: callRecords.map(({ call }) => ({ ...call, deleted: false })),
+    visits: callRecords
+      .flatMap(({ visits }) => visits)
+      .map((visit) => ({
+        ...omitUnknownPublications(visit, catalog),
+        contribution: visit.contribution && omitUnknownPublications(visit.contribution, catalog),
+      })),
+    publications: [...records.publications],
+    callLinks: months.flatMap(({ callLinks }) => callLinks).filter(({ callId }) => callIds.has(callId)),
+    studiedCalls: months.flatMap(({ studiedCalls }) => studiedCalls),
+    monthlyReports: months.flatMap(({ report }) => report ?? []),
+    settings: records.settings,
+  };
+}
+
+function groupByMonth(snapshot: Snapshot): Records["years"] {
+  const years: Record<string, Record<MonthKey, MutableMonth>> = {};
+  function getMonth(dateOrMonth: string): MutableMonth {
+    const months = (years[getYearKey(dateOrMonth)] ??= {});
+    return (months[getMonthKey(dateOrMonth)] ??= { dayEntries: {}, notes: [], callLinks: [], studiedCalls: [] });
+  }
+
+  for (const dayEntry of snapshot.days) getMonth(dayEntry.date).dayEntries[dayEntry.date] = dayEntry;
+  for (const note of snapshot.notes) getMonth(note.date).notes.push(note);
+  for (const link of snapshot.callLinks) getMonth(link.date).callLinks.push(link);
+  for (const studiedCall of snapshot.studiedCalls) getMonth(studiedCall.date).studiedCalls.push(studiedCall);
+  for (const report of snapshot.monthlyReports) getMonth(report.month).report = report;
+  return years;
+}
+
+function groupByCallBucket({ calls, visits }: Snapshot): Records["callBuckets"] {
+  const buckets: Record<number, Record<string, MutableCallRecord>> = {};
+  const callRecordsById = new Map(calls.map((call): [string, MutableCallRecord] => [call.id, { call, visits: [] }]));
+  for (const visit of visits) callRecordsById.get(visit.callId)?.visits.push(visit);
+  for (const [callId, callRecord] of callRecordsById) (buckets[getCallBucketIndex(callId)] ??= {})[callId] = callRecord;
+  return EMPTY_RECORDS.callBuckets.map((emptyBucket, index) => buckets[index] ?? emptyBucket);
+}
+
+/** Reverses `createSnapshot`. `snapshot` must have passed `parseSnapshot`. */
+export function convertSnapshotToRecords(snapshot: Snapshot): BackedUpRecords {
+  return {
+    years: groupByMonth(snapshot),
+    callBuckets: groupByCallBucket(snapshot),
+    publications: snapshot.publications,
+    settings: snapshot.settings,
+  };
+}
+
+export function countRecords(records: BackedUpRecords): RecordCounts {
+  const months = listMonthRecords(records);
+  const callRecords = listActiveCallRecords(records.callBuckets);
+  return {
+    calls: callRecords.length,
+    visits: callRecords.reduce((count, { visits }) => count + visits.length, 0),
+    days: months.reduce((count, [, { dayEntries }]) => count + Object.keys(dayEntries).length, 0),
+    notes: months.reduce((count, [, { notes }]) => count + notes.length, 0),
+  };
+}
