@@ -1,0 +1,36 @@
+import { MS_PER_MINUTE, MS_PER_SECOND } from "@/constants/time";
+import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
+import type { BackupFailure } from "@/services/backup/backup-context";
+import { describeSize } from "@/utils/backup-text";
+import type { Translator } from "@/utils/translator";
+
+/** `email` is the signed-in address. */
+export function describeFailure(
+  translator: Translator,
+  failure: BackupFailure,
+  email = "",
+): { title: string; message: string } {
+  const { t } = translator;
+  const textKey = isRefusal(failure.reason) ? "refused" : failure.reason;
+  const title = t(`backup.failure.${textKey}.title`);
+
+  if (failure.reason === "corrupt" && failure.section) {
+    return { title, message: t("backup.failure.corruptSection", { section: t(`backup.section.${failure.section}`) }) };
+  }
+  if (failure.reason === "tooManyRequests" && failure.retryAfterSeconds) {
+    const count = Math.ceil((failure.retryAfterSeconds * MS_PER_SECOND) / MS_PER_MINUTE);
+    return { title, message: t("backup.failure.retryAfter", { count }) };
+  }
+  const limit = describeSize(translator, MAX_SNAPSHOT_BYTES);
+  return { title, message: t(`backup.failure.${textKey}.message`, { email, limit }) };
+}
+
+type CodeRejection = "wrongCode" | "expiredCode" | "tooManyAttempts";
+
+export function isCodeRejection(reason: BackupFailure["reason"]): reason is CodeRejection {
+  return reason === "wrongCode" || reason === "expiredCode" || reason === "tooManyAttempts";
+}
+
+function isRefusal(reason: BackupFailure["reason"]): reason is CodeRejection | "invalidRequest" | "unauthorized" {
+  return reason === "invalidRequest" || reason === "unauthorized" || isCodeRejection(reason);
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { RuledList } from "@/components/ui/card";
+import { Row } from "@/components/ui/layout";
+import { Sheet } from "@/components/ui/sheet";
+import { SPACING } from "@/constants/theme";
+import { useCloseSheet } from "@/hooks/use-overlays";
+import { useTranslator } from "@/hooks/use-translator";
+import { recordCountsSchema } from "@/schemas/snapshot";
+import type { RestorePreview } from "@/services/backup/backup-context";
+
+import { BackupSummary } from "./backup-summary";
+
+const COUNTED_SECTIONS = recordCountsSchema.keyof().options;
+
+function CountTable({ localCounts, backupCounts }: Omit<RestorePreview, "meta">): ReactElement {
+  const { t, formatNumber } = useTranslator();
+  return (
+    <RuledList>
+      <Row aria-hidden gap="sm" style={[styles.row, styles.headerRow]}>
+        <AppText variant="overline" color="textSecondary" align="right" style={styles.count}>
+          {t("backup.confirmation.thisPhone")}
+        </AppText>
+        <AppText variant="overline" color="accent" align="right" style={styles.count}>
+          {t("backup.confirmation.backup")}
+        </AppText>
+      </Row>
+      {COUNTED_SECTIONS.map((section) => {
+        const name = t(`backup.section.${section}`);
+        const local = formatNumber(localCounts[section]);
+        const backup = formatNumber(backupCounts[section]);
+        return (
+          <Row
+            key={section}
+            accessible
+            role="group"
+            aria-label={t("backup.confirmation.rowLabel", { name, local, backup })}
+            gap="sm"
+            style={styles.row}
+          >
+            <AppText variant="rowLabel" style={styles.name}>
+              {name}
+            </AppText>
+            <AppText variant="rowLabel" color="textSecondary" align="right" isTabular style={styles.count}>
+              {local}
+            </AppText>
+            <AppText variant="rowTitle" align="right" isTabular style={styles.count}>
+              {backup}
+            </AppText>
+          </Row>
+        );
+      })}
+    </RuledList>
+  );
+}
+
+export function RestoreSheet({ meta, onConfirm, ...counts }: RestorePreview & { onConfirm: () => void }): ReactElement {
+  const { t } = useTranslator();
+  const closeSheet = useCloseSheet();
+  const hasLocalRecords = COUNTED_SECTIONS.some((section) => counts.localCounts[section] > 0);
+  return (
+    <Sheet
+      title={t("backup.confirmation.title")}
+      footer={
+        <>
+          <Button label={t("common.cancel")} variant="tonal" isFlexible onPress={closeSheet} testID="restore-cancel" />
+          <Button label={t("backup.restore")} isFlexible onPress={onConfirm} testID="restore-confirm" />
+        </>
+      }
+    >
+      <BackupSummary meta={meta} icon="backup-restore" />
+      <CountTable {...counts} />
+      <Banner tone={hasLocalRecords ? "warning" : "accent"} message={t("backup.confirmation.warning")} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  headerRow: { justifyContent: "flex-end", alignItems: "flex-end" },
+  name: { flex: 1 },
+  count: { width: "30%" },
+});

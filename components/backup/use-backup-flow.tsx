@@ -1,0 +1,67 @@
+import { useState } from "react";
+
+import { useOpenSheet, useOverlayStores, useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import type { BackupContext, BackupFlow, BackupResult } from "@/services/backup/backup-context";
+import { restoreLatestBackup } from "@/services/backup/restore";
+import { CancellationError } from "@/utils/task-progress";
+
+import { createBackupPrompts } from "./backup-prompts";
+import { FailureSheet } from "./failure-sheet";
+
+export interface BackupFlowRunner {
+  runningFlow: BackupFlow | undefined;
+  /** Does nothing while another flow runs. */
+  startFlow: (flow: BackupFlow) => void;
+}
+
+/** Resolves to null when the user cancelled. A rejection by the file system or the keychain becomes `unexpected`. */
+async function runFlow(flow: BackupFlow, context: BackupContext, signal: AbortSignal): Promise<BackupResult | null> {
+  try {
+    const result = await flow(context);
+    return !result.ok && signal.aborted ? null : result;
+  } catch (error) {
+    return error instanceof CancellationError ? null : { ok: false, reason: "unexpected" };
+  } finally {
+    context.prompts.endStage();
+  }
+}
+
+/** Runs backup use cases with their sheets, and shows each result. */
+export function useBackupFlow(): BackupFlowRunner {
+  const context = useServiceContext();
+  const { t, locale } = useTranslator();
+  const { sheetStore } = useOverlayStores();
+  const openSheet = useOpenSheet();
+  const showSnackbar = useShowSnackbar();
+  const [runningFlow, setRunningFlow] = useState<BackupFlow>();
+
+  const startFlow = useSingleFlight(async (flow: BackupFlow) => {
+    const controller = new AbortController();
+    const prompts = createBackupPrompts(sheetStore, controller, t);
+    setRunningFlow(() => flow);
+    const result = await runFlow(flow, { ...context, prompts, language: locale.language }, controller.signal);
+    setRunningFlow(undefined);
+    if (result) showResult(flow, result);
+  });
+
+  function showResult(flow: BackupFlow, result: BackupResult): void {
+    if (result.ok && result.outcome) {
+      context.adapters.haptics.playFeedback("success");
+      showSnackbar({ message: t(`backup.outcome.${result.outcome}`), undo: result.undo });
+    } else if (!result.ok && result.reason !== "writeFailed") {
+      context.adapters.haptics.playFeedback("warning");
+      openSheet(<FailureSheet failure={result} failedFlow={flow} onStartFlow={startFlow} />);
+    }
+  }
+
+  return { runningFlow, startFlow };
+}
+
+/** Returns a function that signs in if needed and restores the latest backup. It works on any screen. */
+export function useStartRestore(): () => void {
+  const { startFlow } = useBackupFlow();
+  return () => startFlow(restoreLatestBackup);
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useController, useForm } from "react-hook-form";
+
+import { useAdapters } from "@/hooks/use-adapters";
+import { useCountdown } from "@/hooks/use-countdown";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import { SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
+import type { Session } from "@/services/backup/backup-context";
+import type { ApiResult } from "@/types/adapters/backup-api";
+import { createCodeFormSchema, extractCode } from "@/utils/backup-forms";
+
+import { isCodeRejection } from "./failure-text";
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface CodeForm {
+  code: string;
+  codeError: string | undefined;
+  isSubmitting: boolean;
+  /** The result of the last resend, or a failure of the last submission that is not about the code. */
+  requestResult: ApiResult | undefined;
+  resendDelaySeconds: number;
+  /** Keeps the digits of `text`, and submits once they are complete. */
+  changeCode: (text: string) => void;
+  submitCode: () => void;
+  resendCode: () => void;
+}
+
+export function useCodeForm(email: string, onSignedIn: (session: Session) => void): CodeForm {
+  const { t, locale } = useTranslator();
+  const { backupApi, haptics } = useAdapters();
+  const [requestResult, setRequestResult] = useState<ApiResult>();
+  const [resendDelaySeconds, startResendDelay] = useCountdown(RESEND_DELAY_SECONDS);
+  const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({
+    resolver: zodResolver(createCodeFormSchema(t)),
+    defaultValues: { code: "" },
+    reValidateMode: "onSubmit",
+  });
+  const { field, fieldState } = useController({ control, name: "code" });
+
+  const submitCode = useSingleFlight(() =>
+    handleSubmit(async ({ code }) => {
+      setRequestResult(undefined);
+      const result = await backupApi.createSession(email, code);
+      if (result.ok) {
+        onSignedIn({ email, token: result.token });
+      } else if (isCodeRejection(result.reason)) {
+        haptics.playFeedback("warning");
+        setError("code", { message: t(`backup.signInFailure.${result.reason}`) });
+        if (result.reason !== "wrongCode") startResendDelay(0);
+      } else {
+        setRequestResult(result);
+      }
+    })(),
+  );
+
+  const resendCode = useSingleFlight(async () => {
+    startResendDelay(RESEND_DELAY_SECONDS);
+    const result = await backupApi.requestCode(email, locale.language);
+    setRequestResult(result);
+    if (result.ok) reset();
+    else startResendDelay(0);
+  });
+
+  function changeCode(text: string): void {
+    const code = extractCode(text);
+    // A digit typed after a complete code must not spend another attempt on the same code.
+    if (code === field.value) return;
+    field.onChange(code);
+    clearErrors();
+    if (code.length === SIGN_IN_CODE_LENGTH) submitCode();
+  }
+
+  return {
+    code: field.value,
+    codeError: fieldState.error?.message,
+    isSubmitting: formState.isSubmitting,
+    requestResult,
+    resendDelaySeconds,
+    changeCode,
+    submitCode,
+    resendCode,
+  };
+}

@@ -1,0 +1,51 @@
+import { MAX_SNAPSHOT_BYTES, type Backup } from "@/schemas/backup-api";
+import { NONCE_BYTES, type BackupKey } from "@/schemas/encrypted-snapshot";
+import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
+import type { Failure, Success } from "@/types/result";
+import { countRecords, createSnapshot } from "@/utils/snapshot";
+import { encryptSnapshot } from "@/utils/snapshot-encryption";
+
+import type { BackupContext } from "./backup-context";
+import { ensureInstallId } from "./secrets";
+
+export interface BackupContent {
+  snapshot: Snapshot;
+  json: string;
+  jsonBytes: Uint8Array;
+  counts: RecordCounts;
+}
+
+/** Serializes the current records. If some were quarantined, the user must first accept an incomplete backup. */
+export async function collectBackupContent({
+  recordStore,
+  prompts,
+}: BackupContext): Promise<Success<BackupContent> | Failure<"tooLarge">> {
+  if (recordStore.getState().device.hasQuarantinedData) await prompts.confirmIncompleteBackup();
+  const records = recordStore.getState();
+  const snapshot = createSnapshot(records);
+  const json = JSON.stringify(snapshot);
+  const jsonBytes = new TextEncoder().encode(json);
+  if (jsonBytes.length > MAX_SNAPSHOT_BYTES) return { ok: false, reason: "tooLarge" };
+  return { ok: true, snapshot, json, jsonBytes, counts: countRecords(records) };
+}
+
+/** Returns what is uploaded or saved to a file. With a `key`, its body is encrypted. */
+export async function createBackup(
+  context: BackupContext,
+  id: string,
+  { snapshot, jsonBytes }: BackupContent,
+  key: BackupKey | null,
+): Promise<Backup> {
+  const { clock, cryptography, deviceLabel } = context.adapters;
+  const meta = {
+    id,
+    installId: await ensureInstallId(context),
+    deviceLabel,
+    createdAt: clock.getNow().toISOString(),
+    sizeBytes: jsonBytes.length,
+    schemaVersion: snapshot.schemaVersion,
+  };
+  if (!key) return { meta, body: snapshot };
+  const nonce = cryptography.generateRandomBytes(NONCE_BYTES);
+  return { meta, body: await encryptSnapshot(jsonBytes, key, nonce, context.prompts.startStage("encrypting")) };
+}

@@ -1,0 +1,36 @@
+import { backupSchema, MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
+import { readJsonFile } from "@/services/json-file";
+import { toLocalDate } from "@/utils/local-date";
+
+import { collectBackupContent, createBackup } from "./backup-content";
+import type { BackupContext, BackupResult } from "./backup-context";
+import { createBackupKey, readBackupKey } from "./password";
+import { restoreBackup } from "./restore";
+
+const READ_FAILURE_REASONS = { unreadable: "unreadableFile", tooLarge: "tooLarge", malformed: "notBackup" } as const;
+
+/** Opens the share sheet with an encrypted backup. Without a backup password, it asks for one for this file. */
+export async function saveBackupFile(context: BackupContext, dialogTitle: string): Promise<BackupResult> {
+  const { adapters, prompts } = context;
+  const content = await collectBackupContent(context);
+  if (!content.ok) return content;
+  const key = (await readBackupKey(context)) ?? (await createBackupKey(context, await prompts.choosePassword("file")));
+  const backup = await createBackup(context, adapters.generateId(), content, key);
+
+  const fileName = `doorleaf-backup-${toLocalDate(adapters.clock.getNow())}.json`;
+  const uri = await adapters.files.writeTemporaryFile(fileName, JSON.stringify(backup));
+  prompts.endStage();
+  await adapters.sharing.shareFile({ uri, mimeType: "application/json", dialogTitle });
+  return { ok: true };
+}
+
+export async function restoreBackupFile(context: BackupContext): Promise<BackupResult> {
+  const { files } = context.adapters;
+  const pickedFile = await files.pickFile();
+  if (!pickedFile) return { ok: true };
+  context.prompts.startStage("reading");
+  const file = await readJsonFile(files, pickedFile.uri, MAX_SNAPSHOT_BYTES);
+  if (!file.ok) return { ok: false, reason: READ_FAILURE_REASONS[file.reason] };
+  const backup = backupSchema.safeParse(file.value);
+  return backup.success ? restoreBackup(context, backup.data, "file") : { ok: false, reason: "notBackup" };
+}
