@@ -4,6 +4,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import type { StackParamList } from "@/types/navigation";
 
+import { BackupScreen } from "./stack/backup-screen";
 import { CallDetailScreen } from "./stack/call-detail-screen";
 import { CallEditorScreen } from "./stack/call-editor-screen";
 import { DayEditorScreen } from "./stack/day-editor-screen";
@@ -26,6 +27,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ReceiveCall" component={ReceiveCallScreen} />
       <Stack.Screen name="CallEditor" component={CallEditorScreen} />
       <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
     </Stack.Navigator>

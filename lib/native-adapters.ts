@@ -5,6 +5,8 @@ import type { EmbeddedSettings } from "@/config/build-settings";
 import type { Adapters } from "@/types/adapters";
 
 import { nativeAccelerometer } from "./accelerometer";
+import { createBackupApi } from "./backup-api";
+import { getDeviceLabel } from "./device-label";
 import { nativeFiles } from "./files";
 import { nativeHaptics } from "./haptics";
 import { createHttpClient } from "./http-client";
@@ -15,6 +17,7 @@ import { nativeLocalization } from "./localization";
 import { nativeLocation } from "./location";
 import { createNativeNotifications } from "./notifications";
 import { createPlacesApi } from "./places-api";
+import { nativeCryptography, nativeSecureStorage } from "./security";
 import { nativeMail, nativeSharing } from "./sharing";
 import { createNativeSystemUi } from "./system-ui";
 
@@ -23,6 +26,10 @@ export function createNativeAdapters({ apiUrl }: EmbeddedSettings): Adapters {
   const httpClient = createHttpClient(apiUrl);
   return {
     storage: AsyncStorage,
+    secureStorage: nativeSecureStorage,
+    cryptography: nativeCryptography,
+    backupApi: createBackupApi(httpClient),
+    deviceLabel: getDeviceLabel(),
     clock: { getNow: () => new Date() },
     generateId: randomUUID,
     lifecycle: nativeLifecycle,

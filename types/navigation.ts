@@ -21,6 +21,7 @@ export type StackParamList = {
   CallEditor: { callId: string } | undefined;
   /** Without `visitId`, adds a visit dated today. */
   VisitEditor: { callId: string; visitId?: string };
+  Backup: undefined;
   PublicationLibrary: undefined;
   Reminders: undefined;
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { SettingsBackupCard } from "@/components/backup/backup-card";
 import { LeadTimeRow } from "@/components/notes/lead-time-row";
 import { AppearanceRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
   return (
     <Screen header={<TabHeader title={t("common.tabs.settings")} />} testID="settings-screen">
       <ScreenScrollView>
+        <SettingsBackupCard />
         <SettingsSection title={t("settings.section.ministry")}>
           <ListRow
             icon="bookshelf"

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from "axios";
 
+import { createBackupApi } from "@/lib/backup-api";
 import { createPlacesApi } from "@/lib/places-api";
 import type { Adapters } from "@/types/adapters";
 
@@ -16,6 +17,7 @@ import { createFakeFiles, createFakeIncomingFiles, type FakeFiles, type FakeInco
 import { createFakeLocation, type FakeLocation } from "./fake-location";
 import { createDisconnectedHttpClient, createFakeNetwork, type FakeNetwork } from "./fake-network";
 import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
+import { createFakeSecureStorage, fakeCryptography } from "./fake-security";
 import { createFakeMail, createFakeSharing, type FakeMail, type FakeSharing } from "./fake-sharing";
 import type { InMemoryStorage } from "./in-memory-storage";
 
@@ -46,6 +48,10 @@ export function createFakeAdapters({
 }: FakeAdapterOptions): FakeAdapters {
   return {
     storage,
+    secureStorage: createFakeSecureStorage(),
+    cryptography: fakeCryptography,
+    backupApi: createBackupApi(httpClient),
+    deviceLabel: "Pixel 8",
     clock,
     generateId: () => crypto.randomUUID(),
     lifecycle: createFakeLifecycle(),

@@ -12,6 +12,7 @@ import { delMany, entries, setMany } from "idb-keyval";
 
 import { pickBrowserFile } from "./browser-file-picker";
 import { getBrowserLocale } from "./browser-locale";
+import { browserSecureStorage } from "./browser-secure-storage";
 
 export const RECORD_SEEDS: Record<string, (now: Date) => Records> = {
   sample: createSampleRecords,
@@ -47,6 +48,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
 
   const httpClient = createHttpClient(getPreviewApiUrl(parameters));
   const adapters = createFakeAdapters({ clock: { getNow: () => new Date() }, storage, httpClient });
+  adapters.secureStorage = browserSecureStorage;
   adapters.localization.deviceLocale = getBrowserLocale();
   adapters.files.pickFile = () => pickBrowserFile(adapters.files);
   if (seedName !== "empty") {

@@ -1,3 +1,4 @@
+import backup from "./backup.json";
 import calendar from "./calendar.json";
 import callEditor from "./call-editor.json";
 import calls from "./calls.json";
@@ -16,6 +17,7 @@ import validation from "./validation.json";
 import visits from "./visits.json";
 
 export const en = {
+  backup,
   calendar,
   callEditor,
   calls,

@@ -1,17 +1,24 @@
 import type { ComponentType } from "react";
 
+import type { BackupApi } from "./backup-api";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization, SystemUi } from "./device";
 import type { Files, IncomingFiles } from "./files";
 import type { Location } from "./location";
 import type { Notifications } from "./notifications";
 import type { PlacesApi } from "./places-api";
+import type { Cryptography, SecureStorage } from "./security";
 import type { Mail, Sharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
 /** Every effect of the app. An entry point creates these and passes them to `AppRoot`. */
 export interface Adapters {
   storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  cryptography: Cryptography;
+  backupApi: BackupApi;
+  /** Names this phone in the list of backups. */
+  deviceLabel: string;
   clock: Clock;
   generateId: () => string;
   lifecycle: AppLifecycle;
