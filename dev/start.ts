@@ -1,5 +1,7 @@
 import concurrently from "concurrently";
 
+import { DEV_API_PORT } from "./api-url";
+
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
@@ -7,6 +9,12 @@ console.log(`Browser preview: http://localhost:${PREVIEW_PORT}`);
 
 const { result } = concurrently(
   [
+    {
+      name: "api",
+      command: "tsx dev/server/main.ts",
+      // A phone reaches the API over the LAN.
+      env: { HOST: process.env.HOST ?? "0.0.0.0", PORT: DEV_API_PORT },
+    },
     {
       name: "preview",
       command: `npm run --silent expo -- start dev/preview --web --port ${PREVIEW_PORT}`,

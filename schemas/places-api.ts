@@ -14,6 +14,11 @@ export const placeSchema = coordinatesSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export const suggestQuerySchema = z.object({ q: z.string().max(MAX_ADDRESS_LENGTH) });
+
+const numericTextSchema = z.string().trim().min(1).transform(Number);
+export const reverseQuerySchema = z.object({ lat: numericTextSchema, lng: numericTextSchema }).pipe(coordinatesSchema);
+
 /** The response of `GET /places/suggest?q=`: at most 8 places, best first. */
 export const suggestResponseSchema = z.object({ places: z.array(placeSchema) });
 

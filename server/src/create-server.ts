@@ -7,6 +7,7 @@ import { ApiError, handleError } from "./http/api-error";
 import { createLoggerOptions, type LogStream } from "./http/logging";
 import { registerRateLimitPlugin } from "./http/rate-limits";
 import { deriveKeys } from "./keys";
+import { registerPlaceRoutes } from "./places/place-routes";
 import type { ServerContext } from "./server-context";
 
 /** Long enough for the largest upload on a slow mobile connection. */
@@ -65,6 +66,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
   registerAuthRoutes(server, context);
   registerBackupRoutes(server, context);
+  registerPlaceRoutes(server, context);
   scheduleCleanup(server, context);
   return server;
 }

@@ -3,10 +3,12 @@ import type { BackupRepository } from "./backups/backup-repository";
 import type { RateLimitRepository } from "./http/rate-limit-repository";
 import type { ServerKeys } from "./keys";
 import type { Mailer } from "./mail/mailer";
+import type { PlaceRepository } from "./places/place-repository";
 
 export interface Repositories {
   auth: AuthRepository;
   backups: BackupRepository;
+  places: PlaceRepository;
   rateLimits: RateLimitRepository;
   /** Rejects when the storage is unreachable. */
   checkHealth: () => Promise<void>;

@@ -1,5 +1,5 @@
-import type { AuthRepository } from "../auth/auth-repository";
 import type { Database } from "./tables";
+import type { AuthRepository } from "../auth/auth-repository";
 
 export function createPostgresAuthRepository(database: Database): AuthRepository {
   return {

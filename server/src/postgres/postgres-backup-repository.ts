@@ -1,7 +1,7 @@
 import type { BackupMeta } from "@/schemas/backup-api";
 
-import { MAX_BACKUPS_PER_ACCOUNT, type BackupRepository } from "../backups/backup-repository";
 import type { Database } from "./tables";
+import { MAX_BACKUPS_PER_ACCOUNT, type BackupRepository } from "../backups/backup-repository";
 
 async function listBackups(database: Database, accountId: string): Promise<BackupMeta[]> {
   const rows = await database

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
-import type { RateLimitRepository } from "../http/rate-limit-repository";
 import type { Database } from "./tables";
+import type { RateLimitRepository } from "../http/rate-limit-repository";
 
 export function createPostgresRateLimitRepository(database: Database): RateLimitRepository {
   return {

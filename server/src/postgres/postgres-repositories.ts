@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Repositories } from "../server-context";
 import { createPostgresAuthRepository } from "./postgres-auth-repository";
 import { createPostgresBackupRepository } from "./postgres-backup-repository";
+import { createPostgresPlaceRepository } from "./postgres-place-repository";
 import { createPostgresRateLimitRepository } from "./postgres-rate-limit-repository";
 import type { Database } from "./tables";
 
@@ -10,6 +11,7 @@ export function createPostgresRepositories(database: Database): Repositories {
   return {
     auth: createPostgresAuthRepository(database),
     backups: createPostgresBackupRepository(database),
+    places: createPostgresPlaceRepository(database),
     rateLimits: createPostgresRateLimitRepository(database),
     async checkHealth() {
       await sql`select 1`.execute(database);

@@ -2,6 +2,7 @@ import type { Generated, Kysely } from "kysely";
 
 import type { Session, SignInCode } from "../auth/auth-repository";
 import type { RateLimitCounter } from "../http/rate-limit-repository";
+import type { Address, Street } from "../places/place-repository";
 
 /** The result of the migrations. Kysely converts these names to snake case. */
 export interface Tables {
@@ -10,6 +11,9 @@ export interface Tables {
   sessions: Session;
   backups: { accountId: string; id: string; sequenceNumber: Generated<string>; metaJson: string; content: Buffer };
   rateLimits: RateLimitCounter & { key: string };
+  streets: Street & { regionId: string; tokens: string };
+  addresses: Address;
+  vocabulary: { word: string; regionId: string };
 }
 
 export type Database = Kysely<Tables>;

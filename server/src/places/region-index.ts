@@ -1,0 +1,55 @@
+import type { AddressRow } from "@/schemas/address-file";
+import type { Coordinates } from "@/schemas/call";
+
+import type { AddressFile } from "./address-file";
+import { getBaseNumber, listSearchWords, toAreaToken, toNumberToken } from "./address-tokens";
+import { findNearest } from "./nearest";
+import type { IndexedStreet, RegionIndex } from "./place-repository";
+
+type StreetRows = [AddressRow, ...AddressRow[]];
+
+function groupRowsByStreet(rows: readonly AddressRow[]): StreetRows[] {
+  const groups = new Map<string, StreetRows>();
+  for (const row of rows) {
+    const key = `${row.street}\n${row.locality ?? ""}`.toLowerCase();
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return [...groups.values()];
+}
+
+/** Returns the row nearest the centroid. The centroid itself can be far from a curved street. */
+function findCentralRow(rows: StreetRows): Coordinates {
+  const centroid = {
+    lat: rows.reduce((sum, { lat }) => sum + lat, 0) / rows.length,
+    lng: rows.reduce((sum, { lng }) => sum + lng, 0) / rows.length,
+  };
+  return findNearest(rows, centroid) ?? rows[0];
+}
+
+function indexStreet(rows: StreetRows, isNumberFirst: boolean): IndexedStreet & { words: string[] } {
+  const { street: name, locality = null } = rows[0];
+  const { lat, lng } = findCentralRow(rows);
+  const postcodes = [...new Set(rows.flatMap(({ postcode }) => postcode ?? []))];
+  const [postcode = null] = postcodes.length === 1 ? postcodes : [];
+  const addresses = rows.flatMap(({ houseNumber, postcode = null, lat, lng }) =>
+    houseNumber ? { houseNumber, baseNumber: getBaseNumber(houseNumber), postcode, lat, lng } : [],
+  );
+
+  const nameWords = listSearchWords(name);
+  const areaWords = [locality ?? "", ...postcodes].flatMap(listSearchWords);
+  const numberTokens = addresses.map(({ baseNumber }) => toNumberToken(baseNumber));
+  return {
+    street: { name, locality, postcode, isNumberFirst, lat, lng },
+    addresses,
+    tokens: [...new Set([...nameWords, ...areaWords.map(toAreaToken), ...numberTokens])],
+    words: [...nameWords, ...areaWords],
+  };
+}
+
+/** Groups addresses by street. Text search then scans streets, which are far fewer than addresses. */
+export function buildRegionIndex({ header, rows }: AddressFile): RegionIndex {
+  const streets = groupRowsByStreet(rows).map((streetRows) => indexStreet(streetRows, header.isNumberFirst));
+  return { regionId: header.regionId, streets, vocabulary: [...new Set(streets.flatMap(({ words }) => words))] };
+}

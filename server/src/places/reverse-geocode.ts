@@ -1,0 +1,31 @@
+import type { Coordinates } from "@/schemas/call";
+import type { Place } from "@/schemas/places-api";
+
+import { findNearest } from "./nearest";
+import { createAddressPlace } from "./place-label";
+import type { Bounds, PlaceRepository } from "./place-repository";
+
+export const MAX_ADDRESS_DISTANCE_METERS = 100;
+/** Rounded down, so that the bounds contain the whole search radius. */
+const METERS_PER_LATITUDE_DEGREE = 111_000;
+
+/** Returns bounds around the search radius, and a second copy when they cross the antimeridian. */
+function listSearchBounds({ lat, lng }: Coordinates): Bounds[] {
+  const latRadius = MAX_ADDRESS_DISTANCE_METERS / METERS_PER_LATITUDE_DEGREE;
+  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  const centerLngs = Math.abs(lng) + lngRadius > 180 ? [lng, lng - Math.sign(lng) * 360] : [lng];
+  return centerLngs.map((centerLng) => ({
+    west: centerLng - lngRadius,
+    south: lat - latRadius,
+    east: centerLng + lngRadius,
+    north: lat + latRadius,
+  }));
+}
+
+/** Returns the nearest numbered address within `MAX_ADDRESS_DISTANCE_METERS`, or null. */
+export async function reverseGeocode(repository: PlaceRepository, position: Coordinates): Promise<Place | null> {
+  const candidates = await Promise.all(listSearchBounds(position).map(repository.findAddressesInBounds));
+  const address = findNearest(candidates.flat(), position, MAX_ADDRESS_DISTANCE_METERS);
+  const street = address && (await repository.findStreet(address.streetId));
+  return address && street ? createAddressPlace(street, address) : null;
+}
