@@ -17,7 +17,9 @@ const importZones = [
   createZone(SHARED_DIRECTORIES, layersAboveSchemas),
   createZone([...LAYERS, ...SHARED_DIRECTORIES], ["lib", "server"]),
   createZone(["lib"], ["app", "components", "hooks", "services", "stores", "server"]),
-  createZone(["server/src"], [...layersAboveSchemas, ...SHARED_DIRECTORIES, "lib"]),
+  createZone(["server/src"], ["app", "components", "hooks", "services", "stores", ...SHARED_DIRECTORIES, "lib"]),
+  // The app and the server must measure distances and fold accents identically.
+  { target: "./server/src", from: "./utils", except: ["./distance.ts", "./search-text.ts"] },
   createZone(
     [...LAYERS, ...SHARED_DIRECTORIES, "lib", "plugins", "server/src", "index.tsx", "app.config.ts"],
     TOOLING_DIRECTORIES,

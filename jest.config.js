@@ -52,6 +52,7 @@ module.exports = {
       testPathIgnorePatterns: ["<rootDir>/__tests__/(app|components|lib|build)/"],
     },
     { ...nodeProject, displayName: "build", testMatch: ["<rootDir>/__tests__/build/*.test.ts"] },
+    { ...nodeProject, displayName: "server", testMatch: ["<rootDir>/server/__tests__/**/*.test.ts"] },
     createPlatformProject("ios"),
     createPlatformProject("android"),
   ],
