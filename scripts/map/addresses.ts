@@ -1,0 +1,136 @@
+import Flatbush from "flatbush";
+
+import { type AddressRow, addressRowSchema } from "@/schemas/address-file";
+
+import {
+  calculateDistance,
+  containsPoint,
+  convertMetersToUnits,
+  getPoint,
+  measurePath,
+  type Point,
+  projectBounds,
+  samplePath,
+  unprojectPoint,
+} from "./geometry";
+import { groupBy } from "./group-by";
+import { getRoadKind } from "./osm-tags";
+import { type Extract, getShapeCenter, type Shape } from "./read-extract";
+
+const STREET_POINT_SPACING_METERS = 80;
+const SAME_STREET_RADIUS_METERS = 2000;
+const LOCALITY_RADIUS_METERS = 10_000;
+/** Equal addresses that are closer than this are one house, mapped for example as a building and as its entrance. */
+const DUPLICATE_RADIUS_METERS = 200;
+const MAX_INTERPOLATED_RANGE = 500;
+const INTERPOLATION_STEPS = new Map([
+  ["all", 1],
+  ["odd", 2],
+  ["even", 2],
+]);
+const SETTLEMENT_TYPES = ["city", "town", "village", "hamlet"];
+
+interface Address extends Omit<AddressRow, "lat" | "lng"> {
+  point: Point;
+}
+
+type LocalitySource = Pick<Address, "point" | "locality">;
+type FindLocality = (point: Point) => string | undefined;
+
+/** A building with several numbers lists them as "12;14" or "12,14". */
+function listTaggedHouses(shape: Shape): Address[] {
+  const { tags } = shape;
+  const street = tags["addr:street"] ?? tags["addr:place"];
+  const houseNumbers = tags["addr:housenumber"]?.match(/[^;,\s][^;,]*/g);
+  if (!street || !houseNumbers) return [];
+  return houseNumbers.map((houseNumber) => ({
+    point: getShapeCenter(shape),
+    street,
+    houseNumber: houseNumber.trim(),
+    locality: tags["addr:city"],
+    postcode: tags["addr:postcode"],
+  }));
+}
+
+/** An `addr:interpolation` way stands for the evenly spaced numbers between the houses at its ends. */
+function listInterpolatedHouses({ tags, paths }: Shape, housesByPoint: Map<string, Address>): Address[] {
+  const step = INTERPOLATION_STEPS.get(tags["addr:interpolation"] ?? "");
+  if (!step) return [];
+  return paths.flatMap((path) => {
+    const [start, end] = [0, -1].map((index) => housesByPoint.get(getPoint(path, index).join()));
+    const startNumber = Number(start?.houseNumber);
+    const difference = Number(end?.houseNumber) - startNumber;
+    const range = Math.abs(difference);
+    if (!start || !Number.isInteger(range) || range > MAX_INTERPOLATED_RANGE) return [];
+
+    const { length, getPointAt } = measurePath(path);
+    const houses: Address[] = [];
+    for (let offset = step; offset < range; offset += step) {
+      const houseNumber = String(startNumber + Math.sign(difference) * offset);
+      houses.push({ ...start, houseNumber, point: getPointAt((length * offset) / range) });
+    }
+    return houses;
+  });
+}
+
+function listHouses(shapes: Shape[]): Address[] {
+  const taggedHouses = shapes.flatMap(listTaggedHouses);
+  const housesByPoint = new Map(taggedHouses.map((house) => [house.point.join(), house]));
+  const houses = [...taggedHouses, ...shapes.flatMap((shape) => listInterpolatedHouses(shape, housesByPoint))];
+  const isNear = (first: Address, second: Address): boolean =>
+    calculateDistance(first.point, second.point) < convertMetersToUnits(DUPLICATE_RADIUS_METERS, first.point);
+  return [...groupBy(houses, ({ street, houseNumber }) => `${street}\n${houseNumber}`).values()].flatMap((group) =>
+    group.filter((house) => group.find((other) => isNear(house, other)) === house),
+  );
+}
+
+function listStreetPoints({ type, tags, paths }: Shape): Address[] {
+  const street = tags.name;
+  if (type !== "way" || !street || !getRoadKind(tags) || tags.highway?.startsWith("motorway")) return [];
+  return paths
+    .flatMap((path) => samplePath(path, convertMetersToUnits(STREET_POINT_SPACING_METERS, getPoint(path, 0))))
+    .map((point) => ({ point, street }));
+}
+
+/** Returns a function that finds the locality of the nearest source within `radiusMeters`. */
+function createLocalityFinder(sources: LocalitySource[], radiusMeters: number): FindLocality {
+  if (sources.length === 0) return () => undefined;
+  const tree = new Flatbush(sources.length);
+  for (const { point } of sources) tree.add(...point);
+  tree.finish();
+  return (point) => {
+    const [index] = tree.neighbors(...point, 1, convertMetersToUnits(radiusMeters, point));
+    return index === undefined ? undefined : sources[index]?.locality;
+  };
+}
+
+/** Prefers a house on the same street, so that a street near a boundary is not divided between two localities. */
+function createLocalityResolver(houses: Address[], shapes: Shape[]): (address: Address) => string | undefined {
+  const housesWithLocality = houses.filter(({ locality }) => locality);
+  const settlements = shapes
+    .filter(({ type, tags }) => type === "node" && tags.name && SETTLEMENT_TYPES.includes(tags.place ?? ""))
+    .map((shape) => ({ point: getShapeCenter(shape), locality: shape.tags.name }));
+  const findNearestLocality = createLocalityFinder([...housesWithLocality, ...settlements], LOCALITY_RADIUS_METERS);
+  const findersByStreet = new Map<string, FindLocality>();
+  for (const [street, streetHouses] of groupBy(housesWithLocality, (house) => house.street)) {
+    findersByStreet.set(street, createLocalityFinder(streetHouses, SAME_STREET_RADIUS_METERS));
+  }
+  return ({ locality, street, point }) =>
+    locality ?? findersByStreet.get(street)?.(point) ?? findNearestLocality(point);
+}
+
+/** Yields every house within the bounds, then points along every named street. Omits rows that the schema rejects. */
+export function* generateAddressRows({ bounds, shapes }: Extract): Generator<AddressRow> {
+  const regionBox = projectBounds(bounds);
+  const houses = listHouses(shapes);
+  const resolveLocality = createLocalityResolver(houses, shapes);
+  for (const address of [...houses, ...shapes.flatMap(listStreetPoints)]) {
+    if (!containsPoint(regionBox, address.point)) continue;
+    const row = addressRowSchema.safeParse({
+      ...address,
+      ...unprojectPoint(address.point),
+      locality: resolveLocality(address),
+    });
+    if (row.success) yield row.data;
+  }
+}

@@ -1,0 +1,90 @@
+import { createHash } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import { mkdir, rename, rm } from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+
+import type { AddressFileHeader } from "@/schemas/address-file";
+import {
+  type Bounds,
+  MAX_TILE_COUNT,
+  REGION_MAX_ZOOM,
+  REGION_MIN_ZOOM,
+  type TilePackMetadata,
+} from "@/schemas/tile-pack";
+
+import { isHouseNumberFirst } from "./address-order";
+import { generateAddressRows } from "./addresses";
+import { buildTiles, type BuildTilesOptions } from "./build-tiles";
+import { projectBounds } from "./geometry";
+import { MapBuildError } from "./map-build-error";
+import { type Extract, formatBounds, readExtract, type ReadExtractOptions } from "./read-extract";
+import { createRegionFeatures } from "./region-features";
+import { countTiles, getCoveredBox } from "./tile-grid";
+import { clipFeatures } from "./tile-scenes";
+import { loadWorldFeatures } from "./world-features";
+import type { PackDescription } from "./write-tile-pack";
+
+const OSM_ATTRIBUTION = "© OpenStreetMap contributors";
+const REGION_HASH_LENGTH = 12;
+
+export interface BuildRegionOptions extends ReadExtractOptions, Pick<BuildTilesOptions, "packPath" | "workerCount"> {
+  name: string;
+  addressPath: string;
+  attribution?: string;
+}
+
+function assertTileCount(bounds: Bounds): void {
+  const tileCount = countTiles(projectBounds(bounds), REGION_MIN_ZOOM, REGION_MAX_ZOOM);
+  if (tileCount > MAX_TILE_COUNT) {
+    throw new MapBuildError(
+      `the area ${formatBounds(bounds)} needs ${tileCount} tiles and the limit is ${MAX_TILE_COUNT}; ` +
+        "select a smaller one with --bounds W,S,E,N",
+    );
+  }
+}
+
+/** Depends only on `bounds`, so that a newer build of an area replaces the older one on the phone and the server. */
+function createRegionId(bounds: Bounds): string {
+  return `region-${createHash("sha256").update(formatBounds(bounds)).digest("hex").slice(0, REGION_HASH_LENGTH)}`;
+}
+
+function* generateAddressLines(extract: Extract, { regionId, attribution }: PackDescription): Generator<string> {
+  const isNumberFirst = isHouseNumberFirst(extract.bounds);
+  const header: AddressFileHeader = { format: "doorleaf-addresses/1", regionId, attribution, isNumberFirst };
+  yield `${JSON.stringify(header)}\n`;
+  for (const row of generateAddressRows(extract)) yield `${JSON.stringify(row)}\n`;
+}
+
+/** Writes a region's tile pack and address file. A build that fails leaves the previous files unchanged. */
+export async function buildRegion(options: BuildRegionOptions): Promise<TilePackMetadata> {
+  const { name, attribution = OSM_ATTRIBUTION, packPath, addressPath, workerCount, reportProgress } = options;
+  if (options.bounds) assertTileCount(options.bounds);
+  const extract = await readExtract(options);
+  const { bounds } = extract;
+  assertTileCount(bounds);
+
+  const regionId = createRegionId(bounds);
+  const description = { regionId, name, attribution, bounds, minZoom: REGION_MIN_ZOOM, maxZoom: REGION_MAX_ZOOM };
+  const surroundings = clipFeatures(loadWorldFeatures("fine"), getCoveredBox(projectBounds(bounds), REGION_MIN_ZOOM));
+  const features = [...surroundings, ...createRegionFeatures(extract, name)];
+
+  const partialPackPath = `${packPath}.partial`;
+  const partialAddressPath = `${addressPath}.partial`;
+  for (const outputPath of [packPath, addressPath]) await mkdir(path.dirname(outputPath), { recursive: true });
+  try {
+    await pipeline(generateAddressLines(extract, description), createWriteStream(partialAddressPath));
+    const metadata = await buildTiles({
+      features,
+      description,
+      packPath: partialPackPath,
+      workerCount,
+      reportProgress,
+    });
+    await rename(partialPackPath, packPath);
+    await rename(partialAddressPath, addressPath);
+    return metadata;
+  } finally {
+    for (const partialPath of [partialPackPath, partialAddressPath]) await rm(partialPath, { force: true });
+  }
+}

@@ -1,0 +1,10 @@
+// `npm run map:build`: turns an OpenStreetMap extract into a region's tile pack and address file.
+import { parseBuildArguments } from "./build-arguments";
+import { buildRegion } from "./build-region";
+import { runBuildCommand } from "./run-build-command";
+
+runBuildCommand(async (reportProgress) => {
+  const options = parseBuildArguments(process.argv.slice(2));
+  const metadata = await buildRegion({ ...options, reportProgress });
+  return { metadata, outputPaths: [options.packPath, options.addressPath] };
+});

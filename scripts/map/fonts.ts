@@ -1,0 +1,30 @@
+import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
+
+const FONT_FILES = {
+  medium: "@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf",
+  italic: "@expo-google-fonts/inter/500Medium_Italic/Inter_500Medium_Italic.ttf",
+  semibold: "@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf",
+};
+
+export interface Font {
+  face: keyof typeof FONT_FILES;
+  size: number;
+}
+
+const measuringContext = createCanvas(1, 1).getContext("2d");
+
+/** The font registry belongs to the process, so worker threads see these fonts too. */
+export function registerFonts(): void {
+  for (const [face, moduleName] of Object.entries(FONT_FILES)) {
+    GlobalFonts.registerFromPath(require.resolve(moduleName), `map-${face}`);
+  }
+}
+
+export function formatCssFont({ face, size }: Font): string {
+  return `${size}px "map-${face}"`;
+}
+
+export function measureTextWidth(text: string, font: Font): number {
+  measuringContext.font = formatCssFont(font);
+  return measuringContext.measureText(text).width;
+}
