@@ -18,7 +18,9 @@ import { LoadedApp } from "./loaded-app";
 export function AppLoader(): ReactElement | null {
   const adapters = useAdapters();
   const openSheet = useOpenSheet();
-  const [loadResult, setLoadResult] = useState<Success<{ context: ServiceContext }> | LoadFailure>();
+  const [loadResult, setLoadResult] = useState<
+    Success<{ context: ServiceContext; shouldRestore?: boolean }> | LoadFailure
+  >();
 
   const loadApp = useCallback(() => {
     const shouldRetryWrite: ShouldRetryWrite = () =>
@@ -41,7 +43,13 @@ export function AppLoader(): ReactElement | null {
     </ServicesContext>
   ) : (
     <PresentationProvider settings={EMPTY_RECORDS.settings}>
-      <LoadFailureMessage failure={loadResult} onRetry={loadApp} />
+      <LoadFailureMessage
+        failure={loadResult}
+        onRetry={loadApp}
+        onRecovered={(recordStore, options) =>
+          setLoadResult({ ok: true, context: { adapters, recordStore }, ...options })
+        }
+      />
     </PresentationProvider>
   );
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Records } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
 import type { Failure, Success, WriteFailure } from "@/types/result";
+import { repairReferences } from "@/utils/reference-repair";
 import { createSerialQueue } from "@/utils/serial-queue";
 
 import { NewerSchemaError } from "./persistence/manifest";
@@ -21,7 +22,18 @@ export interface RecordStore extends Omit<StoreApi<Records>, "setState"> {
 /** Called after each rejected write. Resolving to true repeats the write. */
 export type ShouldRetryWrite = (error: unknown) => Promise<boolean>;
 
-export type LoadFailure = Failure<"newerVersion" | "unreadable">;
+type OpenedStore = Success<{ recordStore: RecordStore }>;
+
+export type DamageFailure = Failure<
+  "damaged",
+  {
+    damagedNames: string[];
+    /** Moves the damaged values to quarantine and opens the remaining records. */
+    quarantineDamage: () => Promise<OpenedStore | WriteFailure>;
+  }
+>;
+
+export type LoadFailure = Failure<"newerVersion"> | Failure<"unreadable"> | DamageFailure;
 
 function createRecordStore(
   repository: RecordRepository,
@@ -58,11 +70,27 @@ function createRecordStore(
 export async function openRecordStore(
   storage: KeyValueStorage,
   shouldRetryWrite: ShouldRetryWrite,
-): Promise<Success<{ recordStore: RecordStore }> | LoadFailure> {
+): Promise<OpenedStore | LoadFailure> {
   const repository = createRecordRepository(storage);
+  const openStore = (records: Records): OpenedStore => ({
+    ok: true,
+    recordStore: createRecordStore(repository, records, shouldRetryWrite),
+  });
+
   try {
-    return { ok: true, recordStore: createRecordStore(repository, await repository.loadRecords(), shouldRetryWrite) };
+    const { records, damagedNames } = await repository.loadRecords();
+    if (damagedNames.length === 0) return openStore(records);
+
+    const remainingRecords = { ...repairReferences(records), device: { ...records.device, hasQuarantinedData: true } };
+    const quarantineDamage: DamageFailure["quarantineDamage"] = () =>
+      repository.quarantineShards(damagedNames, remainingRecords).then(
+        () => openStore(remainingRecords),
+        () => ({ ok: false, reason: "writeFailed" }),
+      );
+    return { ok: false, reason: "damaged", damagedNames, quarantineDamage };
   } catch (error) {
-    return { ok: false, reason: error instanceof NewerSchemaError ? "newerVersion" : "unreadable" };
+    return error instanceof NewerSchemaError
+      ? { ok: false, reason: "newerVersion" }
+      : { ok: false, reason: "unreadable" };
   }
 }

@@ -4,7 +4,7 @@ import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
 import { THEMES } from "@/constants/theme";
-import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
+import { getStorageKey, MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 
 test("opens the records when a failed load is retried", async () => {
   const { adapters } = await renderApp({
@@ -13,6 +13,16 @@ test("opens the records when a failed load is retried", async () => {
   });
   adapters.storage.unreadableKeys.clear();
   await pressElements("retry-button");
+  expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:30");
+});
+
+test("names a damaged month and continues with the other records", async () => {
+  await renderApp({
+    records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
+    arrangeAdapters: ({ storage }) => storage.values.set(getStorageKey(1, "month/2026-11"), "{"),
+  });
+  expect(screen.getByText("Days and notes of November 2026")).toBeOnTheScreen();
+  await pressElements("damage-continue");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:30");
 });
 

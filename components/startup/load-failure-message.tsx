@@ -1,18 +1,93 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { ListCard } from "@/components/ui/card";
+import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/list-row";
+import { SPACING } from "@/constants/theme";
+import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
-import type { LoadFailure } from "@/stores/record-store";
+import { describeShard } from "@/stores/persistence/shards";
+import type { DamageFailure, LoadFailure, RecordStore } from "@/stores/record-store";
 
 import { FullScreenMessage } from "./full-screen-message";
 
-export function LoadFailureMessage({ failure, onRetry }: { failure: LoadFailure; onRetry: () => void }): ReactElement {
+interface LoadFailureMessageProps<Failure extends LoadFailure> {
+  failure: Failure;
+  onRetry: () => void;
+  /** Called after the damaged values were moved to quarantine. */
+  onRecovered: (recordStore: RecordStore, options: { shouldRestore: boolean }) => void;
+}
+
+function useRetryAction(onRetry: () => void): ButtonProps {
   const { t } = useTranslator();
+  return { label: t("common.retry"), icon: "refresh", onPress: onRetry, testID: "retry-button" };
+}
+
+function DamageMessage({ failure, onRetry, onRecovered }: LoadFailureMessageProps<DamageFailure>): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const retryAction = useRetryAction(onRetry);
+  const [status, setStatus] = useState<"idle" | "recovering" | "writeFailed">("idle");
+  const descriptions = new Set(failure.damagedNames.map((name) => describeShard(translator, name)));
+  const isDisabled = status === "recovering";
+
+  const recoverRecords = useSingleFlight(async (options: { shouldRestore: boolean }) => {
+    setStatus("recovering");
+    const result = await failure.quarantineDamage();
+    if (result.ok) onRecovered(result.recordStore, options);
+    else setStatus("writeFailed");
+  });
+
+  return (
+    <FullScreenMessage title={t("startup.damaged.title")} message={t("startup.damaged.message")} testID="load-failure">
+      <Column gap="md" style={styles.recovery}>
+        <ListCard>
+          {[...descriptions].map((description) => (
+            <ListRow key={description} icon="file-alert-outline" iconColor="warning" title={description} />
+          ))}
+        </ListCard>
+        {status === "writeFailed" && <Banner tone="error" message={t("startup.damaged.writeFailed")} />}
+        <Button {...retryAction} isDisabled={isDisabled} />
+        <Button
+          label={t("startup.damaged.restore")}
+          variant="tonal"
+          isDisabled={isDisabled}
+          onPress={() => recoverRecords({ shouldRestore: true })}
+          testID="damage-restore"
+        />
+        <Button
+          label={t("startup.damaged.continue")}
+          variant="tonal"
+          isDisabled={isDisabled}
+          onPress={() => recoverRecords({ shouldRestore: false })}
+          testID="damage-continue"
+        />
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t("startup.damaged.hint")}
+        </AppText>
+      </Column>
+    </FullScreenMessage>
+  );
+}
+
+export function LoadFailureMessage({ failure, ...handlers }: LoadFailureMessageProps<LoadFailure>): ReactElement {
+  const { t } = useTranslator();
+  const retryAction = useRetryAction(handlers.onRetry);
+  if (failure.reason === "damaged") return <DamageMessage failure={failure} {...handlers} />;
   return (
     <FullScreenMessage
       title={t(`startup.${failure.reason}.title`)}
       message={t(`startup.${failure.reason}.message`)}
-      action={{ label: t("common.retry"), icon: "refresh", onPress: onRetry, testID: "retry-button" }}
+      action={retryAction}
       testID="load-failure"
     />
   );
 }
+
+const styles = StyleSheet.create({
+  recovery: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xxl },
+});

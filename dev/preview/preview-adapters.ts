@@ -6,7 +6,6 @@ import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
 import { createHttpClient } from "@/lib/http-client";
 import type { Records } from "@/schemas/records";
-import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 import { delMany, entries, setMany } from "idb-keyval";
 
@@ -34,7 +33,7 @@ function persistWrites(writes: readonly StorageWrite[]): Promise<void> {
 
 /**
  * Returns fake adapters on the browser's clock, locale and IndexedDB.
- * `seed` selects the records that fill an empty storage, and `storage=unreadable` makes the load fail.
+ * `seed` selects the records that fill an empty storage, and `unreadableKey` makes the read of that key fail.
  */
 export async function createPreviewAdapters(parameters: URLSearchParams): Promise<FakeAdapters> {
   const seedName = parameters.get("seed") ?? "sample";
@@ -44,7 +43,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
 
   const storage = createInMemoryStorage({ entries: await entries<string, string>(), persistWrites });
   await seedStorage(storage, () => createRecords(new Date()));
-  if (parameters.get("storage") === "unreadable") storage.unreadableKeys.add(MANIFEST_KEY);
+  for (const key of parameters.getAll("unreadableKey")) storage.unreadableKeys.add(key);
 
   const httpClient = createHttpClient(getPreviewApiUrl(parameters));
   const adapters = createFakeAdapters({ clock: { getNow: () => new Date() }, storage, httpClient });

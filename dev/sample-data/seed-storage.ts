@@ -6,5 +6,6 @@ import type { KeyValueStorage } from "@/types/adapters/storage";
 export async function seedStorage(storage: KeyValueStorage, createRecords: () => Records): Promise<void> {
   if ((await storage.getAllKeys()).length > 0) return;
   const repository = createRecordRepository(storage);
-  await repository.saveRecords(await repository.loadRecords(), createRecords());
+  const { records } = await repository.loadRecords();
+  await repository.saveRecords(records, createRecords());
 }

@@ -51,7 +51,7 @@ test("empty day editor", async ({ app }) => {
 });
 
 test("storage failures", async ({ app }) => {
-  await app.openApp({ storage: "unreadable" });
+  await app.openApp({ unreadableKey: "doorleaf/manifest" });
   await captureScreen(app, "load-failure");
   await app.page.evaluate(() => {
     window.doorleaf.storage.unreadableKeys.clear();
@@ -59,4 +59,9 @@ test("storage failures", async ({ app }) => {
   });
   await app.tapElements("retry-button", "timer-start");
   await captureScreen(app, "write-failure");
+});
+
+test("damaged shard", async ({ app }) => {
+  await app.openApp({ seed: "sample", unreadableKey: "doorleaf/generation/1/month/2026-11" });
+  await captureScreen(app, "load-damaged");
 });

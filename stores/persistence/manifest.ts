@@ -2,27 +2,42 @@ import { z } from "zod";
 
 import { SCHEMA_VERSION } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
+import { parseJson } from "@/utils/parse-json";
 
-import { MANIFEST_KEY } from "./storage-keys";
+import { getKeyGeneration, MANIFEST_KEY } from "./storage-keys";
+
+/** The generation of an install that has not written a manifest yet. */
+export const NO_GENERATION = 0;
 
 const manifestSchema = z.object({ schemaVersion: z.int().min(1), generation: z.int().min(0) });
-export type Manifest = z.infer<typeof manifestSchema>;
 
 /** Thrown when storage was written by a release with a higher `SCHEMA_VERSION`. */
 export class NewerSchemaError extends Error {}
 
-/** Returns null for a new install. Throws when the manifest is malformed or newer than this release. */
-export async function readManifest(storage: KeyValueStorage): Promise<Manifest | null> {
+/** Returns the generation with the most keys. Any other is the remainder of an interrupted rewrite or cleanup. */
+function inferGeneration(keys: readonly string[]): number {
+  const generations = keys.flatMap((key) => getKeyGeneration(key) ?? []);
+  const countKeys = (generation: number): number => generations.filter((other) => other === generation).length;
+  return [...new Set(generations)].sort((left, right) => countKeys(right) - countKeys(left))[0] ?? NO_GENERATION;
+}
+
+/** Returns the current generation. A malformed manifest loses no record: the generation follows from `keys`. */
+export async function readCurrentGeneration(
+  storage: KeyValueStorage,
+  keys: readonly string[],
+): Promise<{ generation: number; isInferred: boolean }> {
   const json = await storage.getItem(MANIFEST_KEY);
-  if (json === null) return null;
-  const manifest = manifestSchema.parse(JSON.parse(json));
-  if (manifest.schemaVersion > SCHEMA_VERSION) {
-    throw new NewerSchemaError(`schemaVersion must be at most ${SCHEMA_VERSION}, got ${manifest.schemaVersion}`);
-  }
-  return manifest;
+  if (json === null) return { generation: NO_GENERATION, isInferred: false };
+
+  const value = parseJson(json);
+  const schemaVersion =
+    manifestSchema.pick({ schemaVersion: true }).safeParse(value).data?.schemaVersion ?? SCHEMA_VERSION;
+  if (schemaVersion > SCHEMA_VERSION)
+    throw new NewerSchemaError(`schemaVersion must be at most ${SCHEMA_VERSION}, got ${schemaVersion}`);
+  const manifest = manifestSchema.safeParse(value).data;
+  return { generation: manifest?.generation ?? inferGeneration(keys), isInferred: !manifest };
 }
 
 export function writeManifest(storage: KeyValueStorage, generation: number): Promise<void> {
-  const manifest: Manifest = { schemaVersion: SCHEMA_VERSION, generation };
-  return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
+  return storage.setItem(MANIFEST_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION, generation }));
 }

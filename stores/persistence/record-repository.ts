@@ -3,22 +3,29 @@ import { z } from "zod";
 import type { Records } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { parseJson } from "@/utils/parse-json";
 
-import { readManifest, writeManifest } from "./manifest";
-import { assertShardsFit, fitsInOneValue, readGeneration, removeStaleGenerations, writeShards } from "./shard-storage";
+import { NO_GENERATION, readCurrentGeneration, writeManifest } from "./manifest";
+import {
+  assertShardsFit,
+  fitsInOneValue,
+  quarantineValue,
+  readGeneration,
+  removeStaleGenerations,
+  writeShards,
+} from "./shard-storage";
 import { diffShards, parseShards, type ShardChange } from "./shards";
 import { getStorageKey, JOURNAL_NAME } from "./storage-keys";
 
 /** Reads and atomically writes the records. Calls must not overlap, and `loadRecords` must succeed first. */
 export interface RecordRepository {
-  /** Never writes. */
-  loadRecords: () => Promise<Records>;
+  /** Never writes. `records` lacks the shards in `damagedNames`, which must be quarantined before any save. */
+  loadRecords: () => Promise<{ records: Records; damagedNames: string[] }>;
+  /** Preserves the values of `damagedNames` outside the generations, then stores `records` as a new generation. */
+  quarantineShards: (damagedNames: readonly string[], records: Records) => Promise<void>;
   /** Resolves once the change is durable. After a rejection, storage still holds `previous`. */
   saveRecords: (previous: Records, next: Records) => Promise<void>;
 }
-
-/** The generation of an install that has not written a manifest yet. */
-const NO_GENERATION = 0;
 
 const journalSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
 
@@ -29,19 +36,32 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
   let generation = NO_GENERATION;
   /** Changes that are in the stored journal and may be missing from their shards. */
   let journaledChanges: readonly ShardChange[] = [];
-  /** True after a rejected manifest write, which iOS keeps in memory and flushes with the next write. */
+  /** True when the manifest is malformed, or after a rejected write of it, which iOS may still flush later. */
   let isManifestInDoubt = false;
 
-  async function loadRecords(): Promise<Records> {
-    generation = (await readManifest(storage))?.generation ?? NO_GENERATION;
-    const shards = new Map(await readGeneration(storage, generation));
-    journaledChanges = journalSchema.parse(JSON.parse(shards.get(JOURNAL_NAME) ?? "[]"));
-    shards.delete(JOURNAL_NAME);
+  const loadRecords: RecordRepository["loadRecords"] = async () => {
+    const keys = await storage.getAllKeys();
+    ({ generation, isInferred: isManifestInDoubt } = await readCurrentGeneration(storage, keys));
+    const { values, unreadableNames } = await readGeneration(storage, keys, generation);
+
+    const journal = journalSchema.safeParse(parseJson(values.get(JOURNAL_NAME) ?? "[]"));
+    values.delete(JOURNAL_NAME);
+    journaledChanges = journal.data ?? [];
     for (const [name, json] of journaledChanges) {
-      if (json === null) shards.delete(name);
-      else shards.set(name, json);
+      if (json === null) values.delete(name);
+      else values.set(name, json);
     }
-    return parseShards([...shards]);
+
+    const { records, malformedNames } = parseShards(values);
+    return {
+      records,
+      damagedNames: [...unreadableNames, ...malformedNames, ...(journal.success ? [] : [JOURNAL_NAME])],
+    };
+  };
+
+  async function repairManifest(): Promise<void> {
+    if (isManifestInDoubt) await writeManifest(storage, generation);
+    isManifestInDoubt = false;
   }
 
   async function checkpointJournal(): Promise<void> {
@@ -73,10 +93,7 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     const changes = diffShards(previous, next);
     if (changes.length === 0) return;
     assertShardsFit(changes);
-    if (isManifestInDoubt) {
-      await writeManifest(storage, generation);
-      isManifestInDoubt = false;
-    }
+    await repairManifest();
     const journal = JSON.stringify(changes);
     if (generation !== NO_GENERATION && fitsInOneValue(journal)) {
       await commitThroughJournal(changes, journal);
@@ -85,5 +102,11 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     }
   }
 
-  return { loadRecords, saveRecords };
+  async function quarantineShards(damagedNames: readonly string[], records: Records): Promise<void> {
+    await repairManifest();
+    for (const name of damagedNames) await quarantineValue(storage, getStorageKey(generation, name));
+    await commitNewGeneration(records);
+  }
+
+  return { loadRecords, saveRecords, quarantineShards };
 }

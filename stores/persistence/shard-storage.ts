@@ -1,7 +1,7 @@
 import type { KeyValueStorage, StorageEntry } from "@/types/adapters/storage";
 
-import type { Shard, ShardChange } from "./shards";
-import { getStorageKey, listGenerationNames, listStaleKeys } from "./storage-keys";
+import type { ShardChange } from "./shards";
+import { getQuarantineKey, getRetentionKey, getStorageKey, listStaleKeys } from "./storage-keys";
 
 /** Android writes a value above about 2 MB but cannot read it back. */
 const MAX_VALUE_BYTES = 1_800_000;
@@ -22,15 +22,38 @@ export function assertShardsFit(changes: readonly ShardChange[]): void {
   }
 }
 
-/** Returns every value of `generation` by name, the journal included. */
-export async function readGeneration(storage: KeyValueStorage, generation: number): Promise<Shard[]> {
-  const names = listGenerationNames(await storage.getAllKeys(), generation);
-  if (names.length === 0) return [];
-  const valuesByKey = new Map(await storage.multiGet(names.map((name) => getStorageKey(generation, name))));
-  return names.flatMap((name) => {
-    const json = valuesByKey.get(getStorageKey(generation, name));
-    return typeof json === "string" ? [[name, json] as const] : [];
-  });
+/** Returns the values of `generation` by name, the journal included, and the names whose read is rejected. */
+export async function readGeneration(
+  storage: KeyValueStorage,
+  allKeys: readonly string[],
+  generation: number,
+): Promise<{ values: Map<string, string>; unreadableNames: string[] }> {
+  const keyPrefix = getStorageKey(generation, "");
+  const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
+  const unreadableNames: string[] = [];
+
+  async function readEntry(key: string): Promise<readonly [string, string | null]> {
+    try {
+      return [key, await storage.getItem(key)];
+    } catch {
+      unreadableNames.push(key.slice(keyPrefix.length));
+      return [key, null];
+    }
+  }
+
+  // One bad key rejects a whole `multiGet`, so the keys are then read one by one.
+  const entries = await storage.multiGet(keys).catch(() => Promise.all(keys.map(readEntry)));
+  const values = new Map<string, string>();
+  for (const [key, value] of entries) {
+    if (value !== null) values.set(key.slice(keyPrefix.length), value);
+  }
+  return { values, unreadableNames };
+}
+
+/** Copies the value of `key` to its quarantine key or, when it cannot be read, protects `key` from removal. */
+export async function quarantineValue(storage: KeyValueStorage, key: string): Promise<void> {
+  const value = await storage.getItem(key).catch(() => null);
+  await (value === null ? storage.setItem(getRetentionKey(key), key) : storage.setItem(getQuarantineKey(key), value));
 }
 
 /** Writes and removes shards. It is idempotent but not atomic. AsyncStorage rejects empty batches. */

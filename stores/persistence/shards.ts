@@ -7,23 +7,24 @@ import { settingsSchema } from "@/schemas/settings";
 import { timerStateSchema } from "@/schemas/timer-state";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 import { getYearKey } from "@/utils/local-date";
+import { parseJson } from "@/utils/parse-json";
+import type { Translator } from "@/utils/translator";
 
-/** A part of `Records` that is stored under one key, as JSON. */
-export type Shard = readonly [name: string, json: string];
-
-/** A shard to write, or to remove when `json` is null. */
+/** A shard is a part of `Records` that is stored under one key. This writes one, or removes it when `json` is null. */
 export type ShardChange = readonly [name: string, json: string | null];
 
 const MONTH_PREFIX = "month/";
 const CALL_BUCKET_PREFIX = "calls/";
 
 /** The shards that are small enough to validate at each launch. Parsing also fills in new settings' defaults. */
-const singletonShardsSchema = z.object({
-  publications: z.array(publicationSchema),
-  timer: timerStateSchema,
-  settings: settingsSchema,
-  device: deviceStateSchema,
-});
+const singletonShardsSchema = z
+  .strictObject({
+    publications: z.array(publicationSchema),
+    timer: timerStateSchema,
+    settings: settingsSchema,
+    device: deviceStateSchema,
+  })
+  .partial();
 const SINGLETON_SHARD_NAMES = singletonShardsSchema.keyof().options;
 
 /** Returns the shards whose references differ between `previous` and `next`. */
@@ -55,22 +56,55 @@ function listChangedKeys(previous: Record<string, unknown> = {}, next: Record<st
   return [...Object.keys(next).filter((key) => previous[key] !== next[key]), ...removedKeys];
 }
 
-/** Builds the records from `shards`. A missing shard has its empty value. Throws when a shard is malformed. */
-export function parseShards(shards: readonly Shard[]): Records {
+function isPlainObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === "object" && value !== null && !Array.isArray(value);
+}
+
+// Validating every record would multiply the load time, so the large shards are checked only for their outer shape.
+function isMonthRecords(value: unknown): value is MonthRecords {
+  return (
+    isPlainObject(value) &&
+    isPlainObject(value.dayEntries) &&
+    [value.notes, value.callLinks, value.studiedCalls].every(Array.isArray)
+  );
+}
+
+function isCallBucket(value: unknown): value is CallBucket {
+  return (
+    isPlainObject(value) &&
+    Object.values(value).every(
+      (record) => isPlainObject(record) && isPlainObject(record.call) && Array.isArray(record.visits),
+    )
+  );
+}
+
+/** Builds the records from JSON by shard name. A missing or malformed shard has its empty value. */
+export function parseShards(shards: ReadonlyMap<string, string>): { records: Records; malformedNames: string[] } {
   const years: Record<string, Record<string, MonthRecords>> = {};
   const callBuckets = [...EMPTY_RECORDS.callBuckets];
-  const singletons: Record<string, unknown> = {};
+  const records = { ...EMPTY_RECORDS, years, callBuckets };
+  const malformedNames: string[] = [];
 
   for (const [name, json] of shards) {
-    const value: unknown = JSON.parse(json);
-    if (name.startsWith(MONTH_PREFIX)) {
+    const value = parseJson(json);
+    if (name.startsWith(MONTH_PREFIX) && isMonthRecords(value)) {
       const month = name.slice(MONTH_PREFIX.length);
-      (years[getYearKey(month)] ??= {})[month] = value as MonthRecords;
-    } else if (name.startsWith(CALL_BUCKET_PREFIX)) {
-      callBuckets[Number(name.slice(CALL_BUCKET_PREFIX.length))] = value as CallBucket;
+      (years[getYearKey(month)] ??= {})[month] = value;
+    } else if (name.startsWith(CALL_BUCKET_PREFIX) && isCallBucket(value)) {
+      callBuckets[Number(name.slice(CALL_BUCKET_PREFIX.length))] = value;
     } else {
-      singletons[name] = value;
+      const singleton = singletonShardsSchema.safeParse({ [name]: value });
+      if (singleton.success && value !== undefined) Object.assign(records, singleton.data);
+      else malformedNames.push(name);
     }
   }
-  return { ...EMPTY_RECORDS, ...singletonShardsSchema.partial().parse(singletons), years, callBuckets };
+  return { records, malformedNames };
+}
+
+/** Returns what the shard or journal `name` holds, in the user's words. */
+export function describeShard({ t, formatMonth }: Translator, name: string): string {
+  if (name.startsWith(MONTH_PREFIX))
+    return t("startup.shard.month", { month: formatMonth(name.slice(MONTH_PREFIX.length), "monthYear") });
+  if (name.startsWith(CALL_BUCKET_PREFIX)) return t("startup.shard.calls");
+  return t(`startup.shard.${SINGLETON_SHARD_NAMES.find((singletonName) => singletonName === name) ?? "journal"}`);
 }

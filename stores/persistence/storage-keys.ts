@@ -1,23 +1,35 @@
 /** Holds the schema version and the current generation. Switching it is the commit point of a full rewrite. */
 export const MANIFEST_KEY = "doorleaf/manifest";
 
-const GENERATION_KEY_PREFIX = "doorleaf/generation/";
-
 /** The name of the journal within a generation. Every other name is a shard. */
 export const JOURNAL_NAME = "journal";
 
+const GENERATION_KEY_PATTERN = /^doorleaf\/generation\/(\d+)\//;
+
 export function getStorageKey(generation: number, name: string): string {
-  return `${GENERATION_KEY_PREFIX}${generation}/${name}`;
+  return `doorleaf/generation/${generation}/${name}`;
 }
 
-/** Returns the names of the `keys` that belong to `generation`. */
-export function listGenerationNames(keys: readonly string[], generation: number): string[] {
-  const prefix = getStorageKey(generation, "");
-  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+/** Returns the key that keeps a copy of the damaged value of `key`. */
+export function getQuarantineKey(key: string): string {
+  return `doorleaf/quarantine/${key}`;
 }
 
-/** Returns the `keys` of every generation other than `currentGeneration`. */
+/** Returns the key whose presence protects `key`, which cannot be read and so cannot be copied, from removal. */
+export function getRetentionKey(key: string): string {
+  return `doorleaf/retained/${key}`;
+}
+
+/** Returns undefined for a key that belongs to no generation. */
+export function getKeyGeneration(key: string): number | undefined {
+  const match = GENERATION_KEY_PATTERN.exec(key);
+  return match ? Number(match[1]) : undefined;
+}
+
+/** Returns the `keys` of every generation other than `currentGeneration`, except the retained ones. */
 export function listStaleKeys(keys: readonly string[], currentGeneration: number): string[] {
-  const currentPrefix = getStorageKey(currentGeneration, "");
-  return keys.filter((key) => key.startsWith(GENERATION_KEY_PREFIX) && !key.startsWith(currentPrefix));
+  const keySet = new Set(keys);
+  return keys.filter(
+    (key) => (getKeyGeneration(key) ?? currentGeneration) !== currentGeneration && !keySet.has(getRetentionKey(key)),
+  );
 }

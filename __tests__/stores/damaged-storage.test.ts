@@ -1,0 +1,97 @@
+import {
+  CALL_ID,
+  createCallFixture,
+  createPublicationFixture,
+  createRecordsFixture,
+} from "@/__tests__/support/fixtures";
+import { createTestContext, getStoredFigures, restartContext, TODAY } from "@/__tests__/support/test-context";
+import { adjustDays } from "@/services/days";
+import { getQuarantineKey, getStorageKey, MANIFEST_KEY } from "@/stores/persistence/storage-keys";
+import { openRecordStore } from "@/stores/record-store";
+import { getCallBucketIndex } from "@/utils/call-records";
+import { getMonthRecords } from "@/utils/month-records";
+
+const JANUARY_NAME = "month/2027-01";
+const JANUARY_KEY = getStorageKey(1, JANUARY_NAME);
+const TRUNCATED_JSON = '{"dayEntr';
+const publication = createPublicationFixture();
+const records = createRecordsFixture({
+  days: { "2026-12-01": { minutes: 30 } },
+  calls: [createCallFixture()],
+  visits: [{ placements: { [publication.id]: 2 } }],
+  publications: [publication],
+});
+
+async function openDamagedStorage(damageStorage) {
+  const { adapters } = await createTestContext({ records });
+  damageStorage(adapters.storage);
+  return { adapters, storage: adapters.storage, result: await openRecordStore(adapters.storage, async () => false) };
+}
+
+const openWithValue = (name, value = TRUNCATED_JSON) =>
+  openDamagedStorage((storage) => storage.values.set(getStorageKey(1, name), value));
+const openWithUnreadableMonth = () => openDamagedStorage((storage) => storage.unreadableKeys.add(JANUARY_KEY));
+
+test.each([
+  [JANUARY_NAME, TRUNCATED_JSON],
+  [JANUARY_NAME, ""],
+  [JANUARY_NAME, "null"],
+  [JANUARY_NAME, "{}"],
+  ["calls/3", '{"call-9":7}'],
+  ["settings", '{"appearance":5}'],
+  ["timer", TRUNCATED_JSON],
+  ["journal", TRUNCATED_JSON],
+])("names %s when it holds %j", async (name, value) => {
+  expect((await openWithValue(name, value)).result).toMatchObject({ reason: "damaged", damagedNames: [name] });
+});
+
+test("names only the key whose read is rejected", async () => {
+  expect((await openWithUnreadableMonth()).result.damagedNames).toEqual([JANUARY_NAME]);
+});
+
+test("opens the remaining records, marked incomplete, after quarantine", async () => {
+  const { adapters, result } = await openWithValue(JANUARY_NAME);
+  await result.quarantineDamage();
+  const context = await restartContext({ adapters });
+  expect(getStoredFigures(context, "2026-12-01").minutes).toBe(30);
+  expect(context.recordStore.getState().device.hasQuarantinedData).toBe(true);
+});
+
+test("keeps a malformed value when its month is written again", async () => {
+  const { adapters, storage, result } = await openWithValue(JANUARY_NAME);
+  const { recordStore } = await result.quarantineDamage();
+  await adjustDays({ adapters, recordStore }, [{ date: TODAY, delta: { minutes: 5 } }]);
+  expect(storage.values.get(getQuarantineKey(JANUARY_KEY))).toBe(TRUNCATED_JSON);
+});
+
+test("keeps an unreadable value when its month is written again", async () => {
+  const { adapters, storage, result } = await openWithUnreadableMonth();
+  const expectedValue = storage.values.get(JANUARY_KEY);
+  const { recordStore } = await result.quarantineDamage();
+  await adjustDays({ adapters, recordStore }, [{ date: TODAY, delta: { minutes: 5 } }]);
+  expect(storage.values.get(JANUARY_KEY)).toBe(expectedValue);
+});
+
+test.each([0, 1, 2, 3])("keeps the damaged value when quarantine stops after %i writes", async (writeCount) => {
+  const { storage, result } = await openWithValue(JANUARY_NAME);
+  const stopIndex = storage.writeCount + writeCount;
+  storage.shouldFailWrite = (writeIndex) => writeIndex >= stopIndex;
+  await result.quarantineDamage();
+  expect([...storage.values.values()]).toContain(TRUNCATED_JSON);
+});
+
+test("removes the links to lost calls", async () => {
+  const { result } = await openWithValue(`calls/${getCallBucketIndex(CALL_ID)}`);
+  const { recordStore } = await result.quarantineDamage();
+  expect(getMonthRecords(recordStore.getState(), "2027-01").callLinks).toEqual([]);
+});
+
+test("replaces a lost publication that history references", async () => {
+  const { recordStore } = await (await openWithValue("publications")).result.quarantineDamage();
+  expect(recordStore.getState().publications).toMatchObject([{ id: publication.id, title: "#1", hidden: true }]);
+});
+
+test("loads every record when only the manifest is malformed", async () => {
+  const { result } = await openDamagedStorage((storage) => storage.values.set(MANIFEST_KEY, TRUNCATED_JSON));
+  expect(result.recordStore.getState()).toEqual(records);
+});
