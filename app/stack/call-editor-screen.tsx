@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 
+import { AddressField } from "@/components/call-editor/address-field";
+import { AddressLookupPrompt } from "@/components/call-editor/address-lookup-consent";
 import { FirstCallCard } from "@/components/call-editor/first-call-card";
 import { LocationField } from "@/components/call-editor/location-field";
 import { useCallEditor } from "@/components/call-editor/use-call-editor";
@@ -43,17 +45,9 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
             onSubmitEditing={() => form.setFocus("address")}
             testID="call-name-input"
           />
-          <FormTextField
-            control={control}
-            name="address"
-            label={t("callEditor.address")}
-            autoCapitalize="words"
-            autoCorrect={false}
-            autoComplete="off"
-            returnKeyType="done"
-            testID="call-address-input"
-          />
+          <AddressField form={form} location={location} />
           <LocationField control={control} location={location} />
+          <AddressLookupPrompt />
         </RuledPage>
         <Card>
           <Controller

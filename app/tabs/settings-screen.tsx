@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { SettingsBackupCard } from "@/components/backup/backup-card";
+import { AddressLookupRow } from "@/components/call-editor/address-lookup-consent";
 import { LeadTimeRow } from "@/components/notes/lead-time-row";
 import { AppearanceRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
@@ -36,6 +37,9 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
           />
           <WeekStartRow />
           <ShakeRow />
+        </SettingsSection>
+        <SettingsSection title={t("settings.section.map")}>
+          <AddressLookupRow />
         </SettingsSection>
         <SettingsSection title={t("settings.section.app")}>
           <AppearanceRow />

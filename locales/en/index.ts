@@ -1,4 +1,5 @@
 import backup from "./backup.json";
+import address from "./address.json";
 import calendar from "./calendar.json";
 import callEditor from "./call-editor.json";
 import calls from "./calls.json";
@@ -18,6 +19,7 @@ import visits from "./visits.json";
 
 export const en = {
   backup,
+  address,
   calendar,
   callEditor,
   calls,

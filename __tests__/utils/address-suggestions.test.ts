@@ -1,0 +1,32 @@
+import { createCallFixture } from "@/__tests__/support/fixtures";
+import { listAddressSuggestions } from "@/utils/address-suggestions";
+
+const calls = [
+  { address: "7 Orchard Lane", lat: 1, lng: 2 },
+  { address: "22 Orchard Lane" },
+  { address: "Hauptstraße 4, 10115 Berlin" },
+].map(createCallFixture);
+
+test.each([
+  ["or", []],
+  ["orch", ["7 Orchard Lane", "22 Orchard Lane"]],
+  ["12 orch", ["12 Orchard Lane"]],
+  ["hauptstrasse 9b", ["Hauptstraße 9b, 10115 Berlin"]],
+  ["12 Orchard Lane", []],
+])("suggests for %j from the user's own calls: %j", (query, expectedAddresses) => {
+  expect(listAddressSuggestions(query, calls, []).map(({ address }) => address)).toEqual(expectedAddresses);
+});
+
+test.each([
+  ["7 orch", { lat: 1, lng: 2 }],
+  ["9 orch", undefined],
+])("reuses a call's coordinates only for the same house: %j", (query, expectedCoordinates) => {
+  expect(listAddressSuggestions(query, calls, [])[0].coordinates).toEqual(expectedCoordinates);
+});
+
+test("prefers the server's full address to the same address from a call", () => {
+  const places = [{ label: "12 Orchard Lane, Fernhollow", lat: 3, lng: 4, isExact: true }];
+  expect(listAddressSuggestions("12 orch", calls, places)).toEqual([
+    { address: "12 Orchard Lane, Fernhollow", coordinates: { lat: 3, lng: 4 }, source: "address" },
+  ]);
+});
