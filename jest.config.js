@@ -34,12 +34,24 @@ function createPlatformProject(platform) {
   };
 }
 
+const ES_MODULE_PACKAGES = [
+  "@noble",
+  "fast-png",
+  "flatbush",
+  "iobuffer",
+  "lineclip",
+  "osm-pbf-parser-node",
+  "polylabel",
+  "quickselect",
+  "rbush",
+];
+
 /** Code that does not import React Native. */
 const nodeProject = {
   ...sharedConfig,
   testEnvironment: "<rootDir>/__tests__/support/time-zone-environment.js",
   transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-  transformIgnorePatterns: ["/node_modules/(?!@noble)"],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
 };
 
 module.exports = {

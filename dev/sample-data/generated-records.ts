@@ -84,7 +84,7 @@ function drawCallRecord(
     id: callId,
     name: `${random.drawItem(GIVEN_NAMES)} ${random.drawItem(FAMILY_NAMES)}`,
     address: `${random.drawInteger(1, 240)} ${random.drawItem(STREETS)}`,
-    ...(random.drawInteger(0, 9) > 0 && random.drawTownCoordinates(0.03)),
+    ...(random.drawInteger(0, 9) > 0 && random.drawTownCoordinates()),
     priority: random.drawItem(PRIORITIES),
     magazineRoute: random.drawInteger(0, 4) === 0,
     notes: drawText(random, 12),

@@ -4,7 +4,7 @@ import { xoroshiro128plus } from "pure-rand/generator/xoroshiro128plus";
 
 import type { Coordinates } from "@/schemas/call";
 
-import { SAMPLE_TOWN_CENTER } from "./sample-town";
+import { SAMPLE_TOWN_CENTER, SAMPLE_TOWN_RADIUS_DEGREES } from "./sample-town";
 
 export interface SeededRandom {
   /** Both bounds are inclusive. */
@@ -12,7 +12,8 @@ export interface SeededRandom {
   drawItem: <Item>(items: readonly Item[]) => Item;
   /** Returns an id with the length and format of a UUID. */
   drawId: () => string;
-  drawTownCoordinates: (spanDegrees: number) => Coordinates;
+  /** Returns a position in the built-up part of the sample town, uniformly distributed. */
+  drawTownCoordinates: () => Coordinates;
 }
 
 export function createSeededRandom(seed: number): SeededRandom {
@@ -22,9 +23,13 @@ export function createSeededRandom(seed: number): SeededRandom {
     drawInteger,
     drawItem: <Item>(items: readonly Item[]) => items[drawInteger(0, items.length - 1)] as Item,
     drawId: () => "xx-x-x-x-xxx".replace(/x/g, () => drawInteger(0, 0xffff).toString(16).padStart(4, "0")),
-    drawTownCoordinates: (spanDegrees) => ({
-      lat: SAMPLE_TOWN_CENTER.lat + (uniformFloat64(generator) - 0.5) * spanDegrees,
-      lng: SAMPLE_TOWN_CENTER.lng + (uniformFloat64(generator) - 0.5) * spanDegrees,
-    }),
+    drawTownCoordinates() {
+      const angle = 2 * Math.PI * uniformFloat64(generator);
+      const radiusFraction = Math.sqrt(uniformFloat64(generator));
+      return {
+        lat: SAMPLE_TOWN_CENTER.lat + SAMPLE_TOWN_RADIUS_DEGREES.lat * radiusFraction * Math.sin(angle),
+        lng: SAMPLE_TOWN_CENTER.lng + SAMPLE_TOWN_RADIUS_DEGREES.lng * radiusFraction * Math.cos(angle),
+      };
+    },
   };
 }

@@ -4,19 +4,22 @@ import type { VisitOutcome } from "@/schemas/visit";
 export type SampleVisit = [daysAgo: number, outcome: VisitOutcome, notes?: string, publicationId?: string];
 
 export interface SampleCall
-  extends Pick<Call, "name" | "address" | "priority">, Partial<Pick<Call, "phoneNote" | "notes" | "magazineRoute">> {
+  extends
+    Pick<Call, "name" | "address" | "priority">,
+    Partial<Pick<Call, "lat" | "lng" | "phoneNote" | "notes" | "magazineRoute">> {
   /** Days from today. */
   nextVisitOffset?: number;
-  isOffMap?: boolean;
   /** Oldest first. */
   visits: SampleVisit[];
 }
 
-/** Invented people. */
+/** Invented people. A call with an address has the coordinates of that house in the sample town. */
 export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Nadia Haddad",
     address: "7 Orchard Lane",
+    lat: 40.869972,
+    lng: -119.070339,
     priority: "high",
     phoneNote: "555-0142, after 3",
     notes: "Nurse on early shifts. Use the side door.",
@@ -31,6 +34,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Tomas Lindqvist",
     address: "41 Alder Close",
+    lat: 40.871238,
+    lng: -119.075187,
     priority: "high",
     notes: "Teaches biology. Likes to see the evidence.",
     nextVisitOffset: -2,
@@ -42,6 +47,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Mrs Okafor",
     address: "28 Mill Road",
+    lat: 40.869941,
+    lng: -119.065693,
     priority: "medium",
     magazineRoute: true,
     notes: "Needs large print. Ring twice.",
@@ -54,6 +61,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Man with the beagle",
     address: "3 Station Terrace",
+    lat: 40.868137,
+    lng: -119.069461,
     priority: "medium",
     nextVisitOffset: 2,
     visits: [[5, "firstCall", "Walks the dog around ten.", "tract-kingdom"]],
@@ -61,6 +70,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Bao Nguyen",
     address: "16 Church Street",
+    lat: 40.871503,
+    lng: -119.067464,
     priority: "low",
     magazineRoute: true,
     nextVisitOffset: 2,
@@ -72,6 +83,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Inés Carrasco",
     address: "19 Beech Avenue",
+    lat: 40.868805,
+    lng: -119.071702,
     priority: "high",
     phoneNote: "555-0177",
     notes: "Prefers Spanish. Two children at school.",
@@ -85,6 +98,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Walter Brandt",
     address: "2 Quarry Hill",
+    lat: 40.868935,
+    lng: -119.068385,
     priority: "low",
     magazineRoute: true,
     nextVisitOffset: 6,
@@ -96,6 +111,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Priya Raman",
     address: "12 Alder Close",
+    lat: 40.871959,
+    lng: -119.071595,
     priority: "medium",
     nextVisitOffset: 9,
     visits: [
@@ -106,6 +123,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Daniel Osei",
     address: "22 Orchard Lane",
+    lat: 40.870113,
+    lng: -119.072335,
     priority: "high",
     nextVisitOffset: 13,
     visits: [
@@ -116,6 +135,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Green gate past the well",
     address: "",
+    lat: 40.87505,
+    lng: -119.07875,
     priority: "medium",
     nextVisitOffset: 16,
     visits: [[19, "firstCall", "Elderly couple, very hospitable.", "tract-enjoy-life"]],
@@ -123,6 +144,8 @@ export const SAMPLE_CALLS: SampleCall[] = [
   {
     name: "Chloé Marchand",
     address: "8 Mill Road",
+    lat: 40.869901,
+    lng: -119.068101,
     priority: "low",
     visits: [
       [61, "firstCall", "", "tract-meeting"],
@@ -135,7 +158,6 @@ export const SAMPLE_CALLS: SampleCall[] = [
     address: "",
     priority: "medium",
     phoneNote: "555-0119, text first",
-    isOffMap: true,
     visits: [[16, "firstCall", "Runs the fruit stall on Saturdays.", "tract-contact-card"]],
   },
 ];

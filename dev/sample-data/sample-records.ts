@@ -43,14 +43,13 @@ function addSampleDays(records: Records, random: SeededRandom, now: Date): Recor
 
 function addSampleCall(
   records: Records,
-  { visits, nextVisitOffset, isOffMap, ...fields }: SampleCall,
+  { visits, nextVisitOffset, ...fields }: SampleCall,
   random: SeededRandom,
   now: Date,
 ): Records {
   const today = toLocalDate(now);
   const callId = random.drawId();
   const nextVisit = nextVisitOffset === undefined ? null : shiftDate(today, nextVisitOffset);
-  const coordinates = isOffMap ? {} : random.drawTownCoordinates(0.02);
   const timestamps = { createdAt: now.toISOString(), updatedAt: now.toISOString() };
   const call = {
     id: callId,
@@ -58,7 +57,6 @@ function addSampleCall(
     magazineRoute: false,
     deleted: false,
     ...fields,
-    ...coordinates,
     ...timestamps,
   };
 
