@@ -53,7 +53,7 @@ export function createBackupApi(httpClient: AxiosInstance): BackupApi {
   }
 
   return {
-    serverName: httpClient.getUri().replace(/^https?:\/\/([^/]+).*$/, "$1"),
+    serverName: (httpClient.defaults.baseURL ?? "").replace(/^https?:\/\/([^/]+).*$/, "$1"),
     checkHealth: (options) => sendRequest({ url: "/health" }, anyObjectSchema, options),
     requestCode: (email, language, options) =>
       sendRequest({ method: "POST", url: "/auth/codes", data: { email, language } }, anyObjectSchema, options),

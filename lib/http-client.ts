@@ -24,13 +24,18 @@ export async function requestWithStallTimeout(
   config: AxiosRequestConfig,
   { signal, onProgress }: TaskOptions = {},
 ): Promise<AxiosResponse<unknown>> {
+  const isUpload = config.data !== undefined;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let stallTimeout = setTimeout(abortRequest, STALL_TIMEOUT_MS);
 
-  function handleProgress({ progress }: AxiosProgressEvent): void {
+  function restartStallTimeout(): void {
     clearTimeout(stallTimeout);
     stallTimeout = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+  }
+
+  function handleProgress({ progress }: AxiosProgressEvent): void {
+    restartStallTimeout();
     if (progress !== undefined) onProgress?.(progress);
   }
 
@@ -40,8 +45,8 @@ export async function requestWithStallTimeout(
     return await httpClient.request<unknown>({
       ...config,
       signal: controller.signal,
-      onUploadProgress: config.data === undefined ? undefined : handleProgress,
-      onDownloadProgress: handleProgress,
+      onUploadProgress: isUpload ? handleProgress : undefined,
+      onDownloadProgress: isUpload ? restartStallTimeout : handleProgress,
     });
   } finally {
     clearTimeout(stallTimeout);
