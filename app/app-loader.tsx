@@ -39,7 +39,7 @@ export function AppLoader(): ReactElement | null {
   if (!loadResult) return null;
   return loadResult.ok ? (
     <ServicesContext value={loadResult.context}>
-      <LoadedApp />
+      <LoadedApp shouldRestore={loadResult.shouldRestore} />
     </ServicesContext>
   ) : (
     <PresentationProvider settings={EMPTY_RECORDS.settings}>

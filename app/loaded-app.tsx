@@ -12,7 +12,7 @@ import { ReminderSchedulerContext, useReminderReconciliation } from "@/hooks/use
 import { useTheme } from "@/hooks/use-theme";
 import { TodayContext, useClockDate } from "@/hooks/use-today";
 
-import { AppEffects } from "./app-effects";
+import { AppEffects, type LaunchOptions } from "./app-effects";
 import { StackNavigator } from "./stack-navigator";
 
 const screens = (
@@ -21,7 +21,7 @@ const screens = (
   </OverlayHost>
 );
 
-const AppNavigation = memo(function AppNavigation(): ReactElement {
+const AppNavigation = memo(function AppNavigation(launchOptions: LaunchOptions): ReactElement {
   const theme = useTheme();
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
@@ -33,7 +33,7 @@ const AppNavigation = memo(function AppNavigation(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
       {screens}
-      {isReady && <AppEffects />}
+      {isReady && <AppEffects {...launchOptions} />}
     </NavigationContainer>
   );
 });
@@ -46,7 +46,7 @@ function DeviceStateProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function LoadedApp(): ReactElement {
+export function LoadedApp(launchOptions: LaunchOptions): ReactElement {
   const settings = useRecords((records) => records.settings);
   const today = useClockDate();
   const { sheetStore } = useOverlayStores();
@@ -55,7 +55,7 @@ export function LoadedApp(): ReactElement {
       <ErrorBoundary FallbackComponent={CrashMessage} onReset={sheetStore.getState().removeAllSheets}>
         <TodayContext value={today}>
           <DeviceStateProvider>
-            <AppNavigation />
+            <AppNavigation {...launchOptions} />
           </DeviceStateProvider>
         </TodayContext>
       </ErrorBoundary>

@@ -4,10 +4,12 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import type { StackParamList } from "@/types/navigation";
 
+import { AboutScreen } from "./stack/about-screen";
 import { BackupScreen } from "./stack/backup-screen";
 import { CallDetailScreen } from "./stack/call-detail-screen";
 import { CallEditorScreen } from "./stack/call-editor-screen";
 import { DayEditorScreen } from "./stack/day-editor-screen";
+import { PrivacyScreen } from "./stack/privacy-screen";
 import { PublicationLibraryScreen } from "./stack/publication-library-screen";
 import { ReceiveCallScreen } from "./stack/receive-call-screen";
 import { RemindersScreen } from "./stack/reminders-screen";
@@ -30,6 +32,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

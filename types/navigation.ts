@@ -24,6 +24,8 @@ export type StackParamList = {
   Backup: undefined;
   PublicationLibrary: undefined;
   Reminders: undefined;
+  Privacy: undefined;
+  About: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;

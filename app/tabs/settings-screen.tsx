@@ -43,6 +43,18 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
         </SettingsSection>
         <SettingsSection title={t("settings.section.app")}>
           <AppearanceRow />
+          <ListRow
+            icon="shield-lock-outline"
+            title={t("privacy.title")}
+            onPress={() => navigation.navigate("Privacy")}
+            testID="privacy-link"
+          />
+          <ListRow
+            icon="information-outline"
+            title={t("about.title")}
+            onPress={() => navigation.navigate("About")}
+            testID="about-link"
+          />
         </SettingsSection>
       </ScreenScrollView>
     </Screen>

@@ -22,3 +22,13 @@ test("publication library", async ({ app }) => {
   await app.fillField("library-search", "zebra");
   await captureScreen(app, "library-no-match");
 });
+
+test("privacy and about", async ({ app }) => {
+  await app.openApp();
+  await app.tapElements("tab-settings");
+  await captureScreen(app, "settings-whole", { height: 1150 });
+  await app.tapElements("privacy-link");
+  await captureScreen(app, "privacy");
+  await app.tapElements("back-button", "about-link");
+  await captureScreen(app, "about");
+});

@@ -1,5 +1,6 @@
-import backup from "./backup.json";
+import about from "./about.json";
 import address from "./address.json";
+import backup from "./backup.json";
 import calendar from "./calendar.json";
 import callEditor from "./call-editor.json";
 import calls from "./calls.json";
@@ -8,6 +9,7 @@ import dayEditor from "./day-editor.json";
 import figures from "./figures.json";
 import location from "./location.json";
 import notes from "./notes.json";
+import privacy from "./privacy.json";
 import publications from "./publications.json";
 import reminders from "./reminders.json";
 import settings from "./settings.json";
@@ -18,8 +20,9 @@ import validation from "./validation.json";
 import visits from "./visits.json";
 
 export const en = {
-  backup,
+  about,
   address,
+  backup,
   calendar,
   callEditor,
   calls,
@@ -28,6 +31,7 @@ export const en = {
   figures,
   location,
   notes,
+  privacy,
   publications,
   reminders,
   settings,
