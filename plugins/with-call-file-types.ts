@@ -16,6 +16,8 @@ export const withCallFileTypes: ConfigPlugin = (config) => ({
         category: ["DEFAULT"],
         data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: "content", mimeType })),
       },
+      // Expo adds the app's URL schemes to the existing VIEW filters. A link has no MIME type, so it needs its own.
+      { action: "VIEW", category: ["DEFAULT", "BROWSABLE"] },
     ],
   },
   ios: {

@@ -49,3 +49,40 @@ test("describes only the iOS permissions that the app needs", () => {
 test("has no push entitlement", () => {
   expect(ios.entitlements).not.toHaveProperty("aps-environment");
 });
+
+test("opens call files from other Android apps", () => {
+  const [mainActivity] = android.manifest.manifest.application[0].activity;
+  expect(mainActivity["intent-filter"]).toContainEqual(
+    expect.objectContaining({
+      action: [{ $: { "android:name": "android.intent.action.VIEW" } }],
+      category: [{ $: { "android:name": "android.intent.category.DEFAULT" } }],
+      data: expect.arrayContaining(
+        ["application/json", "text/plain", "application/octet-stream"].map((mimeType) => ({
+          $: { "android:scheme": "content", "android:mimeType": mimeType },
+        })),
+      ),
+    }),
+  );
+});
+
+test("opens the development client's link, which has no MIME type", () => {
+  const [mainActivity] = android.manifest.manifest.application[0].activity;
+  expect(mainActivity["intent-filter"]).toContainEqual(
+    expect.objectContaining({
+      category: expect.arrayContaining([{ $: { "android:name": "android.intent.category.BROWSABLE" } }]),
+      data: [{ $: { "android:scheme": "exp+doorleaf" } }],
+    }),
+  );
+});
+
+test("delivers an opened file to the running Android activity", () => {
+  const [mainActivity] = android.manifest.manifest.application[0].activity;
+  expect(mainActivity.$["android:launchMode"]).toBe("singleTask");
+});
+
+test("opens copies of call files from other iOS apps", () => {
+  expect(ios.infoPlist).toMatchObject({
+    CFBundleDocumentTypes: [{ LSHandlerRank: "Alternate", LSItemContentTypes: ["public.json", "public.plain-text"] }],
+    LSSupportsOpeningDocumentsInPlace: false,
+  });
+});
