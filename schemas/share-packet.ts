@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { callSchema, type Call } from "./call";
+import { callSchema, type Call, type Coordinates } from "./call";
 import { placementsSchema } from "./primitives";
 import { publicationSchema, type Publication } from "./publication";
 import { visitSchema, type Visit } from "./visit";
@@ -35,7 +35,9 @@ const sharedDetailsSchema = callSchema
     phoneNote: acceptNull(callSchema.shape.phoneNote),
     nextVisit: acceptNull(callSchema.shape.nextVisit),
   })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), "lat and lng must be given together")
+  .transform(({ lat, lng, ...details }): typeof details & Partial<Coordinates> =>
+    lat === undefined || lng === undefined ? details : { ...details, lat, lng },
+  )
   .refine(
     ({ name, address, lat }) => (name + address).trim() !== "" || lat !== undefined,
     "one of name, address and coordinates is required",
@@ -55,16 +57,19 @@ export const sharedCallSchema = z
     visits: z.array(sharedVisitSchema),
     publications: z.array(publicationSchema),
   })
-  .refine(({ visits, publications }) => {
-    const publicationIds = new Set(publications.map(({ id }) => id));
-    return (
-      publicationIds.size === publications.length &&
-      visits.every(({ placements }) => Object.keys(placements).every((id) => publicationIds.has(id)))
-    );
-  }, "publications must list each id in placements exactly once");
+  .refine(
+    ({ visits, publications }) => {
+      const publicationIds = new Set(publications.map(({ id }) => id));
+      return (
+        publicationIds.size === publications.length &&
+        visits.every(({ placements }) => Object.keys(placements).every((id) => publicationIds.has(id)))
+      );
+    },
+    { path: ["publications"], error: "publications must list each id in placements exactly once" },
+  );
 export type SharedCall = z.infer<typeof sharedCallSchema>;
 
-/** Matches a packet of any later version, whatever its other keys are. */
-export const newerPacketSchema = z.object({
-  format: z.string().refine((format) => Number(/^call-share\/(\d+)$/.exec(format)?.[1]) > SHARE_FORMAT_VERSION),
-});
+/** Parses a packet of any version to its version number, whatever its other keys are. */
+export const packetVersionSchema = z
+  .object({ format: z.string().regex(/^call-share\/[1-9]\d*$/) })
+  .transform(({ format }) => Number(format.split("/")[1]));

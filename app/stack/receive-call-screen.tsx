@@ -16,7 +16,7 @@ export function ReceiveCallScreen({ route }: StackScreenProps<"ReceiveCall">): R
     <Screen header={<BackHeader title={t("sharing.receive.title")} />} testID="receive-call-screen">
       {!result && <EmptyState illustration="page" message={t("sharing.receive.opening")} testID="call-file-loading" />}
       {result?.ok === true && <ReceivedCall sharedCall={result.sharedCall} />}
-      {result?.ok === false && <InvalidCallFile reason={result.reason} />}
+      {result?.ok === false && <InvalidCallFile failure={result} />}
     </Screen>
   );
 }

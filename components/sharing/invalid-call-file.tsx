@@ -8,24 +8,28 @@ import { useTranslator } from "@/hooks/use-translator";
 import { MAX_CALL_FILE_MEGABYTES } from "@/schemas/share-packet";
 import type { CallFileFailure } from "@/services/call-import";
 
-export function InvalidCallFile({ reason }: Pick<CallFileFailure, "reason">): ReactElement {
+export function InvalidCallFile({ failure }: { failure: CallFileFailure }): ReactElement {
   const { t } = useTranslator();
   const pickCallFile = usePickCallFile();
   const title = t("sharing.receive.invalid");
+  const cause =
+    failure.reason === "invalidField"
+      ? t("sharing.receive.failure.invalidField", { field: failure.field })
+      : t(`sharing.receive.failure.${failure.reason}`, { megabytes: MAX_CALL_FILE_MEGABYTES });
   useAnnouncement(title);
   return (
     <ScreenScrollView>
       <EmptyState
         illustration="warning"
         title={title}
-        message={t(`sharing.receive.failure.${reason}`, { megabytes: MAX_CALL_FILE_MEGABYTES })}
+        message={cause}
         action={{
           label: t("sharing.receive.chooseFile"),
           icon: "folder-open-outline",
           onPress: pickCallFile,
           testID: "choose-file-button",
         }}
-        testID={`call-file-${reason}`}
+        testID={`call-file-${failure.reason}`}
       />
     </ScreenScrollView>
   );

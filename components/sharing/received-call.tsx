@@ -1,16 +1,16 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Divider } from "@/components/ui/card";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { useActiveCalls } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
+import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { SharedCall } from "@/schemas/share-packet";
@@ -30,6 +30,8 @@ function useDuplicateCall({ call }: SharedCall): Call | undefined {
 
 /** A valid call file, with Import and Discard. */
 export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
@@ -71,8 +73,11 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
           />
         )}
       </SharedCallPreview>
-      <Divider />
-      <Row gap="sm" isWrapping style={styles.actions}>
+      <Row
+        gap="sm"
+        isWrapping
+        style={[styles.actions, { marginBottom: -insets.bottom, paddingBottom: insets.bottom + SPACING.md }]}
+      >
         <Button
           label={t("sharing.receive.discard")}
           variant="tonal"
@@ -91,6 +96,6 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { padding: SPACING.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  actions: { padding: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+}));
