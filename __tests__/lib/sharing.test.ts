@@ -1,0 +1,34 @@
+import { composeAsync } from "expo-mail-composer";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import { nativeMail, nativeSharing } from "@/lib/sharing";
+
+jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const URI = "file:///cache/call.json";
+const TEXT = { subject: "Subject", body: "Body" };
+
+test("passes a file's type to the share sheet", async () => {
+  await nativeSharing.shareFile({ uri: URI, mimeType: "text/plain", dialogTitle: "Share call" });
+  expect(shareAsync).toHaveBeenCalledWith(URI, { mimeType: "text/plain", dialogTitle: "Share call" });
+});
+
+test("passes a text's subject in the field of each platform", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await nativeSharing.shareText(TEXT);
+  expect(share).toHaveBeenCalledWith({ title: "Subject", message: "Body" }, { subject: "Subject" });
+});
+
+test("attaches files to a mail draft", async () => {
+  await nativeMail.composeMail({ ...TEXT, recipients: [], attachmentUris: [URI] });
+  expect(composeAsync).toHaveBeenCalledWith({ ...TEXT, recipients: [], attachments: [URI] });
+});
+
+test("rejects without a mail account", async () => {
+  composeAsync.mockRejectedValueOnce(new Error("Mail services are not available"));
+  await expect(nativeMail.composeMail({ ...TEXT, recipients: [], attachmentUris: [] })).rejects.toThrow(
+    "not available",
+  );
+});

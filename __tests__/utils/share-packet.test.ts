@@ -1,0 +1,40 @@
+import { getCallRecord } from "@/utils/call-records";
+import { getPublicationCatalog } from "@/utils/publication-catalog";
+import { createSharePacket } from "@/utils/share-packet";
+
+import { CALL_ID, createCallFixture, createPublicationFixture, createRecordsFixture } from "../support/fixtures";
+
+const records = createRecordsFixture({
+  calls: [createCallFixture({ notes: "Private call note" })],
+  visits: [{ notes: "Private visit note", placements: { "tract-prayers": 1, "custom-1": 1 } }],
+  publications: [
+    createPublicationFixture({ hidden: true }),
+    createPublicationFixture({ id: "custom-2", title: "Unused" }),
+  ],
+});
+
+function createPacket({ includesNotes = true } = {}) {
+  return createSharePacket(getCallRecord(records, CALL_ID), getPublicationCatalog(records.publications), {
+    includesNotes,
+  });
+}
+
+test("omits the call's id", () => {
+  expect(createPacket().call).not.toHaveProperty("id");
+});
+
+test("omits what a visit added to the sender's day", () => {
+  expect(Object.keys(createPacket().visits[0])).toEqual(["id", "callId", "date", "outcome", "notes", "placements"]);
+});
+
+test("includes only the referenced publications", () => {
+  expect(createPacket().publications.map(({ id }) => id)).toEqual(["tract-prayers", "custom-1"]);
+});
+
+test("does not reveal which titles the sender hid", () => {
+  expect(createPacket().publications.map(({ hidden }) => hidden)).toEqual([false, false]);
+});
+
+test("omits the notes of the call and its visits on request", () => {
+  expect(JSON.stringify(createPacket({ includesNotes: false }))).not.toContain("Private");
+});
