@@ -44,3 +44,6 @@ export interface Records {
   readonly settings: Settings;
   readonly device: DeviceState;
 }
+
+/** The records from which reports and goal progress are derived. */
+export type ReportRecords = Pick<Records, "years" | "settings">;

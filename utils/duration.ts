@@ -15,6 +15,14 @@ export function formatDuration(totalMinutes: number): string {
   return `${hours}:${padTwoDigits(minutes)}`;
 }
 
+/** Parses "12", "12:30", "12.5" or "12,5" as a number of minutes. Returns undefined for any other `text`. */
+export function parseDuration(text: string): number | undefined {
+  const clockMatch = /^(\d*):([0-5]\d)$/.exec(text);
+  if (clockMatch) return Number(clockMatch[1]) * MINUTES_PER_HOUR + Number(clockMatch[2]);
+  if (/^(\d+[.,]?|\d*[.,]\d+)$/.test(text)) return Math.round(Number(text.replace(",", ".")) * MINUTES_PER_HOUR);
+  return undefined;
+}
+
 /** Formats non-negative `elapsedMs` as `h:mm:ss`. */
 export function formatElapsedTime(elapsedMs: number): string {
   const seconds = Math.floor((elapsedMs % MS_PER_MINUTE) / MS_PER_SECOND);

@@ -1,17 +1,14 @@
 import type { DayFigures } from "@/schemas/day-entry";
-import type { MonthRecords } from "@/schemas/records";
+import type { Totals } from "@/schemas/monthly-report";
+import type { MonthKey } from "@/schemas/primitives";
+import type { MonthRecords, Records } from "@/schemas/records";
+import type { ReportPeriod } from "@/types/report-period";
 
+import { getDayFigures } from "./day-entries";
+import { getMonthKey } from "./local-date";
+import { getMonthRecords } from "./month-records";
 import { sumPlacements } from "./placements";
-
-/** The summed figures of a day, month or service year. */
-export interface Totals {
-  minutes: number;
-  creditMinutes: number;
-  placements: number;
-  videos: number;
-  returnVisits: number;
-  studies: number;
-}
+import { listServiceYearMonths } from "./report-period";
 
 export function calculateTotals(days: readonly DayFigures[]): Totals {
   const totals: Totals = { minutes: 0, creditMinutes: 0, placements: 0, videos: 0, returnVisits: 0, studies: 0 };
@@ -28,4 +25,24 @@ export function calculateTotals(days: readonly DayFigures[]): Totals {
 
 export function calculateMonthTotals(monthRecords: MonthRecords): Totals {
   return calculateTotals(Object.values(monthRecords.dayEntries));
+}
+
+export function listDayEntries(records: Pick<Records, "years">, months: readonly MonthKey[]): DayFigures[] {
+  return months.flatMap((month) => Object.values(getMonthRecords(records, month).dayEntries));
+}
+
+/** Returns the totals of the service year that contains `month`. */
+export function calculateYearTotals(records: Pick<Records, "years">, month: MonthKey): Totals {
+  return calculateTotals(listDayEntries(records, listServiceYearMonths(month)));
+}
+
+export function calculatePeriodTotals(records: Pick<Records, "years">, { unit, date }: ReportPeriod): Totals {
+  switch (unit) {
+    case "day":
+      return calculateTotals([getDayFigures(records, date)]);
+    case "month":
+      return calculateMonthTotals(getMonthRecords(records, getMonthKey(date)));
+    case "year":
+      return calculateYearTotals(records, getMonthKey(date));
+  }
 }

@@ -1,0 +1,28 @@
+import { createRecordsFixture } from "./fixtures";
+
+const MINUTES_PER_DAY_ENTRY = 600;
+
+export function createRoleChange(month, role = "regularPioneer", goalHours = 50) {
+  return { month, role, goalHours };
+}
+
+/** Returns the days of `month`, ten hours each from the 1st, whose figures add up to `totals`. */
+function createMonthDays(month, { minutes = 0, creditMinutes = 0 }) {
+  const dayCount = Math.ceil(Math.max(minutes, creditMinutes) / MINUTES_PER_DAY_ENTRY);
+  const getShare = (total, index) =>
+    Math.min(MINUTES_PER_DAY_ENTRY, Math.max(0, total - index * MINUTES_PER_DAY_ENTRY));
+  return Array.from({ length: dayCount }, (_, index) => [
+    `${month}-${String(index + 1).padStart(2, "0")}`,
+    { minutes: getShare(minutes, index), creditMinutes: getShare(creditMinutes, index) },
+  ]);
+}
+
+/** Returns the records of a regular pioneer. `totalsByMonth` maps months to their `minutes` and `creditMinutes`. */
+export function createPioneerRecords(totalsByMonth = {}, settings = {}) {
+  return createRecordsFixture({
+    days: Object.fromEntries(
+      Object.entries(totalsByMonth).flatMap(([month, totals]) => createMonthDays(month, totals)),
+    ),
+    settings: { roleChanges: [createRoleChange("2025-09")], ...settings },
+  });
+}

@@ -1,0 +1,69 @@
+import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
+import { TODAY } from "@/__tests__/support/test-context";
+import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
+import { calculateGoalProgress } from "@/utils/goal-progress";
+import { describePace, describeRemainingTime } from "@/utils/goal-text";
+import { listServiceYearMonths } from "@/utils/report-period";
+
+const SERVICE_YEAR_MONTHS = listServiceYearMonths("2027-01");
+
+function calculateJanuaryProgress(totals, { settings, today = TODAY } = {}) {
+  return calculateGoalProgress(createPioneerRecords({ "2027-01": totals }, settings), ["2027-01"], today);
+}
+
+test("a publisher has no goal", () => {
+  expect(calculateJanuaryProgress({ minutes: 200 }, { settings: { roleChanges: [] } })).toBeUndefined();
+});
+
+test.each([
+  [30, 40, 55, 55],
+  [60, 10, 55, 60],
+  [30, 10, 55, 40],
+  [30, 40, 60, 60],
+  [30, 40, null, 70],
+])(
+  "%i field hours and %i of credit with a cap of %s count as %i",
+  (fieldHours, creditHours, creditCapHours, expectedHours) => {
+    const totals = { minutes: fieldHours * 60, creditMinutes: creditHours * 60 };
+    expect(calculateJanuaryProgress(totals, { settings: { creditCapHours } }).countedMinutes).toBe(expectedHours * 60);
+  },
+);
+
+test("a year applies the cap to each month separately", () => {
+  const records = createPioneerRecords({ "2026-09": { creditMinutes: 70 * 60 }, "2026-10": { minutes: 10 * 60 } });
+  expect(calculateGoalProgress(records, SERVICE_YEAR_MONTHS, TODAY).countedMinutes).toBe(65 * 60);
+});
+
+test("a regular pioneer from March has a year goal of 300 hours", () => {
+  const records = createPioneerRecords({}, { roleChanges: [createRoleChange("2027-03")] });
+  expect(calculateGoalProgress(records, SERVICE_YEAR_MONTHS, TODAY).goalMinutes).toBe(300 * 60);
+});
+
+test("time in a month without a goal does not count toward the year", () => {
+  const totalsByMonth = { "2027-02": { minutes: 600 }, "2027-03": { minutes: 60 } };
+  const records = createPioneerRecords(totalsByMonth, { roleChanges: [createRoleChange("2027-03")] });
+  expect(calculateGoalProgress(records, SERVICE_YEAR_MONTHS, TODAY).countedMinutes).toBe(60);
+});
+
+test("a year expects the finished months plus the current month prorated by days", () => {
+  const { expectedMinutes } = calculateGoalProgress(createPioneerRecords(), SERVICE_YEAR_MONTHS, TODAY);
+  expect(expectedMinutes).toBe(4 * 3000 + Math.round((3000 * 21) / 31));
+});
+
+test.each([
+  [2145, "2027-01-21", "1:53 ahead"],
+  [2032, "2027-01-21", "On track"],
+  [2940, "2027-01-31", "1:00 behind"],
+  [2940, "2027-02-01", undefined],
+  [0, "2026-12-31", undefined],
+])("the pace of %i minutes in January, seen on %s, is %s", (minutes, today, expectedText) => {
+  expect(describePace(ENGLISH_TRANSLATOR, calculateJanuaryProgress({ minutes }, { today }))?.text).toBe(expectedText);
+});
+
+test.each([
+  [{ minutes: 1905, creditMinutes: 240 }, TODAY, "14:15 to go, counting 4:00 credit"],
+  [{ minutes: 3100 }, TODAY, "Goal reached"],
+  [{ minutes: 2940 }, "2027-02-01", "1:00 under the goal"],
+])("describes %j on %s as %s", (totals, today, expectedText) => {
+  expect(describeRemainingTime(ENGLISH_TRANSLATOR, calculateJanuaryProgress(totals, { today }))).toBe(expectedText);
+});

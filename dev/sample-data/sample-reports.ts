@@ -1,0 +1,29 @@
+import type { Records } from "@/schemas/records";
+import { applyReportChanges, createSubmissionChanges, findDueReportMonth } from "@/utils/hand-in-report";
+import { getFirstDateOfMonth, getMonthKey, parseLocalDate, shiftMonth, toLocalDate } from "@/utils/local-date";
+import { listMonthRecords } from "@/utils/month-records";
+import { DEFAULT_GOAL_HOURS } from "@/utils/roles";
+
+/** Makes the publisher a regular pioneer who has sent every earlier report, except one that is still due. */
+export function addSampleReports(records: Records, now: Date): Records {
+  const today = toLocalDate(now);
+  const currentMonth = getMonthKey(today);
+  const pioneerRecords: Records = {
+    ...records,
+    settings: {
+      ...records.settings,
+      publisherName: "Miriam Castell",
+      reportRecipient: "secretary@example.org",
+      roleChanges: [
+        { month: shiftMonth(currentMonth, -12), role: "regularPioneer", goalHours: DEFAULT_GOAL_HOURS.regularPioneer },
+      ],
+    },
+  };
+  const firstUnsentMonth = findDueReportMonth(records, today) ?? currentMonth;
+  return listMonthRecords(records)
+    .filter(([month]) => month < firstUnsentMonth)
+    .reduce((updated, [month]) => {
+      const sentAt = parseLocalDate(getFirstDateOfMonth(shiftMonth(month, 1)), "19:30");
+      return applyReportChanges(updated, month, createSubmissionChanges(updated, month, sentAt)).records;
+    }, pioneerRecords);
+}

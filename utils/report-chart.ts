@@ -1,0 +1,34 @@
+import { DAYS_PER_WEEK } from "@/constants/time";
+import type { Records } from "@/schemas/records";
+import type { Weekday } from "@/types/adapters/device";
+import type { ReportPeriod } from "@/types/report-period";
+
+import { getFirstDateOfWeek, getMonthKey, listDates, listMonthDates } from "./local-date";
+import { getMonthPeriod, listPeriodMonths } from "./report-period";
+import { calculatePeriodTotals } from "./totals";
+
+export interface ChartBar {
+  period: ReportPeriod;
+  minutes: number;
+}
+
+function listBarPeriods(period: ReportPeriod, firstWeekday: Weekday): ReportPeriod[] {
+  if (period.unit === "year") return listPeriodMonths(period).map(getMonthPeriod);
+  const dates =
+    period.unit === "month"
+      ? listMonthDates(getMonthKey(period.date))
+      : listDates(getFirstDateOfWeek(period.date, firstWeekday), DAYS_PER_WEEK);
+  return dates.map((date) => ({ unit: "day", date }));
+}
+
+/** Returns the field time of each month of a year, each day of a month, or each day of a day's week. */
+export function listChartBars(
+  records: Pick<Records, "years">,
+  period: ReportPeriod,
+  firstWeekday: Weekday,
+): ChartBar[] {
+  return listBarPeriods(period, firstWeekday).map((barPeriod) => ({
+    period: barPeriod,
+    minutes: calculatePeriodTotals(records, barPeriod).minutes,
+  }));
+}
