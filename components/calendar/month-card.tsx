@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { MonthGoal } from "@/components/goals/month-goal";
 import { Card, Divider } from "@/components/ui/card";
 import { SPACING } from "@/constants/theme";
 import { useCalendar } from "@/hooks/use-calendar";
@@ -23,6 +24,7 @@ export function MonthCard(): ReactElement {
       </MonthPager>
       <Divider />
       <MonthSummary month={month} />
+      <MonthGoal month={month} />
     </Card>
   );
 }

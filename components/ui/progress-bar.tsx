@@ -41,5 +41,5 @@ export function ProgressBar({ label, fraction, secondaryFraction = 0, testID }: 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: 8, overflow: "hidden", borderRadius: RADII.full, backgroundColor: colors.border },
   fill: { position: "absolute", top: 0, bottom: 0, left: 0, backgroundColor: colors.accent },
-  secondaryFill: { opacity: 0.4 },
+  secondaryFill: { backgroundColor: colors.accentTint3 },
 }));

@@ -1,0 +1,85 @@
+import { useCallback, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PeriodReport } from "@/components/reports/period-report";
+import { PeriodStepper } from "@/components/reports/period-stepper";
+import { useDeliverReport } from "@/components/reports/use-report-delivery";
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
+import { IndexTabs } from "@/components/ui/index-tabs";
+import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { TabHeader } from "@/components/ui/screen-headers";
+import { SPACING } from "@/constants/theme";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { TabScreenProps } from "@/types/navigation";
+import type { ReportPeriod } from "@/types/report-period";
+import { isDateInPeriod } from "@/utils/report-period";
+
+const PERIOD_UNITS = ["day", "month", "year"] as const;
+
+export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<"Reports">): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const period: ReportPeriod = { unit: params?.unit ?? "month", date: params?.date ?? today };
+  const deliverReport = useDeliverReport(period);
+
+  // The current period is stored without a date, so that it follows a date change.
+  const showPeriod = useCallback(
+    (selected: ReportPeriod) =>
+      navigation.setParams({ unit: selected.unit, date: isDateInPeriod(today, selected) ? undefined : selected.date }),
+    [navigation, today],
+  );
+
+  const header = (
+    <>
+      <TabHeader title={t("common.tabs.reports")}>
+        <IconButton
+          label={t("reports.share")}
+          icon="share-variant-outline"
+          onPress={() => deliverReport("share")}
+          testID="report-share"
+        />
+        <Button
+          label={t("reports.send")}
+          icon="send-outline"
+          onPress={() => deliverReport("mail")}
+          testID="report-send"
+        />
+      </TabHeader>
+      <View style={styles.tabs}>
+        <IndexTabs
+          options={PERIOD_UNITS.map((unit) => ({ value: unit, title: t(`reports.unit.${unit}`) }))}
+          selectedValue={period.unit}
+          onSelect={(unit) => navigation.setParams({ unit })}
+          testID="report-unit"
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen header={header} testID="reports-screen">
+      <ScreenScrollView key={period.unit}>
+        <View style={styles.stepper}>
+          <PeriodStepper period={period} onChange={showPeriod} testID="report-period">
+            {!isDateInPeriod(today, period) && (
+              <Chip
+                label={t("common.today")}
+                onPress={() => showPeriod({ ...period, date: today })}
+                testID="report-today"
+              />
+            )}
+          </PeriodStepper>
+        </View>
+        <PeriodReport key={period.date} period={period} onSelectPeriod={showPeriod} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SPACING.md },
+  stepper: { marginHorizontal: -SPACING.sm, marginTop: SPACING.xs, marginBottom: -SPACING.sm },
+});

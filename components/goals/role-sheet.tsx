@@ -1,0 +1,129 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+
+import { PeriodStepper } from "@/components/reports/period-stepper";
+import { Banner } from "@/components/ui/banner";
+import { Chip } from "@/components/ui/chip";
+import { FormSheet } from "@/components/ui/form-sheet";
+import { Column, Row } from "@/components/ui/layout";
+import { OptionList } from "@/components/ui/option-sheet";
+import { FormTextField } from "@/components/ui/text-field";
+import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext, useSetting } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MonthKey } from "@/schemas/primitives";
+import { ROLES, type Role } from "@/schemas/report-settings";
+import { changeRole } from "@/services/roles";
+import { describeRoleGoal } from "@/utils/goal-text";
+import { getMonthKey } from "@/utils/local-date";
+import { createRoleFormSchema } from "@/utils/report-forms";
+import { getMonthPeriod } from "@/utils/report-period";
+import { DEFAULT_GOAL_HOURS, getMonthRole, REDUCED_AUXILIARY_GOAL_HOURS, ROLE_SCOPES } from "@/utils/roles";
+
+export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactElement {
+  const translator = useTranslator();
+  const { t, formatMonth } = translator;
+  const [roleChanges] = useSetting("roleChanges");
+  const context = useServiceContext();
+  const closeSheet = useCloseSheet();
+  const showSnackbar = useShowSnackbar();
+  const initialRole = getMonthRole(roleChanges, initialMonth);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createRoleFormSchema(t)),
+    defaultValues: {
+      month: initialMonth,
+      scope: "onward" as const,
+      role: initialRole.role,
+      goalHours: String(initialRole.goalHours),
+    },
+  });
+  const { value: month, onChange: setMonth } = useController({ control, name: "month" }).field;
+  const { value: scope, onChange: setScope } = useController({ control, name: "scope" }).field;
+  const { value: role, onChange: setRole } = useController({ control, name: "role" }).field;
+  const { value: goalHours, onChange: setGoalHours } = useController({ control, name: "goalHours" }).field;
+
+  function selectRole(selectedRole: Role): void {
+    if (selectedRole === role) return;
+    setRole(selectedRole);
+    setGoalHours(String(DEFAULT_GOAL_HOURS[selectedRole]));
+  }
+
+  const submitForm = useSingleFlight(
+    handleSubmit(async (values) => {
+      const result = await changeRole(context, { month, role, goalHours: values.goalHours }, scope);
+      if (!result.ok) return;
+      closeSheet();
+      const message = t(`goals.saved.${scope}`, {
+        role: t(`goals.role.${role}`),
+        month: formatMonth(month, "monthYear"),
+      });
+      showSnackbar({ message, undo: result.undo });
+    }),
+  );
+
+  return (
+    <FormSheet title={t("goals.roleSheetTitle")} hasUnsavedChanges={formState.isDirty} onSave={submitForm}>
+      <Column>
+        <PeriodStepper
+          period={getMonthPeriod(month)}
+          onChange={({ date }) => setMonth(getMonthKey(date))}
+          testID="role-month"
+        />
+        <Row role="radiogroup" gap="xs" isWrapping>
+          {ROLE_SCOPES.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={t(`goals.scope.${value}`)}
+              isSelected={value === scope}
+              isFlexible
+              onPress={() => setScope(value)}
+              testID={`role-scope-${value}`}
+            />
+          ))}
+        </Row>
+      </Column>
+      {scope === "onward" && roleChanges.some((change) => change.month > month) && (
+        <Banner tone="warning" message={t("goals.replacesLaterRoles")} testID="later-roles-warning" />
+      )}
+      <OptionList
+        title={t("goals.roleSheetTitle")}
+        options={ROLES.map((value) => ({
+          value,
+          title: t(`goals.role.${value}`),
+          subtitle: describeRoleGoal(translator, value),
+        }))}
+        selectedValue={role}
+        onSelect={selectRole}
+      />
+      {role === "auxiliaryPioneer" && (
+        <Row role="radiogroup" aria-label={t("goals.goalHours")} gap="xs" isWrapping>
+          {[DEFAULT_GOAL_HOURS.auxiliaryPioneer, REDUCED_AUXILIARY_GOAL_HOURS].map((hours) => (
+            <Chip
+              key={hours}
+              role="radio"
+              label={t("figures.hourCount", { count: hours })}
+              isSelected={String(hours) === goalHours}
+              isFlexible
+              onPress={() => setGoalHours(String(hours))}
+              testID={`goal-hours-${hours}`}
+            />
+          ))}
+        </Row>
+      )}
+      {role === "personalGoal" && (
+        <FormTextField
+          control={control}
+          name="goalHours"
+          label={t("goals.goalHours")}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          testID="goal-hours-input"
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Touchable } from "@/components/ui/touchable";
+import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { DAYS_PER_WEEK } from "@/constants/time";
+import { useTranslator } from "@/hooks/use-translator";
+import type { LocalDate, MonthKey } from "@/schemas/primitives";
+import type { Records } from "@/schemas/records";
+import type { FigureName } from "@/utils/day-figures";
+import { getDayOfMonth, getFirstDateOfMonth, getFirstDateOfWeek, listDates, listMonthDates } from "@/utils/local-date";
+import { countLeadingCells } from "@/utils/month-grid";
+import { getFigureValue, type DayEdit } from "@/utils/report-edit";
+import { describeFigureValue, formatDifference, formatFigure } from "@/utils/report-text";
+
+import { TargetCell } from "./target-cell";
+
+/** Slightly under a seventh, so that rounding never wraps the last column. */
+const COLUMN_WIDTH_PERCENT = 14.28;
+
+function DayGrid({
+  month,
+  renderDay,
+}: {
+  month: MonthKey;
+  renderDay: (date: LocalDate) => ReactElement;
+}): ReactElement {
+  const { formatDate, locale } = useTranslator();
+  const firstWeekDates = listDates(getFirstDateOfWeek(getFirstDateOfMonth(month), locale.firstWeekday), DAYS_PER_WEEK);
+  return (
+    <View style={styles.grid}>
+      {firstWeekDates.map((date) => (
+        <AppText
+          key={date}
+          aria-hidden
+          variant="overline"
+          color="textTertiary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={[styles.column, styles.weekday]}
+        >
+          {formatDate(date, "shortWeekday")}
+        </AppText>
+      ))}
+      <View style={{ width: `${countLeadingCells(month, locale.firstWeekday) * COLUMN_WIDTH_PERCENT}%` }} />
+      {listMonthDates(month).map((date) => (
+        <View key={date} style={styles.column}>
+          {renderDay(date)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface DayTargetsProps {
+  records: Records;
+  month: MonthKey;
+  figure: FigureName;
+  availableDates: readonly LocalDate[];
+  onSelect: (date: LocalDate) => void;
+}
+
+/** The days of `month` with their values of `figure`. Only `availableDates` are enabled. */
+export function DayTargets({ records, month, figure, availableDates, onSelect }: DayTargetsProps): ReactElement {
+  const translator = useTranslator();
+
+  function renderDay(date: LocalDate): ReactElement {
+    const value = getFigureValue(records, date, figure);
+    const isAvailable = availableDates.includes(date);
+    return (
+      <Touchable
+        label={`${translator.formatDate(date, "weekdayDate")}, ${describeFigureValue(translator, figure, value)}`}
+        disabled={!isAvailable}
+        onPress={() => onSelect(date)}
+        testID={`edit-day-${date}`}
+      >
+        <TargetCell
+          title={String(getDayOfMonth(date))}
+          value={value > 0 ? formatFigure(figure, value) : undefined}
+          isHighlighted={isAvailable}
+        />
+      </Touchable>
+    );
+  }
+
+  return <DayGrid month={month} renderDay={renderDay} />;
+}
+
+/** The days of `month` with the difference that `dayEdits` gives each. */
+export function DistributionPreview({
+  month,
+  dayEdits,
+}: {
+  month: MonthKey;
+  dayEdits: readonly DayEdit[];
+}): ReactElement {
+  function renderDay(date: LocalDate): ReactElement {
+    const edit = dayEdits.find((dayEdit) => dayEdit.date === date);
+    return (
+      <View accessible testID={`distribution-day-${date}`}>
+        <TargetCell
+          title={String(getDayOfMonth(date))}
+          value={edit && formatDifference(edit.figure, edit.difference)}
+          isHighlighted={edit !== undefined}
+        />
+      </View>
+    );
+  }
+
+  return <DayGrid month={month} renderDay={renderDay} />;
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps a column 44 points wide on a screen of 320.
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -11 },
+  column: { width: `${COLUMN_WIDTH_PERCENT}%` },
+  weekday: { paddingBottom: SPACING.xs },
+});

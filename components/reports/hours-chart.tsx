@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { BarChart } from "react-native-chart-kit/v2";
+
+import { FONT_FAMILY, SPACING, TEXT_VARIANTS } from "@/constants/theme";
+import { DAYS_PER_WEEK } from "@/constants/time";
+import { useTheme } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import { MINUTES_PER_HOUR } from "@/schemas/limits";
+import type { ReportPeriod } from "@/types/report-period";
+import { describeDuration } from "@/utils/day-text";
+import { capitalizeFirstLetter } from "@/utils/formatter";
+import { getDayOfMonth } from "@/utils/local-date";
+import type { ChartBar } from "@/utils/report-chart";
+
+const CHART_HEIGHT = 140;
+/** Keeps the axis ticks at whole hours. */
+const MIN_AXIS_HOURS = 2;
+
+interface HoursChartProps {
+  period: ReportPeriod;
+  bars: readonly ChartBar[];
+  onSelect: (period: ReportPeriod) => void;
+}
+
+export function HoursChart({ period, bars, onSelect }: HoursChartProps): ReactElement {
+  const translator = useTranslator();
+  const { t, formatDate } = translator;
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  // BarChart keeps a tapped bar selected and dims the others. A new key clears that state.
+  const [selectionCount, setSelectionCount] = useState(0);
+
+  const axisHours = Math.max(MIN_AXIS_HOURS, ...bars.map(({ minutes }) => Math.ceil(minutes / MINUTES_PER_HOUR)));
+  const rows = bars.map((bar, index) => {
+    const hours = bar.minutes / MINUTES_PER_HOUR;
+    const isInPeriod = period.unit !== "day" || bar.period.date === period.date;
+    return {
+      index,
+      hours: isInPeriod && hours > 0 ? hours : null,
+      otherDayHours: !isInPeriod && hours > 0 ? hours : null,
+      // A transparent segment above each bar makes its whole column the touch target.
+      padding: axisHours - hours,
+    };
+  });
+  const barDescriptions = bars
+    .filter(({ minutes }) => minutes > 0)
+    .map(({ period: { unit, date }, minutes }) => {
+      return `${formatDate(date, unit === "day" ? "shortDate" : "month")}, ${describeDuration(translator, minutes)}.`;
+    });
+  const axisLabels = bars.map(({ period: { date } }, index) => {
+    if (period.unit === "month") return index % DAYS_PER_WEEK === 0 ? String(getDayOfMonth(date)) : "";
+    return capitalizeFirstLetter(formatDate(date, period.unit === "day" ? "shortWeekday" : "narrowMonth"));
+  });
+
+  function handleSelect({ dataIndex }: { dataIndex: number }): void {
+    const bar = bars[dataIndex];
+    setSelectionCount(selectionCount + 1);
+    if (bar) onSelect(bar.period);
+  }
+
+  return (
+    <View
+      // A hidden screen reports a width of 0.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      testID="report-chart"
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <BarChart
+          key={selectionCount}
+          accessibilityLabel={t("reports.chartLabel", { values: barDescriptions.join(" ") })}
+          width={width}
+          height={CHART_HEIGHT}
+          data={rows}
+          xKey="index"
+          mode="stacked"
+          series={[
+            { yKey: "hours", color: colors.accent },
+            { yKey: "otherDayHours", color: colors.accentTint3 },
+            { yKey: "padding", color: "transparent" },
+          ]}
+          legend={false}
+          barRadius={4}
+          yDomain={[0, axisHours]}
+          yTickCount={2}
+          labelStrategy="show"
+          formatXLabel={(_value, index) => axisLabels[index] ?? ""}
+          formatYLabel={(hours) => t("goals.shortHours", { hours })}
+          interaction={{ mode: "tap", onSelect: handleSelect }}
+          selectionAnimation={false}
+          theme={{
+            background: "transparent",
+            plotBackground: "transparent",
+            grid: colors.border,
+            mutedText: colors.textSecondary,
+            typography: { fontFamily: FONT_FAMILY, axisLabelSize: TEXT_VARIANTS.caption.fontSize },
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins offset the padding that BarChart draws around its plot.
+  chart: { height: CHART_HEIGHT, marginHorizontal: -SPACING.md, marginVertical: -SPACING.sm },
+});

@@ -1,0 +1,126 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { GoalBar } from "@/components/goals/goal-bar";
+import { GoalNotes } from "@/components/goals/goal-notes";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { RuledPage } from "@/components/ui/card";
+import { Illustration } from "@/components/ui/illustration";
+import { Column, Row } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/touchable";
+import { SPACING } from "@/constants/theme";
+import { useReportRecords } from "@/hooks/use-report-records";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import { MINUTES_PER_HOUR } from "@/schemas/limits";
+import type { ReportPeriod } from "@/types/report-period";
+import { describeDuration } from "@/utils/day-text";
+import { sumValues } from "@/utils/distribution";
+import { formatDuration } from "@/utils/duration";
+import { calculateGoalProgress } from "@/utils/goal-progress";
+import { describeRemainingTime } from "@/utils/goal-text";
+import { listChartBars } from "@/utils/report-chart";
+import { listPeriodMonths } from "@/utils/report-period";
+import { listDayEntries } from "@/utils/totals";
+
+import { EditableValue } from "./editable-value";
+import { HoursChart } from "./hours-chart";
+import { TOTAL_TEST_IDS } from "./total-editor";
+
+function NoHoursMessage({ unit, onEdit }: { unit: "month" | "year"; onEdit: () => void }): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <Row gap="md" isWrapping testID="report-empty" style={styles.empty}>
+      <Illustration name="page" />
+      <Column gap="sm" style={styles.emptyText}>
+        <AppText color="textSecondary" align="center">
+          {t(`reports.empty.${unit}`)}
+        </AppText>
+        <Button label={t("reports.empty.action")} variant="tonal" onPress={onEdit} testID="report-enter-hours" />
+      </Column>
+    </Row>
+  );
+}
+
+interface HoursPageProps {
+  period: ReportPeriod;
+  minutes: number;
+  /** Replaces the main figure while it is being edited. */
+  editor: ReactNode;
+  onEdit: () => void;
+  onSelectPeriod: (period: ReportPeriod) => void;
+}
+
+/** The field time of a period: the main figure, the progress toward any goal, and the chart. */
+export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: HoursPageProps): ReactElement {
+  const translator = useTranslator();
+  const { t, locale } = translator;
+  const records = useReportRecords();
+  const months = listPeriodMonths(period);
+  const progress = calculateGoalProgress(records, months, useToday());
+  const bars = listChartBars(records, period, locale.firstWeekday);
+  // The goal stands beside the figure only when all of that time counts toward it.
+  const goalText =
+    progress?.fieldMinutes === minutes
+      ? t("goals.ofGoal", { count: progress.goalMinutes / MINUTES_PER_HOUR })
+      : undefined;
+
+  function describeActivity(): string | undefined {
+    if (period.unit === "day") {
+      return t("reports.weekTotal", { duration: formatDuration(sumValues(bars.map((bar) => bar.minutes))) });
+    }
+    const dayCount = listDayEntries(records, months).filter((entry) => entry.minutes > 0).length;
+    return dayCount > 0 ? t("reports.activeDays", { count: dayCount }) : undefined;
+  }
+  const activityText = progress ? undefined : describeActivity();
+
+  return (
+    <RuledPage>
+      {editor || (
+        <Touchable
+          label={[t("figures.name.minutes"), describeDuration(translator, minutes), goalText]
+            .filter(Boolean)
+            .join(", ")}
+          accessibilityHint={t("reports.edit.hint")}
+          onPress={onEdit}
+          style={styles.figure}
+        >
+          <EditableValue variant="figure" testID={TOTAL_TEST_IDS.minutes}>
+            {formatDuration(minutes)}
+          </EditableValue>
+          <AppText color="textSecondary" style={styles.unit}>
+            {goalText ?? t("figures.unit.hours")}
+          </AppText>
+        </Touchable>
+      )}
+      {progress && (
+        <GoalBar progress={progress} caption={describeRemainingTime(translator, progress)} testID="report-goal" />
+      )}
+      {progress && <GoalNotes progress={progress} periodMinutes={minutes} />}
+      {activityText !== undefined && (
+        <AppText variant="secondary" color="textSecondary">
+          {activityText}
+        </AppText>
+      )}
+      {period.unit === "day" || minutes > 0 ? (
+        <HoursChart period={period} bars={bars} onSelect={onSelectPeriod} />
+      ) : (
+        !editor && <NoHoursMessage unit={period.unit} onEdit={onEdit} />
+      )}
+    </RuledPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+  },
+  unit: { paddingVertical: 5 },
+  empty: { justifyContent: "center" },
+  emptyText: { flexGrow: 1, flexBasis: 140 },
+});

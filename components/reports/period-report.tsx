@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+
+import { NameAndGoalRow } from "@/components/goals/name-and-goal-row";
+import { ListCard } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { useReportRecords } from "@/hooks/use-report-records";
+import { useTranslator } from "@/hooks/use-translator";
+import type { LocalDate } from "@/schemas/primitives";
+import type { ReportPeriod } from "@/types/report-period";
+import { getMonthKey } from "@/utils/local-date";
+import type { TotalName } from "@/utils/report-edit";
+import { listPeriodMonths } from "@/utils/report-period";
+import { calculatePeriodTotals } from "@/utils/totals";
+
+import { HandInCard } from "./hand-in-card";
+import { HoursPage } from "./hours-page";
+import { SmallMonths } from "./small-months";
+import { TotalEditor } from "./total-editor";
+import { TotalsCard } from "./totals-card";
+
+function DayLinks({ date }: { date: LocalDate }): ReactElement {
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="pencil-outline"
+        title={t("calendar.editDay")}
+        onPress={() => navigation.navigate("DayEditor", { date })}
+        testID="report-edit-day"
+      />
+      <ListRow
+        icon="calendar-month-outline"
+        title={t("reports.showInCalendar")}
+        onPress={() => navigation.navigate("Tabs", { screen: "Calendar", params: { date } })}
+        testID="report-show-in-calendar"
+      />
+    </ListCard>
+  );
+}
+
+interface PeriodReportProps {
+  period: ReportPeriod;
+  onSelectPeriod: (period: ReportPeriod) => void;
+}
+
+/** The cards of one period. At most one of its totals is being edited at a time. */
+export function PeriodReport({ period, onSelectPeriod }: PeriodReportProps): ReactElement {
+  const totals = calculatePeriodTotals(useReportRecords(), period);
+  const month = getMonthKey(period.date);
+  const [editedTotalName, setEditedTotalName] = useState<TotalName>();
+  const editor = editedTotalName && (
+    <TotalEditor
+      period={period}
+      totalName={editedTotalName}
+      storedValue={totals[editedTotalName]}
+      onClose={() => setEditedTotalName(undefined)}
+    />
+  );
+
+  return (
+    <>
+      <HoursPage
+        period={period}
+        minutes={totals.minutes}
+        editor={editedTotalName === "minutes" && editor}
+        onEdit={() => setEditedTotalName("minutes")}
+        onSelectPeriod={onSelectPeriod}
+      />
+      {period.unit === "year" && <SmallMonths months={listPeriodMonths(period)} onSelect={onSelectPeriod} />}
+      <TotalsCard totals={totals} editedTotalName={editedTotalName} editor={editor} onEdit={setEditedTotalName} />
+      {period.unit === "day" && <DayLinks date={period.date} />}
+      {period.unit === "month" && (
+        <>
+          <HandInCard month={month} />
+          <ListCard>
+            <NameAndGoalRow testID="report-name-and-goal" />
+          </ListCard>
+        </>
+      )}
+    </>
+  );
+}

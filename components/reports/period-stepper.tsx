@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/layout";
+import { SPACING } from "@/constants/theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { ReportPeriod } from "@/types/report-period";
+import { shiftPeriod } from "@/utils/report-period";
+import { describePeriod } from "@/utils/report-text";
+
+interface PeriodStepperProps {
+  period: ReportPeriod;
+  onChange: (period: ReportPeriod) => void;
+  /** The prefix of the `-previous`, `-label` and `-next` test ids. */
+  testID: string;
+}
+
+/** The name of a period between a previous and a next button. `children` are rendered after the name. */
+export function PeriodStepper({
+  period,
+  onChange,
+  testID,
+  children,
+}: PropsWithChildren<PeriodStepperProps>): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  return (
+    <Row>
+      <IconButton
+        label={t(`reports.previous.${period.unit}`)}
+        icon="chevron-left"
+        onPress={() => onChange(shiftPeriod(period, -1))}
+        testID={`${testID}-previous`}
+      />
+      <Row isFlexible isWrapping style={styles.center}>
+        <AppText role="heading" aria-live="polite" variant="rowTitle" align="center" testID={`${testID}-label`}>
+          {describePeriod(translator, period)}
+        </AppText>
+        {children}
+      </Row>
+      <IconButton
+        label={t(`reports.next.${period.unit}`)}
+        icon="chevron-right"
+        onPress={() => onChange(shiftPeriod(period, 1))}
+        testID={`${testID}-next`}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { justifyContent: "center", columnGap: SPACING.sm },
+});

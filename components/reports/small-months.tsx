@@ -1,0 +1,104 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Path, Svg } from "react-native-svg";
+
+import { AppText } from "@/components/ui/app-text";
+import { Card } from "@/components/ui/card";
+import { Row } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/touchable";
+import { COMPACT_MAX_FONT_SCALE, SPACING, type ColorName } from "@/constants/theme";
+import { useRecords } from "@/hooks/use-records";
+import { useTheme } from "@/hooks/use-theme";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MonthKey } from "@/schemas/primitives";
+import type { ReportPeriod } from "@/types/report-period";
+import { describeDuration } from "@/utils/day-text";
+import { formatDuration } from "@/utils/duration";
+import { capitalizeFirstLetter } from "@/utils/formatter";
+import { getMonthKey } from "@/utils/local-date";
+import { getMonthRecords } from "@/utils/month-records";
+import { getMonthPeriod } from "@/utils/report-period";
+import {
+  buildSmallMonthPaths,
+  CELL_STROKE_WIDTH,
+  SMALL_MONTH_HEIGHT,
+  SMALL_MONTH_WIDTH,
+  type CellShade,
+} from "@/utils/small-month";
+import { calculateMonthTotals } from "@/utils/totals";
+
+const SHADE_COLORS: Record<CellShade, ColorName> = { 0: "background", 1: "accentTint2", 2: "accentTint3", 3: "accent" };
+
+interface SmallMonthProps {
+  month: MonthKey;
+  onSelect: (period: ReportPeriod) => void;
+}
+
+/** One month shaded by field time. It is at most four SVG paths, so a year mounts quickly. */
+const SmallMonth = memo(function SmallMonth({ month, onSelect }: SmallMonthProps): ReactElement {
+  const translator = useTranslator();
+  const { formatMonth, locale } = translator;
+  const { colors } = useTheme();
+  const isCurrentMonth = getMonthKey(useToday()) === month;
+  const monthRecords = useRecords((records) => getMonthRecords(records, month));
+  const { minutes } = calculateMonthTotals(monthRecords);
+  return (
+    <Touchable
+      label={`${formatMonth(month, "monthYear")}, ${describeDuration(translator, minutes)}`}
+      onPress={() => onSelect(getMonthPeriod(month))}
+      testID={`small-month-${month}`}
+      style={styles.month}
+    >
+      <Row isJustified isWrapping>
+        <AppText
+          variant="caption"
+          weight="bold"
+          color={isCurrentMonth ? "accent" : "text"}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {capitalizeFirstLetter(formatMonth(month, "shortMonth"))}
+        </AppText>
+        {minutes > 0 && (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {formatDuration(minutes)}
+          </AppText>
+        )}
+      </Row>
+      <View aria-hidden style={styles.drawing}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${SMALL_MONTH_WIDTH} ${SMALL_MONTH_HEIGHT}`}>
+          {[...buildSmallMonthPaths(month, monthRecords, locale.firstWeekday)].map(([shade, pathData]) => (
+            <Path
+              key={shade}
+              d={pathData}
+              fill={colors[SHADE_COLORS[shade]]}
+              stroke={colors[SHADE_COLORS[shade]]}
+              strokeWidth={CELL_STROKE_WIDTH}
+              strokeLinejoin="round"
+            />
+          ))}
+        </Svg>
+      </View>
+    </Touchable>
+  );
+});
+
+export function SmallMonths({
+  months,
+  onSelect,
+}: Pick<SmallMonthProps, "onSelect"> & { months: readonly MonthKey[] }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {months.map((month) => (
+        <SmallMonth key={month} month={month} onSelect={onSelect} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: 10 },
+  // Four columns, or three where a column would be narrower than its heading.
+  month: { flexGrow: 1, width: "25%", minWidth: 78, gap: SPACING.xs, padding: 6 },
+  drawing: { aspectRatio: SMALL_MONTH_WIDTH / SMALL_MONTH_HEIGHT },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { COMPACT_MAX_FONT_SCALE, RADII } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/use-theme";
+
+interface TargetCellProps {
+  title: string;
+  value: string | undefined;
+  isHighlighted: boolean;
+}
+
+/** A day or a month in a grid of edit targets. A highlighted cell that has a `value` is shaded more strongly. */
+export function TargetCell({ title, value, isHighlighted }: TargetCellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cell, isHighlighted && (value ? styles.strongHighlight : styles.highlight)]}>
+      <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {title}
+      </AppText>
+      <AppText
+        variant="caption"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cell: { alignItems: "center", justifyContent: "center", height: 48, margin: 1.5, borderRadius: RADII.cell },
+  highlight: { backgroundColor: colors.accentTint1 },
+  strongHighlight: { backgroundColor: colors.accentTint2 },
+  value: { minHeight: 15 },
+}));

@@ -1,0 +1,128 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { z } from "zod";
+
+import { AppText } from "@/components/ui/app-text";
+import { AppTextInput } from "@/components/ui/app-text-input";
+import { FieldError } from "@/components/ui/field-error";
+import { IconButton } from "@/components/ui/icon-button";
+import { Column, Row } from "@/components/ui/layout";
+import { FieldLabel } from "@/components/ui/text-field";
+import { useFieldFrame } from "@/components/ui/use-field-frame";
+import { SPACING } from "@/constants/theme";
+import { useOpenSheet } from "@/hooks/use-overlays";
+import { useTranslator } from "@/hooks/use-translator";
+import type { ReportPeriod } from "@/types/report-period";
+import { isDurationFigure, type TotalName } from "@/utils/report-edit";
+import { createTotalFieldSchema } from "@/utils/report-forms";
+import { formatDifference, formatFigure } from "@/utils/report-text";
+
+import { EditTargetSheet } from "./edit-target-sheet";
+import { useSaveDayEdits } from "./use-save-day-edits";
+
+export const TOTAL_TEST_IDS: Record<TotalName, string> = {
+  minutes: "report-hours",
+  creditMinutes: "report-credit",
+  placements: "report-placements",
+  videos: "report-videos",
+  returnVisits: "report-return-visits",
+  studies: "report-studies",
+};
+
+interface TotalEditorProps {
+  period: ReportPeriod;
+  totalName: TotalName;
+  storedValue: number;
+  onClose: () => void;
+}
+
+/** The inline form for one total. It stays open, with its text, until the edit is saved or cancelled. */
+export function TotalEditor({ period, totalName, storedValue, onClose }: TotalEditorProps): ReactElement {
+  const { t } = useTranslator();
+  const openSheet = useOpenSheet();
+  const saveDayEdits = useSaveDayEdits(onClose);
+  const totalSchema = createTotalFieldSchema(t, totalName, period);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ total: totalSchema })),
+    defaultValues: { total: formatFigure(totalName, storedValue) },
+  });
+  const {
+    field: { ref, value: text, onChange },
+    fieldState: { error, isDirty },
+  } = useController({ control, name: "total" });
+  const { frameStyle, focusHandlers } = useFieldFrame(error !== undefined);
+
+  function saveTotal({ total }: { total: number }): void {
+    const difference = total - storedValue;
+    // Unedited text must not revert a write that was made while the editor was open.
+    if (!isDirty || difference === 0) {
+      onClose();
+    } else if (period.unit === "day" && totalName !== "placements") {
+      saveDayEdits([{ date: period.date, figure: totalName, difference }]);
+    } else {
+      openSheet(<EditTargetSheet period={period} edit={{ totalName, difference }} onDone={onClose} />);
+    }
+  }
+  const submitForm = (): void => void handleSubmit(saveTotal)();
+
+  function describeTypedValue(): string {
+    const total = totalSchema.safeParse(text).data;
+    if (!isDirty || total === undefined) {
+      return isDurationFigure(totalName) ? t("reports.edit.hoursHint") : t("reports.edit.countHint");
+    }
+    const difference = formatDifference(totalName, total - storedValue);
+    return t("reports.edit.preview", { value: formatFigure(totalName, total), difference });
+  }
+
+  const label = t(`figures.name.${totalName}`);
+  return (
+    <Column gap="xs">
+      <FieldLabel label={label} />
+      <Row gap="sm">
+        <AppTextInput
+          ref={ref}
+          label={label}
+          variant="title"
+          value={text}
+          onChangeText={onChange}
+          onSubmitEditing={submitForm}
+          // The decimal pad has no colon.
+          keyboardType={isDurationFigure(totalName) ? "numbers-and-punctuation" : "number-pad"}
+          returnKeyType="done"
+          autoCorrect={false}
+          autoFocus
+          selectTextOnFocus
+          testID={`${TOTAL_TEST_IDS[totalName]}-input`}
+          style={[frameStyle, styles.input]}
+          {...focusHandlers}
+        />
+        <IconButton
+          label={t("common.cancel")}
+          icon="close"
+          variant="tonal"
+          onPress={onClose}
+          testID="report-edit-cancel"
+        />
+        <IconButton
+          label={t("common.save")}
+          icon="check"
+          variant="filled"
+          onPress={submitForm}
+          testID="report-edit-save"
+        />
+      </Row>
+      <FieldError message={error?.message} />
+      {!error && (
+        <AppText aria-live="polite" variant="secondary" color="textSecondary" testID="report-edit-preview">
+          {describeTypedValue()}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minHeight: 52, paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,56 @@
+import { useConfirm } from "@/components/ui/use-confirm";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useSingleFlight } from "@/hooks/use-single-flight";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MonthKey } from "@/schemas/primitives";
+import { mailReport, setReportSent, shareReport } from "@/services/reports";
+import type { ReportPeriod } from "@/types/report-period";
+import { buildHandInReport } from "@/utils/hand-in-report";
+import { getMonthKey } from "@/utils/local-date";
+import { buildReportMessage } from "@/utils/report-message";
+
+type DeliveryChannel = "mail" | "share";
+
+/** Returns a function that marks the report of `month` as sent or not sent, and offers Undo. */
+export function useMarkReport(month: MonthKey): (isSent: boolean) => void {
+  const { t } = useTranslator();
+  const context = useServiceContext();
+  const showSnackbar = useShowSnackbar();
+  return useSingleFlight(async (isSent: boolean) => {
+    const result = await setReportSent(context, month, isSent);
+    const message = isSent ? t("reports.handIn.markedSent") : t("reports.handIn.markedNotSent");
+    if (result.ok) showSnackbar({ message, undo: result.undo });
+  });
+}
+
+/**
+ * Returns a function that passes the report of `period` to another app. The system does not tell whether the
+ * message was sent, so for a month the user is asked afterwards.
+ */
+export function useDeliverReport(period: ReportPeriod): (channel: DeliveryChannel) => void {
+  const translator = useTranslator();
+  const { t, formatMonth } = translator;
+  const context = useServiceContext();
+  const confirm = useConfirm();
+  const showSnackbar = useShowSnackbar();
+  const month = getMonthKey(period.date);
+  const markReport = useMarkReport(month);
+
+  return useSingleFlight(async (channel: DeliveryChannel) => {
+    const records = context.recordStore.getState();
+    const message = buildReportMessage(translator, records, period);
+    const result = await (channel === "mail" ? mailReport(context, message) : shareReport(context, message));
+    if (!result.ok) {
+      showSnackbar({ message: t("reports.shareFailed") });
+    } else if (period.unit === "month" && buildHandInReport(records, month).status !== "sent") {
+      const isSent = await confirm({
+        title: t("reports.handIn.confirmTitle"),
+        message: t("reports.handIn.confirmMessage", { month: formatMonth(month, "monthYear") }),
+        confirmLabel: t("reports.handIn.markSent"),
+        cancelLabel: t("reports.handIn.confirmCancel"),
+      });
+      if (isSent) markReport(true);
+    }
+  });
+}
