@@ -10,6 +10,7 @@ import { CallDetailScreen } from "./stack/call-detail-screen";
 import { CallEditorScreen } from "./stack/call-editor-screen";
 import { DayEditorScreen } from "./stack/day-editor-screen";
 import { PrivacyScreen } from "./stack/privacy-screen";
+import { NameAndGoalScreen } from "./stack/name-and-goal-screen";
 import { PublicationLibraryScreen } from "./stack/publication-library-screen";
 import { ReceiveCallScreen } from "./stack/receive-call-screen";
 import { RemindersScreen } from "./stack/reminders-screen";
@@ -30,6 +31,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="CallEditor" component={CallEditorScreen} />
       <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="NameAndGoal" component={NameAndGoalScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -11,6 +11,7 @@ import type { TabParamList } from "@/types/navigation";
 
 import { CalendarScreen } from "./tabs/calendar-screen";
 import { CallsScreen } from "./tabs/calls-screen";
+import { ReportsScreen } from "./tabs/reports-screen";
 import { SettingsScreen } from "./tabs/settings-screen";
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -68,6 +69,11 @@ export function TabNavigator(): ReactElement {
         name="Calls"
         component={CallsScreen}
         options={getTabOptions("calls", "account-multiple-outline", "account-multiple")}
+      />
+      <Tab.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={getTabOptions("reports", "chart-box-outline", "chart-box")}
       />
       <Tab.Screen
         name="Settings"

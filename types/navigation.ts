@@ -4,10 +4,14 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { LocalDate } from "@/schemas/primitives";
 
+import type { ReportPeriod } from "./report-period";
+
 export type TabParamList = {
   /** `date` selects that day. */
   Calendar: { date: LocalDate } | undefined;
   Calls: undefined;
+  /** `unit` defaults to the month and `date` to today. */
+  Reports: Partial<ReportPeriod> | undefined;
   Settings: undefined;
 };
 
@@ -22,6 +26,7 @@ export type StackParamList = {
   /** Without `visitId`, adds a visit dated today. */
   VisitEditor: { callId: string; visitId?: string };
   Backup: undefined;
+  NameAndGoal: undefined;
   PublicationLibrary: undefined;
   Reminders: undefined;
   Privacy: undefined;

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { MonthCard } from "@/components/calendar/month-card";
 import { MonthHeader } from "@/components/calendar/month-header";
 import { SelectedDayPage } from "@/components/calendar/selected-day-page";
+import { DueReportPrompt } from "@/components/reports/due-report-prompt";
 import { TimerBar } from "@/components/timer/timer-bar";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { CalendarStoreContext } from "@/hooks/use-calendar";
@@ -30,6 +31,7 @@ export function CalendarScreen({ route: { params } }: TabScreenProps<"Calendar">
     <CalendarStoreContext value={calendarStore}>
       <Screen header={<MonthHeader />} footer={<TimerBar />} testID="calendar-screen">
         <ScreenScrollView>
+          <DueReportPrompt />
           <MonthCard />
           <SelectedDayPage />
         </ScreenScrollView>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { SettingsBackupCard } from "@/components/backup/backup-card";
 import { AddressLookupRow } from "@/components/call-editor/address-lookup-consent";
+import { NameAndGoalRow } from "@/components/goals/name-and-goal-row";
 import { LeadTimeRow } from "@/components/notes/lead-time-row";
 import { AppearanceRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
       <ScreenScrollView>
         <SettingsBackupCard />
         <SettingsSection title={t("settings.section.ministry")}>
+          <NameAndGoalRow testID="name-and-goal-link" />
           <ListRow
             icon="bookshelf"
             title={t("publications.library")}

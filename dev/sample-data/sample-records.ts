@@ -10,6 +10,7 @@ import { putVisit } from "@/utils/visits";
 
 import { createSeededRandom, type SeededRandom } from "./random";
 import { SAMPLE_CALLS, type SampleCall } from "./sample-calls";
+import { addSampleReports } from "./sample-reports";
 
 const HISTORY_DAY_COUNT = 400;
 /** Tuesday, Wednesday, Thursday and Saturday. */
@@ -94,5 +95,6 @@ export function createSampleRecords(now: Date): Records {
     (records, call) => addSampleCall(records, call, random, now),
     recordsWithDays,
   );
-  return notes.map((note) => ({ ...note, id: random.drawId() })).reduce(putNote, recordsWithCalls);
+  const recordsWithNotes = notes.map((note) => ({ ...note, id: random.drawId() })).reduce(putNote, recordsWithCalls);
+  return addSampleReports(recordsWithNotes, now);
 }

@@ -7,11 +7,13 @@ import calls from "./calls.json";
 import common from "./common.json";
 import dayEditor from "./day-editor.json";
 import figures from "./figures.json";
+import goals from "./goals.json";
 import location from "./location.json";
 import notes from "./notes.json";
 import privacy from "./privacy.json";
 import publications from "./publications.json";
 import reminders from "./reminders.json";
+import reports from "./reports.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import startup from "./startup.json";
@@ -29,11 +31,13 @@ export const en = {
   common,
   dayEditor,
   figures,
+  goals,
   location,
   notes,
   privacy,
   publications,
   reminders,
+  reports,
   settings,
   sharing,
   startup,
