@@ -1,18 +1,20 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
-import type { LocationFailure } from "@/services/location";
+import type { LocationFailure, LocationResult } from "@/services/location";
 import type { Position } from "@/types/adapters/location";
 
 import { useForegroundEffect } from "./use-foreground-effect";
 import { useDevicePosition } from "./use-position";
 
-interface FocusedPosition {
+export interface FocusedPosition {
   position: Position | undefined;
   /** Why the latest attempt gave no position. */
   failure: LocationFailure | undefined;
   /** Tries again, with the permission prompt if it is needed. */
   requestPosition: () => void;
+  /** As `requestPosition`, for a caller that acts on the result. */
+  locateUser: () => Promise<LocationResult>;
 }
 
 /** Refreshes the position, without a prompt, whenever the screen gains focus or returns to the foreground. */
@@ -22,13 +24,19 @@ export function usePositionOnFocus(): FocusedPosition {
   const [failure, setFailure] = useState<LocationFailure>();
 
   const updatePosition = useCallback(
-    (canPrompt: boolean) => {
-      if (isFocused) void refreshPosition({ canPrompt }).then((result) => setFailure(result.ok ? undefined : result));
-    },
-    [isFocused, refreshPosition],
+    (canPrompt: boolean) =>
+      refreshPosition({ canPrompt }).then((result) => {
+        setFailure(result.ok ? undefined : result);
+        return result;
+      }),
+    [refreshPosition],
   );
-  useEffect(() => updatePosition(false), [updatePosition]);
-  useForegroundEffect(() => updatePosition(false));
+  const updateIfFocused = useCallback(() => {
+    if (isFocused) void updatePosition(false);
+  }, [isFocused, updatePosition]);
+  useEffect(updateIfFocused, [updateIfFocused]);
+  useForegroundEffect(updateIfFocused);
 
-  return { position, failure, requestPosition: () => updatePosition(true) };
+  const locateUser = (): Promise<LocationResult> => updatePosition(true);
+  return { position, failure, locateUser, requestPosition: () => void locateUser() };
 }

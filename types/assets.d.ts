@@ -3,3 +3,9 @@ declare module "*.png" {
   const asset: number;
   export default asset;
 }
+
+/** Metro resolves an imported tile pack to a value that `expo-asset` accepts. */
+declare module "*.pmtiles" {
+  const asset: number;
+  export default asset;
+}

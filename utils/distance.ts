@@ -1,7 +1,7 @@
 import type { Call, Coordinates } from "@/schemas/call";
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A position with a larger error radius is approximate: it does not identify a house. */
 export const MAX_PRECISE_ACCURACY_METERS = 100;
@@ -16,6 +16,12 @@ export function calculateDistanceMeters(start: Coordinates, end: Coordinates): n
 
 export function getCallCoordinates({ lat, lng }: Pick<Call, "lat" | "lng">): Coordinates | undefined {
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
+export type PinnedCall = Call & Coordinates;
+
+export function isPinned(call: Call): call is PinnedCall {
+  return getCallCoordinates(call) !== undefined;
 }
 
 /** Returns undefined when `origin` is unknown or `call` has no coordinates. */

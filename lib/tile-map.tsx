@@ -1,0 +1,148 @@
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import MapView, { Marker, Polyline, UrlTile, type LatLng, type MapPressEvent, type Region } from "react-native-maps";
+
+import type { Coordinates } from "@/schemas/call";
+import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
+import type { MapCamera, MapMarker, TileMapProps } from "@/types/adapters/map";
+import { isSameCamera, MAX_ZOOM, MIN_ZOOM, toLongitudeSpan, toZoom } from "@/utils/map-camera";
+
+const CAMERA_ANIMATION_MS = 350;
+/** Google Maps rejects a duration of 0. */
+const REDUCED_CAMERA_ANIMATION_MS = 1;
+/** iOS also reports a marker's tap to the map, once the map's double tap recognizer has timed out. */
+const DUPLICATE_PRESS_INTERVAL_MS = 600;
+
+const toLatLng = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
+const toCoordinates = ({ latitude, longitude }: LatLng): Coordinates => ({ lat: latitude, lng: longitude });
+
+/** Both platforms fit a region into the view. This one is so flat that its width alone sets the zoom. */
+function toRegion({ center, zoom }: MapCamera, width: number): Region {
+  const longitudeDelta = toLongitudeSpan(zoom, width);
+  return { ...toLatLng(center), longitudeDelta, latitudeDelta: longitudeDelta / 100 };
+}
+
+function toCamera(region: Region, width: number): MapCamera {
+  // Android reports a negative span across the antimeridian.
+  const longitudeSpan = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
+  return { center: toCoordinates(region), zoom: toZoom(longitudeSpan, width) };
+}
+
+/**
+ * Returns `markers` in the order in which they were mounted. On Android, a child that is inserted before another
+ * overwrites it in the map's feature list (`MapView.safeAddFeature`), so new markers must be appended.
+ */
+function useMountOrder(markers: readonly MapMarker[]): readonly MapMarker[] {
+  const [state, setState] = useState({ markers, orderedMarkers: markers });
+  if (state.markers === markers) return state.orderedMarkers;
+
+  const indexByKey = new Map(state.orderedMarkers.map(({ key }, index) => [key, index]));
+  const getIndex = ({ key }: MapMarker): number => indexByKey.get(key) ?? indexByKey.size;
+  const orderedMarkers = [...markers].sort((left, right) => getIndex(left) - getIndex(right));
+  setState({ markers, orderedMarkers });
+  return orderedMarkers;
+}
+
+export function NativeTileMap({
+  size: { width },
+  camera,
+  isMotionReduced,
+  tileLayers,
+  theme,
+  markers,
+  path,
+  onCameraChange,
+  onPress,
+}: TileMapProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const shownCamera = useRef(camera);
+  const markerPressTimeMs = useRef(-Infinity);
+  const [initialRegion] = useState(() => toRegion(camera, width));
+  const [isReady, setIsReady] = useState(false);
+  const orderedMarkers = useMountOrder(markers);
+
+  useEffect(() => {
+    if (!isReady || isSameCamera(camera, shownCamera.current)) return;
+    shownCamera.current = camera;
+    const durationMs = isMotionReduced ? REDUCED_CAMERA_ANIMATION_MS : CAMERA_ANIMATION_MS;
+    mapRef.current?.animateToRegion(toRegion(camera, width), durationMs);
+  }, [camera, isMotionReduced, isReady, width]);
+
+  function handleRegionChange(region: Region): void {
+    if (!isReady) return;
+    shownCamera.current = toCamera(region, width);
+    onCameraChange(shownCamera.current);
+  }
+
+  function handleMapPress({ nativeEvent, timeStamp }: MapPressEvent): void {
+    if (timeStamp - markerPressTimeMs.current > DUPLICATE_PRESS_INTERVAL_MS)
+      onPress(toCoordinates(nativeEvent.coordinate));
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      initialRegion={initialRegion}
+      {...Platform.select({ android: { mapType: "none", minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM } as const })}
+      userInterfaceStyle={theme.name}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsPointsOfInterests={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={handleRegionChange}
+      onPress={handleMapPress}
+      style={StyleSheet.absoluteFill}
+    >
+      {tileLayers.map(({ directoryPath, minZoom, maxZoom }, index) => (
+        <UrlTile
+          key={directoryPath}
+          // The template is required, but `offlineMode` reads only `tileCachePath`.
+          urlTemplate={`file://${encodeURI(directoryPath)}/{z}/{x}/{y}`}
+          tileCachePath={directoryPath}
+          offlineMode
+          shouldReplaceMapContent={index === 0}
+          tileSize={TILE_SIZE_PIXELS}
+          minimumZ={minZoom}
+          maximumNativeZ={maxZoom}
+          zIndex={index}
+        />
+      ))}
+      <Polyline
+        coordinates={path.map(toLatLng)}
+        strokeColor={theme.colors.accent}
+        strokeWidth={3}
+        lineDashPattern={[6, 8]}
+        zIndex={tileLayers.length}
+      />
+      {orderedMarkers.map((marker) => (
+        <Marker
+          key={marker.key}
+          coordinate={toLatLng(marker.coordinates)}
+          // Android reads `anchor`, and iOS reads `centerOffset`.
+          anchor={{ x: 0.5, y: marker.anchor === "bottom" ? 1 : 0.5 }}
+          centerOffset={{ x: 0, y: marker.anchor === "bottom" ? -marker.size.height / 2 : 0 }}
+          // React Native sorts children by `zIndex`, so one value for all markers keeps their order.
+          zIndex={tileLayers.length + 1}
+          stopPropagation
+          onPress={({ timeStamp }) => {
+            markerPressTimeMs.current = timeStamp;
+            marker.onPress?.();
+          }}
+          testID={marker.testID}
+        >
+          <View
+            accessible
+            role={marker.onPress ? "button" : "img"}
+            aria-label={marker.label}
+            collapsable={false}
+            style={marker.size}
+          >
+            {marker.element}
+          </View>
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Coordinates } from "@/schemas/call";
+
+import { calculateDistanceMeters, type PinnedCall } from "./distance";
+import { orderRoute } from "./route-order";
+
+export interface RouteStop {
+  call: PinnedCall;
+  /** Starts at 1. */
+  stopNumber: number;
+  /** The great-circle distance from the previous stop. Undefined for the first stop of a route without an origin. */
+  distanceMeters: number | undefined;
+}
+
+/** Orders and numbers `calls`. Without `origin`, the route starts at the first of them. */
+export function planRoute(calls: readonly PinnedCall[], origin: Coordinates | undefined): RouteStop[] {
+  const start = origin ?? calls[0];
+  if (!start) return [];
+  return orderRoute(start, calls).map((call, index, orderedCalls) => {
+    const previous = orderedCalls[index - 1] ?? origin;
+    return { call, stopNumber: index + 1, distanceMeters: previous && calculateDistanceMeters(previous, call) };
+  });
+}
+
+export function calculateRouteMeters(stops: readonly RouteStop[]): number {
+  return stops.reduce((total, { distanceMeters = 0 }) => total + distanceMeters, 0);
+}
+
+/** Splits `stops` into consecutive legs of at most `maxStopCount`. */
+export function splitIntoLegs<Stop>(stops: readonly Stop[], maxStopCount: number): Stop[][] {
+  return Array.from({ length: Math.ceil(stops.length / maxStopCount) }, (_, legIndex) =>
+    stops.slice(legIndex * maxStopCount, (legIndex + 1) * maxStopCount),
+  );
+}
