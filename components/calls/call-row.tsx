@@ -22,10 +22,18 @@ interface CallRowProps extends Omit<TouchableProps, "label" | "children"> {
   call: Call;
   subtitle: string;
   detail?: CallRowDetail;
+  hasStripe?: boolean;
 }
 
 /** A call as one pressable row: priority stripe, name, route icon, subtitle and priority badge. */
-export function CallRow({ call, subtitle, detail, style, ...touchableProps }: CallRowProps): ReactElement {
+export function CallRow({
+  call,
+  subtitle,
+  detail,
+  hasStripe = true,
+  style,
+  ...touchableProps
+}: CallRowProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { colors } = useTheme();
@@ -40,7 +48,7 @@ export function CallRow({ call, subtitle, detail, style, ...touchableProps }: Ca
 
   return (
     <Touchable {...touchableProps} label={labelParts.filter(Boolean).join(", ")} style={[styles.row, style]}>
-      <View style={[styles.stripe, { backgroundColor: colors[getPriorityColor(call.priority)] }]} />
+      {hasStripe && <View style={[styles.stripe, { backgroundColor: colors[getPriorityColor(call.priority)] }]} />}
       <Column isFlexible style={styles.lines}>
         <Row gap="sm">
           <Row isFlexible gap="xs">

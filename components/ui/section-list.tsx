@@ -14,8 +14,9 @@ const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 interface SectionListProps<Item> extends Pick<
   FlashListProps<Item>,
-  "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "testID"
+  "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "renderScrollComponent" | "testID"
 > {
+  /** A section with an empty title has no heading. */
   sections: readonly ListSection<Item>[];
   /** The row supplies its own horizontal padding. Rows are recycled, so their state must follow `item`. */
   renderItem: (item: Item) => ReactElement;
@@ -33,7 +34,10 @@ export function SectionList<Item extends { id: string }>({
   ...listProps
 }: SectionListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<SectionListEntry<Item>>>(null);
-  const entries = useMemo(() => flattenSections(sections), [sections]);
+  const entries = useMemo(
+    () => flattenSections(sections).filter((entry) => entry.type === "item" || entry.title !== ""),
+    [sections],
+  );
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
   const renderEntry = useCallback<ListRenderItem<SectionListEntry<Item>>>(

@@ -1,0 +1,101 @@
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LocationBanner } from "@/components/calls/location-banner";
+import { MapFrame } from "@/components/map/map-frame";
+import { RouteCallRow, type RouteListItem } from "@/components/route/route-call-row";
+import { RouteFooter } from "@/components/route/route-footer";
+import { RouteMap } from "@/components/route/route-map";
+import { RouteSummary } from "@/components/route/route-summary";
+import { useRoutePlanner } from "@/components/route/use-route-planner";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Column } from "@/components/ui/layout";
+import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { BackHeader } from "@/components/ui/screen-headers";
+import { SectionList } from "@/components/ui/section-list";
+import { SPACING } from "@/constants/theme";
+import { useNativeViews } from "@/hooks/use-adapters";
+import { useActiveCalls } from "@/hooks/use-calls";
+import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
+import { useSetting } from "@/hooks/use-records";
+import { useTranslator } from "@/hooks/use-translator";
+import type { StackScreenProps } from "@/types/navigation";
+import { isPinned } from "@/utils/distance";
+import { selectMapCalls } from "@/utils/map-calls";
+
+export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): ReactElement {
+  const { t } = useTranslator();
+  const { TileMap } = useNativeViews();
+  const calls = useActiveCalls();
+  const [displayMode] = useSetting("mapDisplayMode");
+  const { position, failure, requestPosition } = usePositionOnFocus();
+  const callId = route.params?.callId;
+  const candidates = useMemo(
+    () =>
+      callId === undefined
+        ? selectMapCalls(calls, displayMode, position).pinnedCalls
+        : calls.filter(isPinned).filter(({ id }) => id === callId),
+    [callId, calls, displayMode, position],
+  );
+  const planner = useRoutePlanner(candidates, position);
+  const header = <BackHeader title={t("route.title")} />;
+
+  if (candidates.length === 0) {
+    return (
+      <Screen header={header} testID="route-screen">
+        <ScreenScrollView>
+          <EmptyState
+            illustration="map"
+            title={t("map.noPins")}
+            message={t("route.noPinsHint")}
+            action={{
+              label: t("route.backToMap"),
+              variant: "tonal",
+              onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
+            }}
+          />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={<RouteFooter planner={planner} />} testID="route-screen">
+      {TileMap && (
+        <View style={styles.map}>
+          <MapFrame renderContent={(size) => <RouteMap planner={planner} size={size} />} />
+        </View>
+      )}
+      <SectionList<RouteListItem>
+        sections={[
+          {
+            key: "stops",
+            title: "",
+            items: planner.stops.map((stop) => ({ id: stop.call.id, call: stop.call, stop })),
+          },
+          {
+            key: "others",
+            title: t("route.otherCalls"),
+            items: planner.otherCalls.map((call) => ({ id: call.id, call })),
+          },
+        ]}
+        renderItem={(item) => <RouteCallRow item={item} planner={planner} />}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.listHeader}>
+            <RouteSummary planner={planner} />
+            {failure && <LocationBanner failure={failure} onRetry={requestPosition} />}
+            {planner.stops.length === 0 && (
+              <Banner tone="accent" message={planner.scope === "due" ? t("route.noneDue") : t("route.noneChosen")} />
+            )}
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: "34%" },
+  listHeader: { paddingVertical: SPACING.md },
+});

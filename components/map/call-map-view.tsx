@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Size } from "@/types/adapters/map";
+import type { TabParamList } from "@/types/navigation";
+import { createViewport } from "@/utils/map-camera";
+
+import { CoverageNotice } from "./coverage-notice";
+import { DisplayModeChips } from "./display-mode-chips";
+import { MapCanvas } from "./map-canvas";
+import { MapControls } from "./map-controls";
+import { MapPanel } from "./map-panel";
+import { NearbySheet } from "./nearby-sheet";
+import { PinCard } from "./pin-card";
+import { useCallMap } from "./use-call-map";
+import { useCallMarkers } from "./use-call-markers";
+import { useIsMapDrawn } from "./use-is-map-drawn";
+
+const CHIP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
+/** The part of the screen's height that the list covers at rest. */
+const RESTING_SHEET_FRACTION = 0.36;
+
+/** The content of the Map tab: the map, the display modes above it, and the list or the selected call below it. */
+export function CallMapView({ size, routeParams }: { size: Size; routeParams: TabParamList["Map"] }): ReactElement {
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const safeTop = useSafeAreaInsets().top;
+  const viewport = useMemo(
+    () =>
+      createViewport(size, {
+        top: safeTop + CHIP_BAR_HEIGHT,
+        bottom: Math.round(size.height * RESTING_SHEET_FRACTION),
+      }),
+    [safeTop, size],
+  );
+  const callMap = useCallMap(viewport, routeParams);
+  const markers = useCallMarkers(callMap, viewport);
+  const { camera, setCamera, selectedCall, clearSelection } = callMap;
+  const controls = useIsMapDrawn() && (
+    <MapControls camera={camera} viewport={viewport} onCameraChange={setCamera} onLocate={callMap.moveToUser} />
+  );
+
+  return (
+    <>
+      <MapCanvas
+        viewport={viewport}
+        camera={camera}
+        markers={markers}
+        onCameraChange={setCamera}
+        onPress={clearSelection}
+      />
+      <View style={[styles.topBar, { top: safeTop + SPACING.sm }]}>
+        {callMap.hasCalls && (
+          <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />
+        )}
+        <CoverageNotice camera={camera} viewport={viewport} onPress={() => navigation.navigate("MapRegions")} />
+      </View>
+      {!callMap.hasCalls && (
+        <MapPanel controls={controls}>
+          <EmptyState
+            illustration="map"
+            message={t("map.noCalls")}
+            action={{ label: t("calls.newCall"), icon: "plus", onPress: () => navigation.navigate("CallEditor") }}
+            testID="map-empty"
+          />
+        </MapPanel>
+      )}
+      {selectedCall && (
+        <MapPanel controls={controls}>
+          <PinCard call={selectedCall} onClose={clearSelection} />
+        </MapPanel>
+      )}
+      {callMap.hasCalls && !selectedCall && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+});

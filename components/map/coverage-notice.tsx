@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { ListRow } from "@/components/ui/list-row";
+import { RADII, SPACING } from "@/constants/theme";
+import { useMapLibraryState } from "@/hooks/use-map-library";
+import { createThemedStyles } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import { isMissingStreets } from "@/utils/map-regions";
+
+import type { MapViewProps } from "./map-controls";
+import { useIsMapDrawn } from "./use-is-map-drawn";
+
+/** Says so when the map is zoomed in on a place outside every region. */
+export function CoverageNotice({
+  camera,
+  viewport,
+  onPress,
+}: MapViewProps & { onPress?: () => void }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslator();
+  const regions = useMapLibraryState("regions");
+  if (!useIsMapDrawn() || !isMissingStreets(regions, camera, viewport)) return null;
+  return (
+    <View aria-live="polite" style={styles.notice}>
+      <ListRow
+        icon="map-search-outline"
+        title={t("map.noStreets")}
+        subtitle={t("map.noStreetsHint")}
+        onPress={onPress}
+        testID="coverage-notice"
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  notice: {
+    marginTop: SPACING.xs,
+    marginHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

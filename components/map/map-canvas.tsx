@@ -1,0 +1,104 @@
+import type { ComponentType, ReactElement } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { ExtractionProgress } from "@/components/map-regions/extraction-progress";
+import { Button } from "@/components/ui/button";
+import { useAdapters, useNativeViews } from "@/hooks/use-adapters";
+import { useMapLibrary, useMapLibraryState, useRegionLoading } from "@/hooks/use-map-library";
+import { useTheme } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import { getTileLayer } from "@/services/region-files";
+import type { MapCamera, TileMapProps } from "@/types/adapters/map";
+import { isSameCamera, type Viewport } from "@/utils/map-camera";
+
+import { MapPlaceholder } from "./map-placeholder";
+
+const EMPTY_PATH: TileMapProps["path"] = [];
+
+interface MapCanvasProps
+  extends Pick<TileMapProps, "camera" | "markers">, Partial<Pick<TileMapProps, "path" | "onPress">> {
+  viewport: Viewport;
+  /** Called when the map comes to rest anywhere other than at `camera`. */
+  onCameraChange: (camera: MapCamera) => void;
+}
+
+/** Mounts `TileMap` only once the tiles exist: without them, iOS would download Apple's map instead. */
+function ExtractedMap({
+  TileMap,
+  viewport,
+  camera,
+  markers,
+  path = EMPTY_PATH,
+  onCameraChange,
+  onPress,
+}: MapCanvasProps & { TileMap: ComponentType<TileMapProps> }): ReactElement {
+  const { t } = useTranslator();
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const { mapFiles } = useAdapters();
+  const { loadRegions } = useMapLibrary();
+  const status = useRegionLoading();
+  const regions = useMapLibraryState("regions");
+
+  if (status === "loading") {
+    return (
+      <MapPlaceholder
+        viewport={viewport}
+        illustration="map"
+        title={t("map.preparing")}
+        message={t("map.preparingHint")}
+        testID="map-preparing"
+      >
+        <ExtractionProgress />
+      </MapPlaceholder>
+    );
+  }
+  if (status === "failed") {
+    return (
+      <MapPlaceholder
+        viewport={viewport}
+        illustration="warning"
+        title={t("map.prepareFailed")}
+        message={t("map.prepareFailedHint")}
+        testID="map-failed"
+      >
+        <Button label={t("common.retry")} onPress={() => void loadRegions()} testID="map-retry-button" />
+      </MapPlaceholder>
+    );
+  }
+
+  const tileLayers = regions.map((region) => getTileLayer(mapFiles, region, theme.name));
+  return (
+    <TileMap
+      key={tileLayers.map(({ directoryPath }) => directoryPath).join()}
+      size={viewport}
+      camera={camera}
+      isMotionReduced={isMotionReduced}
+      tileLayers={tileLayers}
+      theme={theme}
+      markers={markers}
+      path={path}
+      onCameraChange={(shownCamera) => {
+        if (!isSameCamera(shownCamera, camera)) onCameraChange(shownCamera);
+      }}
+      onPress={(coordinates) => onPress?.(coordinates)}
+    />
+  );
+}
+
+/** The map on the installed regions, or the reason why there is none. Render it in a `MapFrame`. */
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const { t } = useTranslator();
+  const { TileMap } = useNativeViews();
+  return TileMap ? (
+    <ExtractedMap {...props} TileMap={TileMap} />
+  ) : (
+    <MapPlaceholder
+      viewport={props.viewport}
+      illustration="map"
+      title={t("map.noKey")}
+      message={t("map.noKeyHint")}
+      testID="map-unavailable"
+    />
+  );
+}

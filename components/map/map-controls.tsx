@@ -1,0 +1,108 @@
+import { useTransition, type ReactElement } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Divider } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { MAP_PALETTE } from "@/constants/map-palette";
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import { useMapLibraryState } from "@/hooks/use-map-library";
+import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MapCamera } from "@/types/adapters/map";
+import { MAX_ZOOM, MIN_ZOOM, zoomCamera, type Viewport } from "@/utils/map-camera";
+import { listAttributions } from "@/utils/map-regions";
+
+import { useIsMapDrawn } from "./use-is-map-drawn";
+
+export interface MapViewProps {
+  camera: MapCamera;
+  viewport: Viewport;
+}
+
+/** The credit for the data in view, in the bottom left corner of its parent. */
+export function MapAttribution({ camera, viewport }: MapViewProps): ReactElement | null {
+  const styles = useStyles();
+  const attributions = listAttributions(useMapLibraryState("regions"), camera, viewport);
+  if (!useIsMapDrawn() || attributions.length === 0) return null;
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      testID="map-attribution"
+      style={styles.attribution}
+    >
+      {attributions.join(" · ")}
+    </AppText>
+  );
+}
+
+interface MapControlsProps extends MapViewProps {
+  onCameraChange: (camera: MapCamera) => void;
+  onLocate: () => Promise<void>;
+}
+
+/** The data's credit, the zoom buttons and Locate me, along the bottom edge of their parent. */
+export function MapControls({ camera, viewport, onCameraChange, onLocate }: MapControlsProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslator();
+  const isMapDrawn = useIsMapDrawn();
+  const [isLocating, startLocating] = useTransition();
+  const changeZoom = (zoomDelta: number): void => onCameraChange(zoomCamera(camera, zoomDelta, viewport));
+
+  return (
+    <>
+      <MapAttribution camera={camera} viewport={viewport} />
+      <View style={styles.buttons}>
+        {isMapDrawn && (
+          <View style={styles.buttonGroup}>
+            <IconButton
+              label={t("map.zoomIn")}
+              icon="plus"
+              isDisabled={camera.zoom >= MAX_ZOOM}
+              onPress={() => changeZoom(1)}
+              testID="zoom-in-button"
+            />
+            <Divider />
+            <IconButton
+              label={t("map.zoomOut")}
+              icon="minus"
+              isDisabled={camera.zoom <= MIN_ZOOM}
+              onPress={() => changeZoom(-1)}
+              testID="zoom-out-button"
+            />
+          </View>
+        )}
+        <View style={styles.buttonGroup}>
+          {isLocating ? (
+            <ActivityIndicator aria-label={t("location.locating")} color={colors.accent} style={styles.spinner} />
+          ) : (
+            <IconButton
+              label={t("map.locateMe")}
+              icon="crosshairs-gps"
+              onPress={() => startLocating(onLocate)}
+              testID="locate-me-button"
+            />
+          )}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ name, colors, shadows }) => ({
+  attribution: {
+    position: "absolute",
+    bottom: SPACING.xs,
+    left: SPACING.sm,
+    maxWidth: "75%",
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.note,
+    backgroundColor: MAP_PALETTE[name].land,
+  },
+  buttons: { position: "absolute", right: SPACING.md, bottom: SPACING.md, gap: SPACING.sm },
+  buttonGroup: { borderRadius: RADII.full, backgroundColor: colors.surface, boxShadow: shadows.floating },
+  spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+}));

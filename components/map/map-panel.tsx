@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { RADII } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/use-theme";
+
+/** A panel at the bottom of the map that is as tall as its content. `controls` fill the space above it. */
+export function MapPanel({ controls, children }: PropsWithChildren<{ controls: ReactNode }>): ReactElement {
+  const styles = usePanelStyles();
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.controls}>{controls}</View>
+      <View style={[styles.surface, styles.panel]}>
+        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+      </View>
+    </View>
+  );
+}
+
+export const usePanelStyles = createThemedStyles(({ colors, shadows }) => ({
+  overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  controls: { flex: 1, pointerEvents: "box-none" },
+  panel: { maxHeight: "58%" },
+  surface: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,164 @@
+import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+
+import { LocationBanner } from "@/components/calls/location-banner";
+import { AppText } from "@/components/ui/app-text";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/touchable";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/use-theme";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Viewport } from "@/utils/map-camera";
+
+import { usePanelStyles } from "./map-panel";
+import { NearbyCallList } from "./nearby-call-list";
+import type { CallMap } from "./use-call-map";
+
+const COLLAPSED_HEIGHT = 72;
+const RESTING_INDEX = 1;
+const EXPANDED_INDEX = 2;
+
+/** Replaces the library's background, which screen readers announce with an untranslated label. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, usePanelStyles().surface]} />;
+}
+
+interface NearbySheetProps {
+  callMap: CallMap;
+  /** The sheet rests on the bottom inset and expands to the top one. */
+  viewport: Viewport;
+  /** Rendered above the sheet, and moved with it. */
+  controls: ReactNode;
+}
+
+/** The draggable list of calls by distance. */
+export function NearbySheet({ callMap, viewport: { height, insets }, controls }: NearbySheetProps): ReactElement {
+  const styles = useStyles();
+  const panelStyles = usePanelStyles();
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const ScrollComponent = useBottomSheetScrollableCreator();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
+
+  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, insets.bottom, height - insets.top], [height, insets]);
+  const restingTop = height - insets.bottom;
+  const sheetTop = useSharedValue(restingTop);
+  const controlsStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(sheetTop.get(), restingTop) - height }],
+  }));
+
+  const sections = useMemo(
+    () => [
+      { key: "pinned", title: "", items: pinnedCalls },
+      { key: "unpinned", title: t("calls.group.notOnMap"), items: unpinnedCalls },
+    ],
+    [pinnedCalls, t, unpinnedCalls],
+  );
+  const title = location.position ? t("map.nearestFirst") : t("map.byName");
+  const counts = [
+    t("map.pinnedCount", { count: pinnedCalls.length }),
+    unpinnedCalls.length > 0 && t("map.unpinnedCount", { count: unpinnedCalls.length }),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Animated.View style={[panelStyles.overlay, controlsStyle]} pointerEvents="box-none">
+        {controls}
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        index={RESTING_INDEX}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        animatedPosition={sheetTop}
+        onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+        backgroundComponent={SheetBackground}
+        handleComponent={null}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <View style={styles.content}>
+          <View style={styles.handle} />
+          <Row isWrapping isJustified gap="sm" style={styles.header}>
+            <Touchable
+              label={[title, ...counts].join(", ")}
+              aria-expanded={isExpanded}
+              onPress={() => sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
+              testID="nearby-header"
+              style={styles.summary}
+            >
+              <Row>
+                <AppText variant="rowTitle">{title}</AppText>
+                <Icon name={isExpanded ? "chevron-down" : "chevron-up"} size={20} />
+              </Row>
+              <AppText variant="secondary" color="textSecondary">
+                {counts.join(" · ")}
+              </AppText>
+            </Touchable>
+            <Button
+              label={t("route.title")}
+              icon="directions"
+              onPress={() => navigation.navigate("Route")}
+              testID="route-button"
+            />
+          </Row>
+          <NearbyCallList
+            sections={sections}
+            onSelect={callMap.showCall}
+            scrollResetKey={displayMode}
+            renderScrollComponent={ScrollComponent}
+            ListHeaderComponent={
+              location.failure && (
+                <View style={styles.banner}>
+                  <LocationBanner failure={location.failure} onRetry={location.requestPosition} />
+                </View>
+              )
+            }
+            ListEmptyComponent={
+              <View style={styles.banner}>
+                <Banner
+                  tone="accent"
+                  icon="filter-outline"
+                  message={t("calls.noMatch")}
+                  actions={[
+                    {
+                      label: t("calls.showAll"),
+                      onPress: () => callMap.changeDisplayMode("priority"),
+                      testID: "map-show-all",
+                    },
+                  ]}
+                />
+              </View>
+            }
+            testID="nearby-list"
+          />
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flex: 1, paddingHorizontal: SPACING.lg },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.full,
+    backgroundColor: colors.border,
+  },
+  header: { paddingBottom: SPACING.sm },
+  summary: { flexGrow: 1, flexBasis: "55%", justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
+  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+}));

@@ -1,0 +1,106 @@
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, type ReactElement } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+
+import { PriorityBadge } from "@/components/calls/priority";
+import { useCallActions } from "@/components/calls/use-call-actions";
+import { ActionTile } from "@/components/ui/action-tile";
+import { AppText } from "@/components/ui/app-text";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Column, Row } from "@/components/ui/layout";
+import { SPACING } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useNavigationApp } from "@/hooks/use-navigation-app";
+import { useDevicePosition } from "@/hooks/use-position";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import { describeCallLocation, getCallTitle } from "@/utils/call-text";
+import { describeRelativeDate } from "@/utils/day-text";
+import { getCallDistanceMeters, type PinnedCall } from "@/utils/distance";
+
+import { useStoredPinEditor } from "./use-stored-pin-editor";
+
+/** The selected call and its actions. Android's back button calls `onClose`, whose reference must be stable. */
+export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => void }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const navigation = useNavigation();
+  const today = useToday();
+  const { position } = useDevicePosition();
+  const { visit } = useCallActions(call.id);
+  const { openDirections } = useNavigationApp();
+  const editPin = useStoredPinEditor();
+  const title = getCallTitle(translator, call);
+  const location = describeCallLocation(translator, call, getCallDistanceMeters(call, position));
+
+  useAnnouncement(title);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <Column gap="sm" testID="pin-card" style={styles.card}>
+      <View style={styles.header}>
+        <Column isFlexible style={styles.title}>
+          <AppText role="heading" variant="heading" numberOfLines={3}>
+            {title}
+          </AppText>
+          {location !== "" && <AppText color="textSecondary">{location}</AppText>}
+        </Column>
+        <IconButton
+          label={t("common.close")}
+          icon="close"
+          color="textSecondary"
+          onPress={onClose}
+          testID="pin-card-close"
+        />
+      </View>
+      <Row isWrapping style={styles.badges}>
+        <PriorityBadge priority={call.priority} />
+        {call.magazineRoute && <Badge tone="accent" label={t("calls.magazineRoute")} />}
+        {call.nextVisit !== undefined && (
+          <Badge
+            tone={call.nextVisit < today ? "error" : "neutral"}
+            label={t("map.nextVisit", { date: describeRelativeDate(translator, call.nextVisit, today) })}
+          />
+        )}
+      </Row>
+      <Row gap="sm" isWrapping>
+        <ActionTile
+          label={t("map.open")}
+          icon="account-outline"
+          onPress={() => navigation.navigate("CallDetail", { callId: call.id })}
+          testID="pin-open-button"
+        />
+        <ActionTile
+          label={t("map.navigate")}
+          icon="navigation-variant-outline"
+          onPress={() => void openDirections([call])}
+          testID="pin-navigate-button"
+        />
+        <ActionTile
+          label={t("map.pin.move")}
+          icon="map-marker-radius-outline"
+          onPress={() => editPin(call)}
+          testID="pin-move-button"
+        />
+      </Row>
+      <Button label={visit.title} icon={visit.icon} onPress={visit.onPress} testID="pin-visit-button" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  header: { flexDirection: "row", marginRight: -SPACING.md },
+  title: { paddingTop: SPACING.sm },
+  badges: { gap: 6, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,97 @@
+import { useCallback, useMemo, useState } from "react";
+
+import { useActiveCalls } from "@/hooks/use-calls";
+import { useMapLibraryState } from "@/hooks/use-map-library";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { usePositionOnFocus, type FocusedPosition } from "@/hooks/use-position-on-focus";
+import { useSetting } from "@/hooks/use-records";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MapDisplayMode } from "@/schemas/map";
+import type { MapCamera } from "@/types/adapters/map";
+import type { TabParamList } from "@/types/navigation";
+import { isPinned, type PinnedCall } from "@/utils/distance";
+import { listOverviewPositions, selectMapCalls, type MapCalls } from "@/utils/map-calls";
+import { centerCamera, fitCamera, STREET_ZOOM, type Viewport } from "@/utils/map-camera";
+import { getFallbackCamera } from "@/utils/map-regions";
+
+const NEIGHBOURHOOD_ZOOM = STREET_ZOOM - 1;
+
+export interface CallMap extends MapCalls {
+  hasCalls: boolean;
+  location: FocusedPosition;
+  displayMode: MapDisplayMode;
+  changeDisplayMode: (displayMode: MapDisplayMode) => void;
+  camera: MapCamera;
+  setCamera: (camera: MapCamera) => void;
+  /** It is shown even when the display mode excludes it. */
+  selectedCall: PinnedCall | undefined;
+  selectCall: (callId: string) => void;
+  clearSelection: () => void;
+  /** Selects `call` and zooms in on it. */
+  showCall: (call: PinnedCall) => void;
+  moveToUser: () => Promise<void>;
+}
+
+/** The state of the Map tab. Until the camera is first moved, it follows the user's position and the nearest calls. */
+export function useCallMap(viewport: Viewport, routeParams: TabParamList["Map"]): CallMap {
+  const { t } = useTranslator();
+  const showSnackbar = useShowSnackbar();
+  const calls = useActiveCalls();
+  const regions = useMapLibraryState("regions");
+  const location = usePositionOnFocus();
+  const { position } = location;
+  const [displayMode, setDisplayMode] = useSetting("mapDisplayMode");
+  const [selectedCallId, setSelectedCallId] = useState<string>();
+  const [movedCamera, setCamera] = useState<MapCamera>();
+
+  const mapCalls = useMemo(() => selectMapCalls(calls, displayMode, position), [calls, displayMode, position]);
+  const overviewCamera = useMemo(
+    () => fitCamera(listOverviewPositions(mapCalls.pinnedCalls, position), viewport) ?? getFallbackCamera(regions),
+    [mapCalls, position, regions, viewport],
+  );
+  const camera = movedCamera ?? overviewCamera;
+
+  const findPinnedCall = (callId: string | undefined): PinnedCall | undefined =>
+    calls.filter(({ id }) => id === callId).find(isPinned);
+  const clearSelection = useCallback(() => setSelectedCallId(undefined), []);
+  const showCall = useCallback(
+    (call: PinnedCall) => {
+      setSelectedCallId(call.id);
+      setCamera(centerCamera(call, STREET_ZOOM, viewport));
+    },
+    [viewport],
+  );
+
+  const [appliedParams, setAppliedParams] = useState<typeof routeParams>();
+  if (routeParams !== appliedParams) {
+    setAppliedParams(routeParams);
+    const requestedCall = findPinnedCall(routeParams?.callId);
+    if (requestedCall) showCall(requestedCall);
+  }
+
+  function changeDisplayMode(nextDisplayMode: MapDisplayMode): void {
+    clearSelection();
+    setDisplayMode(nextDisplayMode);
+  }
+
+  async function moveToUser(): Promise<void> {
+    const result = await location.locateUser();
+    if (result.ok) setCamera(centerCamera(result.position, Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM), viewport));
+    else showSnackbar({ message: t(`location.failure.${result.reason}`) });
+  }
+
+  return {
+    ...mapCalls,
+    hasCalls: calls.length > 0,
+    location,
+    displayMode,
+    changeDisplayMode,
+    camera,
+    setCamera,
+    selectedCall: findPinnedCall(selectedCallId),
+    selectCall: setSelectedCallId,
+    clearSelection,
+    showCall,
+    moveToUser,
+  };
+}

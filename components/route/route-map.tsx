@@ -1,0 +1,54 @@
+import { useMemo, useState, type ReactElement } from "react";
+
+import { MapCanvas } from "@/components/map/map-canvas";
+import { MapAttribution } from "@/components/map/map-controls";
+import { createPositionMarkers, createStopMarker } from "@/components/map/map-markers";
+import { useMapLibraryState } from "@/hooks/use-map-library";
+import { useTranslator } from "@/hooks/use-translator";
+import type { MapCamera, Size } from "@/types/adapters/map";
+import { createViewport, fitCamera } from "@/utils/map-camera";
+import { getFallbackCamera } from "@/utils/map-regions";
+
+import type { RoutePlanner } from "./use-route-planner";
+
+/** More numbers than this would cover each other, so a longer route shows only its current leg. */
+const MAX_DRAWN_STOP_COUNT = 20;
+
+/** The numbered stops, joined by straight lines. A change to the route fits the camera again. */
+export function RouteMap({
+  planner: { origin, stops, legStops },
+  size,
+}: {
+  planner: RoutePlanner;
+  size: Size;
+}): ReactElement {
+  const translator = useTranslator();
+  const regions = useMapLibraryState("regions");
+  const drawnStops = stops.length <= MAX_DRAWN_STOP_COUNT ? stops : legStops;
+  const startsAtOrigin = drawnStops[0] === stops[0];
+  const path = useMemo(
+    () => [...(origin && startsAtOrigin ? [origin] : []), ...drawnStops.map(({ call }) => call)],
+    [drawnStops, origin, startsAtOrigin],
+  );
+
+  const viewport = createViewport(size);
+  const [userMove, setUserMove] = useState<{ path: typeof path; camera: MapCamera }>();
+  const camera = userMove?.path === path ? userMove.camera : (fitCamera(path, viewport) ?? getFallbackCamera(regions));
+  const markers = [
+    ...createPositionMarkers(translator, origin),
+    ...drawnStops.map((stop) => createStopMarker(translator, stop, legStops.includes(stop))),
+  ];
+
+  return (
+    <>
+      <MapCanvas
+        viewport={viewport}
+        camera={camera}
+        markers={markers}
+        path={path}
+        onCameraChange={(movedCamera) => setUserMove({ path, camera: movedCamera })}
+      />
+      <MapAttribution camera={camera} viewport={viewport} />
+    </>
+  );
+}
