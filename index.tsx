@@ -3,8 +3,10 @@ import { registerRootComponent } from "expo";
 import { AppRoot } from "@/app/app-root";
 import { getEmbeddedSettings } from "@/lib/embedded-settings";
 import { createNativeAdapters } from "@/lib/native-adapters";
-import { NATIVE_VIEWS } from "@/lib/native-views";
+import { createNativeViews } from "@/lib/native-views";
 
-const adapters = createNativeAdapters(getEmbeddedSettings());
+const settings = getEmbeddedSettings();
+const adapters = createNativeAdapters(settings);
+const views = createNativeViews(settings);
 
-registerRootComponent(() => <AppRoot adapters={adapters} views={NATIVE_VIEWS} />);
+registerRootComponent(() => <AppRoot adapters={adapters} views={views} />);

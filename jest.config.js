@@ -30,7 +30,9 @@ function createPlatformProject(platform) {
       ...preset.transform,
       [babelPattern]: ["babel-jest", { ...babelOptions, presets: ["babel-preset-expo"] }],
     },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace("|expo|", "|expo|@noble|")),
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("|expo|", "|expo|@noble|supercluster|kdbush|"),
+    ),
   };
 }
 

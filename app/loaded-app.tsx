@@ -5,6 +5,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { CrashMessage } from "@/components/startup/crash-message";
 import { PresentationProvider } from "@/components/startup/presentation-provider";
 import { OverlayHost } from "@/components/ui/overlay-host";
+import { MapLibraryContext, useMapLibraryInstance } from "@/hooks/use-map-library";
 import { useOverlayStores } from "@/hooks/use-overlays";
 import { DevicePositionContext, useDevicePositionState } from "@/hooks/use-position";
 import { useRecords } from "@/hooks/use-records";
@@ -41,7 +42,9 @@ const AppNavigation = memo(function AppNavigation(launchOptions: LaunchOptions):
 function DeviceStateProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ReminderSchedulerContext value={useReminderReconciliation()}>
-      <DevicePositionContext value={useDevicePositionState()}>{children}</DevicePositionContext>
+      <DevicePositionContext value={useDevicePositionState()}>
+        <MapLibraryContext value={useMapLibraryInstance()}>{children}</MapLibraryContext>
+      </DevicePositionContext>
     </ReminderSchedulerContext>
   );
 }

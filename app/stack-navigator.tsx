@@ -9,11 +9,13 @@ import { BackupScreen } from "./stack/backup-screen";
 import { CallDetailScreen } from "./stack/call-detail-screen";
 import { CallEditorScreen } from "./stack/call-editor-screen";
 import { DayEditorScreen } from "./stack/day-editor-screen";
+import { MapRegionsScreen } from "./stack/map-regions-screen";
 import { PrivacyScreen } from "./stack/privacy-screen";
 import { NameAndGoalScreen } from "./stack/name-and-goal-screen";
 import { PublicationLibraryScreen } from "./stack/publication-library-screen";
 import { ReceiveCallScreen } from "./stack/receive-call-screen";
 import { RemindersScreen } from "./stack/reminders-screen";
+import { RouteScreen } from "./stack/route-screen";
 import { VisitEditorScreen } from "./stack/visit-editor-screen";
 import { TabNavigator } from "./tab-navigator";
 
@@ -32,6 +34,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="NameAndGoal" component={NameAndGoalScreen} />
+      <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="MapRegions" component={MapRegionsScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -11,6 +11,7 @@ import type { TabParamList } from "@/types/navigation";
 
 import { CalendarScreen } from "./tabs/calendar-screen";
 import { CallsScreen } from "./tabs/calls-screen";
+import { MapScreen } from "./tabs/map-screen";
 import { ReportsScreen } from "./tabs/reports-screen";
 import { SettingsScreen } from "./tabs/settings-screen";
 
@@ -70,6 +71,7 @@ export function TabNavigator(): ReactElement {
         component={CallsScreen}
         options={getTabOptions("calls", "account-multiple-outline", "account-multiple")}
       />
+      <Tab.Screen name="Map" component={MapScreen} options={getTabOptions("map", "map-outline", "map")} />
       <Tab.Screen
         name="Reports"
         component={ReportsScreen}

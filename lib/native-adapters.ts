@@ -15,6 +15,8 @@ import { nativeLifecycle } from "./lifecycle";
 import { nativeLinking } from "./linking";
 import { nativeLocalization } from "./localization";
 import { nativeLocation } from "./location";
+import { nativeMapFiles } from "./map-files";
+import { getNavigationApp } from "./navigation-app";
 import { createNativeNotifications } from "./notifications";
 import { createPlacesApi } from "./places-api";
 import { nativeCryptography, nativeSecureStorage } from "./security";
@@ -40,6 +42,8 @@ export function createNativeAdapters({ apiUrl }: EmbeddedSettings): Adapters {
     linking: nativeLinking,
     notifications: createNativeNotifications(),
     location: nativeLocation,
+    mapFiles: nativeMapFiles,
+    navigationApp: getNavigationApp(),
     placesApi: createPlacesApi(httpClient),
     files: nativeFiles,
     incomingFiles: nativeIncomingFiles,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { CALL_SORT_ORDERS, callFilterSchema } from "./call-list-view";
+import { MAP_DISPLAY_MODES, TRAVEL_MODES } from "./map";
 import { dayMinutesSchema } from "./primitives";
 import { reportSettingsSchema } from "./report-settings";
 
@@ -20,5 +21,7 @@ export const settingsSchema = z.object({
   addressLookup: z.enum(["unasked", "on", "off"]).default("unasked"),
   callSortOrder: z.enum(CALL_SORT_ORDERS).default("nextVisit"),
   callFilter: callFilterSchema.prefault({}),
+  mapDisplayMode: z.enum(MAP_DISPLAY_MODES).default("priority"),
+  travelMode: z.enum(TRAVEL_MODES).default("driving"),
 });
 export type Settings = z.infer<typeof settingsSchema>;

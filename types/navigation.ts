@@ -10,6 +10,8 @@ export type TabParamList = {
   /** `date` selects that day. */
   Calendar: { date: LocalDate } | undefined;
   Calls: undefined;
+  /** `callId` selects that call's pin. */
+  Map: { callId: string } | undefined;
   /** `unit` defaults to the month and `date` to today. */
   Reports: Partial<ReportPeriod> | undefined;
   Settings: undefined;
@@ -27,6 +29,9 @@ export type StackParamList = {
   VisitEditor: { callId: string; visitId?: string };
   Backup: undefined;
   NameAndGoal: undefined;
+  /** Without `callId`, routes the calls of the map's display mode. */
+  Route: { callId: string } | undefined;
+  MapRegions: undefined;
   PublicationLibrary: undefined;
   Reminders: undefined;
   Privacy: undefined;

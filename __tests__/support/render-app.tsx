@@ -16,7 +16,7 @@ function TestDateTimePicker({ renderButton, onChange, testID }) {
   );
 }
 
-const TEST_VIEWS = { DateTimePicker: TestDateTimePicker };
+const TEST_VIEWS = { DateTimePicker: TestDateTimePicker, TileMap: null };
 
 export function advanceTimers(durationMs = FLUSH_DURATION_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));

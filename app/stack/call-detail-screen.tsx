@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { CallSummaryPage } from "@/components/calls/call-summary-page";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
 import { useCallActions } from "@/components/calls/use-call-actions";
+import { CallMapActions } from "@/components/map/call-map-actions";
 import { ShareCallTile } from "@/components/sharing/share-call-tile";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -59,6 +60,7 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
             <Column gap="md">
               <CallSummaryPage call={callRecord.call}>
                 <Row gap="sm" isWrapping>
+                  <CallMapActions call={callRecord.call} />
                   <ShareCallTile callId={callId} />
                 </Row>
               </CallSummaryPage>

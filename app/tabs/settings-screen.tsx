@@ -27,6 +27,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             onPress={() => navigation.navigate("PublicationLibrary")}
             testID="library-link"
           />
+          <ListRow
+            icon="map-outline"
+            title={t("mapRegions.title")}
+            onPress={() => navigation.navigate("MapRegions")}
+            testID="map-regions-link"
+          />
           <ImportCallRow />
         </SettingsSection>
         <SettingsSection title={t("common.tabs.calendar")}>

@@ -91,5 +91,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   segment: { overflow: "hidden", backgroundColor: colors.surface },
   firstSegment: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   lastSegment: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  segmentDivider: { marginHorizontal: SPACING.lg },
+  // FlashList ignores a height change of one point, so a recycled first row must be as tall as the others.
+  segmentDivider: { position: "absolute", top: 0, left: SPACING.lg, right: SPACING.lg, zIndex: 1 },
 }));

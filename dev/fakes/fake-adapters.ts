@@ -15,6 +15,7 @@ import {
 } from "./fake-device";
 import { createFakeFiles, createFakeIncomingFiles, type FakeFiles, type FakeIncomingFiles } from "./fake-files";
 import { createFakeLocation, type FakeLocation } from "./fake-location";
+import { createFakeMapFiles, type FakeMapFiles } from "./fake-map-files";
 import { createDisconnectedHttpClient, createFakeNetwork, type FakeNetwork } from "./fake-network";
 import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
 import { createFakeSecureStorage, fakeCryptography } from "./fake-security";
@@ -30,6 +31,7 @@ export interface FakeAdapters extends Adapters {
   linking: FakeLinking;
   notifications: FakeNotifications;
   location: FakeLocation;
+  mapFiles: FakeMapFiles;
   network: FakeNetwork;
   files: FakeFiles;
   incomingFiles: FakeIncomingFiles;
@@ -46,6 +48,7 @@ export function createFakeAdapters({
   storage,
   httpClient = createDisconnectedHttpClient(),
 }: FakeAdapterOptions): FakeAdapters {
+  const files = createFakeFiles();
   return {
     storage,
     secureStorage: createFakeSecureStorage(),
@@ -62,9 +65,11 @@ export function createFakeAdapters({
     linking: createFakeLinking(),
     notifications: createFakeNotifications(clock),
     location: createFakeLocation(),
+    mapFiles: createFakeMapFiles(files),
+    navigationApp: "google",
     network: createFakeNetwork(httpClient),
     placesApi: createPlacesApi(httpClient),
-    files: createFakeFiles(),
+    files,
     incomingFiles: createFakeIncomingFiles(),
     sharing: createFakeSharing(),
     mail: createFakeMail(),

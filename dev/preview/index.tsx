@@ -2,13 +2,12 @@ import "./preview.css";
 
 import { AppRoot } from "@/app/app-root";
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
-import type { NativeViews } from "@/types/adapters";
 import { registerRootComponent } from "expo";
 
-import { BrowserDateTimePicker } from "./browser-date-time-picker";
 import { loadFonts } from "./load-fonts";
 import { NotificationBanner } from "./notification-banner";
 import { createPreviewAdapters } from "./preview-adapters";
+import { createPreviewViews } from "./preview-views";
 import { Workbench } from "./workbench";
 
 declare global {
@@ -21,16 +20,14 @@ declare global {
 /** A window at least this wide shows the app in a phone-sized frame beside the controls. */
 const MIN_WORKBENCH_WIDTH = 760;
 
-const PREVIEW_VIEWS: NativeViews = {
-  DateTimePicker: BrowserDateTimePicker,
-};
-
 async function startApp(): Promise<void> {
-  const [adapters] = await Promise.all([createPreviewAdapters(new URLSearchParams(location.search)), loadFonts()]);
+  const parameters = new URLSearchParams(location.search);
+  const [adapters] = await Promise.all([createPreviewAdapters(parameters), loadFonts()]);
+  const views = createPreviewViews(adapters, parameters);
   window.doorleaf = adapters;
   registerRootComponent(() => (
     <>
-      <AppRoot adapters={adapters} views={PREVIEW_VIEWS} />
+      <AppRoot adapters={adapters} views={views} />
       <NotificationBanner notifications={adapters.notifications} />
     </>
   ));

@@ -11,6 +11,7 @@ import { delMany, entries, setMany } from "idb-keyval";
 
 import { pickBrowserFile } from "./browser-file-picker";
 import { getBrowserLocale } from "./browser-locale";
+import { downloadPreviewPacks } from "./preview-packs";
 import { browserSecureStorage } from "./browser-secure-storage";
 
 export const RECORD_SEEDS: Record<string, (now: Date) => Records> = {
@@ -50,6 +51,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
   adapters.secureStorage = browserSecureStorage;
   adapters.localization.deviceLocale = getBrowserLocale();
   adapters.files.pickFile = () => pickBrowserFile(adapters.files);
+  adapters.mapFiles.listBundledPacks = () => downloadPreviewPacks(adapters.files);
   if (seedName !== "empty") {
     adapters.notifications.permission.status = "granted";
     adapters.location.permission.status = "granted";

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 
 import { DeviceControls } from "./controls/device-controls";
 import { LocationControls } from "./controls/location-controls";
+import { MapControls } from "./controls/map-controls";
 import { ReminderControls } from "./controls/reminder-controls";
 import { SharingControls } from "./controls/sharing-controls";
 import { StorageControls } from "./controls/storage-controls";
@@ -34,6 +35,7 @@ export function Workbench(): ReactElement {
             <DeviceControls adapters={adapters} />
             <ReminderControls adapters={adapters} />
             <LocationControls adapters={adapters} />
+            <MapControls adapters={adapters} />
             <SharingControls adapters={adapters} />
             <StorageControls adapters={adapters} />
           </div>

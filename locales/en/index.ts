@@ -9,11 +9,14 @@ import dayEditor from "./day-editor.json";
 import figures from "./figures.json";
 import goals from "./goals.json";
 import location from "./location.json";
+import mapRegions from "./map-regions.json";
+import map from "./map.json";
 import notes from "./notes.json";
 import privacy from "./privacy.json";
 import publications from "./publications.json";
 import reminders from "./reminders.json";
 import reports from "./reports.json";
+import route from "./route.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import startup from "./startup.json";
@@ -33,11 +36,14 @@ export const en = {
   figures,
   goals,
   location,
+  map,
+  mapRegions,
   notes,
   privacy,
   publications,
   reminders,
   reports,
+  route,
   settings,
   sharing,
   startup,

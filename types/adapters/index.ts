@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from "./date-time-picker";
 import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization, SystemUi } from "./device";
 import type { Files, IncomingFiles } from "./files";
 import type { Location } from "./location";
+import type { MapFiles, NavigationApp, TileMapProps } from "./map";
 import type { Notifications } from "./notifications";
 import type { PlacesApi } from "./places-api";
 import type { Cryptography, SecureStorage } from "./security";
@@ -29,6 +30,8 @@ export interface Adapters {
   linking: Linking;
   notifications: Notifications;
   location: Location;
+  mapFiles: MapFiles;
+  navigationApp: NavigationApp;
   placesApi: PlacesApi;
   files: Files;
   incomingFiles: IncomingFiles;
@@ -39,4 +42,6 @@ export interface Adapters {
 /** The native views, passed to `AppRoot` beside the adapters. */
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Null in a build that cannot draw a map. */
+  TileMap: ComponentType<TileMapProps> | null;
 }
