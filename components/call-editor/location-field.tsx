@@ -3,11 +3,13 @@ import { useWatch, type Control } from "react-hook-form";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { LocationBanner } from "@/components/calls/location-banner";
+import { PinSheet } from "@/components/map/pin-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
+import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { CallFormValues } from "@/utils/call-form";
@@ -24,7 +26,8 @@ export function LocationField({
 }): ReactElement {
   const { t, formatDistance } = useTranslator();
   const { colors } = useTheme();
-  const coordinates = useWatch({ control, name: "coordinates" });
+  const openSheet = useOpenSheet();
+  const [coordinates, name, priority] = useWatch({ control, name: ["coordinates", "name", "priority"] });
   const isPending = location.request === "pending";
   const result = typeof location.request === "string" ? undefined : location.request;
   const failure = result?.ok === false ? result : undefined;
@@ -71,16 +74,29 @@ export function LocationField({
           testID="approximate-banner"
         />
       )}
-      {!isPending && !position && (
+      <Row gap="sm" isWrapping>
+        {!isPending && !position && (
+          <Button
+            label={t("location.useMyLocation")}
+            icon="crosshairs-gps"
+            variant="tonal"
+            isDisabled={failure?.reason === "denied" || failure?.reason === "blocked"}
+            onPress={location.requestPosition}
+            isFlexible
+            testID="use-location-button"
+          />
+        )}
         <Button
-          label={t("location.useMyLocation")}
-          icon="crosshairs-gps"
+          label={coordinates ? t("map.pin.move") : t("map.pin.set")}
+          icon={coordinates ? "map-marker-radius-outline" : "map-marker-plus-outline"}
           variant="tonal"
-          isDisabled={failure?.reason === "denied" || failure?.reason === "blocked"}
-          onPress={location.requestPosition}
-          testID="use-location-button"
+          isFlexible
+          onPress={() =>
+            openSheet(<PinSheet call={{ name, priority, ...coordinates }} onConfirm={location.setCoordinates} />)
+          }
+          testID="edit-pin-button"
         />
-      )}
+      </Row>
       {failure && <LocationBanner failure={failure} onRetry={location.requestPosition} />}
     </Column>
   );
