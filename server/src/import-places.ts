@@ -18,6 +18,6 @@ runMain(async () => {
   await createPostgresPlaceRepository(database).replaceRegion(region);
   await database.destroy();
 
-  const addressCount = region.streets.reduce((sum, { addresses }) => sum + addresses.length, 0);
+  const addressCount = addressFile.rows.filter(({ houseNumber }) => houseNumber).length;
   console.log(`Imported region ${region.regionId} (streets: ${region.streets.length}, addresses: ${addressCount})`);
 });

@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 
 export interface ServerProcess {
   url: string;
@@ -15,6 +15,12 @@ export interface ServerCommand {
 }
 
 const SOURCE_COMMAND: ServerCommand = { nodeArguments: ["--import", "tsx", "server/src/main.ts"] };
+
+/** Runs `npm run build:server` into `outputDirectory` and returns the command that starts the result. */
+export function buildServer(outputDirectory: string): ServerCommand {
+  execFileSync(process.execPath, ["--import", "tsx", "scripts/build-server.ts", outputDirectory], { stdio: "pipe" });
+  return { nodeArguments: ["main.cjs"], workingDirectory: outputDirectory };
+}
 
 /** Starts a server on a free loopback port. Rejects with its output if it exits before it listens. */
 export function startServerProcess(

@@ -3,6 +3,8 @@ import { text } from "node:stream/consumers";
 
 import { SMTPServer } from "smtp-server";
 
+const HOST = "127.0.0.1";
+
 export interface ReceivedMail {
   recipients: string[];
   /** The message as transmitted, headers included. */
@@ -20,8 +22,8 @@ export interface SmtpReceiver {
   stop: () => Promise<void>;
 }
 
-/** Starts an SMTP server without TLS on a free port of the loopback address `host`. */
-export async function startSmtpReceiver(host = "127.0.0.1"): Promise<SmtpReceiver> {
+/** Starts an SMTP server without TLS on a free loopback port. */
+export async function startSmtpReceiver(): Promise<SmtpReceiver> {
   const messages: ReceivedMail[] = [];
   let isAccepting = true;
   const receiver = new SMTPServer({
@@ -35,10 +37,10 @@ export async function startSmtpReceiver(host = "127.0.0.1"): Promise<SmtpReceive
       }, done);
     },
   });
-  await new Promise<void>((resolve) => receiver.listen(0, host, resolve));
+  await new Promise<void>((resolve) => receiver.listen(0, HOST, resolve));
 
   return {
-    url: `smtp://${host}:${(receiver.server.address() as AddressInfo).port}`,
+    url: `smtp://${HOST}:${(receiver.server.address() as AddressInfo).port}`,
     messages,
     getSignInCode(email) {
       const code = messages.find(({ recipients }) => recipients.includes(email))?.source.match(/^\d{8}$/m)?.[0];

@@ -2,7 +2,6 @@ import type { ApiErrorCode } from "@/schemas/backup-api";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 
-
 const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   invalidRequest: 400,
   wrongCode: 400,

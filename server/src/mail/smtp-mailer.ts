@@ -1,4 +1,4 @@
-import { createTransport } from "nodemailer";
+import { createTransport, type SMTPTransportOptions } from "nodemailer";
 
 import type { Mailer } from "./mailer";
 
@@ -6,13 +6,13 @@ import type { Mailer } from "./mailer";
 const SMTP_TIMEOUT_MS = 5000;
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
-/** Returns a mailer that requires TLS unless `smtpUrl` is on loopback. */
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+/** Returns options that require TLS unless `smtpUrl` is on loopback. */
+export function getTransportOptions(smtpUrl: string): SMTPTransportOptions {
   const url = new URL(smtpUrl);
   // nodemailer reads query parameters as options, and those could disable TLS.
   url.search = "";
   const isLoopback = LOOPBACK_HOSTNAMES.includes(url.hostname);
-  const transport = createTransport({
+  return {
     url: url.href,
     requireTLS: !isLoopback,
     // A local relay usually offers STARTTLS with a self-signed certificate, which would fail verification.
@@ -21,17 +21,15 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  };
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport(getTransportOptions(smtpUrl));
   return {
     async sendMail({ to, subject, text }) {
       // An address object is never split at commas.
-      await transport.sendMail({
-        from,
-        to: { name: "", address: to },
-        subject,
-        text,
-        textEncoding: "quoted-printable",
-      });
+      await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
     },
   };
 }

@@ -8,7 +8,6 @@ import {
 } from "@/schemas/address-file";
 import type { z } from "zod";
 
-
 export interface AddressFile {
   header: AddressFileHeader;
   rows: AddressRow[];

@@ -5,7 +5,7 @@ import { listSearchWords } from "./address-tokens";
 import type { Street } from "./place-repository";
 
 /** How a word of the query matches a street. Lower is better. */
-const WORD_COSTS = { nameWord: 0, namePrefix: 1, areaWord: 2, areaPrefix: 3, correction: 6 };
+const WORD_COSTS = { nameWord: 0, namePrefix: 1, areaWord: 2, areaPrefix: 3, unknownNumber: 3, correction: 6 };
 
 /** How the query's house number matches. Lower is better. */
 export const NUMBER_COSTS = { equal: 0, withSuffix: 1, notTyped: 2, unknown: 3 };
@@ -44,10 +44,15 @@ function removeRedundantMatches(matches: readonly Match[]): Match[] {
     });
 }
 
+/** A number that the data lacks is unmatched text, so it ranks below the same number matched as a postcode. */
+function calculateTotalCost({ textCost, numberCost }: Match): number {
+  return numberCost === NUMBER_COSTS.unknown ? textCost + WORD_COSTS.unknownNumber : textCost;
+}
+
 /** Returns one place per label, best first. */
 export function rankMatches(matches: readonly Match[]): Place[] {
   const sortedMatches = removeRedundantMatches(matches).sort(
-    (left, right) => left.textCost - right.textCost || left.numberCost - right.numberCost,
+    (left, right) => calculateTotalCost(left) - calculateTotalCost(right) || left.numberCost - right.numberCost,
   );
   const placesByLabel = new Map<string, Place>();
   for (const { place } of sortedMatches) if (!placesByLabel.has(place.label)) placesByLabel.set(place.label, place);

@@ -18,7 +18,7 @@ function formatLabel(
 }
 
 export function createAddressPlace(street: Street, { houseNumber, postcode, lat, lng }: Address): Place {
-  return { label: formatLabel(street, houseNumber, postcode), lat, lng, isExact: true };
+  return { label: formatLabel(street, houseNumber, postcode), lat, lng, isExact: houseNumber !== "" };
 }
 
 /** The label keeps `typedNumber`, which the data lacks, so that selecting the place does not erase it. */

@@ -12,6 +12,7 @@ export interface Street extends Coordinates {
 
 export interface Address extends Coordinates {
   streetId: number;
+  /** Empty for a point on the street itself. */
   houseNumber: string;
   /** The first digits of `houseNumber`: "12" for "12B". */
   baseNumber: string;

@@ -1,7 +1,6 @@
 import { reverseQuerySchema, suggestQuerySchema } from "@/schemas/places-api";
 import type { FastifyInstance } from "fastify";
 
-
 import { MINUTE_MS } from "../durations";
 import { parseInput } from "../http/api-error";
 import { createRateLimiter, getClientIp, type RateLimit } from "../http/rate-limits";

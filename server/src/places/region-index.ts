@@ -4,7 +4,7 @@ import type { Coordinates } from "@/schemas/call";
 import type { AddressFile } from "./address-file";
 import { getBaseNumber, listSearchWords, toAreaToken, toNumberToken } from "./address-tokens";
 import { findNearest } from "./nearest";
-import type { IndexedStreet, RegionIndex } from "./place-repository";
+import type { Address, IndexedStreet, RegionIndex } from "./place-repository";
 
 type StreetRows = [AddressRow, ...AddressRow[]];
 
@@ -28,14 +28,16 @@ function findCentralRow(rows: StreetRows): Coordinates {
   return findNearest(rows, centroid) ?? rows[0];
 }
 
+function convertRowToAddress({ houseNumber = "", postcode, lat, lng }: AddressRow): Omit<Address, "streetId"> {
+  return { houseNumber, baseNumber: getBaseNumber(houseNumber), postcode: postcode ?? null, lat, lng };
+}
+
 function indexStreet(rows: StreetRows, isNumberFirst: boolean): IndexedStreet & { words: string[] } {
   const { street: name, locality = null } = rows[0];
   const { lat, lng } = findCentralRow(rows);
   const postcodes = [...new Set(rows.flatMap(({ postcode }) => postcode ?? []))];
   const [postcode = null] = postcodes.length === 1 ? postcodes : [];
-  const addresses = rows.flatMap(({ houseNumber, postcode = null, lat, lng }) =>
-    houseNumber ? { houseNumber, baseNumber: getBaseNumber(houseNumber), postcode, lat, lng } : [],
-  );
+  const addresses = rows.map(convertRowToAddress);
 
   const nameWords = listSearchWords(name);
   const areaWords = [locality ?? "", ...postcodes].flatMap(listSearchWords);

@@ -5,7 +5,7 @@ import { findNearest } from "./nearest";
 import { createAddressPlace } from "./place-label";
 import type { Bounds, PlaceRepository } from "./place-repository";
 
-export const MAX_ADDRESS_DISTANCE_METERS = 100;
+const MAX_ADDRESS_DISTANCE_METERS = 100;
 /** Rounded down, so that the bounds contain the whole search radius. */
 const METERS_PER_LATITUDE_DEGREE = 111_000;
 
@@ -22,10 +22,13 @@ function listSearchBounds({ lat, lng }: Coordinates): Bounds[] {
   }));
 }
 
-/** Returns the nearest numbered address within `MAX_ADDRESS_DISTANCE_METERS`, or null. */
+/** Returns the nearest house within `MAX_ADDRESS_DISTANCE_METERS`, or else the nearest street, or else null. */
 export async function reverseGeocode(repository: PlaceRepository, position: Coordinates): Promise<Place | null> {
-  const candidates = await Promise.all(listSearchBounds(position).map(repository.findAddressesInBounds));
-  const address = findNearest(candidates.flat(), position, MAX_ADDRESS_DISTANCE_METERS);
+  const candidates = (await Promise.all(listSearchBounds(position).map(repository.findAddressesInBounds))).flat();
+  const houses = candidates.filter(({ houseNumber }) => houseNumber !== "");
+  const address =
+    findNearest(houses, position, MAX_ADDRESS_DISTANCE_METERS) ??
+    findNearest(candidates, position, MAX_ADDRESS_DISTANCE_METERS);
   const street = address && (await repository.findStreet(address.streetId));
   return address && street ? createAddressPlace(street, address) : null;
 }

@@ -1,0 +1,208 @@
+import { createBackupFixture } from "./support/api-client";
+import { describeContract, EMAIL, getRefusal, runConcurrently } from "./support/contract";
+
+const MINUTES_PER_DAY = 1440;
+
+const getWrongCode = (code) => (code === "00000000" ? "11111111" : "00000000");
+const countStatus = (responses, status) => responses.filter(({ statusCode }) => statusCode === status).length;
+
+describeContract((openApi) => {
+  let api;
+
+  beforeEach(async () => {
+    api = await openApi();
+  });
+
+  describe("POST /auth/codes", () => {
+    test("answers alike for a known and a new address", async () => {
+      await api.signIn();
+      const responses = [await api.requestCode(EMAIL), await api.requestCode("new@example.org")];
+      for (const response of responses) expect([response.statusCode, response.body]).toEqual([202, "{}"]);
+    });
+
+    test.each(["", "ruth", "a@example.org,b@example.org", "a@example.org\r\nBcc: b@example.org", null])(
+      "refuses the address %j",
+      async (email) => {
+        expect(getRefusal(await api.requestCode(email))).toEqual([400, "invalidRequest"]);
+      },
+    );
+
+    test("mails at most 5 codes to one address, from any number of IP addresses", async () => {
+      await runConcurrently(8, (index) => api.requestCode(EMAIL, { remoteAddress: `192.0.2.${index}` }));
+      expect(api.messages).toHaveLength(5);
+    });
+
+    test("gives the remaining seconds of the window in Retry-After", async () => {
+      await runConcurrently(5, () => api.requestCode());
+      api.clock.advanceMinutes(20);
+      const response = await api.requestCode();
+      expect(getRefusal(response)).toEqual([429, "tooManyRequests"]);
+      expect(response.headers["retry-after"]).toBe("2400");
+    });
+
+    test("mails codes again when the window has expired", async () => {
+      await runConcurrently(6, () => api.requestCode());
+      api.clock.advanceMinutes(60);
+      expect((await api.requestCode()).statusCode).toBe(202);
+    });
+
+    test("mails at most 60 codes for one IPv6 network", async () => {
+      await runConcurrently(62, (index) =>
+        api.requestCode(`user${index}@example.org`, { remoteAddress: `2001:db8::${index}` }),
+      );
+      expect(api.messages).toHaveLength(60);
+    });
+
+    test("keeps the previous code valid when delivery fails", async () => {
+      const code = await api.receiveCode();
+      api.mailer.sendMail.mockRejectedValue(new Error("timeout"));
+      await api.requestCode();
+      expect((await api.submitCode(code)).statusCode).toBe(201);
+    });
+
+    test("does not count failed deliveries against the address", async () => {
+      for (let index = 0; index < 5; index += 1) {
+        api.mailer.sendMail.mockRejectedValueOnce(new Error("timeout"));
+        await api.requestCode();
+      }
+      expect((await api.requestCode()).statusCode).toBe(202);
+    });
+  });
+
+  describe("POST /auth/sessions", () => {
+    test("ignores the case and surrounding spaces of an address", async () => {
+      const backup = createBackupFixture();
+      await api.uploadBackup(await api.signIn("  Ruth@Example.ORG "), backup);
+      expect(await api.getJson("/backups/latest", await api.signIn(EMAIL))).toEqual(backup);
+    });
+
+    test("refuses a wrong code", async () => {
+      const code = await api.receiveCode();
+      expect(getRefusal(await api.submitCode(getWrongCode(code)))).toEqual([400, "wrongCode"]);
+    });
+
+    test("refuses a code that was sent to another address", async () => {
+      const code = await api.receiveCode("other@example.org");
+      expect(getRefusal(await api.submitCode(code, EMAIL))).toEqual([400, "expiredCode"]);
+    });
+
+    test("refuses a used code", async () => {
+      const code = await api.receiveCode();
+      await api.submitCode(code);
+      expect(getRefusal(await api.submitCode(code))).toEqual([400, "expiredCode"]);
+    });
+
+    test("accepts a code once under concurrent requests", async () => {
+      const code = await api.receiveCode();
+      expect(countStatus(await runConcurrently(10, () => api.submitCode(code)), 201)).toBe(1);
+    });
+
+    test("refuses a code that a newer one replaced", async () => {
+      const code = await api.receiveCode();
+      await api.requestCode();
+      expect(getRefusal(await api.submitCode(code))).toEqual([400, "wrongCode"]);
+    });
+
+    test("accepts a code after 9 minutes", async () => {
+      const code = await api.receiveCode();
+      api.clock.advanceMinutes(9);
+      expect((await api.submitCode(code)).statusCode).toBe(201);
+    });
+
+    test("refuses a code after 10 minutes", async () => {
+      const code = await api.receiveCode();
+      api.clock.advanceMinutes(10);
+      expect(getRefusal(await api.submitCode(code))).toEqual([400, "expiredCode"]);
+    });
+
+    test("accepts the code on the fifth attempt", async () => {
+      const code = await api.receiveCode();
+      await runConcurrently(4, () => api.submitCode(getWrongCode(code)));
+      expect((await api.submitCode(code)).statusCode).toBe(201);
+    });
+
+    test("reports the fifth wrong attempt as the last", async () => {
+      const wrongCode = getWrongCode(await api.receiveCode());
+      await runConcurrently(4, () => api.submitCode(wrongCode));
+      expect(getRefusal(await api.submitCode(wrongCode))).toEqual([429, "tooManyAttempts"]);
+    });
+
+    test("refuses the code after five wrong attempts", async () => {
+      const code = await api.receiveCode();
+      await runConcurrently(5, () => api.submitCode(getWrongCode(code)));
+      expect(getRefusal(await api.submitCode(code))).toEqual([429, "tooManyAttempts"]);
+    });
+
+    test("resets the attempt count for a new code", async () => {
+      const wrongCode = getWrongCode(await api.receiveCode());
+      await runConcurrently(5, () => api.submitCode(wrongCode));
+      expect((await api.submitCode(await api.receiveCode())).statusCode).toBe(201);
+    });
+
+    test("refuses an address after 20 failures, even with a new code", async () => {
+      await runConcurrently(20, (index) => api.submitCode("00000000", EMAIL, { remoteAddress: `192.0.2.${index}` }));
+      expect(getRefusal(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
+    });
+
+    test("refuses an IP address after 60 failures", async () => {
+      await runConcurrently(60, (index) => api.submitCode("00000000", `user${index}@example.org`));
+      expect(getRefusal(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
+    });
+
+    test("does not count a successful sign-in as a failure", async () => {
+      await runConcurrently(19, () => api.submitCode("00000000"));
+      await api.signIn();
+      expect((await api.submitCode(await api.receiveCode())).statusCode).toBe(201);
+    });
+  });
+
+  describe("sessions", () => {
+    test.each([
+      ["POST", "/backups"],
+      ["GET", "/backups"],
+      ["GET", "/backups/latest"],
+      ["GET", "/backups/1"],
+      ["DELETE", "/auth/sessions/current"],
+      ["DELETE", "/account"],
+    ])("%s %s needs a token", async (method, url) => {
+      expect(getRefusal(await api.server.inject({ method, url }))).toEqual([401, "unauthorized"]);
+    });
+
+    test("a token expires after 180 days", async () => {
+      const headers = await api.signIn();
+      api.clock.advanceMinutes(180 * MINUTES_PER_DAY);
+      expect(await api.getJson("/backups", headers)).toEqual({ error: "unauthorized" });
+    });
+
+    test("signing out revokes only the current token", async () => {
+      const [headers, otherHeaders] = [await api.signIn(), await api.signIn()];
+      await api.server.inject({ method: "DELETE", url: "/auth/sessions/current", headers });
+      expect(await api.getJson("/backups", headers)).toEqual({ error: "unauthorized" });
+      expect(await api.getJson("/backups", otherHeaders)).toEqual({ backups: [] });
+    });
+
+    test("deleting the account revokes every token", async () => {
+      const [headers, otherHeaders] = [await api.signIn(), await api.signIn()];
+      await api.server.inject({ method: "DELETE", url: "/account", headers });
+      expect(await api.getJson("/backups", otherHeaders)).toEqual({ error: "unauthorized" });
+    });
+
+    test("the cleanup deletes only expired sessions", async () => {
+      const { auth } = api.repositories;
+      await auth.createSession({ tokenHash: "expired", accountId: "account", expiresAt: new Date(1000) });
+      await auth.createSession({ tokenHash: "valid", accountId: "account", expiresAt: new Date(3000) });
+      await auth.deleteExpired(new Date(2000));
+      expect(await auth.findAccountId("expired", new Date(0))).toBeUndefined();
+      expect(await auth.findAccountId("valid", new Date(0))).toBe("account");
+    });
+  });
+
+  test("the cleanup deletes only expired rate limit counters", async () => {
+    const { rateLimits } = api.repositories;
+    await rateLimits.incrementCounter("expired", new Date(0), 1000);
+    await rateLimits.incrementCounter("valid", new Date(0), 3000);
+    await rateLimits.deleteExpired(new Date(2000));
+    expect((await rateLimits.incrementCounter("expired", new Date(0), 1000)).count).toBe(1);
+    expect((await rateLimits.incrementCounter("valid", new Date(0), 3000)).count).toBe(2);
+  });
+});

@@ -1,0 +1,68 @@
+import { createInMemoryRepositories } from "@/dev/server/in-memory-repositories";
+
+import { createBackupFixture, createBearerHeaders } from "./support/api-client";
+import { createTestApi, EMAIL, getRefusal, runConcurrently } from "./support/contract";
+
+let api;
+
+beforeEach(async () => {
+  api = await createTestApi(createInMemoryRepositories(), { trustedProxies: ["10.0.0.0/8"] });
+});
+
+test.each([
+  ["/unknown", [404, "notFound"]],
+  ["/dev/mail", [404, "notFound"]],
+  ["/backups/%zz", [400, "invalidRequest"]],
+])("answers %s in the API's error format", async (url, expectedRefusal) => {
+  expect(getRefusal(await api.server.inject({ url }))).toEqual(expectedRefusal);
+});
+
+test("forbids caching of responses", async () => {
+  const response = await api.server.inject({ url: "/backups", headers: await api.signIn() });
+  expect(response.headers["cache-control"]).toBe("no-store");
+});
+
+test.each([
+  ["uses X-Forwarded-For from a trusted proxy", "10.0.0.1", 61],
+  ["ignores X-Forwarded-For from any other client", "192.0.2.1", 60],
+])("%s", async (_title, remoteAddress, expectedMessageCount) => {
+  await runConcurrently(61, (index) =>
+    api.requestCode(`user${index}@example.org`, {
+      remoteAddress,
+      headers: { "x-forwarded-for": `198.51.100.${index}` },
+    }),
+  );
+  expect(api.messages).toHaveLength(expectedMessageCount);
+});
+
+test.each([
+  [undefined, "is your Doorleaf code"],
+  ["es", "es tu código de Doorleaf"],
+  ["fr-CA", "est votre code Doorleaf"],
+  ["it", "è il tuo codice Doorleaf"],
+  ["de", "is your Doorleaf code"],
+])("writes the sign-in mail for language %s", async (language, expectedSubject) => {
+  await api.server.inject({ method: "POST", url: "/auth/codes", payload: { email: EMAIL, language } });
+  expect(api.messages[0].subject).toContain(expectedSubject);
+});
+
+describe("the log", () => {
+  test("holds route patterns but no address, code, token, query or body", async () => {
+    const code = await api.receiveCode();
+    const { token } = (await api.submitCode(code)).json();
+    await api.uploadBackup(createBearerHeaders(token), createBackupFixture({ name: "Alvarez" }));
+    for (const url of ["/places/suggest?q=Orchard", "/unknown?q=Orchard", "/backups/Orchard%zz"])
+      await api.getJson(url);
+
+    const log = api.logLines.join("");
+    expect(log).toContain('"route":"/places/suggest"');
+    for (const value of [EMAIL, code, token, "Alvarez", "Orchard", "127.0.0.1"]) expect(log).not.toContain(value);
+  });
+
+  test("holds an error's code instead of its message", async () => {
+    api.mailer.sendMail.mockRejectedValue(Object.assign(new Error(`550 ${EMAIL} unknown`), { code: "EENVELOPE" }));
+    await api.requestCode();
+    expect(api.logLines.join("")).toContain("EENVELOPE");
+    expect(api.logLines.join("")).not.toContain(EMAIL);
+  });
+});

@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+
+import { sessionResponseSchema, type Backup, type BackupMeta } from "@/schemas/backup-api";
+
+import type { ProductionServer } from "./production-server";
+
+export function createBackupFixture(body: Backup["body"] = { calls: [] }, meta: Partial<BackupMeta> = {}): Backup {
+  return {
+    meta: {
+      id: randomUUID(),
+      installId: randomUUID(),
+      deviceLabel: "Pixel 8",
+      createdAt: "2027-01-09T10:00:00.000Z",
+      sizeBytes: Buffer.byteLength(JSON.stringify(body)),
+      schemaVersion: 1,
+      ...meta,
+    },
+    body,
+  };
+}
+
+export function createBearerHeaders(token: string): Record<string, string> {
+  return { authorization: `Bearer ${token}` };
+}
+
+/** A `Buffer` is sent as it is, and any other `body` is serialized. */
+export function postJson(url: string, body: unknown, headers: Record<string, string> = {}): Promise<Response> {
+  return fetch(url, {
+    method: "POST",
+    headers: { "content-type": "application/json", ...headers },
+    body: body instanceof Buffer ? body : JSON.stringify(body),
+  });
+}
+
+/** Signs in with the code that arrives by SMTP. Returns the headers that authenticate a request. */
+export async function signInOverHttp(
+  { url, smtp }: ProductionServer,
+  email = `${randomUUID()}@example.org`,
+): Promise<Record<string, string>> {
+  await postJson(`${url}/auth/codes`, { email });
+  const response = await postJson(`${url}/auth/sessions`, { email, code: smtp.getSignInCode(email) });
+  return createBearerHeaders(sessionResponseSchema.parse(await response.json()).token);
+}
