@@ -65,8 +65,10 @@ function createBackupRepository(backupsByAccountId: BackupsByAccountId): BackupR
       return meta;
     },
     listBackups: async (accountId) => backupsByAccountId.get(accountId)?.map(({ meta }) => meta) ?? [],
-    findContent: async (accountId, backupId) =>
-      backupsByAccountId.get(accountId)?.find(({ meta }) => meta.id === backupId)?.content,
+    async findBackup(accountId, backupId) {
+      const backup = backupsByAccountId.get(accountId)?.find(({ meta }) => !backupId || meta.id === backupId);
+      return backup && { id: backup.meta.id, content: backup.content };
+    },
   };
 }
 

@@ -77,7 +77,9 @@ describeContract((openApi) => {
     });
 
     test("returns the coordinates of a known house", async () => {
-      expect(await getSuggestions("9a orchard lane fernhollow")).toMatchObject([{ lat: 52.003, lng: 5, isExact: true }]);
+      expect(await getSuggestions("9a orchard lane fernhollow")).toMatchObject([
+        { lat: 52.003, lng: 5, isExact: true },
+      ]);
     });
 
     test("keeps an unknown number in the label and returns the middle of the street", async () => {

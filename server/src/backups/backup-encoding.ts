@@ -6,13 +6,13 @@ const ALGORITHM = "aes-256-gcm";
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 /** zlib returns to the event loop after each chunk, and its default of 16 KiB makes that the main cost. */
-const ZLIB_OPTIONS = { chunkSize: 256 * 1024 };
+const ZLIB_OPTIONS = { chunkSize: 1024 * 1024 };
 
 const compressBuffer = promisify(gzip);
 const decompressBuffer = promisify(gunzip);
 
 /** Authenticated with the content, so that content copied to another row does not decrypt. */
-export interface BackupIdentity {
+interface BackupIdentity {
   accountId: string;
   backupId: string;
 }

@@ -11,5 +11,6 @@ export interface BackupRepository {
   saveBackup: (accountId: string, meta: BackupMeta, content: Buffer) => Promise<BackupMeta | undefined>;
   /** Most recently received first: a phone's clock, and so `createdAt`, can be wrong. */
   listBackups: (accountId: string) => Promise<BackupMeta[]>;
-  findContent: (accountId: string, backupId: string) => Promise<Buffer | undefined>;
+  /** Without `backupId`, returns the most recently received. */
+  findBackup: (accountId: string, backupId?: string) => Promise<{ id: string; content: Buffer } | undefined>;
 }

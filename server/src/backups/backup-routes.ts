@@ -6,7 +6,7 @@ import { HOUR_MS } from "../durations";
 import { ApiError, parseInput } from "../http/api-error";
 import { createRateLimiter, type RateLimit } from "../http/rate-limits";
 import type { ServerContext } from "../server-context";
-import { decodeBackup, encodeBackup, type BackupIdentity } from "./backup-encoding";
+import { decodeBackup, encodeBackup } from "./backup-encoding";
 
 const ENVELOPE_OVERHEAD_BYTES = 64 * 1024;
 /** The largest snapshot, encrypted on the phone and therefore in base64. */
@@ -36,10 +36,10 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
   const authenticateRequest = createAuthenticationHook(context);
   const transferHooks = [authenticateRequest, createRateLimiter(scope, [TRANSFER_LIMIT]).consumeQuota];
 
-  async function sendBackup(reply: FastifyReply, identity: BackupIdentity): Promise<FastifyReply> {
-    const content = await backups.findContent(identity.accountId, identity.backupId);
-    if (!content) throw new ApiError("notFound");
-    const json = await decodeBackup(backupKey, identity, content);
+  async function sendBackup(reply: FastifyReply, accountId: string, backupId?: string): Promise<FastifyReply> {
+    const backup = await backups.findBackup(accountId, backupId);
+    if (!backup) throw new ApiError("notFound");
+    const json = await decodeBackup(backupKey, { accountId, backupId: backup.id }, backup.content);
     return reply.type("application/json; charset=utf-8").send(json);
   }
 
@@ -60,14 +60,12 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
     backups: await backups.listBackups(accountId),
   }));
 
-  scope.get("/backups/latest", { onRequest: transferHooks }, async ({ accountId }, reply) => {
-    const [latestMeta] = await backups.listBackups(accountId);
-    if (!latestMeta) throw new ApiError("notFound");
-    return sendBackup(reply, { accountId, backupId: latestMeta.id });
-  });
+  scope.get("/backups/latest", { onRequest: transferHooks }, async ({ accountId }, reply) =>
+    sendBackup(reply, accountId),
+  );
 
   scope.get("/backups/:id", { onRequest: transferHooks }, async ({ accountId, params }, reply) =>
-    sendBackup(reply, { accountId, backupId: parseInput(backupParamsSchema, params).id }),
+    sendBackup(reply, accountId, parseInput(backupParamsSchema, params).id),
   );
 }
 

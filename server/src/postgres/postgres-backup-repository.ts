@@ -41,14 +41,10 @@ export function createPostgresBackupRepository(database: Database): BackupReposi
 
     listBackups: (accountId) => listBackups(database, accountId),
 
-    async findContent(accountId, backupId) {
-      const row = await database
-        .selectFrom("backups")
-        .select("content")
-        .where("accountId", "=", accountId)
-        .where("id", "=", backupId)
-        .executeTakeFirst();
-      return row?.content;
+    findBackup(accountId, backupId) {
+      const query = database.selectFrom("backups").select(["id", "content"]).where("accountId", "=", accountId);
+      if (backupId) return query.where("id", "=", backupId).executeTakeFirst();
+      return query.orderBy("sequenceNumber", "desc").limit(1).executeTakeFirst();
     },
   };
 }
