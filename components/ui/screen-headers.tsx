@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 
 import { AppText } from "./app-text";
@@ -51,7 +51,13 @@ export function BackHeader({ title, children }: PropsWithChildren<{ title?: stri
   const backButton = (
     <IconButton label={t("common.back")} icon="chevron-left" onPress={() => navigation.goBack()} testID="back-button" />
   );
-  return <CenteredHeader leading={backButton} title={title} trailing={children} />;
+  return (
+    <CenteredHeader
+      leading={backButton}
+      title={title}
+      trailing={children ?? <View style={styles.backButtonSpacer} />}
+    />
+  );
 }
 
 /** The header of a form. It stays above the keyboard, so Save is always reachable. */
@@ -79,5 +85,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: SPACING.md, paddingVertical: 6 },
   tabHeader: { paddingLeft: SPACING.lg },
   side: { flexGrow: 1, minWidth: 64 },
+  backButtonSpacer: { width: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: "flex-end" },
 });
