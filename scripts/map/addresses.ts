@@ -1,5 +1,3 @@
-import Flatbush from "flatbush";
-
 import { type AddressRow, addressRowSchema } from "@/schemas/address-file";
 
 import {
@@ -16,6 +14,7 @@ import {
 import { groupBy } from "./group-by";
 import { getRoadKind } from "./osm-tags";
 import { type Extract, getShapeCenter, type Shape } from "./read-extract";
+import { createSpatialIndex } from "./spatial-index";
 
 const STREET_POINT_SPACING_METERS = 80;
 const SAME_STREET_RADIUS_METERS = 2000;
@@ -94,14 +93,8 @@ function listStreetPoints({ type, tags, paths }: Shape): Address[] {
 
 /** Returns a function that finds the locality of the nearest source within `radiusMeters`. */
 function createLocalityFinder(sources: LocalitySource[], radiusMeters: number): FindLocality {
-  if (sources.length === 0) return () => undefined;
-  const tree = new Flatbush(sources.length);
-  for (const { point } of sources) tree.add(...point);
-  tree.finish();
-  return (point) => {
-    const [index] = tree.neighbors(...point, 1, convertMetersToUnits(radiusMeters, point));
-    return index === undefined ? undefined : sources[index]?.locality;
-  };
+  const { findNearest } = createSpatialIndex(sources, ({ point }) => [...point, ...point]);
+  return (point) => findNearest(point, convertMetersToUnits(radiusMeters, point))?.locality;
 }
 
 /** Prefers a house on the same street, so that a street near a boundary is not divided between two localities. */

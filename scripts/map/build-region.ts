@@ -56,9 +56,11 @@ function* generateAddressLines(extract: Extract, { regionId, attribution }: Pack
   for (const row of generateAddressRows(extract)) yield `${JSON.stringify(row)}\n`;
 }
 
-/** Writes a region's tile pack and address file. A build that fails leaves the previous files unchanged. */
-export async function buildRegion(options: BuildRegionOptions): Promise<TilePackMetadata> {
-  const { name, attribution = OSM_ATTRIBUTION, packPath, addressPath, workerCount, reportProgress } = options;
+/** Writes the address file and returns the input of the tile build. The extract is not retained, to save memory. */
+async function prepareRegion(
+  options: BuildRegionOptions,
+): Promise<Pick<BuildTilesOptions, "features" | "description">> {
+  const { name, attribution = OSM_ATTRIBUTION, addressPath } = options;
   if (options.bounds) assertTileCount(options.bounds);
   const extract = await readExtract(options);
   const { bounds } = extract;
@@ -66,25 +68,22 @@ export async function buildRegion(options: BuildRegionOptions): Promise<TilePack
 
   const regionId = createRegionId(bounds);
   const description = { regionId, name, attribution, bounds, minZoom: REGION_MIN_ZOOM, maxZoom: REGION_MAX_ZOOM };
+  await pipeline(generateAddressLines(extract, description), createWriteStream(addressPath));
   const surroundings = clipFeatures(loadWorldFeatures("fine"), getCoveredBox(projectBounds(bounds), REGION_MIN_ZOOM));
-  const features = [...surroundings, ...createRegionFeatures(extract, name)];
+  return { description, features: [...surroundings, ...createRegionFeatures(extract, name)] };
+}
 
-  const partialPackPath = `${packPath}.partial`;
-  const partialAddressPath = `${addressPath}.partial`;
-  for (const outputPath of [packPath, addressPath]) await mkdir(path.dirname(outputPath), { recursive: true });
+/** Writes a region's tile pack and address file. A build that fails leaves the previous files unchanged. */
+export async function buildRegion(options: BuildRegionOptions): Promise<TilePackMetadata> {
+  const partialPaths = { packPath: `${options.packPath}.partial`, addressPath: `${options.addressPath}.partial` };
+  for (const partialPath of Object.values(partialPaths)) await mkdir(path.dirname(partialPath), { recursive: true });
   try {
-    await pipeline(generateAddressLines(extract, description), createWriteStream(partialAddressPath));
-    const metadata = await buildTiles({
-      features,
-      description,
-      packPath: partialPackPath,
-      workerCount,
-      reportProgress,
-    });
-    await rename(partialPackPath, packPath);
-    await rename(partialAddressPath, addressPath);
+    const region = await prepareRegion({ ...options, ...partialPaths });
+    const metadata = await buildTiles({ ...options, ...partialPaths, ...region });
+    await rename(partialPaths.packPath, options.packPath);
+    await rename(partialPaths.addressPath, options.addressPath);
     return metadata;
   } finally {
-    for (const partialPath of [partialPackPath, partialAddressPath]) await rm(partialPath, { force: true });
+    for (const partialPath of Object.values(partialPaths)) await rm(partialPath, { force: true });
   }
 }

@@ -13,6 +13,9 @@ import { countTiles } from "./tile-grid";
 import { generateTileScenes, type TileScene } from "./tile-scenes";
 import { type PackDescription, type RenderedTile, writeTilePack } from "./write-tile-pack";
 
+/** Each worker needs about 40 MB, and the main thread cannot prepare scenes for many more. */
+const MAX_WORKER_COUNT = 8;
+export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
 /** Keeps every worker busy while one slow tile delays the ordered output. */
 const PENDING_TILES_PER_WORKER = 8;
 
@@ -20,14 +23,13 @@ export interface BuildTilesOptions {
   features: Feature[];
   description: PackDescription;
   packPath: string;
-  /** Defaults to the number of cores. */
   workerCount?: number;
   reportProgress: ReportProgress;
 }
 
 /** Renders `features` into a tile pack. The output does not depend on `workerCount`. */
 export async function buildTiles(options: BuildTilesOptions): Promise<TilePackMetadata> {
-  const { features, description, packPath, workerCount = availableParallelism(), reportProgress } = options;
+  const { features, description, packPath, workerCount = DEFAULT_WORKER_COUNT, reportProgress } = options;
   const tileCount = countTiles(projectBounds(description.bounds), description.minZoom, description.maxZoom);
   registerFonts();
   const pool = new Piscina<TileScene, Uint8Array>({

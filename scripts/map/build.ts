@@ -1,4 +1,5 @@
 // `npm run map:build`: turns an OpenStreetMap extract into a region's tile pack and address file.
+// The command sets --heap-growing-percent, because by default V8 lets garbage grow to several times the live data.
 import { parseBuildArguments } from "./build-arguments";
 import { buildRegion } from "./build-region";
 import { runBuildCommand } from "./run-build-command";

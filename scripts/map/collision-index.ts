@@ -7,7 +7,7 @@ export interface CollisionIndex {
   hasCollision: (box: Box) => boolean;
 }
 
-export function convertToBBox([minX, minY, maxX, maxY]: Box): BBox {
+function convertToBBox([minX, minY, maxX, maxY]: Box): BBox {
   return { minX, minY, maxX, maxY };
 }
 

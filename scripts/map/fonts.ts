@@ -12,6 +12,7 @@ export interface Font {
 }
 
 const measuringContext = createCanvas(1, 1).getContext("2d");
+const textWidthCache = new Map<string, number>();
 
 /** The font registry belongs to the process, so worker threads see these fonts too. */
 export function registerFonts(): void {
@@ -25,6 +26,12 @@ export function formatCssFont({ face, size }: Font): string {
 }
 
 export function measureTextWidth(text: string, font: Font): number {
-  measuringContext.font = formatCssFont(font);
-  return measuringContext.measureText(text).width;
+  const cacheKey = `${formatCssFont(font)} ${text}`;
+  let width = textWidthCache.get(cacheKey);
+  if (width === undefined) {
+    measuringContext.font = formatCssFont(font);
+    width = measuringContext.measureText(text).width;
+    textWidthCache.set(cacheKey, width);
+  }
+  return width;
 }

@@ -16,8 +16,8 @@ import { type OsmHeader, type OsmMember, readElementBlocks } from "./osm-element
 import type { Tags } from "./osm-tags";
 import type { ReportProgress } from "./progress";
 
-/** Keeps the build's memory under 1 GB. */
-const MAX_NODE_COUNT = 1_500_000;
+/** Keeps the build's memory under 1 GB. Shapes are ways, multipolygons and tagged nodes. */
+const DEFAULT_LIMITS = { nodes: 1_000_000, shapes: 150_000 };
 /** Nodes this far outside the requested bounds are kept, so that a way that leaves the region reaches its edge. */
 const NODE_MARGIN_METERS = 1000;
 const INFERRED_BOUNDS_MARGIN_METERS = 20;
@@ -40,9 +40,9 @@ export interface Extract {
 
 export interface ReadExtractOptions {
   extractPath: string;
-  /** Defaults to the bounds in the file's header, or else to the extent of its data. */
+  /** Crops the bounds in the file's header. With neither, the bounds are the extent of the data. */
   bounds?: Bounds;
-  maxNodeCount?: number;
+  limits?: typeof DEFAULT_LIMITS;
   reportProgress: ReportProgress;
 }
 
@@ -58,6 +58,15 @@ function parseHeaderBounds({ bbox }: OsmHeader): Bounds | undefined {
   return boundsSchema.safeParse({ west, south, east, north }).data;
 }
 
+function intersectBounds(first: Bounds, second: Bounds): Bounds | undefined {
+  return boundsSchema.safeParse({
+    west: Math.max(first.west, second.west),
+    south: Math.max(first.south, second.south),
+    east: Math.min(first.east, second.east),
+    north: Math.min(first.north, second.north),
+  }).data;
+}
+
 /** Covers every building and address, but not the few long ways that run far outside the extracted area. */
 function inferBounds(points: Point[], shapes: Shape[]): Bounds {
   const sortedX = Float64Array.from(points, ([x]) => x).sort();
@@ -68,6 +77,14 @@ function inferBounds(points: Point[], shapes: Shape[]): Bounds {
     .filter(({ tags }) => tags.building ?? tags["addr:housenumber"])
     .flatMap(({ paths }) => paths.flat());
   return unprojectBox(padBoxByMeters(calculateBox([...corners, ...housePoints]), INFERRED_BOUNDS_MARGIN_METERS));
+}
+
+function assertCount(count: number, limit: number, description: string): void {
+  if (count > limit) {
+    throw new MapBuildError(
+      `the area has more than ${limit} ${description}; select a smaller one with --bounds W,S,E,N`,
+    );
+  }
 }
 
 function resolveWayPaths(nodeIds: number[], pointsById: Map<number, Point>): Path[] {
@@ -84,7 +101,7 @@ function resolveWayPaths(nodeIds: number[], pointsById: Map<number, Point>): Pat
 
 /** Reads the tagged elements in and around the bounds in one pass, so the file itself can be of any size. */
 export async function readExtract(options: ReadExtractOptions): Promise<Extract> {
-  const { extractPath, bounds, maxNodeCount = MAX_NODE_COUNT, reportProgress } = options;
+  const { extractPath, bounds, limits = DEFAULT_LIMITS, reportProgress } = options;
   const nodeBox = bounds && padBoxByMeters(projectBounds(bounds), NODE_MARGIN_METERS);
   const pointsById = new Map<number, Point>();
   const shapesById: Record<Shape["type"], Map<number, Shape>> = {
@@ -100,11 +117,6 @@ export async function readExtract(options: ReadExtractOptions): Promise<Extract>
     if (nodeBox && !containsPoint(nodeBox, point)) return;
     pointsById.set(id, point);
     if (tags) shapesById.node.set(id, { type: "node", tags, paths: [[point]] });
-    if (pointsById.size > maxNodeCount) {
-      throw new MapBuildError(
-        `the area has more than ${maxNodeCount} nodes; select a smaller one with --bounds W,S,E,N`,
-      );
-    }
   }
 
   function addWay(id: number, nodeIds: number[], tags = NO_TAGS): void {
@@ -131,17 +143,21 @@ export async function readExtract(options: ReadExtractOptions): Promise<Extract>
       else if (element.type === "relation") addRelation(element.id, element.members, element.tags);
       else headerBounds = parseHeaderBounds(element);
     }
+    const shapeCount = shapesById.node.size + shapesById.way.size + shapesById.relation.size;
+    assertCount(pointsById.size, limits.nodes, "nodes");
+    assertCount(shapeCount, limits.shapes, "ways and tagged nodes");
   }
 
   const shapes = Object.values(shapesById)
     .flatMap((shapesOfType) => [...shapesOfType.values()])
     .filter(({ tags }) => tags !== NO_TAGS);
-  if (shapes.length === 0) {
+  const knownBounds = bounds && headerBounds ? intersectBounds(bounds, headerBounds) : (bounds ?? headerBounds);
+  if (shapes.length === 0 || (bounds && !knownBounds)) {
     const scope = bounds ? ` within --bounds ${formatBounds(bounds)}` : "";
     const coverage = headerBounds ? `; it covers ${formatBounds(headerBounds)}` : "";
     throw new MapBuildError(`${extractPath} has no map data${scope}${coverage}`);
   }
-  return { bounds: bounds ?? headerBounds ?? inferBounds([...pointsById.values()], shapes), shapes };
+  return { bounds: knownBounds ?? inferBounds([...pointsById.values()], shapes), shapes };
 }
 
 export function getShapeCenter({ paths }: Shape): Point {

@@ -25,10 +25,13 @@ export function createRegionFeatures({ bounds, shapes }: Extract, regionName: st
   const coastlines = shapes
     .filter(({ type, tags }) => type === "way" && tags.natural === "coastline")
     .flatMap(({ paths }) => paths);
-  return [
+  const features = [
     createFeature("land", [getBoxCorners(regionBox)]),
     createFeature("sea", assembleSeaRings(coastlines, regionBox)),
-    createFeature("region", [[getBoxCenter(regionBox)]], getLabelText({ name: regionName })),
     ...shapes.flatMap((shape) => createShapeFeatures(shape, regionBox)),
   ].filter(({ box }) => intersectsBox(regionBox, box));
+
+  // At low zooms a city's name marks the region. Without a city, the region's own name does.
+  if (features.some(({ kind }) => kind === "city")) return features;
+  return [...features, createFeature("region", [[getBoxCenter(regionBox)]], getLabelText({ name: regionName }))];
 }

@@ -20,7 +20,8 @@ function printSummary({ metadata: { name, bounds, tileCount, minZoom, maxZoom },
 /** Runs `build`, and prints its progress and then its summary or its error. */
 export function runBuildCommand(build: (reportProgress: ReportProgress) => Promise<BuildOutput>): void {
   build(createProgressReporter()).then(printSummary, (error: unknown) => {
-    console.error(error instanceof MapBuildError ? `error: ${error.message}` : error);
+    const isInputError = error instanceof MapBuildError || (error instanceof Error && "syscall" in error);
+    console.error(isInputError ? `error: ${error.message}` : error);
     process.exitCode = 1;
   });
 }

@@ -115,7 +115,7 @@ export const LABEL_STYLES: LabelStyle[] = [
   { ...DISTRICT_LABEL, kinds: ["country"], placement: "area", minZoom: 2, maxZoom: WORLD_LABEL_MAX_ZOOM, margin: 6 },
   { ...PLACE_LABEL, kinds: ["city"], font: { face: "semibold", size: 30 }, minZoom: 6, maxZoom: 13 },
   { ...PLACE_LABEL, kinds: ["town"], font: { face: "semibold", size: 26 }, minZoom: 8, maxZoom: 14 },
-  { ...PLACE_LABEL, kinds: ["region"], font: { face: "semibold", size: 26 }, minZoom: 6, maxZoom: 10 },
+  { ...PLACE_LABEL, kinds: ["region"], font: { face: "semibold", size: 26 }, minZoom: 6, maxZoom: 12 },
   { ...PLACE_LABEL, kinds: ["village"], font: { face: "semibold", size: 22 }, minZoom: 11, maxZoom: 15 },
   { ...DISTRICT_LABEL, kinds: ["suburb"], minZoom: 12, maxZoom: 14 },
   { ...DISTRICT_LABEL, kinds: ["neighborhood"], minZoom: 14, maxZoom: 14 },

@@ -1,10 +1,8 @@
 // Divides features into one self-contained scene per tile, so that the render workers hold no map data.
 import { clipPolygon } from "lineclip";
-import RBush, { type BBox } from "rbush";
 
 import { TILE_SIZE_PIXELS, type TileCoordinates, type TilePackMetadata } from "@/schemas/tile-pack";
 
-import { convertToBBox } from "./collision-index";
 import type { Feature } from "./features";
 import {
   type Box,
@@ -19,6 +17,7 @@ import {
 } from "./geometry";
 import { groupBy } from "./group-by";
 import { type Label, layOutLabels } from "./label-layout";
+import { createSpatialIndex, type SpatialIndex } from "./spatial-index";
 import { getLineWidth, isVisibleAtZoom, type LayerStyle, REGION_LAYERS, WORLD_LAYERS } from "./style";
 import { getCoveredBox, getTileBox, listChildTiles } from "./tile-grid";
 
@@ -95,13 +94,11 @@ export function* generateTileScenes(
   { bounds, minZoom, maxZoom }: TileCoverage,
 ): Generator<TileScene> {
   const regionBox = projectBounds(bounds);
-  const labelTreesByZoom: RBush<BBox & { label: Label }>[] = [];
+  const labelIndexesByZoom: SpatialIndex<Label>[] = [];
 
   function findLabels(zoom: number, box: Box): Label[] {
-    const tree = (labelTreesByZoom[zoom] ??= new RBush<BBox & { label: Label }>().load(
-      layOutLabels(features, regionBox, zoom).map((label) => ({ ...convertToBBox(label.box), label })),
-    ));
-    return tree.search(convertToBBox(scaleBox(box, getPixelsPerUnit(zoom)))).map(({ label }) => label);
+    labelIndexesByZoom[zoom] ??= createSpatialIndex(layOutLabels(features, regionBox, zoom), (label) => label.box);
+    return labelIndexesByZoom[zoom].findIntersecting(scaleBox(box, getPixelsPerUnit(zoom)));
   }
 
   function* visitTile(tile: TileCoordinates, parentFeatures: Feature[]): Generator<TileScene> {
