@@ -46,6 +46,7 @@ const ES_MODULE_PACKAGES = [
   "polylabel",
   "quickselect",
   "rbush",
+  "tinyqueue",
 ];
 
 /** Code that does not import React Native. */
