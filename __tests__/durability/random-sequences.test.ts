@@ -1,0 +1,94 @@
+import * as fc from "fast-check";
+
+import { createTestContext, restartContext } from "@/__tests__/support/test-context";
+import { setTimeZone, TIME_ZONES } from "@/__tests__/support/time-zones";
+import { createSeededRandom } from "@/dev/sample-data/random";
+import { SCHEMA_VERSION } from "@/schemas/records";
+import { listAllCallRecords } from "@/utils/call-records";
+import { findExceededFigure } from "@/utils/day-figures";
+import { listMonthRecords } from "@/utils/month-records";
+import { getPublicationCatalog } from "@/utils/publication-catalog";
+import { createSnapshot } from "@/utils/snapshot";
+import { parseSnapshot } from "@/utils/snapshot-validation";
+import { getLastVisitDate } from "@/utils/visit-dates";
+
+import { createArgumentSource, USE_CASES } from "./use-cases";
+
+const STEPS_PER_RUN = 100;
+const TOTAL_STEP_COUNT = Number(process.env.SEQUENCE_STEP_COUNT ?? 3000);
+const TIMEOUT_MS_PER_STEP = 40;
+
+const DEVICE_EVENTS = {
+  undo: async (state) => {
+    await state.undo?.();
+    state.undo = undefined;
+  },
+  restart: async (state) => Object.assign(state, { context: await restartContext(state.context), undo: undefined }),
+  takeSnapshot: (state) => (state.snapshot = createSnapshot(state.context.recordStore.getState())),
+  changeTimeZone: (_state, random) => setTimeZone(random.drawItem(TIME_ZONES)),
+  changeClock: (state, random) => state.context.adapters.clock.advanceMinutes(random.drawInteger(-300, 1500)),
+};
+
+/** Returns every record in the snapshot format. Unlike `createSnapshot`, it omits nothing. */
+function flattenRecords(records) {
+  const months = listMonthRecords(records).map(([, monthRecords]) => monthRecords);
+  const callRecords = listAllCallRecords(records.callBuckets);
+  return {
+    schemaVersion: SCHEMA_VERSION,
+    days: months.flatMap(({ dayEntries }) => Object.values(dayEntries)),
+    notes: months.flatMap(({ notes }) => notes),
+    callLinks: months.flatMap(({ callLinks }) => callLinks),
+    studiedCalls: months.flatMap(({ studiedCalls }) => studiedCalls),
+    monthlyReports: months.flatMap(({ report }) => report ?? []),
+    calls: callRecords.map(({ call }) => ({ ...call, deleted: false })),
+    visits: callRecords.flatMap(({ visits }) => visits),
+    publications: records.publications,
+    settings: records.settings,
+  };
+}
+
+async function assertInvariants(context) {
+  const records = context.recordStore.getState();
+  const flatRecords = flattenRecords(records);
+  const catalog = getPublicationCatalog(records.publications);
+  const { reason, section } = parseSnapshot(flatRecords);
+  expect({ reason, section }).toEqual({});
+  expect(flatRecords.days.filter((day) => findExceededFigure(day, catalog))).toEqual([]);
+  expect(
+    listAllCallRecords(records.callBuckets).filter(({ call, visits }) => call.lastVisit !== getLastVisitDate(visits)),
+  ).toEqual([]);
+  expect((await restartContext(context)).recordStore.getState()).toEqual(records);
+}
+
+test(
+  "keeps every record valid, every reference resolvable and storage equal to memory after any sequence of steps",
+  async () => {
+    const stepArbitrary = fc.tuple(
+      fc.constantFrom(...Object.keys(USE_CASES), ...Object.keys(DEVICE_EVENTS), "undo", "undo"),
+      fc.noBias(fc.integer()),
+    );
+    const stepsArbitrary = fc.array(stepArbitrary, { minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN });
+    const property = fc.asyncProperty(fc.constantFrom("android", "ios"), stepsArbitrary, async (platform, steps) => {
+      setTimeZone("UTC");
+      const state = { context: await createTestContext({ platform }) };
+      state.context.adapters.notifications.permission.status = "granted";
+      DEVICE_EVENTS.takeSnapshot(state);
+      for (const [index, [name, seed]] of steps.entries()) {
+        const random = createSeededRandom(seed + index);
+        if (name in DEVICE_EVENTS) {
+          await DEVICE_EVENTS[name](state, random);
+        } else {
+          const result = await USE_CASES[name](
+            state.context,
+            createArgumentSource(state.context, random, state.snapshot),
+          );
+          // An earlier undo sometimes stays on offer, so that other changes come between a change and its undo.
+          state.undo = random.drawItem([result?.undo, state.undo]) ?? result?.undo ?? state.undo;
+        }
+        await assertInvariants(state.context);
+      }
+    });
+    await fc.assert(property, { seed: 9, numRuns: TOTAL_STEP_COUNT / STEPS_PER_RUN, endOnFailure: true });
+  },
+  TOTAL_STEP_COUNT * TIMEOUT_MS_PER_STEP,
+);
