@@ -43,3 +43,19 @@ test("applies the chosen appearance", async () => {
   await pressElements("tab-settings", "appearance-row", "option-dark");
   expect(screen.getByTestId("settings-screen")).toHaveStyle({ backgroundColor: THEMES.dark.colors.background });
 });
+
+test("starts a restore when it is chosen after a damaged load", async () => {
+  await renderApp({
+    records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
+    arrangeAdapters: ({ storage }) => storage.values.set(getStorageKey(1, "month/2026-11"), "{"),
+  });
+  await pressElements("damage-restore");
+  expect(await screen.findByText("Backup needs a connection")).toBeOnTheScreen();
+});
+
+test("remembers that the welcome card was dismissed", async () => {
+  const { loadStoredRecords } = await renderApp();
+  await pressElements("welcome-dismiss");
+  expect(screen.queryByTestId("welcome-card")).toBeNull();
+  expect((await loadStoredRecords()).device.isWelcomeDismissed).toBe(true);
+});

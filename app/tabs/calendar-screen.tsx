@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { MonthCard } from "@/components/calendar/month-card";
 import { MonthHeader } from "@/components/calendar/month-header";
 import { SelectedDayPage } from "@/components/calendar/selected-day-page";
+import { WelcomeCard } from "@/components/calendar/welcome-card";
 import { DueReportPrompt } from "@/components/reports/due-report-prompt";
 import { TimerBar } from "@/components/timer/timer-bar";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
@@ -34,6 +35,7 @@ export function CalendarScreen({ route: { params } }: TabScreenProps<"Calendar">
           <DueReportPrompt />
           <MonthCard />
           <SelectedDayPage />
+          <WelcomeCard />
         </ScreenScrollView>
       </Screen>
     </CalendarStoreContext>

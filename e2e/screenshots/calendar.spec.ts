@@ -15,6 +15,7 @@ test("calendar with records", async ({ app }) => {
 test("empty calendar and timer", async ({ app }) => {
   await app.openApp();
   await captureScreen(app, "calendar-empty");
+  await captureScreen(app, "calendar-welcome", { height: 1050 });
   await app.tapElements("timer-start", "timer-add");
   await app.fillField("add-minutes-input", "601");
   await app.tapElements("add-minutes-submit");
