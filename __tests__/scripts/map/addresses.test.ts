@@ -1,0 +1,95 @@
+import { getCoordinates, parsePath, TEST_BOUNDS, writeExtract } from "@/__tests__/support/map-extracts";
+import { isHouseNumberFirst } from "@/scripts/map/address-order";
+import { generateAddressRows } from "@/scripts/map/addresses";
+import { readExtract } from "@/scripts/map/read-extract";
+
+const CENTER = getCoordinates(50, 50);
+const BUILDING_OUTLINE = parsePath("48,48 52,48 52,52 48,52 48,48");
+
+const createHouseTags = (houseNumber, tags) => ({
+  "addr:street": "Elm Street",
+  "addr:housenumber": houseNumber,
+  ...tags,
+});
+const listHouseNumbers = (rows) => rows.map(({ houseNumber }) => houseNumber);
+
+async function buildRows(addElements) {
+  const extract = await readExtract({ extractPath: writeExtract(addElements, TEST_BOUNDS), reportProgress() {} });
+  return [...generateAddressRows(extract)];
+}
+
+test("a building's address is at its centre", async () => {
+  const tags = createHouseTags("7", { building: "yes", "addr:city": "Hays", "addr:postcode": "67601" });
+  expect(await buildRows(({ addWay }) => addWay(BUILDING_OUTLINE, tags))).toEqual([
+    { lat: 39.0005, lng: -99, street: "Elm Street", houseNumber: "7", locality: "Hays", postcode: "67601" },
+  ]);
+});
+
+test("a house mapped as both a building and a node has one row", async () => {
+  const rows = await buildRows(({ addNode, addWay }) => {
+    addNode(getCoordinates(48, 50), createHouseTags("7"));
+    addWay(BUILDING_OUTLINE, createHouseTags("7"));
+  });
+  expect(rows).toHaveLength(1);
+});
+
+test("a list of house numbers has one row per number", async () => {
+  const rows = await buildRows(({ addNode }) => addNode(CENTER, createHouseTags("12; 14,16 bis")));
+  expect(listHouseNumbers(rows)).toEqual(["12", "14", "16 bis"]);
+});
+
+test("an interpolation way adds evenly spaced numbers between its ends", async () => {
+  const rows = await buildRows(({ addNode, addWay }) => {
+    addNode(getCoordinates(10, 50), createHouseTags("9"));
+    addNode(getCoordinates(90, 50), createHouseTags("1"));
+    addWay(parsePath("10,50 90,50"), { "addr:interpolation": "odd" });
+  });
+  expect(listHouseNumbers(rows.sort((first, second) => first.lng - second.lng))).toEqual(["9", "7", "5", "3", "1"]);
+});
+
+test("a house takes its street from an associatedStreet relation", async () => {
+  const rows = await buildRows(({ addWay, addRelation }) =>
+    addRelation([addWay(BUILDING_OUTLINE, { "addr:housenumber": "3" })], {
+      type: "associatedStreet",
+      name: "Rue de l'Église",
+    }),
+  );
+  expect(rows).toMatchObject([{ street: "Rue de l'Église", houseNumber: "3" }]);
+});
+
+test("a street without house numbers has points in the nearest settlement", async () => {
+  const rows = await buildRows(({ addNode, addWay }) => {
+    addNode(getCoordinates(0, 900), { place: "town", name: "Ellis" });
+    addNode(getCoordinates(0, 200), { place: "village", name: "Hays" });
+    addWay(parsePath("10,50 50,50"), { highway: "residential", name: "Oak Road" });
+  });
+  expect(rows).toEqual(
+    [-99.0012, -99.0004].map((lng) => ({ lat: 39.0005, lng, street: "Oak Road", locality: "Hays" })),
+  );
+});
+
+test("a street takes the locality of its own houses over that of a nearer house", async () => {
+  const rows = await buildRows(({ addNode, addWay }) => {
+    addNode(getCoordinates(90, 90), createHouseTags("1", { "addr:city": "Hays" }));
+    addNode(getCoordinates(10, 11), createHouseTags("2", { "addr:city": "Ellis", "addr:street": "Oak Road" }));
+    addWay(parsePath("5,10 15,10"), { highway: "residential", name: "Elm Street" });
+  });
+  expect(rows.filter((row) => !row.houseNumber)).toMatchObject([{ street: "Elm Street", locality: "Hays" }]);
+});
+
+test.each([
+  ["outside the bounds", getCoordinates(150, 50), createHouseTags("1")],
+  ["without a street", CENTER, { "addr:housenumber": "1" }],
+  ["whose number exceeds the schema's length", CENTER, createHouseTags("1".repeat(21))],
+])("omits a house %s", async (_description, coordinates, tags) => {
+  expect(await buildRows(({ addNode }) => addNode(coordinates, tags))).toEqual([]);
+});
+
+test.each([
+  ["Miami Beach", true, 25.79, -80.13],
+  ["Paris", true, 48.85, 2.35],
+  ["Madrid", false, 40.42, -3.7],
+  ["Venice", false, 45.43, 12.33],
+])("isHouseNumberFirst for %s is %s", (_city, expected, south, west) => {
+  expect(isHouseNumberFirst({ west, south, east: west + 0.01, north: south + 0.01 })).toBe(expected);
+});
