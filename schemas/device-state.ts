@@ -11,6 +11,7 @@ export const deviceStateSchema = z.object({
   isWelcomeDismissed: z.boolean().default(false),
   /** Created before the first backup or secret. Secrets found without it belong to an earlier install. */
   installId: z.uuid().optional(),
+  isBackupExplained: z.boolean().default(false),
   /** The signed-in address. */
   backupEmail: z.string().optional(),
   /** Absent until the user has been offered a password. */

@@ -5,7 +5,6 @@ import type { TaskOptions } from "@/types/task";
 
 import { reportProgress } from "./task-progress";
 
-/** Each size takes about 50 ms without a JIT compiler. */
 const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 const DECOMPRESSION_CHUNK_BYTES = 64 * 1024;
 

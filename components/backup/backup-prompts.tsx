@@ -48,10 +48,8 @@ export function createBackupPrompts(sheetStore: SheetStore, controller: AbortCon
   return {
     startStage,
     endStage,
-    signIn: async (purpose) => {
-      if (purpose === "backup") await askInSheet((submit) => <IntroSheet onContinue={submit} />);
-      return askEmailAndCode(purpose, "");
-    },
+    explainBackup: () => askInSheet((submit) => <IntroSheet onContinue={submit} />),
+    signIn: (purpose) => askEmailAndCode(purpose, ""),
     renewSession: (email) => askInSheet((submit) => <CodeSheet email={email} isRenewal onSignedIn={submit} />),
     confirmIncompleteBackup: () =>
       askInSheet((submit) => (

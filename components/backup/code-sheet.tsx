@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
-import { SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
 import type { Session } from "@/services/backup/backup-context";
@@ -27,7 +27,6 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
   const { t } = useTranslator();
   const { code, codeError, isSubmitting, requestResult, resendDelaySeconds, changeCode, submitCode, resendCode } =
     useCodeForm(email, onSignedIn);
-  const canResend = resendDelaySeconds === 0;
 
   return (
     <Sheet
@@ -54,6 +53,7 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
           value={code}
           error={codeError}
           onChangeText={changeCode}
+          placeholder={"–".repeat(SIGN_IN_CODE_LENGTH)}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -62,14 +62,14 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
           testID="backup-code-input"
           style={styles.input}
         />
-        <Row isJustified isWrapping>
-          <Button
-            label={canResend ? t("backup.code.resend") : t("backup.code.resendIn", { seconds: resendDelaySeconds })}
-            variant="text"
-            isDisabled={!canResend}
-            onPress={resendCode}
-            testID="backup-code-resend"
-          />
+        <Row isJustified isWrapping style={styles.actions}>
+          {resendDelaySeconds > 0 ? (
+            <AppText color="textSecondary" isTabular>
+              {t("backup.code.resendIn", { seconds: resendDelaySeconds })}
+            </AppText>
+          ) : (
+            <Button label={t("backup.code.resend")} variant="text" onPress={resendCode} testID="backup-code-resend" />
+          )}
           {onChangeEmail && (
             <Button
               label={t("backup.code.changeEmail")}
@@ -85,5 +85,6 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
 }
 
 const styles = StyleSheet.create({
+  actions: { minHeight: MIN_TOUCH_SIZE },
   input: { minHeight: 60, textAlign: "center", letterSpacing: SPACING.sm, fontVariant: ["tabular-nums"] },
 });

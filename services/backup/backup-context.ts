@@ -36,7 +36,9 @@ export interface BackupPrompts {
   /** Shows `stage` until the next stage or question. The user's Cancel aborts the returned signal. */
   startStage: (stage: BackupStage) => TaskOptions;
   endStage: () => void;
-  /** Asks for an address and then for its code. For a `backup`, it first explains what is sent and where. */
+  /** Says what a backup sends and where. */
+  explainBackup: () => Promise<void>;
+  /** Asks for an address and then for its code. */
   signIn: (purpose: SignInPurpose) => Promise<Session>;
   /** Asks for the code that was just sent to `email`. */
   renewSession: (email: string) => Promise<Session>;

@@ -17,13 +17,16 @@ async function storeSession(context: BackupContext, session: Session): Promise<S
   return session;
 }
 
+export function checkConnection({ adapters, prompts }: BackupContext): Promise<ApiResult> {
+  return adapters.backupApi.checkHealth(prompts.startStage("connecting"));
+}
+
 /** Returns the stored session, or signs in. The server must answer before the user is asked for anything. */
 export async function ensureSession(context: BackupContext, purpose: SignInPurpose): Promise<ApiResult<Session>> {
-  const { adapters, prompts } = context;
   const storedSession = await readSession(context);
   if (storedSession) return { ok: true, ...storedSession };
-  const health = await adapters.backupApi.checkHealth(prompts.startStage("connecting"));
-  return health.ok ? { ok: true, ...(await storeSession(context, await prompts.signIn(purpose))) } : health;
+  const health = await checkConnection(context);
+  return health.ok ? { ok: true, ...(await storeSession(context, await context.prompts.signIn(purpose))) } : health;
 }
 
 /** Runs `sendRequest` with the session's token. After a 401 it asks for a new code and repeats the request once. */

@@ -1,12 +1,24 @@
 import type { BackupMeta } from "@/schemas/backup-api";
 import { updateDeviceState } from "@/services/settings";
+import type { ApiResult } from "@/types/adapters/backup-api";
 import { findConflictCause } from "@/utils/backup-conflict";
 
 import { collectBackupContent, createBackup, type BackupContent } from "./backup-content";
 import type { BackupContext, BackupResult } from "./backup-context";
 import { resolveUploadKey } from "./password";
 import { restoreLatestBackup } from "./restore";
-import { ensureSession, sendAuthorizedRequest } from "./session";
+import { checkConnection, ensureSession, sendAuthorizedRequest } from "./session";
+
+/** Like `ensureSession`, but before the first backup of an install it also explains what is sent. */
+async function ensureExplainedSession(context: BackupContext): Promise<ApiResult> {
+  if (context.recordStore.getState().device.isBackupExplained) return ensureSession(context, "backup");
+  const connection = await checkConnection(context);
+  if (!connection.ok) return connection;
+  await context.prompts.explainBackup();
+  const session = await ensureSession(context, "backup");
+  if (session.ok) await updateDeviceState(context, { isBackupExplained: true });
+  return session;
+}
 
 /** Asks before `content` supersedes a `latest` backup that may be the better one. */
 async function shouldRestoreInstead(
@@ -40,7 +52,7 @@ async function reserveUploadId(
 
 export async function backUpToServer(context: BackupContext): Promise<BackupResult> {
   const { backupApi, cryptography } = context.adapters;
-  const session = await ensureSession(context, "backup");
+  const session = await ensureExplainedSession(context);
   if (!session.ok) return session;
   const list = await sendAuthorizedRequest(context, "connecting", backupApi.listBackups);
   if (!list.ok) return list;
