@@ -1,0 +1,70 @@
+import {
+  createBackupContext,
+  getUserRecords,
+  omitDeviceState,
+  readToken,
+  RECORDS,
+} from "@/__tests__/support/backup-context";
+import { createBackupServer } from "@/__tests__/support/backup-server";
+import { setBackupPassword } from "@/services/backup/password";
+import { restoreLatestBackup } from "@/services/backup/restore";
+import { deleteBackups, signOut } from "@/services/backup/session";
+import { backUpToServer } from "@/services/backup/upload";
+
+let server;
+let context;
+
+beforeEach(async () => {
+  server = await createBackupServer();
+  context = await createBackupContext(server, { records: RECORDS });
+  await backUpToServer(context);
+});
+
+test("signs in once for several backups", async () => {
+  await backUpToServer(context);
+  expect(server.codes).toHaveLength(1);
+});
+
+test("keeps the token out of the record storage", async () => {
+  expect([...context.adapters.storage.values.values()].join()).not.toContain(await readToken(context));
+});
+
+test("uses neither the token nor the key that the keychain kept over a reinstall", async () => {
+  await setBackupPassword(context);
+  const newContext = await createBackupContext(server);
+  newContext.adapters.secureStorage = context.adapters.secureStorage;
+  await backUpToServer(newContext);
+  expect(newContext.prompts.signIn).toHaveBeenCalled();
+  expect(newContext.prompts.offerPassword).toHaveBeenCalled();
+});
+
+test("signs in again when the token is unreadable", async () => {
+  jest.spyOn(context.adapters.secureStorage, "getItem").mockRejectedValueOnce(new Error("decryption failed"));
+  expect(await backUpToServer(context)).toMatchObject({ outcome: "backedUp" });
+  expect(context.prompts.signIn).toHaveBeenCalledTimes(2);
+});
+
+test("revokes the token on sign-out", async () => {
+  const token = await readToken(context);
+  const deleteSession = jest.spyOn(context.adapters.backupApi, "deleteSession");
+  await signOut(context);
+  await deleteSession.mock.results[0].value;
+  expect(await context.adapters.backupApi.listBackups(token)).toEqual({ ok: false, reason: "unauthorized" });
+});
+
+test("signs out while offline", async () => {
+  context.adapters.network.isOffline = true;
+  await signOut(context);
+  expect(await readToken(context)).toBeNull();
+});
+
+test("deletes the server's backups and keeps the records", async () => {
+  await deleteBackups(context);
+  expect(await restoreLatestBackup(context)).toEqual({ ok: false, reason: "noBackup" });
+  expect(getUserRecords(context)).toEqual(omitDeviceState(RECORDS));
+});
+
+test("does not take a captive portal's page for a deletion", async () => {
+  server.interceptOnce("DELETE /account", async () => ({ status: 200, headers: {}, data: "<html>Wi-Fi</html>" }));
+  expect(await deleteBackups(context)).toEqual({ ok: false, reason: "offline" });
+});

@@ -1,0 +1,50 @@
+import { createFakeClock } from "@/dev/fakes/fake-clock";
+import { createDevServer } from "@/dev/server/create-dev-server";
+import { createHttpClient } from "@/lib/http-client";
+
+import { NOW } from "./test-context";
+
+export const EMAIL = "ruth@example.com";
+/** Also the password of the version 1 backup file. */
+export const PASSWORD = "olive tree by the gate";
+
+/** Returns the server's real routes in memory. Its HTTP clients reach them without a socket. */
+export async function createBackupServer() {
+  const clock = createFakeClock(NOW);
+  const codes = [];
+  const pendingReplies = new Set();
+  const routes = await createDevServer({ clock, onMail: ({ text }) => codes.push(/\d{8}/.exec(text)[0]) });
+  await routes.ready();
+
+  async function injectRequest(config) {
+    const { method, url, headers, data } = config;
+    const pendingReply = routes.inject({ method, url, headers: headers.toJSON(), body: data }).then((reply) => reply);
+    pendingReplies.add(pendingReply);
+    const reply = await pendingReply;
+    pendingReplies.delete(pendingReply);
+    return { status: reply.statusCode, headers: reply.headers, data: reply.body, config };
+  }
+
+  const interceptors = new Map();
+  function handleRequest(config) {
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    const interceptor = interceptors.get(route);
+    interceptors.delete(route);
+    return interceptor ? interceptor(() => injectRequest(config), config) : injectRequest(config);
+  }
+
+  return {
+    clock,
+    /** The mailed codes, oldest first. */
+    codes,
+    pendingReplies,
+    setMode: (mode) => routes.inject({ method: "PUT", url: "/dev/mode", body: { mode } }),
+    /** Answers the next request to `route`, such as "POST /backups", with `interceptor(forwardRequest, config)`. */
+    interceptOnce: (route, interceptor) => interceptors.set(route, interceptor),
+    createHttpClient() {
+      const httpClient = createHttpClient("https://backup.doorleaf.example");
+      httpClient.defaults.adapter = handleRequest;
+      return httpClient;
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { createDecipheriv, scryptSync } from "node:crypto";
+import { gunzipSync, gzipSync } from "node:zlib";
+
+import { compressBytes, decompressBytes } from "@/utils/gzip";
+import { deriveBackupKey, encryptSnapshot } from "@/utils/snapshot-encryption";
+import { CancellationError } from "@/utils/task-progress";
+
+const SALT = "00".repeat(16);
+
+/** Returns task options that abort at the first progress report. */
+function createAbortingOptions() {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: () => controller.abort() };
+}
+
+test("writes an envelope that Node's scrypt, AES-256-GCM and gzip open", async () => {
+  const json = '{"name":"Zoë"}';
+  const nonce = new Uint8Array(12).fill(7);
+  const envelope = await encryptSnapshot(
+    new TextEncoder().encode(json),
+    await deriveBackupKey("password", SALT),
+    nonce,
+  );
+
+  const secret = scryptSync("password", Buffer.from(envelope.salt, "hex"), 32, { N: 16384, r: 8, p: 1 });
+  const ciphertext = Buffer.from(envelope.ciphertext, "base64");
+  const decipher = createDecipheriv("aes-256-gcm", secret, Buffer.from(envelope.nonce, "hex"));
+  decipher.setAuthTag(ciphertext.subarray(-16));
+  const compressedBytes = Buffer.concat([decipher.update(ciphertext.subarray(0, -16)), decipher.final()]);
+  expect(gunzipSync(compressedBytes).toString()).toBe(json);
+});
+
+test("derives one key from composed and decomposed accents", async () => {
+  expect(await deriveBackupKey("caf\u00E9", SALT)).toEqual(await deriveBackupKey("cafe\u0301", SALT));
+});
+
+test("stops deriving a key when aborted", async () => {
+  await expect(deriveBackupKey("password", SALT, createAbortingOptions())).rejects.toThrow(CancellationError);
+});
+
+test("stops compressing when aborted", async () => {
+  await expect(compressBytes(new Uint8Array(1_000_000), createAbortingOptions())).rejects.toThrow(CancellationError);
+});
+
+test("stops decompressing past maxBytes", async () => {
+  await expect(decompressBytes(gzipSync(new Uint8Array(1001)), 1000, {})).rejects.toThrow("at most 1000 bytes");
+});
