@@ -1,6 +1,6 @@
+import { suggestResponseSchema } from "@/schemas/places-api";
 import fc from "fast-check";
 
-import { suggestResponseSchema } from "@/schemas/places-api";
 import { buildRegionIndex } from "@/server/src/places/region-index";
 
 import { ADDRESS_FILE_HEADER, createAddressRow } from "./support/address-fixtures";
@@ -51,6 +51,7 @@ describeContract((openApi) => {
       ["the number last", "orchard lane 9", "9 Orchard Lane, Fernhollow 89000"],
       ["an incomplete word", "9 orc", "9 Orchard Lane, Fernhollow 89000"],
       ["a whole label", "7 Orchard Lane, Millbrook 89500", "7 Orchard Lane, Millbrook 89500"],
+      ["a state that the data lacks", "7 Orchard Lane, Millbrook, NV 89500", "7 Orchard Lane, Millbrook 89500"],
       ["an incomplete postcode", "7 orchard lane 895", "7 Orchard Lane, Millbrook 89500"],
       ["a postcode and no number", "orchard lane 89500", "Orchard Lane, Millbrook 89500"],
       ["an abbreviation in the query", "9 Orchard Ln.", "9 Orchard Lane, Fernhollow 89000"],
@@ -71,6 +72,7 @@ describeContract((openApi) => {
       ["transposed letters", "9 orchard lnae", "9 Orchard Lane, Fernhollow 89000"],
       ["a missing space", "9 orchardlane", "9 Orchard Lane, Fernhollow 89000"],
       ["a typo in an incomplete word", "9 orhca", "9 Orchard Lane, Fernhollow 89000"],
+      ["a typo in an ordinal", "12 west 41sst avenue", "12 West 41st Avenue, Fernhollow 89000"],
       ["a typo in the locality", "7 orchard lane milbrook", "7 Orchard Lane, Millbrook 89500"],
     ])("handles %s", async (_description, query, expectedLabel) => {
       expect((await getLabels(query))[0]).toBe(expectedLabel);
@@ -99,6 +101,22 @@ describeContract((openApi) => {
     test("ranks a whole word before a prefix", async () => {
       await importRows([createAddressRow("1", "Oakes Way"), createAddressRow("1", "Oak Boulevard")]);
       expect((await getLabels("1 oak"))[0]).toBe("1 Oak Boulevard, Fernhollow 89000");
+    });
+
+    test("ranks a street that has a word for each query word first", async () => {
+      await importRows([createAddressRow("1", "George Street"), createAddressRow("1", "Saint George Street")]);
+      expect((await getLabels("1 st george st"))[0]).toBe("1 Saint George Street, Fernhollow 89000");
+    });
+
+    test("does not read a compass letter as a number suffix", async () => {
+      await importRows([createAddressRow("1", "East Main Street"), createAddressRow("1", "West Main Street")]);
+      expect(await getLabels("1 e main st")).toEqual(["1 East Main Street, Fernhollow 89000"]);
+    });
+
+    test("lists a street once when its rows differ in case, spacing or Unicode form", async () => {
+      const names = ["Café Road", "CAFÉ ROAD", " Café  Road.", "Cafe\u0301 Road"];
+      await importRows(names.map((name) => createAddressRow("1", name)));
+      expect(await getLabels("cafe")).toEqual(["Café Road, Fernhollow 89000"]);
     });
 
     test("does not list a locality's streets for the start of its name", async () => {

@@ -1,7 +1,7 @@
 import type { Place } from "@/schemas/places-api";
 
 import { expandAbbreviation } from "./abbreviations";
-import { listSearchWords } from "./address-tokens";
+import { listSearchWords, splitWords } from "./address-tokens";
 import type { Street } from "./place-repository";
 
 /** How a word of the query matches a street. Lower is better. */
@@ -29,7 +29,11 @@ export function calculateTextCost(queryWords: readonly string[], { name, localit
     return WORD_COSTS.correction;
   }
 
-  return queryWords.reduce((sum, word) => sum + calculateWordCost(word), 0);
+  const wordCosts = queryWords.map(calculateWordCost);
+  // Both "st" of "st george st" match one word of "George Street", which must rank below "St George Street".
+  const nameMatchCount = wordCosts.filter((cost) => cost === WORD_COSTS.nameWord).length;
+  const repeatedMatchCount = Math.max(0, nameMatchCount - splitWords(name).length);
+  return wordCosts.reduce((sum, cost) => sum + cost, repeatedMatchCount);
 }
 
 /** Several parses can match one street. It appears without an exact address at most once, and only if it has none. */

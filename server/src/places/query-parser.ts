@@ -7,7 +7,8 @@ const MAX_WORD_COUNT = 12;
 const MAX_NUMBER_CANDIDATES = 2;
 const MAX_HOUSE_NUMBER_LENGTH = 16;
 
-const NUMBER_SUFFIX_PATTERN = /^(?:[a-z]|bis|ter)$/;
+/** Excludes the compass letters: the "E" of "12 E Main Street" is not part of the number. */
+const NUMBER_SUFFIX_PATTERN = /^(?:(?![nsew])[a-z]|bis|ter)$/;
 
 /** One way to split a query into a house number and the words of a street, locality and postcode. */
 export interface ParsedQuery {

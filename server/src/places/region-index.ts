@@ -8,10 +8,19 @@ import type { Address, IndexedStreet, RegionIndex } from "./place-repository";
 
 type StreetRows = [AddressRow, ...AddressRow[]];
 
+/** Ignores case, periods, spacing and Unicode form. Accents are kept, because they can distinguish two streets. */
+function normalizeName(name = ""): string {
+  return name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[\s.]+/g, " ")
+    .trim();
+}
+
 function groupRowsByStreet(rows: readonly AddressRow[]): StreetRows[] {
   const groups = new Map<string, StreetRows>();
   for (const row of rows) {
-    const key = `${row.street}\n${row.locality ?? ""}`.toLowerCase();
+    const key = `${normalizeName(row.street)}\n${normalizeName(row.locality)}`;
     const group = groups.get(key);
     if (group) group.push(row);
     else groups.set(key, [row]);

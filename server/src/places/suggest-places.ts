@@ -72,12 +72,20 @@ async function findPlaces(
   return rankMatches((await Promise.all(searches)).flat()).slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Returns the best places for `text`, whose last word can be incomplete. Typos are corrected only if nothing matches. */
-export async function suggestPlaces(repository: PlaceRepository, text: string): Promise<Place[]> {
+/** Typos are corrected only if nothing matches as typed. */
+async function searchText(repository: PlaceRepository, text: string): Promise<Place[]> {
   const queries = parseQuery(text);
   const places = await findPlaces(repository, queries, new Map());
   if (places.length > 0) return places;
 
   const queryWords = queries.flatMap(({ words }) => words);
   return findPlaces(repository, queries, await findCorrections(repository, queryWords));
+}
+
+/** Returns the best places for `text`, whose last word can be incomplete. */
+export async function suggestPlaces(repository: PlaceRepository, text: string): Promise<Place[]> {
+  const places = await searchText(repository, text);
+  // What follows the second comma is often a state or country, which the data does not have.
+  const shortenedText = text.split(",", 2).join(",");
+  return places.length > 0 || shortenedText === text ? places : searchText(repository, shortenedText);
 }

@@ -1,7 +1,7 @@
+import { getBaseNumber } from "./address-tokens";
 import type { PlaceRepository } from "./place-repository";
 
 const LATIN_LETTERS = "abcdefghijklmnopqrstuvwxyz";
-/** A number one edit away is another address, so only words of letters are corrected. */
 const CORRECTABLE_WORD_PATTERN = /^\p{L}{2,30}$/u;
 const MAX_CORRECTED_WORD_COUNT = 8;
 
@@ -28,12 +28,15 @@ function listSingleEdits(word: string): string[] {
   return [...edits];
 }
 
+async function listCorrections(repository: PlaceRepository, word: string): Promise<string[]> {
+  // Other digits would be another address, so a mistyped ordinal such as "39toh" is only reduced to its number.
+  if (/\d/.test(word)) return [getBaseNumber(word)];
+  return CORRECTABLE_WORD_PATTERN.test(word) ? repository.filterKnownPrefixes(listSingleEdits(word)) : [];
+}
+
 export async function findCorrections(repository: PlaceRepository, words: readonly string[]): Promise<Corrections> {
-  const correctableWords = [...new Set(words)]
-    .filter((word) => CORRECTABLE_WORD_PATTERN.test(word))
-    .slice(0, MAX_CORRECTED_WORD_COUNT);
-  const entries = correctableWords.map(
-    async (word) => [word, await repository.filterKnownPrefixes(listSingleEdits(word))] as const,
-  );
+  const entries = [...new Set(words)]
+    .slice(0, MAX_CORRECTED_WORD_COUNT)
+    .map(async (word) => [word, await listCorrections(repository, word)] as const);
   return new Map(await Promise.all(entries));
 }
