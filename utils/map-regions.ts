@@ -8,7 +8,7 @@ import { getCameraBounds, getVisibleCenter, MIN_ZOOM, type Viewport } from "./ma
 import type { Translator } from "./translator";
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: MIN_ZOOM };
-const TOWN_ZOOM = 14;
+const TOWN_ZOOM = 16;
 
 export function hasStreets(region: Pick<MapRegion, "maxZoom">): boolean {
   return region.maxZoom > WORLD_MAX_ZOOM;

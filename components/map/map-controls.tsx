@@ -103,6 +103,12 @@ const useStyles = createThemedStyles(({ name, colors, shadows }) => ({
     backgroundColor: MAP_PALETTE[name].land,
   },
   buttons: { position: "absolute", right: SPACING.md, bottom: SPACING.md, gap: SPACING.sm },
-  buttonGroup: { borderRadius: RADII.full, backgroundColor: colors.surface, boxShadow: shadows.floating },
+  buttonGroup: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 }));

@@ -48,7 +48,8 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   const [isExpanded, setIsExpanded] = useState(false);
   const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
 
-  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, insets.bottom, height - insets.top], [height, insets]);
+  const expandedHeight = height - insets.top;
+  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, insets.bottom, expandedHeight], [expandedHeight, insets]);
   const restingTop = height - insets.bottom;
   const sheetTop = useSharedValue(restingTop);
   const controlsStyle = useAnimatedStyle(() => ({
@@ -87,7 +88,8 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <View style={styles.content}>
+        {/* The sheet has no height until it has measured itself, and an unbounded list would render every row. */}
+        <View style={[styles.content, { maxHeight: expandedHeight }]}>
           <View style={styles.handle} />
           <Row isWrapping isJustified gap="sm" style={styles.header}>
             <Touchable
