@@ -17,7 +17,7 @@ import type { Tags } from "./osm-tags";
 import type { ReportProgress } from "./progress";
 
 /** Keeps the build's memory under 1 GB. Shapes are ways, multipolygons and tagged nodes. */
-const DEFAULT_LIMITS = { nodes: 1_000_000, shapes: 150_000 };
+const DEFAULT_LIMITS = { nodes: 1_000_000, shapes: 120_000 };
 /** Nodes this far outside the requested bounds are kept, so that a way that leaves the region reaches its edge. */
 const NODE_MARGIN_METERS = 1000;
 const INFERRED_BOUNDS_MARGIN_METERS = 20;
