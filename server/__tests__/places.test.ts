@@ -188,6 +188,17 @@ describeContract((openApi) => {
       expect(await getNearestPlace(52, 5)).toMatchObject({ label: "Mill Road, Fernhollow 89000", isExact: false });
     });
 
+    test("distinguishes houses that are a millionth of a degree apart", async () => {
+      const rows = Array.from({ length: 2500 }, (_, index) =>
+        createAddressRow(String(index), "Mill Road", {
+          lat: (52e6 + Math.floor(index / 50)) / 1e6,
+          lng: (5e6 + (index % 50)) / 1e6,
+        }),
+      );
+      await importRows(rows);
+      expect((await getNearestPlace(52.000002, 5.000003)).label).toBe("103 Mill Road, Fernhollow 89000");
+    });
+
     test("searches across the antimeridian", async () => {
       await importRows([createAddressRow("1", "Coast Road", { lat: -16.8, lng: -179.9999 })]);
       expect(await getNearestPlace(-16.8, 179.9999)).toMatchObject({ lng: -179.9999 });

@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from "node:timers";
-
 import { fastify, type FastifyInstance } from "fastify";
 
 import { registerAuthRoutes } from "./auth/auth-routes";
@@ -26,13 +24,18 @@ export interface ServerOptions extends Omit<ServerContext, "keys"> {
 }
 
 function scheduleCleanup(server: FastifyInstance, { repositories, clock }: ServerContext): void {
-  const timer = setInterval(() => {
+  function deleteExpiredRows(): void {
     const now = clock.getNow();
     Promise.all([repositories.auth.deleteExpired(now), repositories.rateLimits.deleteExpired(now)]).catch(
       (error: unknown) => server.log.error({ err: error }, "deleting expired rows failed"),
     );
-  }, CLEANUP_INTERVAL_MS);
-  timer.unref();
+  }
+
+  let timer: ReturnType<typeof setInterval> | undefined;
+  server.addHook("onListen", (done) => {
+    timer = setInterval(deleteExpiredRows, CLEANUP_INTERVAL_MS);
+    done();
+  });
   server.addHook("onClose", (_server, done) => {
     clearInterval(timer);
     done();

@@ -28,7 +28,8 @@ export const PLACES_MIGRATION: Migration = {
         lng double precision not null
       );
       create index on addresses (street_id, base_number);
-      create index on addresses using spgist (point(lng, lat));
+      -- Not SP-GiST, whose quadtree fails with "getQuadrant: impossible case" on points 1e-6 apart.
+      create index on addresses using gist (point(lng, lat));
 
       create table vocabulary (
         -- In byte order, the words that share a prefix are adjacent.
