@@ -1,4 +1,7 @@
+import { z } from "zod";
+
 import { backupSchema, MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
+import { encryptedVersionSchema } from "@/schemas/encrypted-snapshot";
 import { readJsonFile } from "@/services/json-file";
 import { toLocalDate } from "@/utils/local-date";
 
@@ -8,6 +11,9 @@ import { createBackupKey, readBackupKey } from "./password";
 import { restoreBackup } from "./restore";
 
 const READ_FAILURE_REASONS = { unreadable: "unreadableFile", tooLarge: "tooLarge", malformed: "notBackup" } as const;
+
+/** Matches a backup file even when its metadata is invalid. */
+const fileSignatureSchema = z.object({ body: encryptedVersionSchema });
 
 /** Opens the share sheet with an encrypted backup. Without a backup password, it asks for one for this file. */
 export async function saveBackupFile(context: BackupContext, dialogTitle: string): Promise<BackupResult> {
@@ -32,5 +38,6 @@ export async function restoreBackupFile(context: BackupContext): Promise<BackupR
   const file = await readJsonFile(files, pickedFile.uri, MAX_SNAPSHOT_BYTES);
   if (!file.ok) return { ok: false, reason: READ_FAILURE_REASONS[file.reason] };
   const backup = backupSchema.safeParse(file.value);
-  return backup.success ? restoreBackup(context, backup.data, "file") : { ok: false, reason: "notBackup" };
+  if (backup.success) return restoreBackup(context, backup.data, "file");
+  return { ok: false, reason: fileSignatureSchema.safeParse(file.value).success ? "corrupt" : "notBackup" };
 }

@@ -56,6 +56,7 @@ test.each([
   ["an empty file", "", "notBackup"],
   ["a truncated file", FILE_JSON.slice(0, 900), "notBackup"],
   ["a call file", '{"format":"call-share/1"}', "notBackup"],
+  ["invalid metadata", JSON.stringify({ ...backupFile, meta: {} }), "corrupt"],
   ["a modified ciphertext", FILE_JSON.replace('"ciphertext": "', '"ciphertext": "AAAA'), "corrupt"],
   ["a file over the limit", new Uint8Array(MAX_SNAPSHOT_BYTES + 1), "tooLarge"],
 ])("refuses %s", async (_name, content, reason) => {
