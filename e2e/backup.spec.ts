@@ -1,0 +1,147 @@
+import { test } from "./support/api-server";
+import { expect } from "./support/app-page";
+import {
+  choosePassword,
+  enterCode,
+  enterPassword,
+  makeFirstBackup,
+  reinstallApp,
+  restoreFromFile,
+  signIn,
+  waitForBackup,
+} from "./support/backup-steps";
+
+const OFFLINE_MESSAGE = "Backup needs a connection";
+
+/** Returns the stored months and call buckets by name, without the notification ids, which belong to one install. */
+async function readRecordShards(app) {
+  const entries = await app.page.evaluate(() => [...window.doorleaf.storage.values]);
+  const omitNotificationId = (key, value) => (key === "notificationId" ? undefined : value);
+  return Object.fromEntries(
+    entries.flatMap(([key, json]) => {
+      const name = /(month|calls)\/.+/.exec(key)?.[0];
+      return name ? [[name, JSON.parse(json, omitNotificationId)]] : [];
+    }),
+  );
+}
+
+function listReminderTexts(app) {
+  return app.page.evaluate(async () => (await window.doorleaf.notifications.listPending()).map(({ body }) => body));
+}
+
+test("acceptance 11: a backup returns all calls, days and notes after a reinstall", async ({
+  app,
+  productionServer,
+}) => {
+  await makeFirstBackup(app, productionServer);
+  const expectedShards = await readRecordShards(app);
+
+  await reinstallApp(app, productionServer);
+  expect(await readRecordShards(app)).toEqual({});
+  await app.page.evaluate(() => (window.doorleaf.notifications.permission.status = "granted"));
+  await app.tapElements("restore-button");
+  await signIn(app, productionServer);
+  await app.tapElements("restore-confirm");
+  await expect(app.getText("Backup restored")).toBeVisible();
+
+  expect(await readRecordShards(app)).toEqual(expectedShards);
+  await expect.poll(() => listReminderTexts(app)).toContain("Study with Nadia, lesson 12");
+  await app.tapElements("tab-calendar");
+  await expect(app.getText("Study with Nadia, lesson 12")).toBeVisible();
+  await app.tapElements("tab-calls");
+  await expect(app.getElement("call-row").filter({ hasText: "Nadia Haddad" })).toBeVisible();
+});
+
+test("acceptance 12: an offline backup shows its message and changes no data", async ({
+  app,
+  context,
+  productionServer,
+}) => {
+  await makeFirstBackup(app, productionServer);
+  const getWriteCount = () => app.page.evaluate(() => window.doorleaf.storage.writeCount);
+  const initialWriteCount = await getWriteCount();
+
+  await app.page.unrouteAll();
+  await context.setOffline(true);
+  await app.tapElements("backup-now-button");
+
+  await expect(app.getText(OFFLINE_MESSAGE)).toBeVisible();
+  expect(await getWriteCount()).toBe(initialWriteCount);
+});
+
+test("ten years of records return from a password-protected backup", async ({ app, productionServer }) => {
+  await makeFirstBackup(app, productionServer, { seed: "large", hasPassword: true });
+  const expectedShards = await readRecordShards(app);
+
+  await reinstallApp(app, productionServer);
+  await app.tapElements("restore-button");
+  await signIn(app, productionServer);
+  await enterPassword(app);
+  await app.tapElements("restore-confirm");
+
+  await expect(app.getText("Backup restored")).toBeVisible();
+  expect(await readRecordShards(app)).toEqual(expectedShards);
+});
+
+test("a captive portal's page is not taken for a backup", async ({ app, productionServer }) => {
+  await makeFirstBackup(app, productionServer);
+  await app.openApp({ api: productionServer.url, now: "2027-01-23T09:41:00-08:00" });
+  await app.page.route("**/backups", (route) =>
+    route.request().method() === "POST"
+      ? route.fulfill({ contentType: "text/html", body: "<h1>Wi-Fi</h1>" })
+      : route.fallback(),
+  );
+
+  await app.tapElements("tab-settings", "backup-now-button");
+
+  await expect(app.getText(OFFLINE_MESSAGE)).toBeVisible();
+  await expect(app.getElement("backup-card")).toContainText("Backed up 2 days ago");
+});
+
+test("an upload whose reply was lost is stored once when retried", async ({ app, productionServer }) => {
+  await app.openApp({ seed: "sample", api: productionServer.url });
+  await app.tapElements("tab-settings", "backup-link", "backup-now-button", "backup-intro-continue");
+  await signIn(app, productionServer);
+  await expect(app.getElement("backup-password-decline")).toBeVisible();
+  await app.page.route("**/backups", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await app.tapElements("backup-password-decline", "backup-retry");
+  await waitForBackup(app);
+
+  await app.tapElements("earlier-backups-row");
+  await expect(app.getElement("backup-list-row")).toHaveCount(1);
+});
+
+test("a 401 asks for a code, and then the backup continues", async ({ app, productionServer }) => {
+  await makeFirstBackup(app, productionServer);
+  await app.page.evaluate(() => window.doorleaf.secureStorage.setItem("doorleaf.session-token", "expired"));
+
+  await app.tapElements("backup-now-button");
+  await enterCode(app, productionServer);
+  await waitForBackup(app);
+
+  await app.tapElements("backup-link", "earlier-backups-row");
+  await expect(app.getElement("backup-list-row")).toHaveCount(2);
+});
+
+test("a saved file restores a new install without a request", async ({ app, devServer }) => {
+  await app.openApp({ seed: "sample", api: devServer.url });
+  await app.tapElements("tab-settings", "backup-link", "backup-file-save-row");
+  await choosePassword(app);
+  const sharedContent = await app.page.waitForFunction(() => {
+    const { files, sharing } = window.doorleaf;
+    return sharing.sharedFiles[0] && new TextDecoder().decode(files.contentsByUri.get(sharing.sharedFiles[0].uri));
+  });
+  const content = await sharedContent.jsonValue();
+  const expectedShards = await readRecordShards(app);
+
+  await reinstallApp(app, devServer);
+  await app.tapElements("backup-link");
+  await restoreFromFile(app, content);
+  await enterPassword(app);
+  await app.tapElements("restore-confirm");
+
+  await expect(app.getText("Backup restored")).toBeVisible();
+  expect(await readRecordShards(app)).toEqual(expectedShards);
+  expect(await app.page.evaluate(() => window.doorleaf.network.requests)).toEqual([]);
+});

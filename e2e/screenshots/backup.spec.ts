@@ -1,0 +1,123 @@
+import { readFileSync } from "node:fs";
+
+import { test } from "../support/api-server";
+import { expect } from "../support/app-page";
+import {
+  choosePassword,
+  enterCode,
+  enterPassword,
+  makeFirstBackup,
+  reinstallApp,
+  requestCode,
+  restoreFromFile,
+  signIn,
+  waitForBackup,
+} from "../support/backup-steps";
+import { captureScreen } from "../support/screenshot";
+
+const readFixture = (name) => JSON.parse(readFileSync(`__tests__/fixtures/v1/${name}.json`, "utf8"));
+
+async function captureState(app, testId, screenName) {
+  await expect(app.getElement(testId).first()).toBeVisible();
+  await captureScreen(app, screenName);
+}
+
+async function captureFieldError(app, screenName) {
+  await expect(app.page.getByRole("alert").first()).toBeVisible();
+  await captureScreen(app, screenName);
+}
+
+test("first backup", async ({ app, devServer }) => {
+  await app.openApp({ seed: "sample", api: devServer.url, now: "2027-01-19T20:12:00-08:00" });
+  await app.page.evaluate(() => (window.doorleaf.backupApi.serverName = "backup.doorleaf.example"));
+  await app.tapElements("tab-settings", "backup-link");
+  await captureScreen(app, "backup-signed-out");
+  await app.tapElements("backup-now-button");
+  await captureState(app, "backup-intro-continue", "backup-intro");
+  await app.tapElements("backup-intro-continue", "backup-email-submit");
+  await captureFieldError(app, "backup-email-invalid");
+  await requestCode(app);
+  await captureScreen(app, "backup-code");
+  await app.fillField("backup-code-input", "1234 5678");
+  await captureFieldError(app, "backup-code-wrong");
+  await enterCode(app, devServer);
+  await captureState(app, "backup-password-input", "backup-password-offer");
+  await choosePassword(app);
+  await waitForBackup(app);
+
+  await app.openApp({ api: devServer.url });
+  await app.tapElements("tab-settings");
+  await captureScreen(app, "settings-backed-up");
+  await app.tapElements("backup-link", "backup-now-button");
+  await waitForBackup(app);
+  await captureScreen(app, "backup-signed-in");
+  await app.tapElements("earlier-backups-row");
+  await captureState(app, "backup-list-row", "backup-list");
+  await app.tapElements("sheet-close", "backup-delete-row");
+  await captureScreen(app, "backup-delete");
+});
+
+test("restore on a new install", async ({ app, devServer }) => {
+  await makeFirstBackup(app, devServer, { hasPassword: true });
+  await reinstallApp(app, devServer);
+  await app.tapElements("backup-now-button", "backup-intro-continue");
+  await signIn(app, devServer);
+  await captureState(app, "backup-conflict-restore", "backup-conflict");
+  await app.tapElements("backup-conflict-restore");
+  await enterPassword(app, "another password");
+  await captureFieldError(app, "restore-password-wrong");
+  await enterPassword(app);
+  await captureState(app, "restore-confirm", "restore-confirmation");
+  await app.tapElements("restore-confirm");
+  await captureState(app, "undo-button", "restore-undo");
+});
+
+test("backup server states", async ({ app, devServer }) => {
+  await app.openApp({ api: devServer.url });
+  await app.tapElements("tab-settings", "restore-button");
+  await signIn(app, devServer);
+  await captureState(app, "backup-failure-noBackup", "restore-no-backup");
+
+  await devServer.setMode("delay");
+  await app.tapElements("sheet-close", "restore-button");
+  await captureState(app, "backup-cancel", "backup-progress");
+  await devServer.setMode("fail");
+  await app.tapElements("backup-cancel", "backup-now-button");
+  await captureState(app, "backup-failure-offline", "backup-offline");
+  await devServer.setMode("refuse");
+  await app.tapElements("backup-retry");
+  await captureState(app, "backup-code-input", "backup-session-expired");
+
+  // The fourth resend is the address's sixth code in an hour.
+  for (let resendIndex = 0; resendIndex < 4; resendIndex++) {
+    await app.page.clock.fastForward("00:30");
+    await app.tapElements("backup-code-resend");
+  }
+  await captureState(app, "backup-request-failure", "backup-code-limit");
+});
+
+test("backup file states", async ({ app, devServer }) => {
+  const { meta } = readFixture("backup-file");
+  const snapshot = readFixture("snapshot");
+  await app.openApp({ seed: "sample", api: devServer.url });
+  await app.page.evaluate(() =>
+    window.doorleaf.storage.setItem("doorleaf/generation/1/device", '{"hasQuarantinedData":true}'),
+  );
+  await app.restartApp();
+  await app.tapElements("tab-settings", "backup-link", "backup-file-save-row");
+  await captureState(app, "confirm-accept", "backup-incomplete");
+  await app.tapElements("confirm-accept");
+  await app.fillField("backup-password-input", "olive");
+  await app.tapElements("backup-password-submit");
+  await captureFieldError(app, "backup-file-password-invalid");
+
+  await app.tapElements("sheet-close");
+  await restoreFromFile(app, JSON.stringify({ meta, body: snapshot }));
+  await captureState(app, "restore-confirm", "restore-replace");
+  await app.tapElements("sheet-close");
+  await restoreFromFile(app, JSON.stringify({ meta, body: { ...snapshot, calls: [] } }));
+  await captureState(app, "backup-failure-corrupt", "restore-damaged");
+  await app.tapElements("sheet-close");
+  await restoreFromFile(app, JSON.stringify({ meta, body: { schemaVersion: 2 } }));
+  await captureState(app, "backup-failure-newerVersion", "restore-newer-version");
+});

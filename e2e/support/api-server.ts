@@ -1,0 +1,40 @@
+import { createDevServer } from "@/dev/server/create-dev-server";
+import type { ServerMode } from "@/dev/server/dev-api";
+import { startProductionServer, type ProductionServer } from "@/server/__tests__/support/production-server";
+
+import { test as appTest } from "./app-page";
+
+/** Pass `url` to `openApp` as the `api` parameter. */
+export interface ApiServer {
+  url: string;
+  getSignInCode: (email: string) => string;
+}
+
+interface DevServer extends ApiServer {
+  setMode: (mode: ServerMode) => Promise<unknown>;
+}
+
+/** A test whose server fixtures each start a server of their own on a free loopback port. */
+export const test = appTest.extend<{ productionServer: ProductionServer & ApiServer; devServer: DevServer }>({
+  /** The production entry point on PostgreSQL and SMTP. It has no CORS, so the page's requests are forwarded. */
+  productionServer: async ({ page }, runTest) => {
+    const server = await startProductionServer();
+    await page.route(`${server.url}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+    await runTest({ ...server, getSignInCode: server.smtp.getSignInCode });
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await server.stop();
+  },
+
+  /** The same routes in memory, which start faster. */
+  devServer: async ({}, runTest) => {
+    const codesByEmail = new Map<string, string>();
+    const server = await createDevServer({ onMail: ({ to, text }) => codesByEmail.set(to, /\d{8}/.exec(text)[0]) });
+    await runTest({
+      url: await server.listen({ host: "127.0.0.1", port: 0 }),
+      getSignInCode: (email) => codesByEmail.get(email),
+      setMode: (mode) => server.inject({ method: "PUT", url: "/dev/mode", body: { mode } }),
+    });
+    server.server.closeAllConnections();
+    await server.close();
+  },
+});
