@@ -5,6 +5,7 @@ import { DeviceControls } from "./controls/device-controls";
 import { LocationControls } from "./controls/location-controls";
 import { MapControls } from "./controls/map-controls";
 import { ReminderControls } from "./controls/reminder-controls";
+import { ServerControls } from "./controls/server-controls";
 import { SharingControls } from "./controls/sharing-controls";
 import { StorageControls } from "./controls/storage-controls";
 
@@ -36,6 +37,7 @@ export function Workbench(): ReactElement {
             <ReminderControls adapters={adapters} />
             <LocationControls adapters={adapters} />
             <MapControls adapters={adapters} />
+            <ServerControls adapters={adapters} />
             <SharingControls adapters={adapters} />
             <StorageControls adapters={adapters} />
           </div>
