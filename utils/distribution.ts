@@ -1,8 +1,6 @@
-const DISTRIBUTION_STEP_MINUTES = 15;
+import { sumValues } from "./sum-values";
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
+const DISTRIBUTION_STEP_MINUTES = 15;
 
 /**
  * Splits `amount` into one share for each of `capacities`, round-robin in units of `stepSize`.

@@ -6,9 +6,10 @@ import type { Records } from "@/schemas/records";
 
 import { getDayFigures, type DatedDelta } from "./day-entries";
 import { diffFigures, type FigureName } from "./day-figures";
-import { distributeCount, distributeMinutes, sumValues } from "./distribution";
+import { distributeCount, distributeMinutes } from "./distribution";
 import { countPlacementsOfKind, setPlacementKindCount } from "./placements";
 import { getPublicationCatalog } from "./publication-catalog";
+import { sumValues } from "./sum-values";
 
 export type TotalName = keyof Totals;
 

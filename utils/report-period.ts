@@ -1,24 +1,32 @@
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { ReportPeriod } from "@/types/report-period";
 
-import { getFirstDateOfMonth, getMonthKey, shiftDate, shiftMonth } from "./local-date";
+import { getFirstDateOfMonth, getMonthKey, getYearKey, shiftDate, shiftMonth } from "./local-date";
 
 const MONTHS_PER_YEAR = 12;
-/** September. */
-const SERVICE_YEAR_FIRST_MONTH_NUMBER = 9;
+/** The `MM` parts of a service year's months, in its first and its second calendar year. */
+const FIRST_YEAR_MONTHS = ["09", "10", "11", "12"];
+const SECOND_YEAR_MONTHS = ["01", "02", "03", "04", "05", "06", "07", "08"];
+
+/** Returns the calendar year in which the service year that contains `month` starts. */
+function getStartYear(month: MonthKey): number {
+  const year = Number(getYearKey(month));
+  return FIRST_YEAR_MONTHS.includes(month.slice(-2)) ? year : year - 1;
+}
 
 /** Returns the September and the August of the service year that contains `month`. */
 export function getServiceYearBounds(month: MonthKey): { firstMonth: MonthKey; lastMonth: MonthKey } {
-  const monthNumber = Number(month.slice(-2));
-  const monthIndex = (monthNumber - SERVICE_YEAR_FIRST_MONTH_NUMBER + MONTHS_PER_YEAR) % MONTHS_PER_YEAR;
-  const firstMonth = shiftMonth(month, -monthIndex);
-  return { firstMonth, lastMonth: shiftMonth(firstMonth, MONTHS_PER_YEAR - 1) };
+  const startYear = getStartYear(month);
+  return { firstMonth: `${startYear}-09`, lastMonth: `${startYear + 1}-08` };
 }
 
 /** Returns the months of the service year that contains `month`, September first. */
 export function listServiceYearMonths(month: MonthKey): MonthKey[] {
-  const { firstMonth } = getServiceYearBounds(month);
-  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => shiftMonth(firstMonth, index));
+  const startYear = getStartYear(month);
+  return [
+    ...FIRST_YEAR_MONTHS.map((monthPart) => `${startYear}-${monthPart}`),
+    ...SECOND_YEAR_MONTHS.map((monthPart) => `${startYear + 1}-${monthPart}`),
+  ];
 }
 
 /** Returns the whole months that `period` covers, which for a day is none. */

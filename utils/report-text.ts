@@ -2,12 +2,12 @@ import type { ReportPeriod } from "@/types/report-period";
 
 import type { FigureName } from "./day-figures";
 import { describeDuration } from "./day-text";
-import { sumValues } from "./distribution";
 import { formatDuration } from "./duration";
 import { capitalizeFirstLetter } from "./formatter";
 import { getMonthKey } from "./local-date";
 import { isDurationFigure, type DayEdit, type TotalName } from "./report-edit";
 import { getServiceYearBounds } from "./report-period";
+import { sumValues } from "./sum-values";
 import type { Translator } from "./translator";
 
 export function formatFigure(name: TotalName | FigureName, value: number): string {

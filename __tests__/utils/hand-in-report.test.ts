@@ -3,7 +3,6 @@ import * as fc from "fast-check";
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
-import { sumValues } from "@/utils/distribution";
 import {
   applyReportChanges,
   buildHandInReport,
@@ -13,6 +12,7 @@ import {
 import { listHandInNotes } from "@/utils/hand-in-text";
 import { listDates } from "@/utils/local-date";
 import { listServiceYearMonths } from "@/utils/report-period";
+import { sumValues } from "@/utils/sum-values";
 
 const buildJanuaryReport = (fixture) => buildHandInReport(createRecordsFixture(fixture), "2027-01");
 

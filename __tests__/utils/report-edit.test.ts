@@ -2,10 +2,11 @@ import * as fc from "fast-check";
 
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
-import { distributeMinutes, sumValues } from "@/utils/distribution";
+import { distributeMinutes } from "@/utils/distribution";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 import { listMonthDates } from "@/utils/local-date";
 import { canApplyTotalEdit, distributeEdit } from "@/utils/report-edit";
+import { sumValues } from "@/utils/sum-values";
 
 const JANUARY_DATES = listMonthDates("2027-01");
 

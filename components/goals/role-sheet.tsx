@@ -8,7 +8,6 @@ import { Chip } from "@/components/ui/chip";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { Column, Row } from "@/components/ui/layout";
 import { OptionList } from "@/components/ui/option-sheet";
-import { FormTextField } from "@/components/ui/text-field";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
@@ -20,7 +19,9 @@ import { describeRoleGoal } from "@/utils/goal-text";
 import { getMonthKey } from "@/utils/local-date";
 import { createRoleFormSchema } from "@/utils/report-forms";
 import { getMonthPeriod } from "@/utils/report-period";
-import { DEFAULT_GOAL_HOURS, getMonthRole, REDUCED_AUXILIARY_GOAL_HOURS, ROLE_SCOPES } from "@/utils/roles";
+import { DEFAULT_GOAL_HOURS, getMonthRole, ROLE_SCOPES } from "@/utils/roles";
+
+import { GoalHoursField } from "./goal-hours-field";
 
 export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactElement {
   const translator = useTranslator();
@@ -42,7 +43,8 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
   const { value: month, onChange: setMonth } = useController({ control, name: "month" }).field;
   const { value: scope, onChange: setScope } = useController({ control, name: "scope" }).field;
   const { value: role, onChange: setRole } = useController({ control, name: "role" }).field;
-  const { value: goalHours, onChange: setGoalHours } = useController({ control, name: "goalHours" }).field;
+  const goalHoursController = useController({ control, name: "goalHours" });
+  const { value: goalHours, onChange: setGoalHours } = goalHoursController.field;
 
   function selectRole(selectedRole: Role): void {
     if (selectedRole === role) return;
@@ -63,8 +65,22 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
     }),
   );
 
+  const goalField = (role === "auxiliaryPioneer" || role === "personalGoal") && (
+    <GoalHoursField
+      role={role}
+      text={goalHours}
+      onChangeText={setGoalHours}
+      error={goalHoursController.fieldState.error?.message}
+    />
+  );
+
   return (
-    <FormSheet title={t("goals.roleSheetTitle")} hasUnsavedChanges={formState.isDirty} onSave={submitForm}>
+    <FormSheet
+      footerField={goalField}
+      title={t("goals.roleSheetTitle")}
+      hasUnsavedChanges={formState.isDirty}
+      onSave={submitForm}
+    >
       <Column>
         <PeriodStepper
           period={getMonthPeriod(month)}
@@ -98,32 +114,6 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
         selectedValue={role}
         onSelect={selectRole}
       />
-      {role === "auxiliaryPioneer" && (
-        <Row role="radiogroup" aria-label={t("goals.goalHours")} gap="xs" isWrapping>
-          {[DEFAULT_GOAL_HOURS.auxiliaryPioneer, REDUCED_AUXILIARY_GOAL_HOURS].map((hours) => (
-            <Chip
-              key={hours}
-              role="radio"
-              label={t("figures.hourCount", { count: hours })}
-              isSelected={String(hours) === goalHours}
-              isFlexible
-              onPress={() => setGoalHours(String(hours))}
-              testID={`goal-hours-${hours}`}
-            />
-          ))}
-        </Row>
-      )}
-      {role === "personalGoal" && (
-        <FormTextField
-          control={control}
-          name="goalHours"
-          label={t("goals.goalHours")}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          testID="goal-hours-input"
-        />
-      )}
     </FormSheet>
   );
 }

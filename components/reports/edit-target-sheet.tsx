@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { useCloseSheet } from "@/hooks/use-overlays";
-import { useRecords } from "@/hooks/use-records";
+import { useServiceContext } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
@@ -30,7 +30,8 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
   const translator = useTranslator();
   const { t } = translator;
   const today = useToday();
-  const records = useRecords((allRecords) => allRecords);
+  // A snapshot, so that the saved edit does not change the sheet during its exit animation.
+  const [records] = useState(useServiceContext().recordStore.getState);
   const closeSheet = useCloseSheet();
   const saveDayEdits = useSaveDayEdits(() => {
     closeSheet();

@@ -11,12 +11,12 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
-import { sumValues } from "@/utils/distribution";
 import { capitalizeFirstLetter } from "@/utils/formatter";
 import { listMonthDates } from "@/utils/local-date";
 import { getMonthRecords } from "@/utils/month-records";
 import { canApplyFigureEdit, canApplyTotalEdit, getFigureValue, type TotalEdit } from "@/utils/report-edit";
 import { describeFigureValue, formatFigure } from "@/utils/report-text";
+import { sumValues } from "@/utils/sum-values";
 import { calculateMonthTotals } from "@/utils/totals";
 
 import { TargetCell } from "./target-cell";

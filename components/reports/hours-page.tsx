@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { GoalBar } from "@/components/goals/goal-bar";
 import { GoalNotes } from "@/components/goals/goal-notes";
@@ -16,24 +16,27 @@ import { useTranslator } from "@/hooks/use-translator";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { ReportPeriod } from "@/types/report-period";
 import { describeDuration } from "@/utils/day-text";
-import { sumValues } from "@/utils/distribution";
 import { formatDuration } from "@/utils/duration";
 import { calculateGoalProgress } from "@/utils/goal-progress";
 import { describeRemainingTime } from "@/utils/goal-text";
 import { listChartBars } from "@/utils/report-chart";
 import { listPeriodMonths } from "@/utils/report-period";
+import { sumValues } from "@/utils/sum-values";
 import { listDayEntries } from "@/utils/totals";
 
 import { EditableValue } from "./editable-value";
 import { HoursChart } from "./hours-chart";
 import { TOTAL_TEST_IDS } from "./total-editor";
 
+const MIN_MESSAGE_WIDTH = 140;
+
 function NoHoursMessage({ unit, onEdit }: { unit: "month" | "year"; onEdit: () => void }): ReactElement {
   const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="md" isWrapping testID="report-empty" style={styles.empty}>
       <Illustration name="page" />
-      <Column gap="sm" style={styles.emptyText}>
+      <Column gap="sm" style={[styles.emptyText, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <AppText color="textSecondary" align="center">
           {t(`reports.empty.${unit}`)}
         </AppText>
@@ -86,7 +89,7 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
           onPress={onEdit}
           style={styles.figure}
         >
-          <EditableValue variant="figure" testID={TOTAL_TEST_IDS.minutes}>
+          <EditableValue variant="figure" numberOfLines={1} adjustsFontSizeToFit testID={TOTAL_TEST_IDS.minutes}>
             {formatDuration(minutes)}
           </EditableValue>
           <AppText color="textSecondary" style={styles.unit}>
@@ -122,5 +125,5 @@ const styles = StyleSheet.create({
   },
   unit: { paddingVertical: 5 },
   empty: { justifyContent: "center" },
-  emptyText: { flexGrow: 1, flexBasis: 140 },
+  emptyText: { flexGrow: 1 },
 });

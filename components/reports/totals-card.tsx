@@ -98,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACING.sm,
     maxWidth: "100%",
     minHeight: 47,
+    paddingVertical: SPACING.sm,
   },
   // The second column takes the free space, which aligns the rows. Either fills its line once the row wraps.
   firstColumn: { flexGrow: 1, minWidth: "39%" },

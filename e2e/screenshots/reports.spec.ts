@@ -27,6 +27,9 @@ test("editing a total", async ({ app }) => {
   await captureScreen(app, "reports-edit-kind");
   await app.tapElements("edit-kind-tract");
   await captureScreen(app, "reports-edit-day");
+  await app.tapElements("sheet-close");
+  await submitFigure(app, "report-hours", "0");
+  await captureScreen(app, "reports-edit-refused");
 });
 
 test("handing in a report", async ({ app }) => {
@@ -73,8 +76,15 @@ test("name and goal", async ({ app }) => {
   await app.fillField("setting-input", "secretary@example.org");
   await app.tapElements("sheet-save", "change-role", "option-auxiliaryPioneer");
   await captureScreen(app, "role-editor");
+  await app.tapElements("option-personalGoal");
+  await captureScreen(app, "role-editor-personal-goal");
   await app.tapElements("option-regularPioneer", "sheet-save");
   await captureScreen(app, "name-and-goal", { height: 1500 });
   await app.tapElements("back-button", "tab-reports");
   await captureScreen(app, "reports-month-pioneer-empty");
+  await app.tapElements("report-unit-year");
+  await captureScreen(app, "reports-year-pioneer-empty");
+  await submitFigure(app, "report-hours", "8");
+  await app.tapElements("edit-month-2026-10", "edit-day-2026-10-03");
+  await captureScreen(app, "reports-year-partial-goal");
 });
