@@ -19,6 +19,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// The bottom sheet needs native layout and scroll handles. The mock that it publishes lacks one hook.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  useBottomSheetScrollableCreator: () => undefined,
+}));
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => jest.useFakeTimers());
