@@ -3,6 +3,9 @@ import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
 
 import { en } from "@/locales/en";
+import { es } from "@/locales/es";
+import { fr } from "@/locales/fr";
+import { it } from "@/locales/it";
 import type { Language } from "@/schemas/settings";
 
 declare module "i18next" {
@@ -11,7 +14,7 @@ declare module "i18next" {
   }
 }
 
-const TRANSLATIONS: Record<Language, typeof en> = { en };
+const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr, it };
 
 /** Returns an initialized i18next instance for `language`. */
 export function createI18n(language: Language): i18n {

@@ -1,7 +1,7 @@
 import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
-import { findPublicationByTitle, getPublicationCatalog } from "@/utils/publication-catalog";
+import { getPublicationCatalog, getTitleKey } from "@/utils/publication-catalog";
 import { listUsedPublicationIds } from "@/utils/publication-usage";
 import { upsertById } from "@/utils/upsert-by-id";
 
@@ -17,14 +17,25 @@ function removePublication(records: Records, { id }: Publication): Records {
   return { ...records, publications: records.publications.filter((publication) => publication.id !== id) };
 }
 
-/** Adds a custom publication, or renames the one with its id. Titles are unique within a kind. */
+/**
+ * Adds a custom publication, or renames the one with its id. Its title must differ from the stored title and
+ * from the `getDisplayedTitle` result of every other publication of its kind.
+ */
 export function saveCustomPublication(
   { recordStore }: ServiceContext,
   publication: Publication,
+  getDisplayedTitle: (publication: Publication) => string = ({ title }) => title,
 ): Promise<Success | DuplicateTitleFailure | WriteFailure> {
   return recordStore.commitChange((records): Success<{ records: Records }> | DuplicateTitleFailure => {
-    const duplicate = findPublicationByTitle(getPublicationCatalog(records.publications), publication);
-    if (duplicate && duplicate.id !== publication.id) return { ok: false, reason: "duplicateTitle", duplicate };
+    const titleKey = getTitleKey(publication);
+    const duplicate = [...getPublicationCatalog(records.publications).values()]
+      .filter(({ id }) => id !== publication.id)
+      .find((candidate) =>
+        [candidate.title, getDisplayedTitle(candidate)].some(
+          (title) => getTitleKey({ ...candidate, title }) === titleKey,
+        ),
+      );
+    if (duplicate) return { ok: false, reason: "duplicateTitle", duplicate };
     return { ok: true, records: putPublication(records, publication) };
   });
 }

@@ -11,8 +11,11 @@ export function isOtherPublication({ id, kind }: Publication): boolean {
   return id === OTHER_PUBLICATION_IDS[kind];
 }
 
+/** Returns the displayed title: a built-in publication's in the app's language, a custom one's as stored. */
 export function getPublicationTitle({ t }: Translator, publication: Publication): string {
-  return isOtherPublication(publication) ? t(`publications.other.${publication.kind}`) : publication.title;
+  const { id, kind, title, builtIn } = publication;
+  if (isOtherPublication(publication)) return t(`publications.other.${kind}`);
+  return builtIn ? t(`publications.builtIn.${kind}.${id}`, { defaultValue: title }) : title;
 }
 
 export function getKindHeading({ t }: Translator, kind: PublicationKind): string {

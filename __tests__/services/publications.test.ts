@@ -1,7 +1,9 @@
 import { createCallFixture, createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createTestContext, TODAY } from "@/__tests__/support/test-context";
+import { createI18n } from "@/config/i18n";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
+import { getPublicationTitle } from "@/utils/publication-text";
 
 const publication = createPublicationFixture();
 
@@ -13,6 +15,17 @@ test.each(["sample  study guide", "ENJOY LIFE FOREVER!"])("refuses the duplicate
   const result = await saveCustomPublication(await createLibraryContext(), { ...publication, id: "custom-2", title });
   expect(result).toMatchObject({ reason: "duplicateTitle" });
 });
+
+test.each(["la atalaya", "The Watchtower", "Otra revista"])(
+  "refuses the duplicate title %j in Spanish",
+  async (title) => {
+    const { t } = createI18n("es");
+    const getDisplayedTitle = (candidate) => getPublicationTitle({ t }, candidate);
+    const magazine = { ...publication, kind: "magazine", title };
+    const result = await saveCustomPublication(await createTestContext(), magazine, getDisplayedTitle);
+    expect(result).toMatchObject({ reason: "duplicateTitle" });
+  },
+);
 
 test("accepts the same title under another kind", async () => {
   expect(

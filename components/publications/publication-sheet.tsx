@@ -17,6 +17,7 @@ import { MAX_PUBLICATION_TITLE_LENGTH } from "@/schemas/limits";
 import { PUBLICATION_KINDS, publicationSchema, type Publication, type PublicationKind } from "@/schemas/publication";
 import { saveCustomPublication } from "@/services/publications";
 import { createTextFieldSchema } from "@/utils/form-fields";
+import { getPublicationTitle } from "@/utils/publication-text";
 
 import { PUBLICATION_ICONS } from "./publication-icons";
 
@@ -36,7 +37,8 @@ export function PublicationSheet({
   initialTitle = "",
   onSaved,
 }: PublicationSheetProps): ReactElement {
-  const { t } = useTranslator();
+  const translator = useTranslator();
+  const { t } = translator;
   const context = useServiceContext();
   const closeSheet = useCloseSheet();
 
@@ -56,7 +58,9 @@ export function PublicationSheet({
         ...publication,
         ...values,
       };
-      const result = await saveCustomPublication(context, savedPublication);
+      const result = await saveCustomPublication(context, savedPublication, (candidate) =>
+        getPublicationTitle(translator, candidate),
+      );
       if (result.ok) {
         closeSheet();
         onSaved?.(savedPublication);

@@ -4,7 +4,10 @@ import { OptionRow } from "@/components/ui/option-row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
-import { APPEARANCES, WEEK_STARTS } from "@/schemas/settings";
+import { APPEARANCES, LANGUAGES, WEEK_STARTS, type Language } from "@/schemas/settings";
+
+/** Not translated, so that users find their language whichever one is active. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: "English", es: "Español", fr: "Français", it: "Italiano" };
 
 export function WeekStartRow(): ReactElement {
   const { t } = useTranslator();
@@ -48,6 +51,25 @@ export function AppearanceRow(): ReactElement {
       selectedValue={appearance}
       onSelect={setAppearance}
       testID="appearance-row"
+    />
+  );
+}
+
+export function LanguageRow(): ReactElement {
+  const { t } = useTranslator();
+  const [language, setLanguage] = useSetting("language");
+  const options = [
+    { value: "system" as const, title: t("settings.language.system") },
+    ...LANGUAGES.map((value) => ({ value, title: LANGUAGE_NAMES[value] })),
+  ];
+  return (
+    <OptionRow
+      icon="translate"
+      title={t("settings.language.label")}
+      options={options}
+      selectedValue={language}
+      onSelect={setLanguage}
+      testID="language-row"
     />
   );
 }

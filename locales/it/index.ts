@@ -1,0 +1,53 @@
+import about from "./about.json";
+import address from "./address.json";
+import backup from "./backup.json";
+import calendar from "./calendar.json";
+import callEditor from "./call-editor.json";
+import calls from "./calls.json";
+import common from "./common.json";
+import dayEditor from "./day-editor.json";
+import figures from "./figures.json";
+import goals from "./goals.json";
+import location from "./location.json";
+import mapRegions from "./map-regions.json";
+import map from "./map.json";
+import notes from "./notes.json";
+import privacy from "./privacy.json";
+import publications from "./publications.json";
+import reminders from "./reminders.json";
+import reports from "./reports.json";
+import route from "./route.json";
+import settings from "./settings.json";
+import sharing from "./sharing.json";
+import startup from "./startup.json";
+import timer from "./timer.json";
+import validation from "./validation.json";
+import visits from "./visits.json";
+
+export const it = {
+  about,
+  address,
+  backup,
+  calendar,
+  callEditor,
+  calls,
+  common,
+  dayEditor,
+  figures,
+  goals,
+  location,
+  map,
+  mapRegions,
+  notes,
+  privacy,
+  publications,
+  reminders,
+  reports,
+  route,
+  settings,
+  sharing,
+  startup,
+  timer,
+  validation,
+  visits,
+};
