@@ -5,10 +5,12 @@ import type { ExpoConfig } from "expo/config";
 
 import { parseBuildSettings, type EmbeddedSettings } from "./config/build-settings";
 import { FONT_FAMILY, THEMES } from "./constants/theme";
+import englishNativeText from "./locales/en/native.json";
 import { version } from "./package.json";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
 import { withCallFileTypes } from "./plugins/with-call-file-types";
 import { withoutPushEntitlement } from "./plugins/without-push-entitlement";
+import { LANGUAGES } from "./schemas/settings";
 
 const APPLICATION_ID = "app.doorleaf";
 const { light, dark } = THEMES;
@@ -29,6 +31,7 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   primaryColor: light.colors.accent,
   extra: { apiUrl: API_URL, hasMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) } satisfies EmbeddedSettings,
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}/native.json`])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
   },
@@ -66,12 +69,12 @@ const config: ExpoConfig = {
         dark: { image: "./assets/images/splash-dark.png", backgroundColor: dark.colors.background },
       },
     ],
+    ["expo-localization", { supportedLocales: LANGUAGES }],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: light.colors.accent }],
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Doorleaf uses your location to pin a call where you are and to show how far away your calls are.",
+        locationWhenInUsePermission: englishNativeText.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

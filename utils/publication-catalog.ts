@@ -18,12 +18,3 @@ export const getPublicationCatalog = memoizeByReference(
 export function getTitleKey({ kind, title }: Pick<Publication, "kind" | "title">): string {
   return `${kind}:${normalizeSearchText(title).trim().replace(/\s+/g, " ")}`;
 }
-
-/** Returns the publication with the same kind and title, ignoring case, accents and spacing. */
-export function findPublicationByTitle(
-  catalog: PublicationCatalog,
-  { kind, title }: Pick<Publication, "kind" | "title">,
-): Publication | undefined {
-  const titleKey = getTitleKey({ kind, title });
-  return [...catalog.values()].find((publication) => getTitleKey(publication) === titleKey);
-}

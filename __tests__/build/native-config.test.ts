@@ -86,3 +86,7 @@ test("opens copies of call files from other iOS apps", () => {
     LSSupportsOpeningDocumentsInPlace: false,
   });
 });
+
+test("declares the app's languages to iOS", () => {
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(["en", "es", "fr", "it"]);
+});
