@@ -41,8 +41,8 @@ export function FailureSheet({ failure, failedFlow, onStartFlow }: FailureSheetP
   const isAccountEmpty = failure.reason === "noBackup";
 
   function startFlow(flow: BackupFlow): void {
-    closeSheet();
     onStartFlow(flow);
+    closeSheet();
   }
 
   return (

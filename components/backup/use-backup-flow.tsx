@@ -4,7 +4,7 @@ import { useOpenSheet, useOverlayStores, useShowSnackbar } from "@/hooks/use-ove
 import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
-import type { BackupContext, BackupFlow, BackupResult } from "@/services/backup/backup-context";
+import type { BackupContext, BackupFailure, BackupFlow, BackupResult } from "@/services/backup/backup-context";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { CancellationError } from "@/utils/task-progress";
 
@@ -38,24 +38,36 @@ export function useBackupFlow(): BackupFlowRunner {
   const showSnackbar = useShowSnackbar();
   const [runningFlow, setRunningFlow] = useState<BackupFlow>();
 
-  const startFlow = useSingleFlight(async (flow: BackupFlow) => {
+  /** Resolves to the flow that the user chooses next, such as a retry. */
+  function showFailure(failure: BackupFailure, failedFlow: BackupFlow): Promise<BackupFlow | undefined> {
+    context.adapters.haptics.playFeedback("warning");
+    return new Promise((resolve) => {
+      openSheet(<FailureSheet failure={failure} failedFlow={failedFlow} onStartFlow={resolve} />, () =>
+        resolve(undefined),
+      );
+    });
+  }
+
+  /** Runs `flow` and shows its result. Resolves to the flow to run next, if any. */
+  async function presentFlow(flow: BackupFlow): Promise<BackupFlow | undefined> {
     const controller = new AbortController();
     const prompts = createBackupPrompts(sheetStore, controller, t);
     setRunningFlow(() => flow);
     const result = await runFlow(flow, { ...context, prompts, language: locale.language }, controller.signal);
     setRunningFlow(undefined);
-    if (result) showResult(flow, result);
-  });
 
-  function showResult(flow: BackupFlow, result: BackupResult): void {
-    if (result.ok && result.outcome) {
+    if (result?.ok === false && result.reason !== "writeFailed") return showFailure(result, flow);
+    if (result?.ok && result.outcome) {
       context.adapters.haptics.playFeedback("success");
       showSnackbar({ message: t(`backup.outcome.${result.outcome}`), undo: result.undo });
-    } else if (!result.ok && result.reason !== "writeFailed") {
-      context.adapters.haptics.playFeedback("warning");
-      openSheet(<FailureSheet failure={result} failedFlow={flow} onStartFlow={startFlow} />);
     }
+    return undefined;
   }
+
+  const startFlow = useSingleFlight(async (initialFlow: BackupFlow) => {
+    let flow: BackupFlow | undefined = initialFlow;
+    while (flow) flow = await presentFlow(flow);
+  });
 
   return { runningFlow, startFlow };
 }

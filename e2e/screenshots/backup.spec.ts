@@ -85,7 +85,7 @@ test("backup server states", async ({ app, devServer }) => {
   await app.tapElements("backup-cancel", "backup-now-button");
   await captureState(app, "backup-failure-offline", "backup-offline");
   await devServer.setMode("refuse");
-  await app.tapElements("backup-retry");
+  await app.tapElements("backup-retry", "backup-intro-continue");
   await captureState(app, "backup-code-input", "backup-session-expired");
 
   // The fourth resend is the address's sixth code in an hour.

@@ -26,6 +26,7 @@ export const test = appTest.extend<{ productionServer: ProductionServer & ApiSer
   },
 
   /** The same routes in memory, which start faster. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   devServer: async ({}, runTest) => {
     const codesByEmail = new Map<string, string>();
     const server = await createDevServer({ onMail: ({ to, text }) => codesByEmail.set(to, /\d{8}/.exec(text)[0]) });
