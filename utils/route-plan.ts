@@ -11,14 +11,17 @@ export interface RouteStop {
   distanceMeters: number | undefined;
 }
 
-/** Orders and numbers `calls`. Without `origin`, the route starts at the first of them. */
-export function planRoute(calls: readonly PinnedCall[], origin: Coordinates | undefined): RouteStop[] {
-  const start = origin ?? calls[0];
-  if (!start) return [];
-  return orderRoute(start, calls).map((call, index, orderedCalls) => {
+export function numberStops(orderedCalls: readonly PinnedCall[], origin: Coordinates | undefined): RouteStop[] {
+  return orderedCalls.map((call, index) => {
     const previous = orderedCalls[index - 1] ?? origin;
     return { call, stopNumber: index + 1, distanceMeters: previous && calculateDistanceMeters(previous, call) };
   });
+}
+
+/** Orders and numbers `calls`. Without `origin`, the route starts at the first of them. */
+export function planRoute(calls: readonly PinnedCall[], origin: Coordinates | undefined): RouteStop[] {
+  const start = origin ?? calls[0];
+  return start ? numberStops(orderRoute(start, calls), origin) : [];
 }
 
 export function calculateRouteMeters(stops: readonly RouteStop[]): number {

@@ -20,7 +20,8 @@ import { usePanelStyles } from "./map-panel";
 import { NearbyCallList } from "./nearby-call-list";
 import type { CallMap } from "./use-call-map";
 
-const COLLAPSED_HEIGHT = 72;
+/** The height at the default text size. */
+const INITIAL_HEADER_HEIGHT = 72;
 const RESTING_INDEX = 1;
 const EXPANDED_INDEX = 2;
 
@@ -46,10 +47,14 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   const ScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
 
   const expandedHeight = height - insets.top;
-  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, insets.bottom, expandedHeight], [expandedHeight, insets]);
+  const snapPoints = useMemo(
+    () => [headerHeight, Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE), expandedHeight],
+    [expandedHeight, headerHeight, insets],
+  );
   const restingTop = height - insets.bottom;
   const sheetTop = useSharedValue(restingTop);
   const controlsStyle = useAnimatedStyle(() => ({
@@ -90,30 +95,34 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
       >
         {/* The sheet has no height until it has measured itself, and an unbounded list would render every row. */}
         <View style={[styles.content, { maxHeight: expandedHeight }]}>
-          <View style={styles.handle} />
-          <Row isWrapping isJustified gap="sm" style={styles.header}>
-            <Touchable
-              label={[title, ...counts].join(", ")}
-              aria-expanded={isExpanded}
-              onPress={() => sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
-              testID="nearby-header"
-              style={styles.summary}
-            >
-              <Row>
-                <AppText variant="rowTitle">{title}</AppText>
-                <Icon name={isExpanded ? "chevron-down" : "chevron-up"} size={20} />
-              </Row>
-              <AppText variant="secondary" color="textSecondary">
-                {counts.join(" · ")}
-              </AppText>
-            </Touchable>
-            <Button
-              label={t("route.title")}
-              icon="directions"
-              onPress={() => navigation.navigate("Route")}
-              testID="route-button"
-            />
-          </Row>
+          <View
+            onLayout={({ nativeEvent }) => setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, nativeEvent.layout.height))}
+          >
+            <View style={styles.handle} />
+            <Row isWrapping isJustified gap="sm" style={styles.header}>
+              <Touchable
+                label={[title, ...counts].join(", ")}
+                aria-expanded={isExpanded}
+                onPress={() => sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
+                testID="nearby-header"
+                style={styles.summary}
+              >
+                <Row>
+                  <AppText variant="rowTitle">{title}</AppText>
+                  <Icon name={isExpanded ? "chevron-down" : "chevron-up"} size={20} />
+                </Row>
+                <AppText variant="secondary" color="textSecondary">
+                  {counts.join(" · ")}
+                </AppText>
+              </Touchable>
+              <Button
+                label={t("route.title")}
+                icon="directions"
+                onPress={() => navigation.navigate("Route")}
+                testID="route-button"
+              />
+            </Row>
+          </View>
           <NearbyCallList
             sections={sections}
             onSelect={callMap.showCall}

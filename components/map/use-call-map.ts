@@ -62,6 +62,14 @@ export function useCallMap(viewport: Viewport, routeParams: TabParamList["Map"])
     [viewport],
   );
 
+  // The first pin must come into view, wherever the empty map was left.
+  const hasPins = calls.some(isPinned);
+  const [hadPins, setHadPins] = useState(hasPins);
+  if (hasPins !== hadPins) {
+    setHadPins(hasPins);
+    setCamera(undefined);
+  }
+
   const [appliedParams, setAppliedParams] = useState<typeof routeParams>();
   if (routeParams !== appliedParams) {
     setAppliedParams(routeParams);

@@ -6,17 +6,14 @@ import { useToday } from "@/hooks/use-today";
 import type { Coordinates } from "@/schemas/call";
 import type { PinnedCall } from "@/utils/distance";
 import { listDueCalls } from "@/utils/due-calls";
-import { planRoute, splitIntoLegs, type RouteStop } from "@/utils/route-plan";
+import { numberStops, planRoute, splitIntoLegs, type RouteStop } from "@/utils/route-plan";
 
 export const ROUTE_SCOPES = ["all", "due", "chosen"] as const;
 type RouteScope = (typeof ROUTE_SCOPES)[number];
 
-interface Route {
+export interface RoutePlanner {
   origin: Coordinates | undefined;
   stops: readonly RouteStop[];
-}
-
-export interface RoutePlanner extends Route {
   scope: RouteScope;
   changeScope: (scope: RouteScope) => void;
   callCounts: Partial<Record<RouteScope, number>>;
@@ -31,57 +28,63 @@ export interface RoutePlanner extends Route {
   startLeg: () => void;
 }
 
+interface RouteDraft {
+  scope: RouteScope;
+  /** The stops of the `chosen` scope, or those of a started route in their order. */
+  callIds: readonly string[];
+  /** A started route keeps its order: a new position or a recorded visit would move stops into finished legs. */
+  progress?: { origin: Coordinates | undefined; finishedIds: readonly string[] };
+}
+
 const NO_STOPS: readonly RouteStop[] = [];
 
 export function useRoutePlanner(candidates: readonly PinnedCall[], position: Coordinates | undefined): RoutePlanner {
   const today = useToday();
   const { maxStopCount, openDirections } = useNavigationApp();
-  const [selection, setSelection] = useState<{ scope: RouteScope; chosenIds: string[] }>({
-    scope: "all",
-    chosenIds: [],
-  });
-  // A started route keeps its order: a new position or a recorded visit would move stops into legs that are finished.
-  const [startedRoute, setStartedRoute] = useState<Route>();
-  // The length of a leg depends on the travel mode, so the progress is stored as a stop rather than as a leg.
-  const [nextStopIndex, setNextStopIndex] = useState(0);
+  const [{ scope, callIds, progress }, setDraft] = useState<RouteDraft>({ scope: "all", callIds: [] });
+  const origin = progress ? progress.origin : position;
 
   const dueIds = useMemo(() => listDueCalls(candidates, today, today).map(({ id }) => id), [candidates, today]);
-  const route = useMemo(() => {
-    if (startedRoute) return startedRoute;
-    const includedIds = new Set(selection.scope === "due" ? dueIds : selection.chosenIds);
-    const calls = candidates.filter(({ id }) => selection.scope === "all" || includedIds.has(id));
-    return { origin: position, stops: planRoute(calls, position) };
-  }, [candidates, dueIds, position, selection, startedRoute]);
+  const stops = useMemo(() => {
+    const callsById = new Map(candidates.map((call) => [call.id, call]));
+    const findCalls = (ids: readonly string[]): PinnedCall[] => ids.flatMap((id) => callsById.get(id) ?? []);
+    if (progress) return numberStops(findCalls(callIds), origin);
+    return planRoute(scope === "all" ? candidates : findCalls(scope === "due" ? dueIds : callIds), origin);
+  }, [callIds, candidates, dueIds, origin, progress, scope]);
 
-  const legs = useMemo(() => splitIntoLegs(route.stops, maxStopCount), [maxStopCount, route]);
-  const legIndex = Math.min(Math.floor(nextStopIndex / maxStopCount), legs.length - 1);
+  const stopIds = stops.map(({ call }) => call.id);
+  const stopIdSet = new Set(stopIds);
+  const finishedCount = progress?.finishedIds.filter((id) => stopIdSet.has(id)).length ?? 0;
+  const legs = useMemo(() => splitIntoLegs(stops, maxStopCount), [maxStopCount, stops]);
+  const legIndex = Math.min(Math.floor(finishedCount / maxStopCount), legs.length - 1);
   const legStops = legs[legIndex] ?? NO_STOPS;
-  const stopIds = new Set(route.stops.map(({ call }) => call.id));
-  const selectLeg = (index: number): void => setNextStopIndex(index * maxStopCount);
 
-  function changeSelection(scope: RouteScope, chosenIds: string[]): void {
-    setSelection({ scope, chosenIds });
-    setStartedRoute(undefined);
-    setNextStopIndex(0);
+  function selectLeg(index: number): void {
+    setDraft({ scope, callIds: stopIds, progress: { origin, finishedIds: stopIds.slice(0, index * maxStopCount) } });
+  }
+
+  function toggleCall(callId: string): void {
+    const isOtherId = (id: string): boolean => id !== callId;
+    setDraft({
+      scope: "chosen",
+      callIds: stopIdSet.has(callId) ? stopIds.filter(isOtherId) : [...stopIds, callId],
+      progress: progress && { ...progress, finishedIds: progress.finishedIds.filter(isOtherId) },
+    });
   }
 
   const startLeg = useSingleFlight(async () => {
-    if (!(await openDirections(legStops.map(({ call }) => call))) || legIndex === legs.length - 1) return;
-    setStartedRoute(route);
-    selectLeg(legIndex + 1);
+    const isOpened = await openDirections(legStops.map(({ call }) => call));
+    if (isOpened && legIndex < legs.length - 1) selectLeg(legIndex + 1);
   });
 
   return {
-    ...route,
-    scope: selection.scope,
-    changeScope: (scope) => changeSelection(scope, scope === selection.scope ? selection.chosenIds : []),
+    origin,
+    stops,
+    scope,
+    changeScope: (nextScope) => setDraft({ scope: nextScope, callIds: nextScope === scope ? callIds : [] }),
     callCounts: { all: candidates.length, due: dueIds.length },
-    otherCalls: candidates.filter(({ id }) => !stopIds.has(id)),
-    toggleCall: (callId) =>
-      changeSelection(
-        "chosen",
-        stopIds.has(callId) ? [...stopIds].filter((id) => id !== callId) : [...stopIds, callId],
-      ),
+    otherCalls: candidates.filter(({ id }) => !stopIdSet.has(id)),
+    toggleCall,
     legStops,
     legIndex,
     legCount: legs.length,
