@@ -1,4 +1,5 @@
 import { expect, test } from "./support/app-page";
+import { waitForTiles } from "./support/map-page";
 
 async function addCall(app, name, ...optionIds) {
   await app.tapElements("tab-calls", "new-call-button");
@@ -6,11 +7,15 @@ async function addCall(app, name, ...optionIds) {
   await app.tapElements(...optionIds, "save-button");
 }
 
-test("acceptance 6: a new call's row has its priority badge and route icon", async ({ app }) => {
+test("acceptance 6: a new call has its priority badge, route icon and map pin", async ({ app }) => {
   await app.openApp();
   await addCall(app, "Ana Costa", "priority-option-high", "magazine-route-switch");
   await expect(app.getElement("call-row")).toContainText(/Ana Costa.*High/);
   await expect(app.getElement("route-icon")).toBeVisible();
+  await app.tapElements("tab-map");
+  await waitForTiles(app);
+  await expect(app.getElement("map-pin")).toHaveAccessibleName("Ana Costa, High priority");
+  await expect(app.getElement("map-pin")).toBeInViewport();
 });
 
 test("acceptance 7: the High filter shows one of three calls", async ({ app }) => {

@@ -1,0 +1,97 @@
+import { screen, within } from "@testing-library/react-native";
+
+import { createCallFixture } from "@/__tests__/support/fixtures";
+import { createPinnedCall } from "@/__tests__/support/map-fixtures";
+import { emitDeviceEvent, pressElements, pressText } from "@/__tests__/support/render-app";
+import { renderMap } from "@/__tests__/support/render-map";
+import { TODAY } from "@/__tests__/support/test-context";
+
+const CALLS = [
+  createPinnedCall("Eve", 1),
+  createPinnedCall("Dan", 2, { nextVisit: TODAY }),
+  createPinnedCall("Cleo", 3, { priority: "high" }),
+  createPinnedCall("Ben", 4, { nextVisit: "2027-01-02" }),
+  createPinnedCall("Ana", 5, { nextVisit: "2027-03-01" }),
+];
+
+async function openRoute(options = {}, ...testIds) {
+  const { adapters } = await renderMap({ calls: CALLS, ...options });
+  await pressElements(...testIds, "route-button");
+  return adapters;
+}
+
+/** Returns the names of the stops in each opened Google Maps URL. */
+function listOpenedLegs({ linking }) {
+  return linking.openedUrls.map((url) => {
+    const { searchParams } = new URL(url);
+    const stops = [...(searchParams.get("waypoints")?.split("|") ?? []), searchParams.get("destination")];
+    return stops.map((stop) => CALLS.find(({ lat }) => stop.startsWith(lat.toFixed(6))).name);
+  });
+}
+
+test("hands a long route over in legs, nearest stop first", async () => {
+  const adapters = await openRoute();
+  await pressElements("start-route-button", "start-route-button");
+  expect(listOpenedLegs(adapters)).toEqual([["Eve", "Dan", "Cleo", "Ben"], ["Ana"]]);
+});
+
+test("keeps the order of a started route when the position changes", async () => {
+  const adapters = await openRoute();
+  await pressElements("start-route-button");
+  adapters.location.setPosition({ ...CALLS[4], accuracyMeters: 8 });
+  await emitDeviceEvent(adapters.lifecycle.enterForeground);
+  await pressElements("start-route-button");
+  expect(listOpenedLegs(adapters)[1]).toEqual(["Ana"]);
+});
+
+test("skips no remaining stop when a finished one is dropped", async () => {
+  const adapters = await openRoute({ arrangeAdapters: (adapters) => (adapters.navigationApp = "appleSingleStop") });
+  await pressElements("start-route-button", "start-route-button", "drop-stop-button", "start-route-button");
+  expect(adapters.linking.openedUrls[2]).toContain(CALLS[2].lat.toFixed(6));
+});
+
+test.each([
+  ["the due and overdue calls", ["route-scope-due"], ["Dan", "Ben"]],
+  ["the calls that remain after one is dropped", ["drop-stop-button"], ["Dan", "Cleo", "Ben", "Ana"]],
+])("routes %s", async (_, testIds, expectedNames) => {
+  const adapters = await openRoute();
+  await pressElements(...testIds, "start-route-button");
+  expect(listOpenedLegs(adapters)).toEqual([expectedNames]);
+});
+
+test("starts a chosen route without stops", async () => {
+  await openRoute();
+  await pressElements("route-scope-chosen", "add-stop-button");
+  expect(screen.getByTestId("route-summary")).toHaveTextContent(/^1 stop/);
+});
+
+test("routes only the calls of the display mode", async () => {
+  const adapters = await openRoute({}, "map-mode-highOnly");
+  await pressElements("start-route-button");
+  expect(listOpenedLegs(adapters)).toEqual([["Cleo"]]);
+});
+
+test("routes one call from its page", async () => {
+  const { adapters } = await renderMap({ calls: CALLS });
+  await pressText("Eve");
+  await pressElements("pin-open-button", "call-route-button", "start-route-button");
+  expect(listOpenedLegs(adapters)).toEqual([["Eve"]]);
+});
+
+test("passes the travel mode, also in a build without a map", async () => {
+  const { linking } = await openRoute({ TileMap: null });
+  await pressElements("travel-mode-walking", "start-route-button");
+  expect(linking.openedUrls).toEqual([expect.stringContaining("travelmode=walking")]);
+});
+
+test("stays on the leg when no navigation app opens", async () => {
+  await openRoute({ arrangeAdapters: ({ linking }) => (linking.hasUrlHandler = false) });
+  await pressElements("start-route-button");
+  expect(screen.getByTestId("snackbar")).toHaveTextContent("No navigation app could be opened.");
+  expect(screen.getByTestId("start-route-button")).toHaveTextContent("Navigate stops 1–4");
+});
+
+test("says so when no call has a location", async () => {
+  await openRoute({ calls: [createCallFixture()] });
+  expect(within(screen.getByTestId("route-screen")).getByText("No calls with a location")).toBeOnTheScreen();
+});

@@ -1,0 +1,112 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { Platform, Text } from "react-native";
+import MapView, { Marker, UrlTile } from "react-native-maps";
+
+import { THEMES } from "@/constants/theme";
+import { createNativeViews } from "@/lib/native-views";
+import { NativeTileMap } from "@/lib/tile-map";
+
+// The library requires its native module at import. Its JavaScript components run unchanged.
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+
+const createMarker = (key, overrides = {}) => ({
+  key,
+  coordinates: { lat: 1, lng: 2 },
+  element: <Text>{key}</Text>,
+  size: { width: 48, height: 50 },
+  anchor: "bottom",
+  label: key,
+  testID: key,
+  ...overrides,
+});
+
+const getMapView = () => screen.UNSAFE_getByType(MapView);
+const listProps = (type) => screen.UNSAFE_getAllByType(type).map(({ props }) => props);
+
+function renderTileMap(overrides = {}) {
+  const props = {
+    size: { width: 256, height: 512 },
+    camera: { center: { lat: 1, lng: 2 }, zoom: 3 },
+    isMotionReduced: false,
+    tileLayers: [
+      { directoryPath: "/map/world/dark", minZoom: 0, maxZoom: 5 },
+      { directoryPath: "/map/town/dark", minZoom: 6, maxZoom: 17 },
+    ],
+    theme: THEMES.dark,
+    markers: [],
+    path: [],
+    onCameraChange: jest.fn(),
+    onPress: jest.fn(),
+    ...overrides,
+  };
+  render(<NativeTileMap {...props} />);
+  act(() => screen.root.props.onMapReady());
+  return { ...props, updateProps: (changes) => screen.rerender(<NativeTileMap {...props} {...changes} />) };
+}
+
+test("draws each layer offline from its directory, the world map first", () => {
+  renderTileMap();
+  const sharedProps = { offlineMode: true, tileSize: 512, urlTemplate: expect.stringMatching(/^file:/) };
+  expect(listProps(UrlTile)).toMatchObject([
+    { ...sharedProps, tileCachePath: "/map/world/dark", maximumNativeZ: 5, zIndex: 0, shouldReplaceMapContent: true },
+    { ...sharedProps, tileCachePath: "/map/town/dark", minimumZ: 6, maximumNativeZ: 17, zIndex: 1 },
+  ]);
+});
+
+test("turns off the base map on Android only", () => {
+  renderTileMap();
+  expect(getMapView().props.mapType).toBe(Platform.select({ android: "none" }));
+});
+
+test("is unavailable without a Maps key on Android only", () => {
+  expect(createNativeViews({ hasMapsKey: false }).TileMap).toBe(Platform.select({ android: null, ios: NativeTileMap }));
+});
+
+test("opens at the camera", () => {
+  renderTileMap();
+  expect(getMapView().props.initialRegion).toMatchObject({ latitude: 1, longitude: 2, longitudeDelta: 45 });
+});
+
+test("animates to a new camera", () => {
+  const { updateProps } = renderTileMap();
+  const animateToRegion = jest.spyOn(getMapView().instance, "animateToRegion").mockImplementation();
+  updateProps({ camera: { center: { lat: 3, lng: 4 }, zoom: 4 } });
+  expect(animateToRegion.mock.calls).toMatchObject([[{ latitude: 3, longitude: 4, longitudeDelta: 22.5 }, 350]]);
+});
+
+test("does not animate to the camera that a gesture reported", () => {
+  const { updateProps, onCameraChange } = renderTileMap();
+  const animateToRegion = jest.spyOn(getMapView().instance, "animateToRegion").mockImplementation();
+  getMapView().props.onRegionChangeComplete({ latitude: 3, longitude: 4, longitudeDelta: 22.5 });
+  updateProps({ camera: onCameraChange.mock.lastCall[0] });
+  expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+test.each([22.5, -337.5])("reports a longitude span of %d as zoom 4", (longitudeDelta) => {
+  const { onCameraChange } = renderTileMap();
+  getMapView().props.onRegionChangeComplete({ latitude: 3, longitude: 179, longitudeDelta });
+  expect(onCameraChange).toHaveBeenCalledWith({ center: { lat: 3, lng: 179 }, zoom: 4 });
+});
+
+test("puts a pin's tip on its coordinates", () => {
+  renderTileMap({ markers: [createMarker("pin")] });
+  expect(listProps(Marker)).toMatchObject([
+    { coordinate: { latitude: 1, longitude: 2 }, anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -25 } },
+  ]);
+});
+
+test("mounts new markers after the existing ones", () => {
+  const { updateProps } = renderTileMap({ markers: [createMarker("b"), createMarker("c")] });
+  updateProps({ markers: [createMarker("a"), createMarker("c"), createMarker("b")] });
+  expect(listProps(Marker).map(({ testID }) => testID)).toEqual(["b", "c", "a"]);
+});
+
+test.each([
+  [350, 0],
+  [2000, 1],
+])("reports a map tap %i ms after a marker's tap %i times", (delayMs, expectedCallCount) => {
+  const { onPress } = renderTileMap({ markers: [createMarker("pin")] });
+  listProps(Marker)[0].onPress({ timeStamp: 1000 });
+  getMapView().props.onPress({ timeStamp: 1000 + delayMs, nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });
+  expect(onPress).toHaveBeenCalledTimes(expectedCallCount);
+});

@@ -1,0 +1,27 @@
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { writeTilePack } from "@/scripts/map/write-tile-pack";
+
+export const TILE_SIZE_BYTES = 1024;
+
+/** Returns a pack of the tiles 6/10/0 and 6/10/1. `fillByte` determines its content hash. */
+export async function createPackBytes({ fillByte = 1, ...overrides } = {}) {
+  const description = {
+    regionId: "town",
+    name: "Town",
+    bounds: { west: 10, south: 50, east: 11, north: 51 },
+    minZoom: 6,
+    maxZoom: 17,
+    attribution: "© Town surveyors",
+    ...overrides,
+  };
+  const tiles = [0, 1].map((y) => ({ tile: { z: 6, x: 10, y }, png: new Uint8Array(TILE_SIZE_BYTES).fill(fillByte) }));
+  const directory = mkdtempSync(path.join(tmpdir(), "doorleaf-pack-"));
+  const packPath = path.join(directory, "region.pmtiles");
+  await writeTilePack(packPath, description, tiles);
+  const bytes = new Uint8Array(readFileSync(packPath));
+  rmSync(directory, { recursive: true });
+  return bytes;
+}

@@ -1,0 +1,29 @@
+import { createCallFixture } from "@/__tests__/support/fixtures";
+import { getInitials, listOverviewPositions, selectMapCalls } from "@/utils/map-calls";
+
+const ORIGIN = { lat: 0, lng: 0 };
+const NEARBY_CALL = createCallFixture({ lat: 0.01, lng: 0 });
+const DISTANT_CALL = createCallFixture({ lat: 5, lng: 0 });
+
+test("treats a call at 0°, 0° as pinned", () => {
+  expect(selectMapCalls([createCallFixture(ORIGIN)], "priority").pinnedCalls).toHaveLength(1);
+});
+
+test("leaves a distant call out of the overview", () => {
+  expect(listOverviewPositions([NEARBY_CALL, DISTANT_CALL], ORIGIN)).toEqual([ORIGIN, NEARBY_CALL]);
+});
+
+test("includes the nearest call in the overview at any distance", () => {
+  expect(listOverviewPositions([DISTANT_CALL], ORIGIN)).toEqual([ORIGIN, DISTANT_CALL]);
+});
+
+test.each([
+  ["Nadia Haddad", "NH"],
+  ["Man with the beagle", "MB"],
+  ["élodie", "É"],
+  ["“Bao” (flat 5)", "BF"],
+  ["12 🏠", ""],
+  ["", ""],
+])("abbreviates %j as %j", (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
+});

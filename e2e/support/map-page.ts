@@ -1,0 +1,23 @@
+import { expect, type AppPage } from "./app-page";
+
+const EXTRACTION_TIMEOUT_MS = 60_000;
+
+export function waitForTiles(app: AppPage) {
+  return expect(app.getElement("tile-map")).toBeVisible({ timeout: EXTRACTION_TIMEOUT_MS });
+}
+
+/** Opens the Map tab and waits for the extraction of its tiles. `arrangeAdapters` runs in the page before that. */
+export async function openMap(app: AppPage, parameters = {}, arrangeAdapters: () => unknown = () => {}) {
+  await app.openApp({ seed: "sample", ...parameters });
+  await app.page.evaluate(arrangeAdapters);
+  await app.tapElements("tab-map");
+  await waitForTiles(app);
+}
+
+export async function addRegionFile(app: AppPage, content: Uint8Array) {
+  const fileChooser = app.page.waitForEvent("filechooser");
+  await app.tapElements("add-region-button");
+  await (
+    await fileChooser
+  ).setFiles({ name: "region.pmtiles", mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+}
