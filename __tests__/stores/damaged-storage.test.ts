@@ -22,15 +22,16 @@ const records = createRecordsFixture({
   publications: [publication],
 });
 
-async function openDamagedStorage(damageStorage) {
-  const { adapters } = await createTestContext({ records });
+async function openDamagedStorage(damageStorage, platform) {
+  const { adapters } = await createTestContext({ records, platform });
   damageStorage(adapters.storage);
   return { adapters, storage: adapters.storage, result: await openRecordStore(adapters.storage, async () => false) };
 }
 
 const openWithValue = (name, value = TRUNCATED_JSON) =>
   openDamagedStorage((storage) => storage.values.set(getStorageKey(1, name), value));
-const openWithUnreadableMonth = () => openDamagedStorage((storage) => storage.unreadableKeys.add(JANUARY_KEY));
+const openWithUnreadableMonth = (platform) =>
+  openDamagedStorage((storage) => storage.unreadableKeys.add(JANUARY_KEY), platform);
 
 test.each([
   [JANUARY_NAME, TRUNCATED_JSON],
@@ -45,8 +46,8 @@ test.each([
   expect((await openWithValue(name, value)).result).toMatchObject({ reason: "damaged", damagedNames: [name] });
 });
 
-test("names only the key whose read is rejected", async () => {
-  expect((await openWithUnreadableMonth()).result.damagedNames).toEqual([JANUARY_NAME]);
+test.each(["android", "ios"])("names only the key whose read is rejected on %s", async (platform) => {
+  expect((await openWithUnreadableMonth(platform)).result.damagedNames).toEqual([JANUARY_NAME]);
 });
 
 test("opens the remaining records, marked incomplete, after quarantine", async () => {

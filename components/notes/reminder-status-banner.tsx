@@ -12,8 +12,9 @@ export function ReminderStatusBanner(): ReactElement | null {
   const { status, requestPermission } = useReminderScheduler();
   if (status === "granted" || status === "loading") return null;
 
+  // Android 13 and later report `denied` before the first prompt.
   const action =
-    status === "denied" || status === "blocked"
+    status === "blocked"
       ? { label: t("common.openSettings"), onPress: () => void linking.openAppSettings() }
       : {
           label: status === "failed" ? t("common.retry") : t("reminders.allow"),

@@ -120,9 +120,12 @@ export function Sheet({
             </ScrollView>
           )}
           {footer ? (
-            <Row gap="sm" isWrapping style={styles.footer}>
-              {footer}
-            </Row>
+            // Yoga resolves a button's percentage `minWidth` against the row's parent, so the row has no padding.
+            <View style={styles.footer}>
+              <Row gap="sm" isWrapping>
+                {footer}
+              </Row>
+            </View>
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -33,12 +33,10 @@ export async function readGeneration(
   const unreadableNames: string[] = [];
 
   async function readEntry(key: string): Promise<readonly [string, string | null]> {
-    try {
-      return [key, await storage.getItem(key)];
-    } catch {
-      unreadableNames.push(key.slice(keyPrefix.length));
-      return [key, null];
-    }
+    // iOS rejects only the first read of an unreadable value, and resolves later reads to null.
+    const value = await storage.getItem(key).catch(() => null);
+    if (value === null) unreadableNames.push(key.slice(keyPrefix.length));
+    return [key, value];
   }
 
   // One bad key rejects a whole `multiGet`, so the keys are then read one by one.
