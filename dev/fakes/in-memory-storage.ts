@@ -9,7 +9,7 @@ export type StorageWrite = readonly [key: string, value: string | null];
 
 export interface InMemoryStorage extends KeyValueStorage {
   readonly values: Map<string, string>;
-  /** Keys whose read is rejected. */
+  /** Keys whose read is rejected. On iOS, each read after the first resolves to null instead. */
   readonly unreadableKeys: Set<string>;
   /** The number of atomic writes attempted so far. */
   writeCount: number;
@@ -33,14 +33,17 @@ export function createInMemoryStorage({
   persistWrites,
 }: InMemoryStorageOptions = {}): InMemoryStorage {
   const values = new Map(entries);
+  const rejectedKeys = new Set<string>();
 
   function readValue(key: string): string | null {
+    if (platform === "ios" && rejectedKeys.has(key) && storage.unreadableKeys.has(key)) return null;
     const value = values.get(key) ?? null;
     const mayBeOversized = platform === "android" && value !== null && value.length * 3 > ANDROID_MAX_READABLE_BYTES;
     if (
       storage.unreadableKeys.has(key) ||
       (mayBeOversized && new TextEncoder().encode(value).length > ANDROID_MAX_READABLE_BYTES)
     ) {
+      rejectedKeys.add(key);
       throw new Error(`value of key ${key} is unreadable`);
     }
     return value;
