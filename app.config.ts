@@ -7,14 +7,18 @@ import { parseBuildSettings, type EmbeddedSettings } from "./config/build-settin
 import { FONT_FAMILY, THEMES } from "./constants/theme";
 import englishNativeText from "./locales/en/native.json";
 import { version } from "./package.json";
+import { withAndroidAccentColor } from "./plugins/with-android-accent-color";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
 import { withCallFileTypes } from "./plugins/with-call-file-types";
+import { withoutLaunchIntentReplay } from "./plugins/without-launch-intent-replay";
 import { withoutPushEntitlement } from "./plugins/without-push-entitlement";
 import { LANGUAGES } from "./schemas/settings";
 
 const APPLICATION_ID = "app.doorleaf";
 const { light, dark } = THEMES;
 const { API_URL, GOOGLE_MAPS_ANDROID_API_KEY } = parseBuildSettings(process.env);
+// The app never prompts for motion access, but the App Store requires the text because expo-location links the API.
+const { NSLocationWhenInUseUsageDescription, NSMotionUsageDescription } = englishNativeText.ios;
 
 const fontDefinitions = ["400Regular", "500Medium", "600SemiBold", "700Bold"].map((styleName) => ({
   path: `./node_modules/@expo-google-fonts/inter/${styleName}/Inter_${styleName}.ttf`,
@@ -53,6 +57,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-font",
       {
@@ -69,22 +75,30 @@ const config: ExpoConfig = {
         dark: { image: "./assets/images/splash-dark.png", backgroundColor: dark.colors.background },
       },
     ],
-    ["expo-localization", { supportedLocales: LANGUAGES }],
+    ["expo-localization", { supportedLocales: LANGUAGES, supportsRTL: false }],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: light.colors.accent }],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: englishNativeText.ios.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: NSMotionUsageDescription,
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY }],
-    ["expo-sensors", { motionPermission: false }],
+    ["expo-sensors", { motionPermission: NSMotionUsageDescription }],
     ["expo-secure-store", { faceIDPermission: false }],
   ],
 };
 
 // Mods run in reverse order of registration, so these run after the listed plugins.
-export default withoutPushEntitlement(withAsyncStorageSize(withCallFileTypes(config)));
+const localPlugins = [
+  withAndroidAccentColor,
+  withAsyncStorageSize,
+  withCallFileTypes,
+  withoutLaunchIntentReplay,
+  withoutPushEntitlement,
+];
+
+export default localPlugins.reduce((modifiedConfig, applyPlugin) => applyPlugin(modifiedConfig), config);

@@ -1,5 +1,10 @@
 import { execFileSync } from "node:child_process";
 
+import { withoutLaunchIntentReplay } from "@/plugins/without-launch-intent-replay";
+
+const TEMPLATE_ARCHIVE_PATH = "node_modules/expo/template.tgz";
+const MAIN_ACTIVITY_PATH = "package/android/app/src/main/java/com/helloworld/MainActivity.kt";
+
 let android;
 let ios;
 
@@ -38,12 +43,16 @@ test("raises AsyncStorage's size on Android", () => {
   });
 });
 
-test("describes only the iOS permissions that the app needs", () => {
+test("describes only the iOS permissions whose APIs the app links", () => {
   // expo-dev-client adds the local network description, and its build phase removes it from a release.
   const usageKeys = Object.keys(ios.infoPlist).filter(
     (key) => key.endsWith("UsageDescription") && key !== "NSLocalNetworkUsageDescription",
   );
-  expect(usageKeys).toEqual(["NSLocationWhenInUseUsageDescription"]);
+  expect(usageKeys.sort()).toEqual(["NSLocationWhenInUseUsageDescription", "NSMotionUsageDescription"]);
+});
+
+test("adopts the scene life cycle that iOS 27 requires", () => {
+  expect(ios.infoPlist).toHaveProperty("UIApplicationSceneManifest");
 });
 
 test("has no push entitlement", () => {
@@ -89,4 +98,27 @@ test("opens copies of call files from other iOS apps", () => {
 
 test("declares the app's languages to iOS", () => {
   expect(ios.infoPlist.CFBundleLocalizations).toEqual(["en", "es", "fr", "it"]);
+});
+
+test("keeps the layout left-to-right on an Android phone with a right-to-left language", () => {
+  expect(android.strings.resources.string).toContainEqual({
+    $: { name: "ExpoLocalization_supportsRTL", translatable: "false" },
+    _: "false",
+  });
+});
+
+test("colours Android's dialogs with the app's accent", () => {
+  const appTheme = android.styles.resources.style.find(({ $ }) => $.name === "AppTheme");
+  expect(appTheme.item).toContainEqual({ $: { name: "colorAccent" }, _: "@color/colorPrimary" });
+});
+
+test("replaces a replayed launch intent before Expo's modules read it", async () => {
+  const contents = execFileSync("tar", ["-xzOf", TEMPLATE_ARCHIVE_PATH, MAIN_ACTIVITY_PATH], { encoding: "utf8" });
+  const config = withoutLaunchIntentReplay({});
+  const { modResults } = await config.mods.android.mainActivity({
+    ...config,
+    modRequest: {},
+    modResults: { contents },
+  });
+  expect(modResults.contents).toMatch(/fun onCreate.*makeMainActivity.*super\.onCreate/s);
 });
