@@ -6,7 +6,8 @@ import { THEMES } from "@/constants/theme";
 import { createNativeViews } from "@/lib/native-views";
 import { NativeTileMap } from "@/lib/tile-map";
 
-// The library requires its native module at import. Its JavaScript components run unchanged.
+// Both libraries require a native module at import. The map's JavaScript components run unchanged.
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 
 const createMarker = (key, overrides = {}) => ({
