@@ -5,7 +5,9 @@ import {
   createRecordsFixture,
 } from "@/__tests__/support/fixtures";
 import { createTestContext, getStoredFigures, restartContext, TODAY } from "@/__tests__/support/test-context";
+import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { adjustDays } from "@/services/days";
+import { describeShard } from "@/stores/persistence/shards";
 import { getQuarantineKey, getStorageKey, MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 import { openRecordStore } from "@/stores/record-store";
 import { getCallBucketIndex } from "@/utils/call-records";
@@ -38,7 +40,10 @@ test.each([
   [JANUARY_NAME, ""],
   [JANUARY_NAME, "null"],
   [JANUARY_NAME, "{}"],
+  [JANUARY_NAME, '{"dayEntries":{},"notes":[],"callLinks":[]}'],
   ["calls/3", '{"call-9":7}'],
+  ["calls/3", '{"call-9":{"visits":[]}}'],
+  ["calls/3", '{"call-8":{"call":{},"visits":[]},"call-9":{"call":{}}}'],
   ["settings", '{"appearance":5}'],
   ["timer", TRUNCATED_JSON],
   ["journal", TRUNCATED_JSON],
@@ -48,6 +53,15 @@ test.each([
 
 test.each(["android", "ios"])("names only the key whose read is rejected on %s", async (platform) => {
   expect((await openWithUnreadableMonth(platform)).result.damagedNames).toEqual([JANUARY_NAME]);
+});
+
+test.each([
+  [JANUARY_NAME, "Days and notes of January 2027"],
+  ["calls/3", "Some calls and their visits"],
+  ["settings", "Your settings"],
+  ["journal", "Your most recent change"],
+])("describes %s to the user as %j", (name, expectedText) => {
+  expect(describeShard(ENGLISH_TRANSLATOR, name)).toBe(expectedText);
 });
 
 test("opens the remaining records, marked incomplete, after quarantine", async () => {
@@ -81,6 +95,17 @@ test.each([0, 1, 2, 3])("keeps the damaged value when quarantine stops after %i 
   expect([...storage.values.values()]).toContain(TRUNCATED_JSON);
 });
 
+test("reports a quarantine whose write fails", async () => {
+  const { storage, result } = await openWithValue(JANUARY_NAME);
+  storage.shouldFailWrite = () => true;
+  expect(await result.quarantineDamage()).toEqual({ ok: false, reason: "writeFailed" });
+});
+
+test("keeps intact links and publications when another shard is lost", async () => {
+  const { recordStore } = await (await openWithValue("timer")).result.quarantineDamage();
+  expect(recordStore.getState()).toMatchObject({ years: records.years, publications: [publication] });
+});
+
 test("removes the links to lost calls", async () => {
   const { result } = await openWithValue(`calls/${getCallBucketIndex(CALL_ID)}`);
   const { recordStore } = await result.quarantineDamage();
@@ -89,7 +114,9 @@ test("removes the links to lost calls", async () => {
 
 test("replaces a lost publication that history references", async () => {
   const { recordStore } = await (await openWithValue("publications")).result.quarantineDamage();
-  expect(recordStore.getState().publications).toMatchObject([{ id: publication.id, title: "#1", hidden: true }]);
+  expect(recordStore.getState().publications).toEqual([
+    { id: publication.id, kind: "brochure", title: "#1", builtIn: false, hidden: true },
+  ]);
 });
 
 test("loads every record when only the manifest is malformed", async () => {

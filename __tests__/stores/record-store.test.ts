@@ -92,3 +92,9 @@ test("refuses storage written by a newer release", async () => {
   storage.values.set(MANIFEST_KEY, JSON.stringify({ schemaVersion: 2, generation: 1 }));
   expect(await openRecordStore(storage, async () => false)).toEqual({ ok: false, reason: "newerVersion" });
 });
+
+test("opens no store when the keys cannot be listed", async () => {
+  const { storage } = (await createTestContext({ records })).adapters;
+  jest.spyOn(storage, "getAllKeys").mockRejectedValue(new Error("database is locked"));
+  expect(await openRecordStore(storage, async () => false)).toEqual({ ok: false, reason: "unreadable" });
+});
