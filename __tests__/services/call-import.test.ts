@@ -27,6 +27,7 @@ describe("a valid file", () => {
       magazineRoute: true,
       nextVisit: "2027-01-23",
       lastVisit: "2027-01-16",
+      deleted: false,
     });
     expect(visits).toMatchObject([
       { date: "2026-12-19", outcome: "firstCall", placements: { "tract-prayers": 2, "video-why-study": 1 } },
@@ -133,6 +134,13 @@ describe("publications", () => {
       createCallFileText(({ visits }) => visits.pop()),
     );
     expect(listStoredTitles()).toEqual([]);
+  });
+
+  test("drops a placement whose count is 0", async () => {
+    const text = createCallFileText(({ visits }) => {
+      visits[0].placements = { "tract-prayers": 0 };
+    });
+    expect((await importCallFileContent(context, text)).visits[0].placements).toEqual({});
   });
 
   test("adds the counts of two publications with one title", async () => {

@@ -1,11 +1,16 @@
 import { CALL_ID, createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createTestContext, getStoredFigures, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { setTimeZone } from "@/__tests__/support/time-zones";
+import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { adjustDays, clearDay, saveDay } from "@/services/days";
+import { saveNote } from "@/services/notes";
 import { addTimerMinutes } from "@/services/timer";
 import { deleteVisit } from "@/services/visits";
+import { findCallLink } from "@/utils/call-links";
+import { getCallRecord } from "@/utils/call-records";
 import { getDayDraft } from "@/utils/day-draft";
 import { ZERO_FIGURES } from "@/utils/day-figures";
+import { getMonthRecords } from "@/utils/month-records";
 
 const VISIT_KEY = { id: "visit-1", callId: CALL_ID };
 
@@ -28,6 +33,13 @@ describe("adjustDays", () => {
     await undo();
     expect(getStoredFigures(context).minutes).toBe(15);
   });
+
+  test.each([{ minutes: 1440 }, { studies: 999 }, { placements: { "other-tract": 999, "book-bible": 999 } }])(
+    "accepts the limit %j",
+    async (delta) => {
+      expect((await adjustToday(await createTestContext(), delta)).ok).toBe(true);
+    },
+  );
 
   test.each([
     [{ minutes: 1441 }, "minutes"],
@@ -69,10 +81,54 @@ describe("saveDay", () => {
     expect([getDraft(context).notes, getDraft(context, "2027-02-03").notes]).toEqual([[], [movedNote]]);
   });
 
+  test("removes only the deleted note", async () => {
+    const notes = [createNoteFixture(), createNoteFixture({ id: "note-2" })];
+    const context = await createTestContext({ records: createRecordsFixture({ notes }) });
+    await saveDay(context, TODAY, getDraft(context), { ...getDraft(context), notes: [notes[1]] });
+    expect(getDraft(context).notes).toEqual([notes[1]]);
+  });
+
+  test("keeps a change to a note that was stored while the editor was open", async () => {
+    const notes = [createNoteFixture(), createNoteFixture({ id: "note-2" })];
+    const context = await createTestContext({ records: createRecordsFixture({ notes }) });
+    const initial = getDraft(context);
+    await saveNote(context, createNoteFixture({ text: "Changed" }));
+    await saveDay(context, TODAY, initial, initial);
+    expect(getDraft(context).notes.map(({ text }) => text)).toEqual(["Changed", "Study with Nadia"]);
+  });
+
   test("links a call without counting it", async () => {
     const context = await createTestContext({ records: createRecordsFixture({ calls: [createCallFixture()] }) });
     await saveDay(context, TODAY, getDraft(context), { ...getDraft(context), linkedCallIds: [CALL_ID] });
     expect(getDraft(context)).toEqual({ figures: ZERO_FIGURES, notes: [], linkedCallIds: [CALL_ID] });
+  });
+
+  test.each([
+    ["marks a link that the user adds as manual", [], true],
+    ["does not mark the link of a visit as manual", [{}], false],
+  ])("%s", async (_title, visits, expectedIsManual) => {
+    const context = await createTestContext({
+      records: createRecordsFixture({ calls: [createCallFixture()], visits }),
+    });
+    await saveDay(context, TODAY, getDraft(context), { ...getDraft(context), linkedCallIds: [CALL_ID] });
+    expect(findCallLink(context.recordStore.getState(), { date: TODAY, callId: CALL_ID }).isManual).toBe(
+      expectedIsManual,
+    );
+  });
+
+  test("does not link a call that no longer exists", async () => {
+    const context = await createTestContext();
+    await saveDay(context, TODAY, getDraft(context), { ...getDraft(context), linkedCallIds: [CALL_ID] });
+    expect(getDraft(context).linkedCallIds).toEqual([]);
+  });
+
+  test("unlinks only the removed call", async () => {
+    const calls = [createCallFixture(), createCallFixture({ id: "call-2" })];
+    const context = await createTestContext({
+      records: createRecordsFixture({ calls, visits: [{}, { callId: "call-2" }] }),
+    });
+    await saveDay(context, TODAY, getDraft(context), { ...getDraft(context), linkedCallIds: ["call-2"] });
+    expect(getDraft(context).linkedCallIds).toEqual(["call-2"]);
   });
 });
 
@@ -122,5 +178,37 @@ describe("clearDay", () => {
     await deleteVisit(context, VISIT_KEY);
     await undo();
     expect(getStoredFigures(context)).toMatchObject({ minutes: 150, returnVisits: 0, studies: 0 });
+  });
+});
+
+describe("clearDay with studies on two days", () => {
+  const records = createRecordsFixture({
+    calls: [createCallFixture(), createCallFixture({ id: "call-2" })],
+    visits: [{ outcome: "study", date: "2027-01-05" }, { outcome: "study" }, { outcome: "study", callId: "call-2" }],
+  });
+
+  const listStudyVisitIds = ({ recordStore }) =>
+    getMonthRecords(recordStore.getState(), "2027-01").studiedCalls.map(({ visitId }) => visitId);
+
+  test("keeps the study of the other day", async () => {
+    const context = await createTestContext({ records });
+    await clearDay(context, TODAY);
+    expect(listStudyVisitIds(context)).toEqual(["visit-1"]);
+  });
+
+  test("keeps the contribution of the other day's visit", async () => {
+    const context = await createTestContext({ records });
+    await clearDay(context, TODAY);
+    const { visits } = getCallRecord(context.recordStore.getState(), CALL_ID);
+    expect(visits.map(({ dayEntryDate }) => dayEntryDate)).toEqual(["2027-01-05", undefined]);
+  });
+
+  test("undo omits only the study of a call purged in between", async () => {
+    const context = await createTestContext({ records });
+    const { undo } = await clearDay(context, TODAY);
+    await deleteCall(context, "call-2");
+    await purgeDeletedCalls(context);
+    await undo();
+    expect(listStudyVisitIds(context)).toEqual(["visit-1", "visit-2"]);
   });
 });

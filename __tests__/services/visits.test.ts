@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { CALL_ID, createCallFixture, createRecordsFixture, createVisitInput } from "@/__tests__/support/fixtures";
 import { createTestContext, getStoredFigures, TODAY } from "@/__tests__/support/test-context";
 import { VISIT_OUTCOMES } from "@/schemas/visit";
+import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { adjustDays } from "@/services/days";
 import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/visits";
 import { putCallLink } from "@/utils/call-links";
@@ -120,6 +121,52 @@ describe("day figures", () => {
   });
 });
 
+describe("editing", () => {
+  test("stores an edit of the notes alone", async () => {
+    const context = await createCallContext();
+    const { key } = await addTestVisit(context);
+    await updateVisit(context, key, createVisitInput({ notes: "Asked about prayer" }));
+    expect(getCallRecord(context.recordStore.getState(), CALL_ID).visits).toMatchObject([
+      { notes: "Asked about prayer" },
+    ]);
+  });
+
+  test("accepts the visit's own date after the clock was set back", async () => {
+    const context = await createCallContext();
+    const { key } = await addTestVisit(context);
+    context.adapters.clock.setNow("2027-01-20T23:00");
+    expect((await updateVisit(context, key, createVisitInput({ outcome: "study" }))).ok).toBe(true);
+  });
+
+  test("removes only its own study from the month when the outcome changes", async () => {
+    const context = await createCallContext();
+    await addTestVisit(context, { outcome: "study", date: "2027-01-05" });
+    const { key } = await addTestVisit(context, { outcome: "study" });
+    await updateVisit(context, key, createVisitInput({ outcome: "returnVisit" }));
+    expect(getJanuary(context).studiedCalls).toMatchObject([{ date: "2027-01-05" }]);
+  });
+});
+
+describe("missing records", () => {
+  const NOT_FOUND = { ok: false, reason: "notFound" };
+
+  test("refuses to add a visit to a missing call", async () => {
+    expect(await addTestVisit(await createTestContext())).toEqual(NOT_FOUND);
+  });
+
+  test.each([CALL_ID, "missing-call"])("refuses to delete a missing visit of %s", async (callId) => {
+    expect(await deleteVisit(await createCallContext(), { id: "missing-visit", callId })).toEqual(NOT_FOUND);
+  });
+
+  test("refuses to undo a deletion after the call was purged", async () => {
+    const context = await createCallContext();
+    const { undo } = await deleteVisit(context, (await addTestVisit(context)).key);
+    await deleteCall(context, CALL_ID);
+    await purgeDeletedCalls(context);
+    expect(await undo()).toEqual(NOT_FOUND);
+  });
+});
+
 describe("call links", () => {
   test("keeps a link that another visit needs", async () => {
     const context = await createCallContext();
@@ -128,6 +175,19 @@ describe("call links", () => {
     await deleteVisit(context, key);
     expect(getJanuary(context).callLinks).toEqual([{ date: TODAY, callId: CALL_ID, isManual: false }]);
   });
+
+  test.each([
+    ["is on another date", { date: "2027-01-05" }, ["2027-01-05"]],
+    ["is not counted", { outcome: "notAtHome" }, []],
+  ])(
+    "removes the link of a deleted visit when the call's other visit %s",
+    async (_description, otherInput, expectedDates) => {
+      const context = await createCallContext();
+      await addTestVisit(context, otherInput);
+      await deleteVisit(context, (await addTestVisit(context)).key);
+      expect(getJanuary(context).callLinks.map(({ date }) => date)).toEqual(expectedDates);
+    },
+  );
 
   test("keeps a link that was made by hand", async () => {
     const link = { date: TODAY, callId: CALL_ID, isManual: true };
@@ -166,6 +226,20 @@ describe("call dates", () => {
     await addTestVisit(context, { date: "2027-01-14", nextVisit: "2027-01-28" });
     await addTestVisit(context, input);
     expect(getCall(context)).toMatchObject({ lastVisit: "2027-01-14", nextVisit: "2027-01-28" });
+  });
+
+  test("a second visit on one date sets the next visit", async () => {
+    const context = await createCallContext();
+    await addTestVisit(context);
+    await addTestVisit(context, { nextVisit: "2027-01-28" });
+    expect(getCall(context).nextVisit).toBe("2027-01-28");
+  });
+
+  test("the only visit sets the next visit when it moves to an earlier date", async () => {
+    const context = await createCallContext();
+    const { key } = await addTestVisit(context);
+    await updateVisit(context, key, createVisitInput({ date: "2027-01-14", nextVisit: "2027-01-28" }));
+    expect(getCall(context).nextVisit).toBe("2027-01-28");
   });
 
   test("falls back to the previous visit when the latest is deleted", async () => {

@@ -9,6 +9,8 @@ const calls = [
 
 test.each([
   ["or", []],
+  ["123", []],
+  ["orc", ["7 Orchard Lane", "22 Orchard Lane"]],
   ["orch", ["7 Orchard Lane", "22 Orchard Lane"]],
   ["12 orch", ["12 Orchard Lane"]],
   ["hauptstrasse 9b", ["Hauptstraße 9b, 10115 Berlin"]],
@@ -28,5 +30,14 @@ test("prefers the server's full address to the same address from a call", () => 
   const places = [{ label: "12 Orchard Lane, Fernhollow", lat: 3, lng: 4, isExact: true }];
   expect(listAddressSuggestions("12 orch", calls, places)).toEqual([
     { address: "12 Orchard Lane, Fernhollow", coordinates: { lat: 3, lng: 4 }, source: "address" },
+  ]);
+});
+
+test("suggests at most 3 of the user's own addresses, and 8 in all", () => {
+  const ownCalls = [1, 2, 3, 4].map((houseNumber) => createCallFixture({ address: `${houseNumber} Orchard Lane` }));
+  const places = Array(8).fill({ label: "Orchard Road", lat: 3, lng: 4, isExact: false });
+  expect(listAddressSuggestions("orch", ownCalls, places).map(({ source }) => source)).toEqual([
+    ...Array(3).fill("ownCall"),
+    ...Array(5).fill("street"),
   ]);
 });

@@ -1,6 +1,6 @@
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { ZERO_FIGURES } from "@/utils/day-figures";
-import { createDayFormSchema, toDayFormValues } from "@/utils/day-form";
+import { createDayFormSchema, toDayFormValues, toDurationText } from "@/utils/day-form";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
 
 const catalog = getPublicationCatalog([]);
@@ -31,6 +31,7 @@ test.each([
   [{ counts: { tract: "1000" } }, "A count can't be more than 999."],
   [{ counts: { studies: "-1" } }, "This can't be negative."],
   [{ counts: { videos: "1e2" } }, "Use a whole number, in digits only."],
+  [{ counts: { videos: "1-2" } }, "Use a whole number, in digits only."],
 ])("rejects invalid input %# with its cause", (input, expectedMessage) => {
   expect(parseForm(input).error.issues[0].message).toBe(expectedMessage);
 });
@@ -43,4 +44,23 @@ test.each([
 ])("changes the kind's Other item first when the counter is set to %s", (tractCount, expectedPlacements) => {
   const placements = { "tract-prayers": 2, "other-tract": 1 };
   expect(parseForm({ placements, counts: { tract: tractCount } }).data.placements).toEqual(expectedPlacements);
+});
+
+test("an unedited form keeps every figure", () => {
+  const figures = {
+    minutes: 150,
+    creditMinutes: 75,
+    placements: { "book-bible": 1, "other-brochure": 2, "magazine-awake": 3, "tract-prayers": 4 },
+    videos: 5,
+    returnVisits: 6,
+    studies: 7,
+  };
+  expect(createDayFormSchema(ENGLISH_TRANSLATOR.t, catalog).parse(toDayFormValues(figures, catalog))).toEqual(figures);
+});
+
+test.each([
+  [45, { hours: "", minutes: "45" }],
+  [120, { hours: "2", minutes: "" }],
+])("leaves a field of 0 empty: %i minutes open as %j", (totalMinutes, expectedText) => {
+  expect(toDurationText(totalMinutes)).toEqual(expectedText);
 });

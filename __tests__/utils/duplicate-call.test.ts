@@ -18,6 +18,7 @@ test.each([
   ["the same name at another address", { name: call.name, address: "2 Quarry Hill" }],
   ["another name at the same address", { name: "Walter Brandt", address: call.address }],
   ["other coordinates", { name: "", address: "", lat: 39.37, lng: -76.73 }],
+  ["another latitude", { name: "", address: "", lat: 39.38, lng: -76.72 }],
 ])("does not match %s", (_description, identity) => {
   expect(findDuplicateCall([call], identity)).toBeUndefined();
 });

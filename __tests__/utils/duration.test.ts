@@ -1,4 +1,4 @@
-import { parseDuration } from "@/utils/duration";
+import { formatElapsedTime, parseDuration } from "@/utils/duration";
 
 test.each([
   ["12", 720],
@@ -14,6 +14,16 @@ test.each([
   expect(parseDuration(text)).toBe(expectedMinutes);
 });
 
-test.each(["", "12:60", "12:5", "1:2:3", "1.5:30", "1e3", "-1", ".", "twelve"])("rejects %j", (text) => {
-  expect(parseDuration(text)).toBeUndefined();
+test.each(["", "12:60", "12:5", "12:305", "12h", "1:2:3", "1.5:30", "1e3", "-1", ".", "twelve"])(
+  "rejects %j",
+  (text) => {
+    expect(parseDuration(text)).toBeUndefined();
+  },
+);
+
+test.each([
+  [59_999, "0:00:59"],
+  [3_725_000, "1:02:05"],
+])("formats %i ms of elapsed time as %s", (elapsedMs, expectedText) => {
+  expect(formatElapsedTime(elapsedMs)).toBe(expectedText);
 });

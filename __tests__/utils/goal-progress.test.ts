@@ -2,7 +2,7 @@ import { createPioneerRecords, createRoleChange } from "@/__tests__/support/repo
 import { TODAY } from "@/__tests__/support/test-context";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { calculateGoalProgress } from "@/utils/goal-progress";
-import { describePace, describeRemainingTime } from "@/utils/goal-text";
+import { describePace, describeRemainingTime, describeRoleGoal } from "@/utils/goal-text";
 import { listServiceYearMonths } from "@/utils/report-period";
 
 const SERVICE_YEAR_MONTHS = listServiceYearMonths("2027-01");
@@ -28,6 +28,13 @@ test.each([
     expect(calculateJanuaryProgress(totals, { settings: { creditCapHours } }).countedMinutes).toBe(expectedHours * 60);
   },
 );
+
+test("keeps the whole credit beside the capped total", () => {
+  expect(calculateJanuaryProgress({ creditMinutes: 4200 })).toMatchObject({
+    creditMinutes: 4200,
+    countedMinutes: 3300,
+  });
+});
 
 test("a year applies the cap to each month separately", () => {
   const records = createPioneerRecords({ "2026-09": { creditMinutes: 70 * 60 }, "2026-10": { minutes: 10 * 60 } });
@@ -66,4 +73,22 @@ test.each([
   [{ minutes: 2940 }, "2027-02-01", "1:00 under the goal"],
 ])("describes %j on %s as %s", (totals, today, expectedText) => {
   expect(describeRemainingTime(ENGLISH_TRANSLATOR, calculateJanuaryProgress(totals, { today }))).toBe(expectedText);
+});
+
+test.each([
+  [2033, "success"],
+  [2032, "success"],
+  [2031, "warning"],
+])("warns only of a pace that is behind: %i of 2032 expected minutes has the tone %s", (minutes, expectedTone) => {
+  expect(describePace(ENGLISH_TRANSLATOR, calculateJanuaryProgress({ minutes })).tone).toBe(expectedTone);
+});
+
+test.each([
+  ["publisher", "No hour goal"],
+  ["auxiliaryPioneer", "30 or 15 hours a month"],
+  ["regularPioneer", "50 hours a month"],
+  ["specialPioneer", "100 hours a month"],
+  ["personalGoal", "Your own goal, with no hours to hand in"],
+])("the goal of the role %s is %j", (role, expectedText) => {
+  expect(describeRoleGoal(ENGLISH_TRANSLATOR, role)).toBe(expectedText);
 });

@@ -122,6 +122,34 @@ describe("hours", () => {
   });
 });
 
+describe("notes", () => {
+  const records = createPioneerRecords({ "2027-01": { minutes: 120 } });
+  const submissionChanges = createSubmissionChanges(records, "2027-01", new Date("2027-02-01T18:30"));
+
+  function listNotes(changes) {
+    const report = buildHandInReport(applyReportChanges(records, "2027-01", changes).records, "2027-01");
+    return listHandInNotes(ENGLISH_TRANSLATOR, "2027-01", report);
+  }
+
+  test("an unsent report of whole hours has none", () => {
+    expect(listNotes({})).toEqual([]);
+  });
+
+  test("include the comments", () => {
+    expect(listNotes({ comments: "Ill for a week" })).toEqual(["Comments: Ill for a week"]);
+  });
+
+  test("say when the report was sent", () => {
+    expect(listNotes(submissionChanges)).toEqual([expect.stringMatching(/^Sent Feb 1, 6:30\sPM$/)]);
+  });
+
+  test("list the sent figures of a report that has changed since", () => {
+    expect(listNotes({ ...submissionChanges, bibleStudies: 3 })).toEqual([
+      expect.stringContaining("(Shared: Yes · Bible studies: 0 · Hours: 2)"),
+    ]);
+  });
+});
+
 describe("the due report", () => {
   const records = createPioneerRecords({ "2026-12": { minutes: 60 } });
 
@@ -135,6 +163,11 @@ describe("the due report", () => {
 
   test("is not a month without activity", () => {
     expect(findDueReportMonth(records, "2027-02-03")).toBeUndefined();
+  });
+
+  test("is a month without entries in which the user marked participation", () => {
+    const markedRecords = applyReportChanges(records, "2027-01", { hasParticipated: true }).records;
+    expect(findDueReportMonth(markedRecords, "2027-02-03")).toBe("2027-01");
   });
 
   test("is not a month that was sent", () => {

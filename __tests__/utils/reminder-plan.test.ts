@@ -39,3 +39,9 @@ test("plans the nearest 60 of 100 reminders", () => {
   const notes = dates.map((date) => createNoteFixture({ id: date, date, time: "10:00", remind: true })).reverse();
   expect(planReminders(notes, 30, new Date("2027-01-21")).map(({ note }) => note.date)).toEqual(dates.slice(0, 60));
 });
+
+test("plans a delivered reminder again after its note moves to a later time", () => {
+  const note = createNoteFixture({ time: "10:00", remind: true });
+  const [{ notificationId }] = planReminders([note], 30, new Date("2027-01-21T08:00"));
+  expect(planFireTimes({ time: "16:00", notificationId }, "2027-01-21T09:41")).toEqual([new Date("2027-01-21T15:30")]);
+});

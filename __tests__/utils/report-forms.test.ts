@@ -1,5 +1,10 @@
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
-import { createRecipientSchema, createTotalFieldSchema } from "@/utils/report-forms";
+import {
+  createCreditCapSchema,
+  createRecipientSchema,
+  createRoleFormSchema,
+  createTotalFieldSchema,
+} from "@/utils/report-forms";
 
 const { t } = ENGLISH_TRANSLATOR;
 const parseTotal = (unit, name, text) => createTotalFieldSchema(t, name, { unit, date: "2027-02-10" }).safeParse(text);
@@ -32,4 +37,29 @@ test.each([
   ["a@example.org, b@example.org", false],
 ])("the recipient %j is valid: %s", (text, expected) => {
   expect(createRecipientSchema(t).safeParse(text).success).toBe(expected);
+});
+
+describe("the role form", () => {
+  const parseRole = (role, goalHours) =>
+    createRoleFormSchema(t).safeParse({ month: "2027-01", scope: "onward", role, goalHours });
+
+  test.each([
+    ["publisher", "", 0],
+    ["personalGoal", "1", 1],
+    ["specialPioneer", "300", 300],
+  ])("accepts %s with a goal of %j", (role, text, expectedHours) => {
+    expect(parseRole(role, text).data.goalHours).toBe(expectedHours);
+  });
+
+  test.each(["0", "301"])("rejects a pioneer with a goal of %j", (text) => {
+    expect(parseRole("regularPioneer", text).error.issues).toMatchObject([
+      { path: ["goalHours"], message: "Enter between 1 and 300 hours." },
+    ]);
+  });
+});
+
+test.each(["0", "301"])("rejects a credit cap of %j", (text) => {
+  expect(createCreditCapSchema(t).safeParse(text).error.issues).toMatchObject([
+    { message: "Enter between 1 and 300 hours." },
+  ]);
 });

@@ -66,3 +66,15 @@ test.each([
 ])("a %s has only the totals", (unit, expectedTitle) => {
   expect(buildBodyLines(createRecordsFixture({ days }), unit)).toEqual([expectedTitle, "", ...TOTALS_LINES]);
 });
+
+test("a month without activity reports no participation", () => {
+  expect(buildBodyLines(createRecordsFixture(), "month")).toContain("Shared in the ministry: No");
+});
+
+test.each([
+  ["Ana Costa", "Field service report: January 2027 (Ana Costa)"],
+  ["", "Field service report: January 2027"],
+])("the subject for the name %j is %j", (publisherName, expectedSubject) => {
+  const records = createRecordsFixture({ settings: { publisherName } });
+  expect(buildReportMessage(ENGLISH_TRANSLATOR, records, { unit: "month", date: TODAY }).subject).toBe(expectedSubject);
+});

@@ -24,6 +24,14 @@ test("a change to the role that already applies is not stored", () => {
   expect(applyRoleChange(roleChanges, createRoleChange("2027-01"), "singleMonth")).toEqual(roleChanges);
 });
 
+test.each([
+  ["goal", createRoleChange("2027-03", "auxiliaryPioneer", 15)],
+  ["role", createRoleChange("2027-03", "personalGoal", 30)],
+])("a change of the %s alone is stored", (_fieldName, change) => {
+  const earlierChange = createRoleChange("2027-01", "auxiliaryPioneer", 30);
+  expect(applyRoleChange([earlierChange], change, "onward")).toEqual([earlierChange, change]);
+});
+
 test("the schema rejects role changes that are out of order", () => {
   const roleChanges = [createRoleChange("2027-03"), createRoleChange("2027-01")];
   expect(reportSettingsSchema.safeParse({ roleChanges }).success).toBe(false);

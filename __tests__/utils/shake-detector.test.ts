@@ -26,3 +26,7 @@ test("ignores one bump with its vibration", () => {
 test("ignores three bumps spread over more than a second", () => {
   expect(countShakes([0, 700, 1400].flatMap(simulateBump))).toBe(0);
 });
+
+test("detects three bumps within one second, a minute after sampling started", () => {
+  expect(countShakes([60_000, 60_300, 60_600].flatMap(simulateBump))).toBe(1);
+});

@@ -1,6 +1,6 @@
 import { getCallRecord } from "@/utils/call-records";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
-import { createSharePacket } from "@/utils/share-packet";
+import { createSharePacket, hasNotes } from "@/utils/share-packet";
 
 import { CALL_ID, createCallFixture, createPublicationFixture, createRecordsFixture } from "../support/fixtures";
 
@@ -37,4 +37,12 @@ test("does not reveal which titles the sender hid", () => {
 
 test("omits the notes of the call and its visits on request", () => {
   expect(JSON.stringify(createPacket({ includesNotes: false }))).not.toContain("Private");
+});
+
+test.each([
+  ["", "", false],
+  ["Has a dog", "", true],
+  ["", "Asked about prayer", true],
+])("a call with the notes %j and the visit notes %j has notes to omit: %s", (callNotes, visitNotes, expected) => {
+  expect(hasNotes({ call: { notes: callNotes }, visits: [{ notes: visitNotes }] })).toBe(expected);
 });

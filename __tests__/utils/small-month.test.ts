@@ -17,3 +17,7 @@ test.each([
 ])("puts Friday the 1st in its column when the first weekday is %i", (firstWeekday, expectedPathData) => {
   expect(buildSmallMonthPaths("2027-01", monthRecords, firstWeekday).get(3)).toBe(expectedPathData);
 });
+
+test("puts Tuesday the 5th in the second row", () => {
+  expect(buildSmallMonthPaths("2027-01", monthRecords, 0).get(1)).toBe("M26 14h6v6h-6z");
+});

@@ -46,3 +46,7 @@ test("splits at 01:00 where the clock skips midnight", () => {
 test("keeps only the added time when the clock was set back", () => {
   expect(splitInterval("2027-01-21T10:00", "2027-01-20T08:00", 15)).toEqual([{ date: "2027-01-21", minutes: 15 }]);
 });
+
+test("omits a date whose share rounds to 0 minutes", () => {
+  expect(splitInterval("2027-01-20T23:59:50", "2027-01-21T00:45")).toEqual([{ date: "2027-01-21", minutes: 45 }]);
+});
