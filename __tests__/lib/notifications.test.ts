@@ -6,7 +6,7 @@ import { createNativeNotifications } from "@/lib/notifications";
 
 jest.mock("expo-application", () => ({ applicationId: "app.doorleaf" }));
 jest.mock("expo-intent-launcher", () => ({
-  ...jest.requireActual("expo-intent-launcher"),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: "android.settings.REQUEST_SCHEDULE_EXACT_ALARM" },
   startActivityAsync: jest.fn(),
 }));
 jest.mock("expo-notifications", () => ({
