@@ -1,0 +1,42 @@
+import { useIsFocused } from "@react-navigation/native";
+import { act, render, screen } from "@testing-library/react-native";
+import { AppState, Platform } from "react-native";
+
+import { AndroidTileMap } from "@/lib/android-tile-map";
+import { createNativeViews } from "@/lib/native-views";
+import { NativeTileMap } from "@/lib/tile-map";
+
+jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("@react-navigation/native", () => ({ useIsFocused: jest.fn() }));
+jest.mock("@/lib/tile-map", () => ({ NativeTileMap: jest.requireActual("react-native").View }));
+
+const getMapInstance = () => screen.UNSAFE_queryByType(NativeTileMap)?.instance;
+
+beforeEach(() => {
+  useIsFocused.mockReturnValue(true);
+  render(<AndroidTileMap markers={[]} />);
+});
+
+test("is the map on Android only", () => {
+  const expectedView = Platform.select({ android: AndroidTileMap, ios: NativeTileMap });
+  expect(createNativeViews({ hasMapsKey: true }).TileMap).toBe(expectedView);
+});
+
+test("keeps the map view when the markers change", () => {
+  const initialInstance = getMapInstance();
+  screen.rerender(<AndroidTileMap markers={[]} />);
+  expect(getMapInstance()).toBe(initialInstance);
+});
+
+test("unmounts the map view when its screen loses focus", () => {
+  useIsFocused.mockReturnValue(false);
+  screen.rerender(<AndroidTileMap markers={[]} />);
+  expect(getMapInstance()).toBeUndefined();
+});
+
+test("mounts a new map view when the activity resumes", () => {
+  const initialInstance = getMapInstance();
+  const [, handleStateChange] = AppState.addEventListener.mock.lastCall;
+  act(() => handleStateChange("active"));
+  expect(getMapInstance()).not.toBe(initialInstance);
+});
