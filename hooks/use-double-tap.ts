@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import type { GestureResponderEvent } from "react-native";
 
-const DOUBLE_TAP_TIMEOUT_MS = 350;
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 /**
  * Returns a press handler. A first tap calls `onTap` at once; a second one within the timeout calls `onDoubleTap`.

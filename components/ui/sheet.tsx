@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -6,6 +6,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@/constants/theme";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
 import { useCloseSheet, useSheetEntry } from "@/hooks/use-overlays";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
@@ -44,6 +45,12 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const dismissSheet = onDismiss ?? closeSheet;
   const { scrimStyle, panelStyle, dragGesture } = useSheetAnimation(dismissSheet);
+  const [openedAtMs] = useState(() => performance.now());
+
+  function handleBackdropPress(): void {
+    // The second tap of a double tap on the opening control lands on the backdrop.
+    if (performance.now() - openedAtMs > DOUBLE_TAP_TIMEOUT_MS) dismissSheet();
+  }
 
   const handleBackPress = useEffectEvent(() => {
     if (!isClosing) dismissSheet();
@@ -60,7 +67,7 @@ export function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={dismissSheet}
+          onPress={handleBackdropPress}
           testID="sheet-backdrop"
           style={StyleSheet.absoluteFill}
         />
