@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { TodayButton } from "@/components/calendar/today-button";
 import { PeriodReport } from "@/components/reports/period-report";
 import { PeriodStepper } from "@/components/reports/period-stepper";
 import { useDeliverReport } from "@/components/reports/use-report-delivery";
 import { Button } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { IndexTabs } from "@/components/ui/index-tabs";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
@@ -65,11 +65,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
         <View style={styles.stepper}>
           <PeriodStepper period={period} onChange={showPeriod} testID="report-period">
             {!isDateInPeriod(today, period) && (
-              <Chip
-                label={t("common.today")}
-                onPress={() => showPeriod({ ...period, date: today })}
-                testID="report-today"
-              />
+              <TodayButton onPress={() => showPeriod({ ...period, date: today })} testID="report-today" />
             )}
           </PeriodStepper>
         </View>

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/touchable";
@@ -13,6 +12,8 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { capitalizeFirstLetter } from "@/utils/formatter";
 import { getMonthKey, getYearKey } from "@/utils/local-date";
+
+import { TodayButton } from "./today-button";
 
 export function MonthHeader(): ReactElement {
   const { t, formatMonth } = useTranslator();
@@ -47,7 +48,7 @@ export function MonthHeader(): ReactElement {
             </AppText>
           </AppText>
         </Touchable>
-        {month !== getMonthKey(today) && <Chip label={t("common.today")} onPress={showToday} testID="today-button" />}
+        {month !== getMonthKey(today) && <TodayButton onPress={showToday} testID="today-button" />}
       </Row>
       <IconButton
         label={t("calendar.nextMonth")}

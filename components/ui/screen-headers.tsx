@@ -17,7 +17,9 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <Row gap="xs">{children}</Row>
+      <Row gap="xs" style={styles.tabActions}>
+        {children}
+      </Row>
     </Row>
   );
 }
@@ -84,6 +86,7 @@ export function EditorHeader({ title, onSave }: { title: string; onSave: () => v
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: SPACING.md, paddingVertical: 6 },
   tabHeader: { paddingLeft: SPACING.lg },
+  tabActions: { marginLeft: "auto" },
   side: { flexGrow: 1, minWidth: 64 },
   backButtonSpacer: { width: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: "flex-end" },
