@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useOpenSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -38,10 +39,12 @@ export function TimerBar(): ReactElement {
     }
   }
 
+  const toggleTimer = useDoubleTapGuard(timer.running ? handleStop : handleStart);
+
   return (
     <Row gap="sm" isWrapping isJustified testID="timer-bar" style={styles.bar}>
       <TimerDisplay timer={timer} />
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping style={styles.actions}>
         <Button
           label={t("timer.add")}
           accessibilityLabel={t("timer.addTitle")}
@@ -50,9 +53,9 @@ export function TimerBar(): ReactElement {
           testID="timer-add"
         />
         {timer.running ? (
-          <Button label={t("timer.stop")} icon="stop" onPress={() => void handleStop()} testID="timer-stop" />
+          <Button label={t("timer.stop")} icon="stop" onPress={toggleTimer} testID="timer-stop" />
         ) : (
-          <Button label={t("timer.start")} icon="play" onPress={() => void handleStart()} testID="timer-start" />
+          <Button label={t("timer.start")} icon="play" onPress={toggleTimer} testID="timer-start" />
         )}
       </Row>
     </Row>
@@ -67,4 +70,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  actions: { marginLeft: "auto" },
 }));
