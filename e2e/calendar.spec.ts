@@ -98,3 +98,33 @@ test("a reminder fires and a tap on it opens its day", async ({ app }) => {
   await app.tapElements("system-notification");
   await expect(app.getElement("sticky-note")).toContainText("Night shift call");
 });
+
+test.describe("on a small phone", () => {
+  test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: "reduce" } });
+
+  test("the first launch shows the whole welcome card", async ({ app }) => {
+    await app.openApp();
+    await app.page.clock.runFor(1000);
+    await expect(app.getElement("welcome-card")).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a tap on a day scrolls its time presets into view", async ({ app }) => {
+    await app.openApp();
+    await app.tapElements("day-cell-2027-01-05");
+    await expect(app.getElement("day-preset-120")).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a tap on a reminder scrolls its note into view", async ({ app }) => {
+    await app.openApp({ seed: "sample" });
+    await app.page.evaluate(() => window.doorleaf.notifications.tapNotification("2027-01-21"));
+    await expect(app.getElement("sticky-note")).toBeInViewport({ ratio: 0.75 });
+  });
+
+  test("the month arrows keep their position when the Today button appears", async ({ app }) => {
+    await app.openApp();
+    const expectedBox = await app.getElement("previous-month").boundingBox();
+    await app.tapElements("previous-month");
+    await expect(app.getElement("today-button")).toBeVisible();
+    expect(await app.getElement("previous-month").boundingBox()).toEqual(expectedBox);
+  });
+});

@@ -4,8 +4,8 @@ import type { CalendarState } from "@/stores/calendar-store";
 
 import { createRequiredContext } from "./create-required-context";
 
-const [CalendarStoreContext, useCalendarStore] = createRequiredContext<StoreApi<CalendarState>>("CalendarStoreContext");
-export { CalendarStoreContext };
+export const [CalendarStoreContext, useCalendarStore] =
+  createRequiredContext<StoreApi<CalendarState>>("CalendarStoreContext");
 
 export function useCalendar<Value>(select: (state: CalendarState) => Value): Value {
   return useStore(useCalendarStore(), select);

@@ -67,6 +67,12 @@ test("offers no time presets on a future day", async () => {
   expect(screen.queryByTestId("day-preset-60")).toBeNull();
 });
 
+test("adds a time preset once on a double tap", async () => {
+  await renderApp();
+  await pressElements("day-preset-60", "day-preset-60");
+  expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:00");
+});
+
 test("stops offering Undo after 5 seconds", async () => {
   await renderApp();
   await pressElements("day-preset-60");
@@ -102,6 +108,28 @@ describe("timer", () => {
     adapters.clock.advanceMinutes(1);
     await advanceTimers(1000);
     expect(listRenderedIds()).toEqual(["timer-elapsed"]);
+  });
+
+  test("keeps running after a double tap on Start", async () => {
+    const { loadStoredRecords } = await renderApp();
+    await pressElements("timer-start", "timer-stop");
+    expect((await loadStoredRecords()).timer.running).toBe(true);
+  });
+
+  test("stays stopped after a double tap on Stop", async () => {
+    const { adapters, loadStoredRecords } = await renderApp();
+    await pressElements("timer-start");
+    adapters.clock.advanceMinutes(30);
+    await pressElements("timer-stop", "timer-start");
+    expect((await loadStoredRecords()).timer.running).toBe(false);
+  });
+
+  test("stops after the clock was set back", async () => {
+    const { adapters, loadStoredRecords } = await renderApp();
+    await pressElements("timer-start");
+    adapters.clock.advanceMinutes(-30);
+    await pressElements("timer-stop");
+    expect((await loadStoredRecords()).timer.running).toBe(false);
   });
 
   test.each(["0", "601"])("refuses to add %s minutes", async (text) => {

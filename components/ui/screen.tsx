@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { useContext, type ComponentProps, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,8 +9,10 @@ import { createThemedStyles } from "@/hooks/use-theme";
 
 import { Snackbar } from "./snackbar";
 
-/** The padding of a screen's scrolling content. The bottom lets the last row scroll clear of a snackbar. */
-export const SCREEN_CONTENT_PADDING = { paddingHorizontal: SPACING.md, paddingBottom: 64 } as const;
+/** The height at the bottom of a screen's content that a snackbar covers. */
+export const SNACKBAR_CLEARANCE = 64;
+
+export const SCREEN_CONTENT_PADDING = { paddingHorizontal: SPACING.md, paddingBottom: SNACKBAR_CLEARANCE } as const;
 
 /** The space kept between the focused field and the keyboard, for the field's error message. */
 const KEYBOARD_CLEARANCE = 72;
@@ -52,11 +54,17 @@ export function Screen({
   );
 }
 
+type ScreenScrollViewProps = Pick<ComponentProps<typeof KeyboardAwareScrollView>, "ref" | "onLayout" | "onScroll">;
+
 /** A screen's scrolling column of cards. It keeps the focused field above the keyboard. */
-export function ScreenScrollView({ children }: PropsWithChildren): ReactElement {
+export function ScreenScrollView({
+  children,
+  ...scrollViewProps
+}: PropsWithChildren<ScreenScrollViewProps>): ReactElement {
   const styles = useStyles();
   return (
     <KeyboardAwareScrollView
+      {...scrollViewProps}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

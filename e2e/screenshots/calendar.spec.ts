@@ -14,14 +14,15 @@ test("calendar with records", async ({ app }) => {
 
 test("empty calendar and timer", async ({ app }) => {
   await app.openApp();
+  await captureScreen(app, "calendar-welcome");
+  await app.tapElements("welcome-dismiss");
   await captureScreen(app, "calendar-empty");
-  await captureScreen(app, "calendar-welcome", { height: 1050 });
   await app.tapElements("timer-start", "timer-add");
   await app.fillField("add-minutes-input", "601");
   await app.tapElements("add-minutes-submit");
   await captureScreen(app, "timer-add-invalid");
   await app.tapElements("sheet-close");
-  await app.page.clock.setSystemTime(new Date("2027-01-22T07:15:00-08:00"));
+  await app.page.clock.setSystemTime(new Date("2027-02-11T07:15:00-08:00"));
   await app.tapElements("timer-stop");
   await captureScreen(app, "timer-review");
   await app.tapElements("timer-correct");

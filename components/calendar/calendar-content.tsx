@@ -1,0 +1,82 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { DueReportPrompt } from "@/components/reports/due-report-prompt";
+import { Column } from "@/components/ui/layout";
+import { ScreenScrollView, SNACKBAR_CLEARANCE } from "@/components/ui/screen";
+import { SPACING } from "@/constants/theme";
+import { useCalendarStore } from "@/hooks/use-calendar";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
+import type { TabParamList } from "@/types/navigation";
+
+import { MonthCard } from "./month-card";
+import { SelectedDayPage } from "./selected-day-page";
+import { WelcomeCard } from "./welcome-card";
+
+/** The gap above the selected day's page plus that page's top padding. */
+const SUMMARY_MARGIN = SPACING.md + SPACING.sm;
+
+/** Calendar's cards. It scrolls to the selected day's summary when that is off screen or under the snackbar. */
+export function CalendarContent({ params }: { params: TabParamList["Calendar"] }): ReactElement {
+  const calendarStore = useCalendarStore();
+  const navigation = useNavigation();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const metrics = useRef({ scrollOffset: 0, viewportHeight: 0, upperCardsHeight: 0, summaryHeight: 0 });
+  const scrollTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useScrollToTop(scrollViewRef);
+
+  /** Does nothing when at least `minimumClearance` is visible below the summary. */
+  const scrollToSummary = useCallback(
+    (minimumClearance: number) => {
+      clearTimeout(scrollTimeout.current);
+      // The tapped control must stay in position for the second tap of a double tap.
+      scrollTimeout.current = setTimeout(() => {
+        const { scrollOffset, viewportHeight, upperCardsHeight, summaryHeight } = metrics.current;
+        const clearance = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
+        if (clearance >= minimumClearance || !navigation.isFocused()) return;
+        scrollViewRef.current?.scrollTo({
+          y: scrollOffset + SNACKBAR_CLEARANCE - clearance,
+          animated: !isMotionReduced,
+        });
+      }, DOUBLE_TAP_TIMEOUT_MS);
+    },
+    [isMotionReduced, navigation],
+  );
+
+  useEffect(
+    () =>
+      calendarStore.subscribe((state, previousState) => {
+        const isMonthChange = state.visibleMonth !== previousState.visibleMonth;
+        if (isMonthChange) clearTimeout(scrollTimeout.current);
+        else scrollToSummary(0);
+      }),
+    [calendarStore, scrollToSummary],
+  );
+
+  useEffect(() => {
+    if (!params) return;
+    calendarStore.getState().showDate(params.date);
+    scrollToSummary(SNACKBAR_CLEARANCE);
+  }, [calendarStore, params, scrollToSummary]);
+
+  return (
+    <ScreenScrollView
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent }) => (metrics.current.viewportHeight = nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => (metrics.current.scrollOffset = nativeEvent.contentOffset.y)}
+    >
+      <Column gap="md" onLayout={({ nativeEvent }) => (metrics.current.upperCardsHeight = nativeEvent.layout.height)}>
+        <WelcomeCard />
+        <DueReportPrompt />
+        <MonthCard />
+      </Column>
+      <SelectedDayPage
+        onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}
+        onTimeAdded={() => scrollToSummary(SNACKBAR_CLEARANCE)}
+      />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
+import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useTranslator } from "@/hooks/use-translator";
+import type { LocalDate } from "@/schemas/primitives";
+import { adjustDays } from "@/services/days";
+import { describeDayLimit } from "@/utils/day-text";
+import { formatDuration } from "@/utils/duration";
+
+import { TimePresets } from "./time-presets";
+
+/** Time presets that write to `date` at once and offer Undo. */
+export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded: () => void }): ReactElement {
+  const translator = useTranslator();
+  const { t, formatDate } = translator;
+  const context = useServiceContext();
+  const showSnackbar = useShowSnackbar();
+
+  const addMinutes = useDoubleTapGuard(async (minutes: number) => {
+    const result = await adjustDays(context, [{ date, delta: { minutes } }]);
+    if (result.ok) {
+      const message = t("calendar.timeAdded", {
+        duration: formatDuration(minutes),
+        date: formatDate(date, "shortDate"),
+      });
+      showSnackbar({ message, undo: result.undo });
+      onTimeAdded();
+    } else if (result.reason === "dayLimit") {
+      showSnackbar({ message: describeDayLimit(translator, result) });
+    }
+  });
+
+  return <TimePresets onAdd={addMinutes} testID="day-preset" />;
+}
