@@ -3,6 +3,7 @@ import type { LocalDate } from "@/schemas/primitives";
 import type { RunningTimer } from "@/schemas/timer-state";
 
 import { parseLocalDate, shiftDate, toLocalDate } from "./local-date";
+import { sumValues } from "./sum-values";
 
 export interface TimerPart {
   date: LocalDate;
@@ -35,5 +36,5 @@ export function splitTimerByDate(timer: RunningTimer, now: Date): TimerPart[] {
 }
 
 export function sumTimerParts(parts: readonly TimerPart[]): number {
-  return parts.reduce((total, part) => total + part.minutes, 0);
+  return sumValues(parts.map((part) => part.minutes));
 }

@@ -1,4 +1,5 @@
 import { formatDuration } from "./duration";
+import { capitalizeFirstLetter } from "./formatter";
 import { sumTimerParts, type TimerPart } from "./timer-split";
 import type { Translator } from "./translator";
 
@@ -11,4 +12,8 @@ export function describeTimerParts({ t, formatDate }: Translator, parts: readonl
   return storedParts.length === 1
     ? t("calendar.timeAdded", { duration, date: formatDate(firstPart.date, "shortDate") })
     : t("timer.addedOverDays", { duration, dayCount: storedParts.length });
+}
+
+export function describeTimerPartDate({ formatDate }: Translator, { date }: TimerPart): string {
+  return capitalizeFirstLetter(formatDate(date, "weekdayDate"));
 }

@@ -146,7 +146,7 @@ describe("timer", () => {
     adapters.clock.advanceMinutes(600);
     await pressElements("timer-stop", "timer-correct");
     await fillField(`timer-${TODAY}-hours-input`, "2");
-    await pressElements("timer-keep");
+    await pressElements("timer-save");
     expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
   });
 

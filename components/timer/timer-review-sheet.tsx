@@ -5,12 +5,10 @@ import { z } from "zod";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { RuledList } from "@/components/ui/card";
 import { DurationField } from "@/components/ui/duration-field";
 import { Column } from "@/components/ui/layout";
-import { ListRow } from "@/components/ui/list-row";
+import { SectionHeader } from "@/components/ui/section-header";
 import { Sheet } from "@/components/ui/sheet";
-import { FieldLabel } from "@/components/ui/text-field";
 import { useConfirm } from "@/components/ui/use-confirm";
 import { useSheetDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
@@ -22,14 +20,15 @@ import { getDayFigures } from "@/utils/day-entries";
 import { createDurationSchema, toDurationText } from "@/utils/day-form";
 import { describeDayLimit } from "@/utils/day-text";
 import { formatDuration } from "@/utils/duration";
-import { capitalizeFirstLetter } from "@/utils/formatter";
 import { sumTimerParts, type TimerPart } from "@/utils/timer-split";
-import { describeTimerParts } from "@/utils/timer-text";
+import { describeTimerPartDate, describeTimerParts } from "@/utils/timer-text";
+
+import { TimerPartList } from "./timer-part-list";
 
 /** Offers to keep, correct or discard a long run. Dismissing it leaves the timer running. */
 export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): ReactElement {
   const translator = useTranslator();
-  const { t, formatDate } = translator;
+  const { t } = translator;
   const context = useServiceContext();
   const closeSheet = useCloseSheet();
   const confirm = useConfirm();
@@ -42,13 +41,16 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
     ),
   );
   const duration = formatDuration(sumTimerParts(parts));
-  const formatPartDate = ({ date }: TimerPart): string => capitalizeFirstLetter(formatDate(date, "weekdayDate"));
+  // A whole day between the first and the last date was not field time, so a correction leaves it out.
+  const correctableParts = parts.filter((_part, index) => index === 0 || index === parts.length - 1);
+  const wholeDayCount = parts.length - correctableParts.length;
+  const isKeepRecommended = canKeep && parts.length === 1;
 
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(
       z.object({ parts: z.array(z.object({ date: z.string(), minutes: createDurationSchema(t) })) }),
     ),
-    defaultValues: { parts: parts.map(({ date, minutes }) => ({ date, minutes: toDurationText(minutes) })) },
+    defaultValues: { parts: correctableParts.map(({ date, minutes }) => ({ date, minutes: toDurationText(minutes) })) },
   });
   const dismissSheet = useSheetDiscardPrompt(formState.isDirty);
 
@@ -58,7 +60,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
       closeSheet();
       showSnackbar({ message: describeTimerParts(translator, reviewedParts) });
     } else if (result.reason === "dayLimit") {
-      const partIndex = parts.findIndex((part) => part.date === result.date);
+      const partIndex = correctableParts.findIndex((part) => part.date === result.date);
       setError(`parts.${partIndex}.minutes`, { message: describeDayLimit(translator, result) });
     }
   }
@@ -71,6 +73,11 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
       isDestructive: true,
     });
     if (isConfirmed) await storeParts([]);
+  }
+
+  function describeWarning(): string {
+    if (isCorrecting && wholeDayCount > 0) return t("timer.review.wholeDaysOmitted", { count: wholeDayCount });
+    return canKeep ? t("timer.review.longRun") : t("timer.review.dayLimit");
   }
 
   const submitForm = (): void => void handleSubmit((values) => storeParts(values.parts))();
@@ -89,43 +96,50 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
             onPress={() => void discardRun()}
             testID="timer-discard"
           />
-          {!isCorrecting && (
+          {isCorrecting ? (
+            <Button label={t("common.save")} isFlexible onPress={submitForm} testID="timer-save" />
+          ) : (
             <Button
               label={t("timer.review.correct")}
-              variant={canKeep ? "tonal" : "filled"}
+              variant={isKeepRecommended ? "tonal" : "filled"}
               isFlexible
               onPress={() => setIsCorrecting(true)}
               testID="timer-correct"
             />
           )}
-          {(isCorrecting || canKeep) && (
+          {!isCorrecting && canKeep && (
             <Button
-              label={isCorrecting ? t("common.save") : t("timer.review.keep", { duration })}
+              label={t("timer.review.keep", { duration })}
+              variant={isKeepRecommended ? "filled" : "tonal"}
               isFlexible
-              onPress={submitForm}
+              onPress={() => void storeParts(parts)}
               testID="timer-keep"
             />
           )}
         </>
       }
     >
-      <Banner
-        tone="warning"
-        icon="timer-alert-outline"
-        message={canKeep ? t("timer.review.longRun") : t("timer.review.dayLimit")}
-      />
+      <Banner tone="warning" icon="timer-alert-outline" message={describeWarning()} />
       {isCorrecting ? (
-        parts.map((part, index) => (
+        correctableParts.map((part, index) => (
           <Controller
             key={part.date}
             control={control}
             name={`parts.${index}.minutes`}
             render={({ field, fieldState }) => (
-              <Column gap="xs">
-                <FieldLabel label={formatPartDate(part)} />
+              <Column>
+                <SectionHeader
+                  title={describeTimerPartDate(translator, part)}
+                  action={{
+                    label: t("common.clear"),
+                    onPress: () => field.onChange(toDurationText(0)),
+                    testID: `timer-${part.date}-clear`,
+                  }}
+                  isInsideCard
+                />
                 <DurationField
                   ref={field.ref}
-                  label={formatPartDate(part)}
+                  label={describeTimerPartDate(translator, part)}
                   value={field.value}
                   onChange={field.onChange}
                   error={fieldState.error?.message}
@@ -136,11 +150,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
           />
         ))
       ) : (
-        <RuledList>
-          {parts.map((part) => (
-            <ListRow key={part.date} title={formatPartDate(part)} value={formatDuration(part.minutes)} />
-          ))}
-        </RuledList>
+        <TimerPartList parts={parts} />
       )}
     </Sheet>
   );
