@@ -54,3 +54,32 @@ test("a goal set in Settings shows its progress on Calendar", async ({ app }) =>
   await app.tapElements("change-role", "option-regularPioneer", "sheet-save", "back-button", "tab-calendar");
   await expect(app.getElement("month-goal")).toHaveText("2:00 of 50 hours31:52 behind");
 });
+
+test("a pioneer who installs in January hands in timed hours with the minutes carried from 2026", async ({
+  app,
+  page,
+}) => {
+  await app.openApp({ now: "2027-01-24T19:00:00-08:00" });
+  await app.tapElements("welcome-goal", "change-role", "option-regularPioneer", "role-backdate", "sheet-save");
+  await app.tapElements("back-button", "tab-reports", "report-unit-year", "empty-month-open");
+  for (const monthTotal of ["52", "48:30", "50", "51:15"]) {
+    await submitFigure(app, "report-hours", monthTotal);
+    await app.tapElements("distribution-confirm", "report-period-next");
+  }
+
+  await app.tapElements("tab-calendar");
+  for (const date of ["2027-01-25", "2027-01-27", "2027-01-30"]) {
+    await page.clock.setSystemTime(new Date(`${date}T09:00:00-08:00`));
+    await app.tapElements("timer-start");
+    await expect(app.getElement("timer-stop")).toBeVisible();
+    await page.clock.setSystemTime(new Date(`${date}T12:30:00-08:00`));
+    await app.tapElements("timer-stop");
+    await expect(app.getElement("timer-start")).toBeVisible();
+  }
+
+  await page.clock.setSystemTime(new Date("2027-02-01T08:00:00-08:00"));
+  await app.restartApp();
+  await app.tapElements("due-report", "report-send", "confirm-accept");
+  const [draft] = await page.evaluate(() => window.doorleaf.mail.drafts);
+  expect(draft.body).toContain("Regular pioneer\nShared in the ministry: Yes\nBible studies: 0\nHours: 11\n");
+});

@@ -60,3 +60,16 @@ export function calculateGoalProgress(
   }
   return progress.goalMinutes > 0 ? progress : undefined;
 }
+
+/** Returns the first of `months` that has ended with a goal, but with neither a day entry nor a sent report. */
+export function findEmptyGoalMonth(
+  records: ReportRecords,
+  months: readonly MonthKey[],
+  today: LocalDate,
+): MonthKey | undefined {
+  return months.find((month) => {
+    const { dayEntries, report } = getMonthRecords(records, month);
+    const hasGoal = getMonthRole(records.settings.roleChanges, month).goalHours > 0;
+    return month < getMonthKey(today) && hasGoal && Object.keys(dayEntries).length === 0 && !report?.submission;
+  });
+}

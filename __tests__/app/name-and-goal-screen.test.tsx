@@ -61,3 +61,9 @@ test("Undo restores the replaced roles", async () => {
   await pressElements("change-role", "option-specialPioneer", "sheet-save", "undo-button");
   expect((await loadSettings()).roleChanges).toEqual(roleChanges);
 });
+
+test("backdates a first pioneer role to September", async () => {
+  await renderNameAndGoal();
+  await pressElements("change-role", "option-regularPioneer", "role-backdate", "sheet-save");
+  expect(screen.getByTestId("year-goal")).toHaveTextContent("Goal for this service year: 600 hours");
+});

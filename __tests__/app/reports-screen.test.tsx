@@ -43,6 +43,23 @@ describe("totals and goals", () => {
     expect(screen.getByTestId("goal-months-note")).toHaveTextContent(/1:00 of 400 hours/);
   });
 
+  test("the Year view opens the first past month that has a goal and no entries", async () => {
+    await renderReports(createPioneerRecords({ "2026-09": { minutes: 600 } }), "year");
+    await pressElements("empty-month-open");
+    expect(screen.getByTestId("report-period-label")).toHaveTextContent("October 2026");
+  });
+
+  test("the Year view skips an empty month whose report was sent", async () => {
+    await renderReports(createPioneerRecords({}), "year");
+    await pressElements("empty-month-open", "hand-in-mark", "report-unit-year");
+    expect(screen.getByTestId("empty-month-open")).toHaveTextContent("Open October");
+  });
+
+  test("the Year view asks for no hours when the goal starts in the current month", async () => {
+    await renderReports(createPioneerRecords({}, { roleChanges: [createRoleChange("2027-01")] }), "year");
+    expect(screen.queryByTestId("empty-month-open")).toBeNull();
+  });
+
   test("reads the week of the Day view's chart to a screen reader", async () => {
     const days = { "2027-01-16": { minutes: 30 }, "2027-01-17": { minutes: 60 }, [TODAY]: { minutes: 90 } };
     await renderReports(createRecordsFixture({ days, settings: { weekStart: "sunday" } }), "day");

@@ -8,6 +8,7 @@ import { Chip } from "@/components/ui/chip";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { Column, Row } from "@/components/ui/layout";
 import { OptionList } from "@/components/ui/option-sheet";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
@@ -18,7 +19,7 @@ import { changeRole } from "@/services/roles";
 import { describeRoleGoal } from "@/utils/goal-text";
 import { getMonthKey } from "@/utils/local-date";
 import { createRoleFormSchema } from "@/utils/report-forms";
-import { getMonthPeriod } from "@/utils/report-period";
+import { getMonthPeriod, getServiceYearBounds } from "@/utils/report-period";
 import { DEFAULT_GOAL_HOURS, getMonthRole, ROLE_SCOPES } from "@/utils/roles";
 
 import { GoalHoursField } from "./goal-hours-field";
@@ -74,9 +75,23 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
     />
   );
 
+  // A pioneer who installs the app during a service year has usually held the role since its start.
+  const { firstMonth } = getServiceYearBounds(initialMonth);
+  const isFullTimeRole = role === "regularPioneer" || role === "specialPioneer";
+  const canBackdate = isFullTimeRole && scope === "onward" && roleChanges.length === 0 && initialMonth !== firstMonth;
+  const backdateField = canBackdate && (
+    <SwitchRow
+      title={t("goals.backdate.title")}
+      subtitle={t("goals.backdate.hint")}
+      isOn={month <= firstMonth}
+      onChange={(isOn) => setMonth(isOn ? firstMonth : initialMonth)}
+      testID="role-backdate"
+    />
+  );
+
   return (
     <FormSheet
-      footerField={goalField}
+      footerField={goalField || backdateField}
       title={t("goals.roleSheetTitle")}
       hasUnsavedChanges={formState.isDirty}
       onSave={submitForm}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { EmptyMonthPrompt } from "@/components/goals/empty-month-prompt";
 import { GoalBar } from "@/components/goals/goal-bar";
 import { GoalNotes } from "@/components/goals/goal-notes";
 import { AppText } from "@/components/ui/app-text";
@@ -101,6 +102,7 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
         <GoalBar progress={progress} caption={describeRemainingTime(translator, progress)} testID="report-goal" />
       )}
       {progress && <GoalNotes progress={progress} periodMinutes={minutes} />}
+      {period.unit === "year" && <EmptyMonthPrompt months={months} onSelect={onSelectPeriod} />}
       {activityText !== undefined && (
         <AppText variant="secondary" color="textSecondary">
           {activityText}

@@ -78,7 +78,9 @@ test("name and goal", async ({ app }) => {
   await captureScreen(app, "role-editor");
   await app.tapElements("option-personalGoal");
   await captureScreen(app, "role-editor-personal-goal");
-  await app.tapElements("option-regularPioneer", "sheet-save");
+  await app.tapElements("role-month-previous", "option-regularPioneer");
+  await captureScreen(app, "role-editor-regular-pioneer");
+  await app.tapElements("sheet-save");
   await captureScreen(app, "name-and-goal", { height: 1500 });
   await app.tapElements("back-button", "tab-reports");
   await captureScreen(app, "reports-month-pioneer-empty");
