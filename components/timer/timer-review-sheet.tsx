@@ -43,7 +43,6 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
   const duration = formatDuration(sumTimerParts(parts));
   // A whole day between the first and the last date was not field time, so a correction leaves it out.
   const correctableParts = parts.filter((_part, index) => index === 0 || index === parts.length - 1);
-  const wholeDayCount = parts.length - correctableParts.length;
   const isKeepRecommended = canKeep && parts.length === 1;
 
   const { control, handleSubmit, setError, formState } = useForm({
@@ -76,7 +75,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
   }
 
   function describeWarning(): string {
-    if (isCorrecting && wholeDayCount > 0) return t("timer.review.wholeDaysOmitted", { count: wholeDayCount });
+    if (isCorrecting && correctableParts.length < parts.length) return t("timer.review.wholeDaysOmitted");
     return canKeep ? t("timer.review.longRun") : t("timer.review.dayLimit");
   }
 
