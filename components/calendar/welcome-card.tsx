@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useStartRestore } from "@/components/backup/use-backup-flow";
 import { AppText } from "@/components/ui/app-text";
@@ -31,7 +31,7 @@ export function WelcomeCard(): ReactElement | null {
 
   return (
     <Card testID="welcome-card" style={styles.card}>
-      <Row gap="sm" style={styles.header}>
+      <View style={styles.header}>
         <Logo size={26} />
         <Column isFlexible>
           <AppText role="heading" variant="rowTitle">
@@ -45,7 +45,7 @@ export function WelcomeCard(): ReactElement | null {
           onPress={() => void updateDeviceState(context, { isWelcomeDismissed: true })}
           testID="welcome-dismiss"
         />
-      </Row>
+      </View>
       {GESTURE_TIPS.map(({ name, icon }) => (
         <Row key={name} gap="md">
           <Icon name={icon} color="accent" />
@@ -76,6 +76,12 @@ export function WelcomeCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  header: { marginRight: -SPACING.md, marginBottom: -SPACING.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    marginRight: -SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
   actions: { paddingTop: SPACING.xs },
 });
