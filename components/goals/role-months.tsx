@@ -30,7 +30,7 @@ export function RoleMonths(): ReactElement {
     <SettingsSection title={t("goals.section.months")}>
       <View style={styles.header}>
         <PeriodStepper period={period} onChange={setPeriod} testID="role-year" />
-        <AppText variant="secondary" color="textSecondary" align="center" testID="year-goal">
+        <AppText variant="secondary" color="textSecondary" align="center" testID="year-goal" style={styles.yearGoal}>
           {yearGoalHours > 0 ? t("goals.yearGoal", { count: yearGoalHours }) : t("goals.monthsHint")}
         </AppText>
       </View>
@@ -50,4 +50,5 @@ export function RoleMonths(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { marginHorizontal: -SPACING.md, paddingBottom: SPACING.md },
+  yearGoal: { paddingHorizontal: SPACING.md },
 });

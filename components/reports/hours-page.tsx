@@ -18,10 +18,10 @@ import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { ReportPeriod } from "@/types/report-period";
 import { describeDuration } from "@/utils/day-text";
 import { formatDuration } from "@/utils/duration";
-import { calculateGoalProgress } from "@/utils/goal-progress";
+import { calculateGoalProgress, findEmptyGoalMonth } from "@/utils/goal-progress";
 import { describeRemainingTime } from "@/utils/goal-text";
 import { listChartBars } from "@/utils/report-chart";
-import { listPeriodMonths } from "@/utils/report-period";
+import { getMonthPeriod, listPeriodMonths } from "@/utils/report-period";
 import { sumValues } from "@/utils/sum-values";
 import { listDayEntries } from "@/utils/totals";
 
@@ -62,7 +62,9 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
   const { t, locale } = translator;
   const records = useReportRecords();
   const months = listPeriodMonths(period);
-  const progress = calculateGoalProgress(records, months, useToday());
+  const today = useToday();
+  const progress = calculateGoalProgress(records, months, today);
+  const emptyMonth = period.unit === "year" ? findEmptyGoalMonth(records, months, today) : undefined;
   const bars = listChartBars(records, period, locale.firstWeekday);
   // The goal stands beside the figure only when all of that time counts toward it.
   const goalText =
@@ -102,7 +104,7 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
         <GoalBar progress={progress} caption={describeRemainingTime(translator, progress)} testID="report-goal" />
       )}
       {progress && <GoalNotes progress={progress} periodMinutes={minutes} />}
-      {period.unit === "year" && <EmptyMonthPrompt months={months} onSelect={onSelectPeriod} />}
+      {emptyMonth && <EmptyMonthPrompt month={emptyMonth} onOpen={() => onSelectPeriod(getMonthPeriod(emptyMonth))} />}
       {activityText !== undefined && (
         <AppText variant="secondary" color="textSecondary">
           {activityText}
@@ -111,7 +113,7 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
       {period.unit === "day" || minutes > 0 ? (
         <HoursChart period={period} bars={bars} onSelect={onSelectPeriod} />
       ) : (
-        !editor && <NoHoursMessage unit={period.unit} onEdit={onEdit} />
+        !editor && !emptyMonth && <NoHoursMessage unit={period.unit} onEdit={onEdit} />
       )}
     </RuledPage>
   );

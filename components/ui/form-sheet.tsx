@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
 
 import { Button } from "./button";
+import { Divider } from "./card";
 import { Column } from "./layout";
 import { Sheet, type SheetProps } from "./sheet";
 import { useSheetDiscardPrompt } from "./use-discard-prompt";
@@ -29,6 +30,7 @@ export function FormSheet({
       onDismiss={dismissSheet}
       footer={
         <Column gap="sm" isFlexible>
+          {footerField ? <Divider /> : null}
           {footerField}
           <Button label={t("common.save")} onPress={onSave} testID="sheet-save" />
         </Column>
