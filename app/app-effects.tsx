@@ -1,9 +1,9 @@
-import { useStartRestore } from "@/components/backup/use-backup-flow";
-import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
+import { useStartRestore } from "@/components/backup/use-backup-flow";
 import { useIncomingFiles } from "@/hooks/use-incoming-files";
 import { useServiceContext } from "@/hooks/use-records";
+import { useReminderTaps } from "@/hooks/use-reminder-taps";
 import { purgeDeletedCalls } from "@/services/calls";
 
 export interface LaunchOptions {
@@ -14,10 +14,9 @@ export interface LaunchOptions {
 /** Runs the launch tasks and handles events from outside the app. It mounts once the navigators are ready. */
 export function AppEffects({ shouldRestore }: LaunchOptions): null {
   const context = useServiceContext();
-  const { notifications } = context.adapters;
-  const navigation = useNavigation();
 
   useIncomingFiles();
+  useReminderTaps();
 
   const startRestore = useEffectEvent(useStartRestore());
   useEffect(() => {
@@ -27,14 +26,6 @@ export function AppEffects({ shouldRestore }: LaunchOptions): null {
   useEffect(() => {
     void purgeDeletedCalls(context);
   }, [context]);
-
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((date) =>
-        navigation.navigate("Tabs", { screen: "Calendar", params: { date } }, { pop: true }),
-      ),
-    [navigation, notifications],
-  );
 
   return null;
 }

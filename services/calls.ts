@@ -88,10 +88,13 @@ export function purgeDeletedCalls(
   { recordStore }: ServiceContext,
   onlyCallId?: string,
 ): Promise<Success | WriteFailure> {
-  return recordStore.commitChange((records) => ({
-    ok: true,
-    records: listAllCallRecords(records.callBuckets)
-      .filter(({ call }) => call.deleted && (onlyCallId === undefined || call.id === onlyCallId))
-      .reduce((updated, { call }) => removeLinksToCall(removeCallRecord(updated, call.id), call.id), records),
-  }));
+  return recordStore.commitChange(
+    (records) => ({
+      ok: true,
+      records: listAllCallRecords(records.callBuckets)
+        .filter(({ call }) => call.deleted && (onlyCallId === undefined || call.id === onlyCallId))
+        .reduce((updated, { call }) => removeLinksToCall(removeCallRecord(updated, call.id), call.id), records),
+    }),
+    { isBackground: true },
+  );
 }

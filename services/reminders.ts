@@ -60,5 +60,7 @@ export async function reconcileReminders(
   const missingRequests = requests.filter((request) => !includesNotification(pending, request));
   await Promise.all(missingRequests.map((request) => notifications.scheduleNotification(request)));
 
-  await recordStore.commitChange((current) => ({ ok: true, records: storeNotificationIds(current, plan, now) }));
+  await recordStore.commitChange((current) => ({ ok: true, records: storeNotificationIds(current, plan, now) }), {
+    isBackground: true,
+  });
 }

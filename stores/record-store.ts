@@ -15,8 +15,12 @@ export interface RecordStore extends Omit<StoreApi<Records>, "setState"> {
   /**
    * The only write path. Runs `change` on the current records after all earlier commits, stores the records
    * that it returns, and only then publishes them. A failure that `change` returns is passed through unwritten.
+   * `isBackground` is for a change that the user did not make and that the app repeats later: it is not retried.
    */
-  commitChange: <Result extends ChangeResult>(change: (records: Records) => Result) => Promise<Result | WriteFailure>;
+  commitChange: <Result extends ChangeResult>(
+    change: (records: Records) => Result,
+    options?: { isBackground: boolean },
+  ) => Promise<Result | WriteFailure>;
 }
 
 /** Called after each rejected write. Resolving to true repeats the write. */
@@ -43,23 +47,24 @@ function createRecordStore(
   const { setState, ...readonlyStore } = createStore<Records>(() => initialRecords);
   const enqueue = createSerialQueue();
 
-  async function saveWithRetry(previous: Records, next: Records): Promise<boolean> {
+  async function saveWithRetry(previous: Records, next: Records, canRetry: boolean): Promise<boolean> {
     try {
       await repository.saveRecords(previous, next);
       return true;
     } catch (error) {
-      return (await shouldRetryWrite(error)) && saveWithRetry(previous, next);
+      return canRetry && (await shouldRetryWrite(error)) && saveWithRetry(previous, next, canRetry);
     }
   }
 
   return {
     ...readonlyStore,
-    commitChange: (change) =>
+    commitChange: (change, options) =>
       enqueue(async () => {
         const previous = readonlyStore.getState();
         const result = change(previous);
         if (!result.ok) return result;
-        if (!(await saveWithRetry(previous, result.records))) return { ok: false, reason: "writeFailed" };
+        const isSaved = await saveWithRetry(previous, result.records, !options?.isBackground);
+        if (!isSaved) return { ok: false, reason: "writeFailed" };
         setState(result.records, true);
         return result;
       }),

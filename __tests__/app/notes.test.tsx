@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import {
+  advanceTimers,
   emitDeviceEvent,
   fillField,
   pickDateTime,
@@ -120,4 +121,44 @@ test("explains the exact-alarm setting once", async () => {
 test("opens the day of the notification that launched the app", async () => {
   await renderApp({ arrangeAdapters: ({ notifications }) => notifications.tapNotification("2027-03-04") });
   expect(screen.getByTestId("day-cell-2027-03-04")).toBeSelected();
+});
+
+test("asks before a notification tap discards an edited day", async () => {
+  const { adapters } = await renderApp();
+  await pressElements("edit-day-button", "tract-increment");
+  await emitDeviceEvent(() => adapters.notifications.tapNotification("2027-03-04"));
+  await pressElements("confirm-accept");
+  expect(screen.getByTestId("day-cell-2027-03-04")).toBeSelected();
+});
+
+test("keeps a draft note that was being typed when a notification is tapped", async () => {
+  const { adapters } = await renderApp();
+  await pressElements("edit-day-button", "add-draft-note-button");
+  await fillField("note-text-input", "Study with Nadia");
+  await emitDeviceEvent(() => adapters.notifications.tapNotification("2027-03-04"));
+  await pressElements("note-save");
+  // The sheet's exit animation starts only after its asynchronous save.
+  await advanceTimers();
+  await pressElements("confirm-cancel");
+  expect(screen.getByTestId("sticky-note")).toHaveTextContent("Study with Nadia");
+});
+
+test("opens the day of a tapped notification once the open sheet is closed", async () => {
+  const { adapters } = await renderApp();
+  await pressElements("tab-settings", "lead-time-row");
+  await emitDeviceEvent(() => adapters.notifications.tapNotification("2027-03-04"));
+  await pressElements("sheet-close");
+  expect(screen.getByTestId("day-cell-2027-03-04")).toBeSelected();
+});
+
+test("shows no prompt when storing notification ids fails at launch", async () => {
+  await renderApp({
+    records: createRecordsFixture({ notes: [createNoteFixture({ time: "16:00", remind: true })] }),
+    arrangeAdapters: ({ notifications, storage }) => {
+      notifications.permission.status = "granted";
+      storage.shouldFailWrite = () => true;
+    },
+  });
+  await advanceTimers();
+  expect(screen.queryByText("That couldn't be saved")).toBeNull();
 });
