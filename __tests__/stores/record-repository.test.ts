@@ -40,6 +40,12 @@ test("stores the records under the keys of format version 1", async () => {
   ]);
 });
 
+test("replays a journal in format version 1", async () => {
+  const storage = await createSeededStorage();
+  storage.values.set("doorleaf/generation/1/journal", JSON.stringify([["settings", '{"appearance":"dark"}']]));
+  expect((await loadRecords(storage)).settings.appearance).toBe("dark");
+});
+
 test("does not rewrite the other months of a changed year", () => {
   const nextRecords = updateMonthRecords(records, "2027-02", () => ({ dayEntries: {} }));
   expect(diffShards(records, nextRecords).map(([name]) => name)).toEqual(["month/2027-02"]);

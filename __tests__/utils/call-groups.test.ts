@@ -43,3 +43,8 @@ test.each([
     Object.entries(expectedGroups),
   );
 });
+
+test("puts every call under one heading when the position is unknown", () => {
+  const sections = groupCalls(ENGLISH_TRANSLATOR, calls, { sortOrder: "distance", today: TODAY, origin: undefined });
+  expect(sections.map(({ title }) => title)).toEqual(["Distance unknown"]);
+});

@@ -7,6 +7,8 @@ import {
   isSameCamera,
   MAX_ZOOM,
   STREET_ZOOM,
+  toLongitudeSpan,
+  toZoom,
   zoomCamera,
 } from "@/utils/map-camera";
 
@@ -49,4 +51,32 @@ test.each([
   [17, false],
 ])("compares centres 7 m apart at zoom %i as equal: %s", (zoom, expected) => {
   expect(isSameCamera({ center: BERLIN, zoom }, { center: { ...BERLIN, lng: 13.4001 }, zoom })).toBe(expected);
+});
+
+test("compares cameras that differ only in zoom as unequal", () => {
+  expect(isSameCamera({ center: BERLIN, zoom: 10 }, { center: BERLIN, zoom: 10.1 })).toBe(false);
+});
+
+test("compares centres at 180° east and 180° west as equal", () => {
+  expect(isSameCamera({ center: { lat: 0, lng: 180 }, zoom: 10 }, { center: { lat: 0, lng: -180 }, zoom: 10 })).toBe(
+    true,
+  );
+});
+
+test("gives no camera for no positions", () => {
+  expect(fitCamera([], VIEWPORT)).toBeUndefined();
+});
+
+test.each([
+  [256, { west: 45, east: 135 }],
+  [1024, { west: -180, east: 180 }],
+])("a view of 90° east at zoom 2 that is %i points wide spans %j", (width, expectedBounds) => {
+  expect(getCameraBounds({ center: { lat: 0, lng: 90 }, zoom: 2 }, { width, height: 256 })).toMatchObject(
+    expectedBounds,
+  );
+});
+
+test("converts between a zoom and a span of longitude", () => {
+  expect(toLongitudeSpan(3, 512)).toBe(90);
+  expect(toZoom(90, 512)).toBe(3);
 });
