@@ -168,6 +168,26 @@ describeContract((openApi) => {
       expect(getRefusal(await api.server.inject({ method, url }))).toEqual([401, "unauthorized"]);
     });
 
+    test("a refusal names the Bearer scheme", async () => {
+      expect((await api.server.inject({ url: "/backups" })).headers["www-authenticate"]).toBe("Bearer");
+    });
+
+    test.each([
+      ["Not", ""],
+      ["", " extra"],
+    ])("refuses a valid authorization header with the prefix %j and the suffix %j", async (prefix, suffix) => {
+      const { authorization } = await api.signIn();
+      expect(await api.getJson("/backups", { authorization: prefix + authorization + suffix })).toEqual({
+        error: "unauthorized",
+      });
+    });
+
+    test("a token is valid after 179 days", async () => {
+      const headers = await api.signIn();
+      api.clock.advanceMinutes(179 * MINUTES_PER_DAY);
+      expect(await api.getJson("/backups", headers)).toEqual({ backups: [] });
+    });
+
     test("a token expires after 180 days", async () => {
       const headers = await api.signIn();
       api.clock.advanceMinutes(180 * MINUTES_PER_DAY);
