@@ -12,6 +12,7 @@ import {
   unprojectPoint,
 } from "./geometry";
 import { groupBy } from "./group-by";
+import { mapLocalitySpellings } from "./locality-names";
 import { getRoadKind } from "./osm-tags";
 import { type Extract, getShapeCenter, type Shape } from "./read-extract";
 import { createSpatialIndex } from "./spatial-index";
@@ -91,6 +92,19 @@ function listStreetPoints({ type, tags, paths }: Shape): Address[] {
     .map((point) => ({ point, street }));
 }
 
+function listSettlements(shapes: Shape[]): LocalitySource[] {
+  return shapes
+    .filter(({ type, tags }) => type === "node" && tags.name && SETTLEMENT_TYPES.includes(tags.place ?? ""))
+    .map((shape) => ({ point: getShapeCenter(shape), locality: shape.tags.name }));
+}
+
+/** A street is suggested once per locality, so each spelling of an `addr:city` value would add a suggestion. */
+function correctLocalities(houses: Address[], settlements: LocalitySource[]): Address[] {
+  const listNames = (sources: LocalitySource[]): string[] => sources.flatMap(({ locality }) => locality ?? []);
+  const spellingsByName = mapLocalitySpellings(listNames(houses), listNames(settlements));
+  return houses.map((house) => ({ ...house, locality: house.locality && spellingsByName.get(house.locality) }));
+}
+
 /** Returns a function that finds the locality of the nearest source within `radiusMeters`. */
 function createLocalityFinder(sources: LocalitySource[], radiusMeters: number): FindLocality {
   const { findNearest } = createSpatialIndex(sources, ({ point }) => [...point, ...point]);
@@ -98,11 +112,11 @@ function createLocalityFinder(sources: LocalitySource[], radiusMeters: number): 
 }
 
 /** Prefers a house on the same street, so that a street near a boundary is not divided between two localities. */
-function createLocalityResolver(houses: Address[], shapes: Shape[]): (address: Address) => string | undefined {
+function createLocalityResolver(
+  houses: Address[],
+  settlements: LocalitySource[],
+): (address: Address) => string | undefined {
   const housesWithLocality = houses.filter(({ locality }) => locality);
-  const settlements = shapes
-    .filter(({ type, tags }) => type === "node" && tags.name && SETTLEMENT_TYPES.includes(tags.place ?? ""))
-    .map((shape) => ({ point: getShapeCenter(shape), locality: shape.tags.name }));
   const findNearestLocality = createLocalityFinder([...housesWithLocality, ...settlements], LOCALITY_RADIUS_METERS);
   const findersByStreet = new Map<string, FindLocality>();
   for (const [street, streetHouses] of groupBy(housesWithLocality, (house) => house.street)) {
@@ -115,8 +129,9 @@ function createLocalityResolver(houses: Address[], shapes: Shape[]): (address: A
 /** Yields every house within the bounds, then points along every named street. Omits rows that the schema rejects. */
 export function* generateAddressRows({ bounds, shapes }: Extract): Generator<AddressRow> {
   const regionBox = projectBounds(bounds);
-  const houses = listHouses(shapes);
-  const resolveLocality = createLocalityResolver(houses, shapes);
+  const settlements = listSettlements(shapes);
+  const houses = correctLocalities(listHouses(shapes), settlements);
+  const resolveLocality = createLocalityResolver(houses, settlements);
   for (const address of [...houses, ...shapes.flatMap(listStreetPoints)]) {
     if (!containsPoint(regionBox, address.point)) continue;
     const row = addressRowSchema.safeParse({

@@ -77,6 +77,33 @@ test("a street takes the locality of its own houses over that of a nearer house"
   expect(rows.filter((row) => !row.houseNumber)).toMatchObject([{ street: "Elm Street", locality: "Hays" }]);
 });
 
+describe("one house among ten in Spring Hill", () => {
+  async function listLocalities(rareName, addElements = () => {}) {
+    const rows = await buildRows((builder) => {
+      for (const [index, name] of [rareName, ...Array(10).fill("Spring Hill")].entries())
+        builder.addNode(getCoordinates(10 + index, 50), createHouseTags(String(index), { "addr:city": name }));
+      addElements(builder);
+    });
+    return [...new Set(rows.map(({ locality }) => locality))];
+  }
+
+  test.each(["spring hill", "Spring-Hill", "Spring Hill, KS", "Sprign Hill", "Sprng Hill", "Spring Hull"])(
+    "has its locality %j corrected",
+    async (rareName) => {
+      expect(await listLocalities(rareName)).toEqual(["Spring Hill"]);
+    },
+  );
+
+  test("keeps a locality with a different name", async () => {
+    expect(await listLocalities("Spring Vale")).toEqual(["Spring Vale", "Spring Hill"]);
+  });
+
+  test("keeps a similar name that a settlement has", async () => {
+    const addHamlet = ({ addNode }) => addNode(CENTER, { place: "hamlet", name: "Spring Mill" });
+    expect(await listLocalities("Spring Mill", addHamlet)).toEqual(["Spring Mill", "Spring Hill"]);
+  });
+});
+
 test.each([
   ["outside the bounds", getCoordinates(150, 50), createHouseTags("1")],
   ["without a street", CENTER, { "addr:housenumber": "1" }],
