@@ -4,7 +4,8 @@ import type { NavigationApp } from "@/types/adapters/map";
 
 /**
  * The stops that one URL can hold, the destination included. Without the Google Maps app, its URL opens in a
- * mobile browser, which keeps only 3 waypoints. Apple Maps documents several stops for driving only.
+ * mobile browser, which keeps only 3 waypoints. The limits for Apple Maps are conservative choices, because
+ * its limit for waypoints and its support for them in walking directions are unverified.
  */
 export const MAX_STOPS_PER_URL: Record<NavigationApp, Record<TravelMode, number>> = {
   google: { walking: 4, driving: 4 },
