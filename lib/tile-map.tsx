@@ -1,10 +1,18 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import MapView, { Marker, Polyline, UrlTile, type LatLng, type MapPressEvent, type Region } from "react-native-maps";
+import MapView, {
+  Marker,
+  Polyline,
+  UrlTile,
+  type LatLng,
+  type MapPressEvent,
+  type MapUrlTileProps,
+  type Region,
+} from "react-native-maps";
 
 import type { Coordinates } from "@/schemas/call";
-import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
-import type { MapCamera, MapMarker, TileMapProps } from "@/types/adapters/map";
+import { LAND_TILE, TILE_SIZE_PIXELS, WORLD_MAX_ZOOM } from "@/schemas/tile-pack";
+import type { MapCamera, MapMarker, TileLayer, TileMapProps } from "@/types/adapters/map";
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM, toLongitudeSpan, toZoom } from "@/utils/map-camera";
 
 const CAMERA_ANIMATION_MS = 350;
@@ -12,6 +20,8 @@ const CAMERA_ANIMATION_MS = 350;
 const REDUCED_CAMERA_ANIMATION_MS = 1;
 /** iOS also reports a marker's tap to the map, once the map's double tap recognizer has timed out. */
 const DUPLICATE_PRESS_INTERVAL_MS = 600;
+/** From this zoom, `UrlTile` would scale up less than one pixel of a world tile, and draws nothing. */
+const LAND_TILE_MIN_ZOOM = WORLD_MAX_ZOOM + Math.log2(TILE_SIZE_PIXELS) + 1;
 
 const toLatLng = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
 const toCoordinates = ({ latitude, longitude }: LatLng): Coordinates => ({ lat: latitude, lng: longitude });
@@ -26,6 +36,22 @@ function toCamera(region: Region, width: number): MapCamera {
   // Android reports a negative span across the antimeridian.
   const longitudeSpan = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
   return { center: toCoordinates(region), zoom: toZoom(longitudeSpan, width) };
+}
+
+/** Returns the overlays that draw one layer. The world layer has a second one, which repeats `LAND_TILE`. */
+function listTileOverlays({ directoryPath, minZoom, maxZoom }: TileLayer): MapUrlTileProps[] {
+  const directoryUrl = `file://${encodeURI(directoryPath)}`;
+  const tileOverlay = {
+    // The template is required, but `offlineMode` reads only `tileCachePath`.
+    urlTemplate: `${directoryUrl}/{z}/{x}/{y}`,
+    tileCachePath: directoryPath,
+    offlineMode: true,
+    minimumZ: minZoom,
+    maximumNativeZ: maxZoom,
+  };
+  if (maxZoom > WORLD_MAX_ZOOM) return [tileOverlay];
+  const { z, x, y } = LAND_TILE;
+  return [tileOverlay, { urlTemplate: `${directoryUrl}/${z}/${x}/${y}`, minimumZ: LAND_TILE_MIN_ZOOM }];
 }
 
 /**
@@ -60,6 +86,7 @@ export function NativeTileMap({
   const [initialRegion] = useState(() => toRegion(camera, width));
   const [isReady, setIsReady] = useState(false);
   const orderedMarkers = useMountOrder(markers);
+  const tileOverlays = tileLayers.flatMap(listTileOverlays);
 
   useEffect(() => {
     if (!isReady || isSameCamera(camera, shownCamera.current)) return;
@@ -95,17 +122,12 @@ export function NativeTileMap({
       onPress={handleMapPress}
       style={StyleSheet.absoluteFill}
     >
-      {tileLayers.map(({ directoryPath, minZoom, maxZoom }, index) => (
+      {tileOverlays.map((overlay, index) => (
         <UrlTile
-          key={directoryPath}
-          // The template is required, but `offlineMode` reads only `tileCachePath`.
-          urlTemplate={`file://${encodeURI(directoryPath)}/{z}/{x}/{y}`}
-          tileCachePath={directoryPath}
-          offlineMode
+          key={overlay.urlTemplate}
+          {...overlay}
           shouldReplaceMapContent={index === 0}
           tileSize={TILE_SIZE_PIXELS}
-          minimumZ={minZoom}
-          maximumNativeZ={maxZoom}
           zIndex={index}
         />
       ))}
@@ -114,7 +136,7 @@ export function NativeTileMap({
         strokeColor={theme.colors.accent}
         strokeWidth={3}
         lineDashPattern={[6, 8]}
-        zIndex={tileLayers.length}
+        zIndex={tileOverlays.length}
       />
       {orderedMarkers.map((marker) => (
         <Marker
@@ -124,7 +146,7 @@ export function NativeTileMap({
           anchor={{ x: 0.5, y: marker.anchor === "bottom" ? 1 : 0.5 }}
           centerOffset={{ x: 0, y: marker.anchor === "bottom" ? -marker.size.height / 2 : 0 }}
           // React Native sorts children by `zIndex`, so one value for all markers keeps their order.
-          zIndex={tileLayers.length + 1}
+          zIndex={tileOverlays.length + 1}
           stopPropagation
           onPress={({ timeStamp }) => {
             markerPressTimeMs.current = timeStamp;

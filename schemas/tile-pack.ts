@@ -54,3 +54,6 @@ export interface TileCoordinates {
   x: number;
   y: number;
 }
+
+/** A tile of the world pack, in Antarctica, whose only colour is that of land. */
+export const LAND_TILE: TileCoordinates = { z: WORLD_MAX_ZOOM, x: 22, y: 28 };

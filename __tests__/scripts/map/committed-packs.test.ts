@@ -4,6 +4,7 @@ import { openPackFile, readJsonLines, readPixelColor } from "@/__tests__/support
 import { MAP_PALETTE } from "@/constants/map-palette";
 import { createSeededRandom } from "@/dev/sample-data/random";
 import { SAMPLE_CALLS } from "@/dev/sample-data/sample-calls";
+import { LAND_TILE } from "@/schemas/tile-pack";
 import { containsPoint, projectBounds, projectCoordinates } from "@/scripts/map/geometry";
 import { PALETTE } from "@/scripts/map/indexed-png";
 
@@ -27,6 +28,13 @@ test.each([
   ["Antarctica", "land", -82, 60],
 ])("the world pack shows %s as %s", async (_name, colorName, lat, lng) => {
   expect(await readPixelColor(await openPackFile(WORLD_PACK_PATH), { lat, lng }, 5)).toBe(MAP_PALETTE.light[colorName]);
+});
+
+test("the world pack's LAND_TILE has only the colour of land", async () => {
+  const pack = await openPackFile(WORLD_PACK_PATH);
+  const { data, palette } = decode(await pack.readTile(LAND_TILE, "light"));
+  const colors = [...new Set(data)].map((index) => `#${Buffer.from(palette[index]).toString("hex").toUpperCase()}`);
+  expect(colors).toEqual([MAP_PALETTE.light.land]);
 });
 
 test.each(SAMPLE_CALLS.filter(({ address }) => address))(
