@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import Supercluster from "supercluster";
 
 import { createCallFixture } from "@/__tests__/support/fixtures";
 import { bundlePack, createPinnedCall } from "@/__tests__/support/map-fixtures";
@@ -91,6 +92,15 @@ test("moves to the first pin from wherever the empty map was left", async () => 
   expect(listLabels("map-pin")).toHaveLength(1);
 });
 
+test("does not cluster the calls again while another tab is shown", async () => {
+  await renderMap({ calls: CALLS });
+  const loadIndex = jest.spyOn(Supercluster.prototype, "load");
+  await pressElements("tab-calls", "new-call-button", "save-button");
+  expect(loadIndex).not.toHaveBeenCalled();
+  await pressElements("tab-map");
+  expect(loadIndex).toHaveBeenCalledTimes(1);
+});
+
 test("Locate on map shows a call that the display mode excludes", async () => {
   await renderMap({ calls: [createPinnedCall("Ben", 1)] });
   await pressElements("map-mode-highOnly", "tab-calls", "call-row", "locate-on-map-button");
@@ -142,7 +152,7 @@ describe("states", () => {
     expect(screen.getByTestId("map-attribution")).toHaveTextContent("Fictional sample town");
   });
 
-  test("explains a place outside every region", async () => {
+  test("explains an area outside every region", async () => {
     await renderMap({ arrangeAdapters: bundlePack });
     expect(screen.queryByTestId("coverage-notice")).toBeNull();
     await moveCamera(DISTANT_CAMERA);

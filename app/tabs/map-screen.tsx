@@ -2,13 +2,17 @@ import type { ReactElement } from "react";
 
 import { CallMapView } from "@/components/map/call-map-view";
 import { MapFrame } from "@/components/map/map-frame";
+import { useValueWhileFocused } from "@/components/map/use-value-while-focused";
 import { Screen } from "@/components/ui/screen";
+import { useActiveCalls } from "@/hooks/use-calls";
 import type { TabScreenProps } from "@/types/navigation";
 
 export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
+  // A hidden tab stays mounted, and must not sort and cluster the calls again after each edit.
+  const calls = useValueWhileFocused(useActiveCalls());
   return (
     <Screen isFullBleed testID="map-screen">
-      <MapFrame renderContent={(size) => <CallMapView size={size} routeParams={route.params} />} />
+      <MapFrame renderContent={(size) => <CallMapView calls={calls} size={size} routeParams={route.params} />} />
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Call } from "@/schemas/call";
 import type { Size } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
 import { createViewport } from "@/utils/map-camera";
@@ -25,8 +26,14 @@ const CHIP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 /** The part of the screen's height that the list covers at rest. */
 const RESTING_SHEET_FRACTION = 0.36;
 
+interface CallMapViewProps {
+  calls: readonly Call[];
+  size: Size;
+  routeParams: TabParamList["Map"];
+}
+
 /** The content of the Map tab: the map, the display modes above it, and the list or the selected call below it. */
-export function CallMapView({ size, routeParams }: { size: Size; routeParams: TabParamList["Map"] }): ReactElement {
+export const CallMapView = memo(function CallMapView({ calls, size, routeParams }: CallMapViewProps): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const safeTop = useSafeAreaInsets().top;
@@ -38,8 +45,8 @@ export function CallMapView({ size, routeParams }: { size: Size; routeParams: Ta
       }),
     [safeTop, size],
   );
-  const callMap = useCallMap(viewport, routeParams);
-  const markers = useCallMarkers(callMap, viewport);
+  const callMap = useCallMap(calls, viewport, routeParams);
+  const markers = useCallMarkers(calls, callMap, viewport);
   const { camera, setCamera, selectedCall, clearSelection } = callMap;
   const controls = useIsMapDrawn() && (
     <MapControls camera={camera} viewport={viewport} onCameraChange={setCamera} onLocate={callMap.moveToUser} />
@@ -78,7 +85,7 @@ export function CallMapView({ size, routeParams }: { size: Size; routeParams: Ta
       {callMap.hasCalls && !selectedCall && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   topBar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from "react";
 
-import { useActiveCalls } from "@/hooks/use-calls";
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { usePositionOnFocus, type FocusedPosition } from "@/hooks/use-position-on-focus";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Call } from "@/schemas/call";
 import type { MapDisplayMode } from "@/schemas/map";
 import type { MapCamera } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
@@ -14,7 +14,9 @@ import { listOverviewPositions, selectMapCalls, type MapCalls } from "@/utils/ma
 import { centerCamera, fitCamera, STREET_ZOOM, type Viewport } from "@/utils/map-camera";
 import { getFallbackCamera } from "@/utils/map-regions";
 
-const NEIGHBOURHOOD_ZOOM = STREET_ZOOM - 1;
+import { useValueWhileFocused } from "./use-value-while-focused";
+
+const MIN_LOCATE_ZOOM = STREET_ZOOM - 1;
 
 export interface CallMap extends MapCalls {
   hasCalls: boolean;
@@ -33,13 +35,12 @@ export interface CallMap extends MapCalls {
 }
 
 /** The state of the Map tab. Until the camera is first moved, it follows the user's position and the nearest calls. */
-export function useCallMap(viewport: Viewport, routeParams: TabParamList["Map"]): CallMap {
+export function useCallMap(calls: readonly Call[], viewport: Viewport, routeParams: TabParamList["Map"]): CallMap {
   const { t } = useTranslator();
   const showSnackbar = useShowSnackbar();
-  const calls = useActiveCalls();
   const regions = useMapLibraryState("regions");
   const location = usePositionOnFocus();
-  const { position } = location;
+  const position = useValueWhileFocused(location.position);
   const [displayMode, setDisplayMode] = useSetting("mapDisplayMode");
   const [selectedCallId, setSelectedCallId] = useState<string>();
   const [movedCamera, setCamera] = useState<MapCamera>();
@@ -84,7 +85,7 @@ export function useCallMap(viewport: Viewport, routeParams: TabParamList["Map"])
 
   async function moveToUser(): Promise<void> {
     const result = await location.locateUser();
-    if (result.ok) setCamera(centerCamera(result.position, Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM), viewport));
+    if (result.ok) setCamera(centerCamera(result.position, Math.max(camera.zoom, MIN_LOCATE_ZOOM), viewport));
     else showSnackbar({ message: t(`location.failure.${result.reason}`) });
   }
 

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 
 import { useAdapters } from "@/hooks/use-adapters";
-import { useActiveCalls } from "@/hooks/use-calls";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Call } from "@/schemas/call";
 import type { MapMarker } from "@/types/adapters/map";
 import { isPinned } from "@/utils/distance";
 import { filterByDisplayMode } from "@/utils/map-calls";
@@ -15,12 +15,11 @@ import { createCallMarker, createClusterMarker, createPositionMarkers } from "./
 import type { CallMap } from "./use-call-map";
 
 /** Returns the markers in view: the user's position, the pins and clusters, and the selected pin. */
-export function useCallMarkers(callMap: CallMap, viewport: Viewport): MapMarker[] {
+export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewport: Viewport): MapMarker[] {
   const { camera, displayMode, location, selectedCall, selectCall, setCamera } = callMap;
   const translator = useTranslator();
   const { haptics } = useAdapters();
   const openSheet = useOpenSheet();
-  const calls = useActiveCalls();
   // `callMap.pinnedCalls` is sorted again for every new position, which must not rebuild the index.
   const pinIndex = useMemo(
     () => createPinIndex(filterByDisplayMode(calls, displayMode).filter(isPinned)),
