@@ -8,9 +8,9 @@ import { getCameraBounds, MAX_ZOOM } from "./map-camera";
 
 /** Each marker is a native view. With the position and the selected pin, the map mounts at most 150. */
 const MAX_CLUSTER_COUNT = 148;
-const CLUSTER_RADIUS_POINTS = 36;
-/** Markers this far outside the view are mounted too, so that none appears late at an edge. */
-const VIEW_MARGIN_POINTS = 80;
+const CLUSTER_RADIUS_POINTS = 44;
+/** The height of a pin. A marker whose coordinates are this far outside the view can still extend into it. */
+const VIEW_MARGIN_POINTS = 50;
 
 /** One or more calls that share a marker. */
 export interface PinCluster {

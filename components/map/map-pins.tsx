@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { getPriorityColor } from "@/components/calls/priority";
@@ -38,7 +38,13 @@ function PinText({
  * A teardrop whose tip is at the bottom centre of its parent. Priorities differ in more than colour:
  * high is largest and has an exclamation mark, and low is smallest and outlined.
  */
-export function CallPin({ call, isSelected }: { call: PinSubject; isSelected: boolean }): ReactElement {
+export const CallPin = memo(function CallPin({
+  call,
+  isSelected,
+}: {
+  call: PinSubject;
+  isSelected: boolean;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const diameter = isSelected ? SELECTED_PIN_DIAMETER : PIN_DIAMETERS[call.priority];
@@ -71,9 +77,9 @@ export function CallPin({ call, isSelected }: { call: PinSubject; isSelected: bo
       </View>
     </View>
   );
-}
+});
 
-export function ClusterPin({ callCount }: { callCount: number }): ReactElement {
+export const ClusterPin = memo(function ClusterPin({ callCount }: { callCount: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.centered, styles.fill]}>
@@ -83,7 +89,7 @@ export function ClusterPin({ callCount }: { callCount: number }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 /** The number of a route's stop. Stops outside the current leg are outlined. */
 export function StopPin({ stopNumber, isInLeg }: { stopNumber: number; isInLeg: boolean }): ReactElement {
