@@ -12,7 +12,7 @@ const DISPLAY_MODE_FILTERS: Record<MapDisplayMode, CallFilter> = {
   magazineRoute: { ...EMPTY_CALL_FILTER, magazineRoute: "on" },
 };
 
-const OVERVIEW_CALL_COUNT = 12;
+const OVERVIEW_CALL_COUNT = 9;
 const OVERVIEW_RADIUS_METERS = 8000;
 
 export interface MapCalls {

@@ -17,6 +17,8 @@ const CENTER_TOLERANCE_POINTS = 2;
 const ZOOM_TOLERANCE = 0.05;
 /** The part of the uncovered width and height that fitted positions span. The rest is room for their pins. */
 const FIT_FRACTION = 0.7;
+/** Fitted positions and their pins stay in view when the zoom is increased by this much. */
+const MAX_ZOOM_INCREASE = 0.3;
 
 /** A map's size, and the heights that other views cover at its edges. */
 export interface Viewport extends Size {
@@ -92,6 +94,11 @@ export function fitCamera(positions: readonly Coordinates[], viewport: Viewport)
     FIT_FRACTION * Math.min(width / (maxX - minX), (height - insets.top - insets.bottom) / (maxY - minY));
   const center = unprojectPoint({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 });
   return centerCamera(center, Math.min(STREET_ZOOM, Math.log2(worldSize / TILE_SIZE_POINTS)), viewport);
+}
+
+/** Returns a fitted `camera` at an integer zoom, at which tiles are drawn unscaled. */
+export function snapCameraZoom(camera: MapCamera, viewport: Viewport): MapCamera {
+  return centerCamera(getVisibleCenter(camera, viewport), Math.floor(camera.zoom + MAX_ZOOM_INCREASE), viewport);
 }
 
 /** `west` is greater than `east` when the view spans the antimeridian. */

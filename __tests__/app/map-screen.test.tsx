@@ -78,6 +78,11 @@ test("lists the calls nearest first", async () => {
   expect(listLabels("map-call-row")).toEqual(["Ben", "Cleo", "Ana"]);
 });
 
+test("opens at an integer zoom", async () => {
+  await renderMap({ calls: CALLS });
+  expect(getMapProps().camera.zoom).toBe(16);
+});
+
 test("Locate me moves the camera to the position", async () => {
   await renderMap({ calls: CALLS });
   await moveCamera(DISTANT_CAMERA);

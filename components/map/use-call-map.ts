@@ -11,7 +11,7 @@ import type { MapCamera } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
 import { isPinned, type PinnedCall } from "@/utils/distance";
 import { listOverviewPositions, selectMapCalls, type MapCalls } from "@/utils/map-calls";
-import { centerCamera, fitCamera, STREET_ZOOM, type Viewport } from "@/utils/map-camera";
+import { centerCamera, fitCamera, snapCameraZoom, STREET_ZOOM, type Viewport } from "@/utils/map-camera";
 import { getFallbackCamera } from "@/utils/map-regions";
 
 import { useValueWhileFocused } from "./use-value-while-focused";
@@ -46,10 +46,10 @@ export function useCallMap(calls: readonly Call[], viewport: Viewport, routePara
   const [movedCamera, setCamera] = useState<MapCamera>();
 
   const mapCalls = useMemo(() => selectMapCalls(calls, displayMode, position), [calls, displayMode, position]);
-  const overviewCamera = useMemo(
-    () => fitCamera(listOverviewPositions(mapCalls.pinnedCalls, position), viewport) ?? getFallbackCamera(regions),
-    [mapCalls, position, regions, viewport],
-  );
+  const overviewCamera = useMemo(() => {
+    const fittedCamera = fitCamera(listOverviewPositions(mapCalls.pinnedCalls, position), viewport);
+    return fittedCamera ? snapCameraZoom(fittedCamera, viewport) : getFallbackCamera(regions);
+  }, [mapCalls, position, regions, viewport]);
   const camera = movedCamera ?? overviewCamera;
 
   const findPinnedCall = (callId: string | undefined): PinnedCall | undefined =>
