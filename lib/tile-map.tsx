@@ -71,6 +71,7 @@ function useMountOrder(markers: readonly MapMarker[]): readonly MapMarker[] {
 
 export function NativeTileMap({
   size: { width },
+  bottomInset,
   camera,
   isMotionReduced,
   tileLayers,
@@ -111,6 +112,8 @@ export function NativeTileMap({
       ref={mapRef}
       initialRegion={initialRegion}
       {...Platform.select({ android: { mapType: "none", minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM } as const })}
+      // Regions are relative to the padded area. Equal padding at the top keeps its centre at that of the view.
+      mapPadding={{ top: bottomInset, bottom: bottomInset, left: 0, right: 0 }}
       userInterfaceStyle={theme.name}
       rotateEnabled={false}
       pitchEnabled={false}

@@ -27,6 +27,7 @@ const listProps = (type) => screen.UNSAFE_getAllByType(type).map(({ props }) => 
 function renderTileMap(overrides = {}) {
   const props = {
     size: { width: 256, height: 512 },
+    bottomInset: 0,
     camera: { center: { lat: 1, lng: 2 }, zoom: 3 },
     isMotionReduced: false,
     tileLayers: [
@@ -70,6 +71,11 @@ test("turns off the base map on Android only", () => {
 
 test("is unavailable without a Maps key on Android only", () => {
   expect(createNativeViews({ hasMapsKey: false }).TileMap).toBe(Platform.select({ android: null, ios: NativeTileMap }));
+});
+
+test("pads the map symmetrically by the covered height", () => {
+  renderTileMap({ bottomInset: 180 });
+  expect(getMapView().props.mapPadding).toEqual({ top: 180, bottom: 180, left: 0, right: 0 });
 });
 
 test("opens at the camera", () => {

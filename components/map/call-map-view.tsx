@@ -23,8 +23,9 @@ import { useCallMarkers } from "./use-call-markers";
 import { useIsMapDrawn } from "./use-is-map-drawn";
 
 const CHIP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
-/** The part of the screen's height that the list covers at rest. */
+/** The fractions of the map's height that the resting list and the empty state cover. */
 const RESTING_SHEET_FRACTION = 0.36;
+const EMPTY_PANEL_FRACTION = 0.43;
 
 interface CallMapViewProps {
   calls: readonly Call[];
@@ -37,13 +38,11 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
   const { t } = useTranslator();
   const navigation = useNavigation();
   const safeTop = useSafeAreaInsets().top;
+  const hasCalls = calls.length > 0;
+  const bottomInset = Math.round(size.height * (hasCalls ? RESTING_SHEET_FRACTION : EMPTY_PANEL_FRACTION));
   const viewport = useMemo(
-    () =>
-      createViewport(size, {
-        top: safeTop + CHIP_BAR_HEIGHT,
-        bottom: Math.round(size.height * RESTING_SHEET_FRACTION),
-      }),
-    [safeTop, size],
+    () => createViewport(size, { top: safeTop + CHIP_BAR_HEIGHT, bottom: bottomInset }),
+    [bottomInset, safeTop, size],
   );
   const callMap = useCallMap(calls, viewport, routeParams);
   const markers = useCallMarkers(calls, callMap, viewport);
@@ -62,13 +61,11 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
         onPress={clearSelection}
       />
       <View style={[styles.topBar, { top: safeTop + SPACING.sm }]}>
-        {callMap.hasCalls && (
-          <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />
-        )}
+        {hasCalls && <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />}
         <CoverageNotice camera={camera} viewport={viewport} onPress={() => navigation.navigate("MapRegions")} />
       </View>
-      {!callMap.hasCalls && (
-        <MapPanel controls={controls}>
+      {!hasCalls && (
+        <MapPanel minHeight={bottomInset} controls={controls}>
           <EmptyState
             illustration="map"
             message={t("map.noCalls")}
@@ -78,11 +75,11 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
         </MapPanel>
       )}
       {selectedCall && (
-        <MapPanel controls={controls}>
+        <MapPanel minHeight={bottomInset} controls={controls}>
           <PinCard call={selectedCall} onClose={clearSelection} />
         </MapPanel>
       )}
-      {callMap.hasCalls && !selectedCall && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} />}
+      {hasCalls && !selectedCall && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} />}
     </>
   );
 });

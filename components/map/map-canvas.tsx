@@ -72,6 +72,7 @@ function ExtractedMap({
     <TileMap
       key={tileLayers.map(({ directoryPath }) => directoryPath).join()}
       size={viewport}
+      bottomInset={viewport.insets.bottom}
       camera={camera}
       isMotionReduced={isMotionReduced}
       tileLayers={tileLayers}

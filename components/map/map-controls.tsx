@@ -20,7 +20,7 @@ export interface MapViewProps {
   viewport: Viewport;
 }
 
-/** The credit for the data in view, in the bottom left corner of its parent. */
+/** The credit for the data in view, in the bottom right corner of its parent. The platform's logo is on the left. */
 export function MapAttribution({ camera, viewport }: MapViewProps): ReactElement | null {
   const styles = useStyles();
   const attributions = listAttributions(useMapLibraryState("regions"), camera, viewport);
@@ -96,13 +96,13 @@ const useStyles = createThemedStyles(({ name, colors, shadows }) => ({
   attribution: {
     position: "absolute",
     bottom: SPACING.xs,
-    left: SPACING.sm,
-    maxWidth: "75%",
+    right: SPACING.sm,
+    maxWidth: "66%",
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.note,
     backgroundColor: MAP_PALETTE[name].land,
   },
-  buttons: { position: "absolute", right: SPACING.md, bottom: SPACING.md, gap: SPACING.sm },
+  buttons: { position: "absolute", right: SPACING.md, bottom: SPACING.xxl, gap: SPACING.sm },
   buttonGroup: {
     borderWidth: 1,
     borderColor: colors.border,

@@ -4,14 +4,20 @@ import { ScrollView, View } from "react-native";
 import { RADII } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 
-/** A panel at the bottom of the map that is as tall as its content. `controls` fill the space above it. */
-export function MapPanel({ controls, children }: PropsWithChildren<{ controls: ReactNode }>): ReactElement {
+/** A panel at the bottom of the map that grows with its content. `controls` fill the space above it. */
+export function MapPanel({
+  minHeight,
+  controls,
+  children,
+}: PropsWithChildren<{ minHeight: number; controls: ReactNode }>): ReactElement {
   const styles = usePanelStyles();
   return (
     <View style={styles.overlay}>
       <View style={styles.controls}>{controls}</View>
       <View style={[styles.surface, styles.panel]}>
-        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { minHeight }]}>
+          {children}
+        </ScrollView>
       </View>
     </View>
   );
@@ -21,6 +27,7 @@ export const usePanelStyles = createThemedStyles(({ colors, shadows }) => ({
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   controls: { flex: 1, pointerEvents: "box-none" },
   panel: { maxHeight: "58%" },
+  content: { justifyContent: "center" },
   surface: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -99,7 +99,13 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  card: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
   header: { flexDirection: "row", marginRight: -SPACING.md },
   title: { paddingTop: SPACING.sm },
   badges: { gap: 6, paddingBottom: SPACING.xs },

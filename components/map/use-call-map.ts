@@ -19,7 +19,6 @@ import { useValueWhileFocused } from "./use-value-while-focused";
 const MIN_LOCATE_ZOOM = STREET_ZOOM - 1;
 
 export interface CallMap extends MapCalls {
-  hasCalls: boolean;
   location: FocusedPosition;
   displayMode: MapDisplayMode;
   changeDisplayMode: (displayMode: MapDisplayMode) => void;
@@ -91,7 +90,6 @@ export function useCallMap(calls: readonly Call[], viewport: Viewport, routePara
 
   return {
     ...mapCalls,
-    hasCalls: calls.length > 0,
     location,
     displayMode,
     changeDisplayMode,

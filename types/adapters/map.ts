@@ -63,6 +63,8 @@ export interface MapMarker {
 
 export interface TileMapProps {
   size: Size;
+  /** The covered height at the bottom, less than half of `size.height`. The platform's logo is drawn above it. */
+  bottomInset: number;
   /** The map moves to this camera whenever it changes. */
   camera: MapCamera;
   isMotionReduced: boolean;
