@@ -39,6 +39,14 @@ test("map without calls, then with two at one position", async ({ app }) => {
   await captureScreen(app, "map-same-position");
 });
 
+test("map actions of a call", async ({ app }) => {
+  await openMap(app);
+  await app.tapElements("map-call-row", "pin-open-button", "call-route-button");
+  await captureScreen(app, "route-one-call");
+  await app.tapElements("back-button", "locate-on-map-button", "pin-move-button");
+  await captureScreen(app, "map-move-pin");
+});
+
 test("map with many calls", async ({ app }) => {
   await openMap(app, { seed: "large" });
   await app.tapElements("zoom-out-button", "zoom-out-button");
