@@ -1,8 +1,9 @@
 import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
-import { calculateGoalProgress } from "@/utils/goal-progress";
+import { calculateGoalProgress, findEmptyGoalMonth } from "@/utils/goal-progress";
 import { describePace, describeRemainingTime, describeRoleGoal } from "@/utils/goal-text";
+import { applyReportChanges, createSubmissionChanges } from "@/utils/hand-in-report";
 import { listServiceYearMonths } from "@/utils/report-period";
 
 const SERVICE_YEAR_MONTHS = listServiceYearMonths("2027-01");
@@ -91,4 +92,22 @@ test.each([
   ["personalGoal", "Your own goal, with no hours to hand in"],
 ])("the goal of the role %s is %j", (role, expectedText) => {
   expect(describeRoleGoal(ENGLISH_TRANSLATOR, role)).toBe(expectedText);
+});
+
+describe("the first empty month with a goal", () => {
+  const records = createPioneerRecords({ "2026-11": { minutes: 60 } }, { roleChanges: [createRoleChange("2026-11")] });
+
+  test("is after the months without a goal or with an entry", () => {
+    expect(findEmptyGoalMonth(records, SERVICE_YEAR_MONTHS, TODAY)).toBe("2026-12");
+  });
+
+  test("is not the current month", () => {
+    expect(findEmptyGoalMonth(records, SERVICE_YEAR_MONTHS, "2026-12-31")).toBeUndefined();
+  });
+
+  test("is not a month whose report was sent", () => {
+    const changes = createSubmissionChanges(records, "2026-12", new Date("2027-01-02T12:00"));
+    const sentRecords = applyReportChanges(records, "2026-12", changes).records;
+    expect(findEmptyGoalMonth(sentRecords, SERVICE_YEAR_MONTHS, TODAY)).toBeUndefined();
+  });
 });
