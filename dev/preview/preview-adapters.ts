@@ -1,7 +1,7 @@
 import { getDevApiUrl } from "@/dev/api-url";
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes/fake-adapters";
 import { createInMemoryStorage, type StorageWrite } from "@/dev/fakes/in-memory-storage";
-import { generateRecords } from "@/dev/sample-data/generated-records";
+import { generateRecords, type DatasetName } from "@/dev/sample-data/generated-records";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
 import { createHttpClient } from "@/lib/http-client";
@@ -14,10 +14,15 @@ import { getBrowserLocale } from "./browser-locale";
 import { downloadPreviewPacks } from "./preview-packs";
 import { browserSecureStorage } from "./browser-secure-storage";
 
-export const RECORD_SEEDS: Record<string, (now: Date) => Records> = {
+export const RECORD_SEEDS: Record<string, (now: Date, parameters: URLSearchParams) => Records> = {
   sample: createSampleRecords,
   empty: () => EMPTY_RECORDS,
-  large: (now) => generateRecords("10y", now, 1),
+  large: (now, parameters) =>
+    generateRecords(
+      (parameters.get("dataset") ?? "10y") as DatasetName,
+      now,
+      Number(parameters.get("randomSeed") ?? 1),
+    ),
 };
 
 /** Returns the `api` parameter, or the address of the development API. */
@@ -43,7 +48,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
     throw new RangeError(`seed must be one of ${Object.keys(RECORD_SEEDS).join(", ")}, got ${seedName}`);
 
   const storage = createInMemoryStorage({ entries: await entries<string, string>(), persistWrites });
-  await seedStorage(storage, () => createRecords(new Date()));
+  await seedStorage(storage, () => createRecords(new Date(), parameters));
   for (const key of parameters.getAll("unreadableKey")) storage.unreadableKeys.add(key);
 
   const httpClient = createHttpClient(getPreviewApiUrl(parameters));
