@@ -18,7 +18,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action, isInsideCard }: SectionHeaderProps): ReactElement {
   return (
-    <Row isJustified isWrapping style={[!isInsideCard && styles.inset, !action && styles.titleOnly]}>
+    <Row isJustified isWrapping style={[styles.row, !isInsideCard && styles.inset, !action && styles.titleOnly]}>
       <AppText role="heading" variant="overline" color="textSecondary">
         {title}
       </AppText>
@@ -35,6 +35,7 @@ export function SectionHeader({ title, action, isInsideCard }: SectionHeaderProp
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: SPACING.sm },
   inset: { paddingHorizontal: SPACING.xs },
   titleOnly: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   action: {
