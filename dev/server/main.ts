@@ -1,5 +1,3 @@
-import { readAddressFile } from "@/server/src/places/address-file";
-import { buildRegionIndex } from "@/server/src/places/region-index";
 import { openDatabase } from "@/server/src/postgres/database";
 import { createPostgresRepositories } from "@/server/src/postgres/postgres-repositories";
 import { runMain } from "@/server/src/process-lifecycle";
@@ -8,8 +6,7 @@ import { readSettings, serverSettingsSchema } from "@/server/src/settings";
 
 import { createDevServer } from "./create-dev-server";
 import { createInMemoryRepositories } from "./in-memory-repositories";
-
-const SAMPLE_ADDRESS_FILE = "dev/sample-town/addresses.jsonl";
+import { importSampleAddresses } from "./sample-addresses";
 
 async function openRepositories(databaseUrl: string | undefined): Promise<Repositories> {
   return databaseUrl ? createPostgresRepositories(await openDatabase(databaseUrl)) : createInMemoryRepositories();
@@ -19,7 +16,7 @@ runMain(async () => {
   const { HOST, PORT } = readSettings(serverSettingsSchema.pick({ HOST: true, PORT: true }), process.env);
   const databaseUrl = process.env.DATABASE_URL;
   const repositories = await openRepositories(databaseUrl);
-  await repositories.places.replaceRegion(buildRegionIndex(await readAddressFile(SAMPLE_ADDRESS_FILE)));
+  await importSampleAddresses(repositories);
   const server = await createDevServer({
     repositories,
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),

@@ -13,10 +13,10 @@ test("publication library", async ({ app }) => {
   await app.openApp();
   await app.tapElements("tab-settings", "library-link");
   await captureScreen(app, "library");
-  await app.tapElements("publication-visibility", "new-publication-button", "publication-save");
+  await app.tapElements("publication-visibility", "new-publication-button", "sheet-save");
   await captureScreen(app, "library-new-invalid");
   await app.fillField("publication-title-input", "Sample Study Guide");
-  await app.tapElements("publication-save", "publication-actions");
+  await app.tapElements("sheet-save", "publication-actions");
   await captureScreen(app, "library-actions");
   await app.tapElements("sheet-close");
   await app.fillField("library-search", "zebra");

@@ -1,5 +1,7 @@
 import { createDevServer } from "@/dev/server/create-dev-server";
 import type { ServerMode } from "@/dev/server/dev-api";
+import { createInMemoryRepositories } from "@/dev/server/in-memory-repositories";
+import { importSampleAddresses } from "@/dev/server/sample-addresses";
 import { startProductionServer, type ProductionServer } from "@/server/__tests__/support/production-server";
 
 import { test as appTest } from "./app-page";
@@ -25,11 +27,16 @@ export const test = appTest.extend<{ productionServer: ProductionServer & ApiSer
     await server.stop();
   },
 
-  /** The same routes in memory, which start faster. */
+  /** The same routes in memory, which start faster, with the sample town's addresses. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   devServer: async ({}, runTest) => {
     const codesByEmail = new Map<string, string>();
-    const server = await createDevServer({ onMail: ({ to, text }) => codesByEmail.set(to, /\d{8}/.exec(text)[0]) });
+    const repositories = createInMemoryRepositories();
+    await importSampleAddresses(repositories);
+    const server = await createDevServer({
+      repositories,
+      onMail: ({ to, text }) => codesByEmail.set(to, /\d{8}/.exec(text)[0]),
+    });
     await runTest({
       url: await server.listen({ host: "127.0.0.1", port: 0 }),
       getSignInCode: (email) => codesByEmail.get(email),
