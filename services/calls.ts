@@ -1,4 +1,5 @@
 import type { Call, Coordinates } from "@/schemas/call";
+import type { CallFilter } from "@/schemas/call-list-view";
 import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Success, Undo, WriteFailure } from "@/types/result";
@@ -14,6 +15,10 @@ import type { ServiceContext } from "./service-context";
 export type CallInput = Omit<Call, "id" | "lastVisit" | "createdAt" | "updatedAt" | "deleted">;
 
 type CallResult<Value = unknown> = Success<Value> | typeof NOT_FOUND | WriteFailure;
+
+function putCallFilter(records: Records, callFilter: CallFilter): Records {
+  return { ...records, settings: { ...records.settings, callFilter } };
+}
 
 /** Creates a call. With `firstCallPlacements`, the same commit records a first call dated today. */
 export function createCall(
@@ -97,4 +102,15 @@ export function purgeDeletedCalls(
     }),
     { isBackground: true },
   );
+}
+
+/** `update` receives the filter after all pending writes, so quick successive changes accumulate. */
+export function updateCallFilter(
+  { recordStore }: ServiceContext,
+  update: (filter: CallFilter) => CallFilter,
+): Promise<Success | WriteFailure> {
+  return recordStore.commitChange((records) => ({
+    ok: true,
+    records: putCallFilter(records, update(records.settings.callFilter)),
+  }));
 }

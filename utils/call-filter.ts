@@ -1,9 +1,24 @@
-import type { Call, Priority } from "@/schemas/call";
+import { PRIORITIES, type Call, type Priority } from "@/schemas/call";
 import { callFilterSchema, type CallFilter } from "@/schemas/call-list-view";
 
 export const EMPTY_CALL_FILTER: CallFilter = callFilterSchema.parse({});
 
 export type CallCounts = Record<Priority | "onRoute" | "offRoute" | "hasCoordinates", number>;
+
+export function togglePriority(filter: CallFilter, toggledPriority: Priority): CallFilter {
+  const priorities = PRIORITIES.filter((priority) =>
+    priority === toggledPriority ? !filter.priorities.includes(priority) : filter.priorities.includes(priority),
+  );
+  return { ...filter, priorities };
+}
+
+export function toggleMagazineRoute(filter: CallFilter, magazineRoute: "on" | "off"): CallFilter {
+  return { ...filter, magazineRoute: filter.magazineRoute === magazineRoute ? "any" : magazineRoute };
+}
+
+export function toggleHasCoordinates(filter: CallFilter): CallFilter {
+  return { ...filter, hasCoordinates: !filter.hasCoordinates };
+}
 
 /** Priorities combine with OR; the result combines with the other criteria with AND. */
 export function filterCalls(calls: readonly Call[], { priorities, magazineRoute, hasCoordinates }: CallFilter): Call[] {

@@ -38,6 +38,28 @@ test("stores the sort order and the filter", async () => {
   });
 });
 
+test("applies every filter chip that is pressed before the first write completes", async () => {
+  const { loadStoredRecords } = await openCalls();
+  for (const testId of ["priority-filter-low", "priority-filter-high", "route-filter-on", "coordinates-filter"]) {
+    fireEvent.press(screen.getByTestId(testId));
+  }
+  await advanceTimers();
+  expect((await loadStoredRecords()).settings.callFilter).toEqual({
+    priorities: ["high", "low"],
+    magazineRoute: "on",
+    hasCoordinates: true,
+  });
+});
+
+test.each(["priority-filter-high", "route-filter-off", "coordinates-filter"])(
+  "deselects %s on a second press",
+  async (testId) => {
+    await openCalls();
+    await pressElements(testId, testId);
+    expect(screen.queryByTestId("filter-summary")).toBeNull();
+  },
+);
+
 test("changes the priority from a long press", async () => {
   const { loadStoredRecords } = await openCalls();
   fireEvent(screen.getAllByTestId("call-row")[0], "longPress");

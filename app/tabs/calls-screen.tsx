@@ -12,11 +12,12 @@ import { TabHeader } from "@/components/ui/screen-headers";
 import { SectionList } from "@/components/ui/section-list";
 import { useActiveCalls, useSearchedCalls } from "@/hooks/use-calls";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
-import { useSetting } from "@/hooks/use-records";
+import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
+import { updateCallFilter } from "@/services/calls";
 import type { TabScreenProps } from "@/types/navigation";
 import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
 import { groupCalls } from "@/utils/call-groups";
@@ -27,11 +28,12 @@ const renderCall = (call: Call): ReactElement => <SwipeableCallRow call={call} /
 function CallBrowser({ callCount }: { callCount: number }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const context = useServiceContext();
   const today = useToday();
   const { position, failure, requestPosition } = usePositionOnFocus();
   const [query, setQuery] = useState("");
   const [sortOrder, setSortOrder] = useSetting("callSortOrder");
-  const [filter, setFilter] = useSetting("callFilter");
+  const [filter] = useSetting("callFilter");
 
   const searchedCalls = useSearchedCalls(query);
   const counts = useMemo(() => countCalls(searchedCalls), [searchedCalls]);
@@ -49,7 +51,7 @@ function CallBrowser({ callCount }: { callCount: number }): ReactElement {
 
   function showAllCalls(): void {
     setQuery("");
-    setFilter(EMPTY_CALL_FILTER);
+    void updateCallFilter(context, () => EMPTY_CALL_FILTER);
   }
 
   return (
@@ -61,7 +63,12 @@ function CallBrowser({ callCount }: { callCount: number }): ReactElement {
         sortOrder={sortOrder}
         onSortOrderChange={handleSortOrderChange}
       />
-      <CallFilterBar filter={filter} counts={counts} matchCount={matchingCalls.length} onChange={setFilter} />
+      <CallFilterBar
+        filter={filter}
+        counts={counts}
+        matchCount={matchingCalls.length}
+        onChange={(update) => void updateCallFilter(context, update)}
+      />
       <SectionList
         sections={sections}
         renderItem={renderCall}

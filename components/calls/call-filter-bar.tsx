@@ -8,9 +8,15 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import { PRIORITIES, type Priority } from "@/schemas/call";
+import { PRIORITIES } from "@/schemas/call";
 import type { CallFilter } from "@/schemas/call-list-view";
-import { EMPTY_CALL_FILTER, type CallCounts } from "@/utils/call-filter";
+import {
+  EMPTY_CALL_FILTER,
+  toggleHasCoordinates,
+  toggleMagazineRoute,
+  togglePriority,
+  type CallCounts,
+} from "@/utils/call-filter";
 
 import { getPriorityColor } from "./priority";
 
@@ -18,20 +24,12 @@ interface CallFilterBarProps {
   filter: CallFilter;
   counts: CallCounts;
   matchCount: number;
-  onChange: (filter: CallFilter) => void;
+  onChange: (update: (filter: CallFilter) => CallFilter) => void;
 }
 
 /** The filter chips. Below them, a line names the active ones, which may be scrolled out of view. */
 export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilterBarProps): ReactElement {
   const { t } = useTranslator();
-
-  const togglePriority = (toggled: Priority): void =>
-    onChange({
-      ...filter,
-      priorities: PRIORITIES.filter((priority) => filter.priorities.includes(priority) !== (priority === toggled)),
-    });
-  const toggleRoute = (toggled: "on" | "off"): void =>
-    onChange({ ...filter, magazineRoute: filter.magazineRoute === toggled ? "any" : toggled });
 
   const chips: ChipProps[] = [
     ...PRIORITIES.map((priority) => ({
@@ -39,7 +37,7 @@ export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilt
       dotColor: getPriorityColor(priority),
       count: counts[priority],
       isSelected: filter.priorities.includes(priority),
-      onPress: () => togglePriority(priority),
+      onPress: () => onChange((current) => togglePriority(current, priority)),
       testID: `priority-filter-${priority}`,
     })),
     {
@@ -47,14 +45,14 @@ export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilt
       icon: "newspaper-variant-outline",
       count: counts.onRoute,
       isSelected: filter.magazineRoute === "on",
-      onPress: () => toggleRoute("on"),
+      onPress: () => onChange((current) => toggleMagazineRoute(current, "on")),
       testID: "route-filter-on",
     },
     {
       label: t("calls.filter.offRoute"),
       count: counts.offRoute,
       isSelected: filter.magazineRoute === "off",
-      onPress: () => toggleRoute("off"),
+      onPress: () => onChange((current) => toggleMagazineRoute(current, "off")),
       testID: "route-filter-off",
     },
     {
@@ -62,7 +60,7 @@ export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilt
       icon: "map-marker-outline",
       count: counts.hasCoordinates,
       isSelected: filter.hasCoordinates,
-      onPress: () => onChange({ ...filter, hasCoordinates: !filter.hasCoordinates }),
+      onPress: () => onChange(toggleHasCoordinates),
       testID: "coordinates-filter",
     },
   ];
@@ -91,7 +89,7 @@ export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilt
           <Button
             label={t("common.clear")}
             variant="text"
-            onPress={() => onChange(EMPTY_CALL_FILTER)}
+            onPress={() => onChange(() => EMPTY_CALL_FILTER)}
             testID="clear-filter-button"
           />
         </Row>
