@@ -3,6 +3,7 @@ import type { CallFilter } from "@/schemas/call-list-view";
 import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Success, Undo, WriteFailure } from "@/types/result";
+import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
 import { removeLinksToCall } from "@/utils/call-links";
 import { getCallRecord, listAllCallRecords, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/call-records";
 import { toLocalDate } from "@/utils/local-date";
@@ -20,7 +21,15 @@ function putCallFilter(records: Records, callFilter: CallFilter): Records {
   return { ...records, settings: { ...records.settings, callFilter } };
 }
 
-/** Creates a call. With `firstCallPlacements`, the same commit records a first call dated today. */
+function clearExcludingFilter(records: Records, call: Call): Records {
+  const isExcluded = filterCalls([call], records.settings.callFilter).length === 0;
+  return isExcluded ? putCallFilter(records, EMPTY_CALL_FILTER) : records;
+}
+
+/**
+ * Creates a call, and clears the list's filter if it would hide the call.
+ * With `firstCallPlacements`, the same commit records a first call dated today.
+ */
 export function createCall(
   { adapters, recordStore }: ServiceContext,
   input: CallInput,
@@ -37,7 +46,7 @@ export function createCall(
   };
 
   return recordStore.commitChange((records): Success<{ records: Records; callId: string }> | VisitFailure => {
-    const updatedRecords = putCallRecord(records, { call, visits: [] });
+    const updatedRecords = putCallRecord(clearExcludingFilter(records, call), { call, visits: [] });
     if (!firstCallPlacements) return { ok: true, records: updatedRecords, callId };
     const firstCall: VisitInput = {
       date: toLocalDate(now),

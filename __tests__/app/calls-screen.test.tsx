@@ -16,6 +16,12 @@ async function openCalls(records = createRecordsFixture({ calls })) {
   return app;
 }
 
+async function addCall(name) {
+  await pressElements("new-call-button");
+  await fillField("call-name-input", name);
+  await pressElements("save-button");
+}
+
 test("shows the empty state without calls", async () => {
   await openCalls(EMPTY_RECORDS);
   expect(screen.getByText("No calls yet. Tap + to record interest.")).toBeOnTheScreen();
@@ -59,6 +65,27 @@ test.each(["priority-filter-high", "route-filter-off", "coordinates-filter"])(
     expect(screen.queryByTestId("filter-summary")).toBeNull();
   },
 );
+
+test("clears a filter that would hide a new call", async () => {
+  await openCalls();
+  await pressElements("priority-filter-high");
+  await addCall("Ana");
+  expect(screen.getByText("Ana")).toBeOnTheScreen();
+});
+
+test("keeps a filter that a new call matches", async () => {
+  await openCalls();
+  await pressElements("priority-filter-medium");
+  await addCall("Ana");
+  expect(screen.getByTestId("filter-summary")).toHaveTextContent("2 calls · Medium");
+});
+
+test("clears a query that would hide a new call", async () => {
+  await openCalls();
+  await fillField("call-search-input", "tomas");
+  await addCall("Ana");
+  expect(screen.getByText("Ana")).toBeOnTheScreen();
+});
 
 test("changes the priority from a long press", async () => {
   const { loadStoredRecords } = await openCalls();

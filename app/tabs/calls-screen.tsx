@@ -25,13 +25,18 @@ import { sortCalls } from "@/utils/call-sort";
 
 const renderCall = (call: Call): ReactElement => <SwipeableCallRow call={call} />;
 
-function CallBrowser({ callCount }: { callCount: number }): ReactElement {
+interface CallBrowserProps {
+  callCount: number;
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
   const today = useToday();
   const { position, failure, requestPosition } = usePositionOnFocus();
-  const [query, setQuery] = useState("");
   const [sortOrder, setSortOrder] = useSetting("callSortOrder");
   const [filter] = useSetting("callFilter");
 
@@ -50,7 +55,7 @@ function CallBrowser({ callCount }: { callCount: number }): ReactElement {
   }
 
   function showAllCalls(): void {
-    setQuery("");
+    onQueryChange("");
     void updateCallFilter(context, () => EMPTY_CALL_FILTER);
   }
 
@@ -59,7 +64,7 @@ function CallBrowser({ callCount }: { callCount: number }): ReactElement {
       <CallSearchBar
         callCount={callCount}
         query={query}
-        onQueryChange={setQuery}
+        onQueryChange={onQueryChange}
         sortOrder={sortOrder}
         onSortOrderChange={handleSortOrderChange}
       />
@@ -92,7 +97,14 @@ function CallBrowser({ callCount }: { callCount: number }): ReactElement {
 export function CallsScreen({ navigation }: TabScreenProps<"Calls">): ReactElement {
   const { t } = useTranslator();
   const callCount = useActiveCalls().length;
-  const openNewCall = (): void => navigation.navigate("CallEditor");
+  const [query, setQuery] = useState("");
+
+  function openNewCall(): void {
+    // The query could hide the new call.
+    setQuery("");
+    navigation.navigate("CallEditor");
+  }
+
   return (
     <Screen
       testID="calls-screen"
@@ -110,7 +122,7 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">): ReactEleme
       }
     >
       {callCount > 0 ? (
-        <CallBrowser callCount={callCount} />
+        <CallBrowser callCount={callCount} query={query} onQueryChange={setQuery} />
       ) : (
         <ScreenScrollView>
           <EmptyState
