@@ -1,9 +1,9 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
 
 import { CallFilterBar } from "@/components/calls/call-filter-bar";
 import { CallSearchBar } from "@/components/calls/call-search-bar";
 import { LocationBanner } from "@/components/calls/location-banner";
-import { SwipeableCallRow } from "@/components/calls/swipeable-call-row";
+import { SwipeableCallRow, useExclusiveReveal } from "@/components/calls/swipeable-call-row";
 import { ImportCallButton } from "@/components/sharing/import-call-controls";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -22,8 +22,6 @@ import type { TabScreenProps } from "@/types/navigation";
 import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
 import { groupCalls } from "@/utils/call-groups";
 import { sortCalls } from "@/utils/call-sort";
-
-const renderCall = (call: Call): ReactElement => <SwipeableCallRow call={call} />;
 
 interface CallBrowserProps {
   callCount: number;
@@ -47,6 +45,12 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
   const sections = useMemo(
     () => groupCalls(translator, sortCalls(matchingCalls, sortOrder, origin), { sortOrder, today, origin }),
     [translator, matchingCalls, sortOrder, today, origin],
+  );
+
+  const handleReveal = useExclusiveReveal();
+  const renderCall = useCallback(
+    (call: Call) => <SwipeableCallRow call={call} onReveal={handleReveal} />,
+    [handleReveal],
   );
 
   function handleSortOrderChange(nextSortOrder: CallSortOrder): void {

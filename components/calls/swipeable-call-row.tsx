@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useEffect, useRef, useState, type ReactElement } from "react";
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement, type RefObject } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -31,8 +31,28 @@ function describeNextVisit(translator: Translator, { nextVisit }: Call, today: L
   return nextVisit > today ? { text } : { text, color: nextVisit < today ? "error" : "accent", weight: "semibold" };
 }
 
+type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+interface SwipeableCallRowProps {
+  call: Call;
+  onReveal: (swipeableRef: SwipeableRef) => void;
+}
+
+/** Returns an `onReveal` handler for the rows of one list. It closes the row that was revealed before. */
+export function useExclusiveReveal(): SwipeableCallRowProps["onReveal"] {
+  const revealedRow = useRef<SwipeableRef>(null);
+  return useCallback((swipeableRef) => {
+    const previousRef = revealedRow.current;
+    if (previousRef !== swipeableRef) previousRef?.current?.close();
+    revealedRow.current = swipeableRef;
+  }, []);
+}
+
 /** A row of the Calls list. A swipe, a long press and the screen reader's actions offer the same commands. */
-export const SwipeableCallRow = memo(function SwipeableCallRow({ call }: { call: Call }): ReactElement {
+export const SwipeableCallRow = memo(function SwipeableCallRow({
+  call,
+  onReveal,
+}: SwipeableCallRowProps): ReactElement {
   const styles = useStyles();
   const translator = useTranslator();
   const navigation = useNavigation();
@@ -51,6 +71,11 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({ call }: { call:
     const swipeable = swipeableRef.current;
     return isRevealed ? () => swipeable?.reset() : undefined;
   }, [isRevealed]);
+
+  function revealActions(): void {
+    setRevealedCallId(call.id);
+    onReveal(swipeableRef);
+  }
 
   function runSwipeAction(action: CallAction): void {
     swipeableRef.current?.close();
@@ -94,7 +119,7 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({ call }: { call:
       overshootRight={false}
       rightThreshold={SWIPE_ACTION_WIDTH / 2}
       renderRightActions={renderSwipeActions}
-      onSwipeableOpenStartDrag={() => setRevealedCallId(call.id)}
+      onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setRevealedCallId(undefined)}
       childrenContainerStyle={styles.foreground}
     >
