@@ -1,7 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { advanceTimers, fillField, pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
+import {
+  advanceTimers,
+  emitDeviceEvent,
+  fillField,
+  pressElements,
+  pressText,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { getCallBucketIndex, getCallRecord } from "@/utils/call-records";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 
@@ -100,6 +108,27 @@ test("restores a deleted call on Undo", async () => {
   expect(screen.getAllByTestId("call-row")).toHaveLength(1);
   await pressElements("undo-button");
   expect(screen.getAllByTestId("call-row")).toHaveLength(2);
+});
+
+describe("a call that is deleted while the Receive screen covers its page", () => {
+  beforeEach(async () => {
+    const { name, address } = JSON.parse(CALL_FILE_TEXT).call;
+    const { adapters } = await openCalls(createRecordsFixture({ calls: [createCallFixture({ name, address })] }));
+    await pressElements("call-row");
+    await emitDeviceEvent(() =>
+      adapters.incomingFiles.openFile(adapters.files.addFile("call.json", CALL_FILE_TEXT).uri),
+    );
+    await pressElements("open-duplicate-button", "delete-call-button");
+  });
+
+  test("leaves the Receive screen open", () => {
+    expect(screen.getByTestId("receive-import")).toBeOnTheScreen();
+  });
+
+  test("closes its page when the Receive screen closes", async () => {
+    await pressElements("receive-discard");
+    expect(screen.getByTestId("calls-screen")).toBeOnTheScreen();
+  });
 });
 
 test("purges a deleted call when Undo expires", async () => {

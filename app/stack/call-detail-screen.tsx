@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -26,9 +27,11 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
   const actions = useCallActions(callId);
 
   const isDeleted = callRecord?.call.deleted ?? true;
+  const isFocused = useIsFocused();
+  // `goBack` removes the top screen of the stack, so a covered page waits until it has focus.
   useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [isDeleted, isFocused, navigation]);
 
   return (
     <Screen
