@@ -6,7 +6,7 @@ import { CallSummaryPage } from "@/components/calls/call-summary-page";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
 import { useCallActions } from "@/components/calls/use-call-actions";
 import { CallMapActions } from "@/components/map/call-map-actions";
-import { ShareCallTile } from "@/components/sharing/share-call-tile";
+import { ActionTile } from "@/components/ui/action-tile";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column, Row } from "@/components/ui/layout";
@@ -64,7 +64,12 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
               <CallSummaryPage call={callRecord.call}>
                 <Row gap="sm" isWrapping>
                   <CallMapActions call={callRecord.call} />
-                  <ShareCallTile callId={callId} />
+                  <ActionTile
+                    label={actions.share.title}
+                    icon={actions.share.icon}
+                    onPress={actions.share.onPress}
+                    testID="share-call-button"
+                  />
                 </Row>
               </CallSummaryPage>
               <NextVisitCard call={callRecord.call} />
