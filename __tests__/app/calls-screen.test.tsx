@@ -152,6 +152,14 @@ test("dials the number in a phone note", async () => {
   expect(adapters.linking.openedUrls).toEqual(["tel:01055500142"]);
 });
 
+test("offers a choice when the phone note has several numbers", async () => {
+  const call = createCallFixture({ phoneNote: "Home 555-0142, work 555-0199" });
+  const { adapters } = await openCalls(createRecordsFixture({ calls: [call] }));
+  await pressElements("call-row", "phone-note");
+  fireEvent.press(screen.getByRole("button", { name: "555-0199" }));
+  expect(adapters.linking.openedUrls).toEqual(["tel:5550199"]);
+});
+
 test("mounts only the rows near the screen for 20,000 calls", async () => {
   const callBuckets = EMPTY_RECORDS.callBuckets.map(() => ({}));
   for (let index = 0; index < 20_000; index++) {

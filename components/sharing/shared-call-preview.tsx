@@ -1,7 +1,8 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { CallSummaryPage, DetailLine } from "@/components/calls/call-summary-page";
+import { CallSummaryPage } from "@/components/calls/call-summary-page";
+import { DetailLine } from "@/components/calls/detail-line";
 import { AppText } from "@/components/ui/app-text";
 import { Divider } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
