@@ -21,6 +21,18 @@ test.each([
   expect(screen.getByRole("switch", { checked: isChecked })).toBeOnTheScreen();
 });
 
+test("counts today's not-at-home when it is changed to a return visit", async () => {
+  await openCall();
+  await pressElements("not-at-home-button", "visit-row", "outcome-returnVisit");
+  expect(screen.getByRole("switch")).toBeChecked();
+});
+
+test("keeps a stored return visit uncounted", async () => {
+  await openCall({ visits: [{ countAsReturnVisit: false }] });
+  await pressElements("visit-row");
+  expect(screen.getByRole("switch")).not.toBeChecked();
+});
+
 test("says what the visit will add", async () => {
   await openCall();
   await pressElements(

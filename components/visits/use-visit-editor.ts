@@ -15,7 +15,7 @@ import type { Visit } from "@/schemas/visit";
 import { addVisit, deleteVisit, updateVisit } from "@/services/visits";
 import type { SnackbarOptions } from "@/stores/snackbar-store";
 import { describeDayLimit } from "@/utils/day-text";
-import { isCountedByDefault } from "@/utils/visit-contribution";
+import { canCountAsReturnVisit, isCountedByDefault } from "@/utils/visit-contribution";
 import { createVisitFormSchema, toVisitFormValues, toVisitInput, type VisitFormValues } from "@/utils/visit-form";
 
 export interface VisitEditor {
@@ -35,8 +35,13 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   const showSnackbar = useShowSnackbar();
   const today = useToday();
 
-  const [initialValues] = useState(() => toVisitFormValues(callRecord, visit, today));
-  const [isCountChosen, setIsCountChosen] = useState(visit !== undefined);
+  const isCountedOn = (date: LocalDate): boolean => isCountedByDefault(context.recordStore.getState(), date, today);
+  // A stored first call or not-at-home never showed the switch, so its value is not a choice.
+  const [isCountChosen, setIsCountChosen] = useState(visit !== undefined && canCountAsReturnVisit(visit.outcome));
+  const [initialValues] = useState(() => {
+    const values = toVisitFormValues(callRecord, visit, today);
+    return isCountChosen ? values : { ...values, countAsReturnVisit: isCountedOn(values.date) };
+  });
   const resolver = useMemo(() => zodResolver(createVisitFormSchema(t)), [t]);
   const form = useForm({ resolver, defaultValues: initialValues });
   const markSaved = useDiscardPrompt(form.formState.isDirty);
@@ -44,8 +49,7 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   /** Until the user sets "Count as return visit", it follows the default for the chosen date. */
   function setDate(date: LocalDate): void {
     form.setValue("date", date, { shouldDirty: true });
-    if (!isCountChosen)
-      form.setValue("countAsReturnVisit", isCountedByDefault(context.recordStore.getState(), date, today));
+    if (!isCountChosen) form.setValue("countAsReturnVisit", isCountedOn(date));
   }
 
   function setCountAsReturnVisit(isCounted: boolean): void {
