@@ -82,13 +82,30 @@ export function updateCall(context: ServiceContext, callId: string, changes: Par
   return changeCall(context, callId, () => changes);
 }
 
-/** Stores a position that arrived after the call was saved, unless the call has coordinates by now. */
+function hasCoordinates(call: Call, coordinates: Coordinates | null): boolean {
+  return call.lat === coordinates?.lat && call.lng === coordinates?.lng;
+}
+
+/** Stores a position that arrived after the call was saved with `savedCoordinates`, unless those have changed since. */
 export function attachLateCoordinates(
   context: ServiceContext,
   callId: string,
   { lat, lng }: Coordinates,
+  savedCoordinates: Coordinates | null = null,
 ): Promise<CallResult> {
-  return changeCall(context, callId, (call) => (call.lat === undefined ? { lat, lng } : {}));
+  return changeCall(context, callId, (call) => (hasCoordinates(call, savedCoordinates) ? { lat, lng } : {}));
+}
+
+/** Stores the `address` found for `coordinates` after the call was saved, if it is still there and has no address. */
+export function attachLateAddress(
+  context: ServiceContext,
+  callId: string,
+  address: string,
+  coordinates: Coordinates,
+): Promise<CallResult> {
+  return changeCall(context, callId, (call) =>
+    call.address === "" && hasCoordinates(call, coordinates) ? { address } : {},
+  );
 }
 
 /** Marks the call deleted. `purgeDeletedCalls` removes it once Undo is no longer offered. */

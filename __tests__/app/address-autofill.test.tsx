@@ -1,16 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { create } from "axios";
 
-import { advanceTimers, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { listActiveCalls } from "@/utils/call-records";
 
 const PLACE = { label: "7 Orchard Lane, Fernhollow", lat: 1, lng: 2, isExact: true };
 
 async function openNewCall({ replyDelayMs = 0, body = { place: PLACE, places: [PLACE] }, arrangeAdapters } = {}) {
   const adapter = (config) =>
     new Promise((resolve) => setTimeout(() => resolve({ status: 200, data: body, config }), replyDelayMs));
-  const { adapters } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
+  const { adapters, loadStoredRecords } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
   await pressElements("tab-calls", "new-call-button");
-  return adapters;
+  return { ...adapters, loadCall: async () => listActiveCalls((await loadStoredRecords()).callBuckets)[0] };
 }
 
 const getAddressInput = () => screen.getByTestId("call-address-input");
@@ -65,4 +66,67 @@ test("replaces the address and the position with a chosen suggestion", async () 
   await pressElements("address-suggestion");
   expect(getAddressInput()).toHaveDisplayValue(PLACE.label);
   expect(screen.getByTestId("call-coordinates")).toHaveTextContent("1.00000, 2.00000");
+});
+
+test("removes the automatic address with its position", async () => {
+  await openNewCall();
+  await pressElements("address-lookup-accept");
+  await advanceTimers();
+  await pressElements("remove-location-button");
+  expect(getAddressInput()).toHaveDisplayValue("");
+});
+
+test("keeps an edited address when the position is removed", async () => {
+  await openNewCall();
+  await pressElements("address-lookup-accept");
+  await advanceTimers();
+  await fillField("call-address-input", "7B Orchard Lane");
+  await pressElements("remove-location-button");
+  expect(getAddressInput()).toHaveDisplayValue("7B Orchard Lane");
+});
+
+describe("after Save", () => {
+  const withholdPosition = ({ location }) => location.setPosition(null);
+
+  test("attaches the address of a late reply", async () => {
+    const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
+    await pressElements("address-lookup-accept", "save-button");
+    await advanceTimers(3000);
+    expect((await loadCall()).address).toBe(PLACE.label);
+  });
+
+  test.each([
+    [5, PLACE.label],
+    [101, ""],
+  ])("a late position with an accuracy of %d m gives the address %j", async (accuracyMeters, expectedAddress) => {
+    const { location, loadCall } = await openNewCall({ arrangeAdapters: withholdPosition });
+    await fillField("call-name-input", "Ana");
+    await pressElements("address-lookup-accept", "save-button");
+    await emitDeviceEvent(() => location.setPosition({ lat: 1, lng: 2, accuracyMeters }));
+    expect(await loadCall()).toMatchObject({ lat: 1, lng: 2, address: expectedAddress });
+  });
+
+  test("keeps an address that was typed before the late reply", async () => {
+    const { loadCall } = await openNewCall({ replyDelayMs: 9000 });
+    await pressElements("address-lookup-accept", "save-button", "call-row", "edit-call-button");
+    await fillField("call-address-input", "Behind the bakery");
+    await pressElements("save-button");
+    await advanceTimers(9000);
+    expect((await loadCall()).address).toBe("Behind the bakery");
+  });
+
+  test("does not restore an automatic address that the user deleted", async () => {
+    const { loadCall } = await openNewCall();
+    await pressElements("address-lookup-accept");
+    await advanceTimers();
+    await fillField("call-address-input", "");
+    await pressElements("save-button");
+    expect((await loadCall()).address).toBe("");
+  });
+
+  test("sends nothing without the user's consent", async () => {
+    const { network } = await openNewCall();
+    await pressElements("save-button");
+    expect(network.requests).toEqual([]);
+  });
 });

@@ -51,6 +51,15 @@ test("attaches a position that arrives after Save", async () => {
   expect(await loadCalls()).toMatchObject([{ name: "Green gate past the well", lat: 1, lng: 2 }]);
 });
 
+test("replaces stored coordinates with a requested position that arrives after Save", async () => {
+  const { adapters, loadCalls } = await openNewCall();
+  await pressElements("save-button", "call-row", "edit-call-button");
+  adapters.location.setPosition(null);
+  await pressElements("use-location-button", "save-button");
+  await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
+  expect(await loadCalls()).toMatchObject([{ lat: 1, lng: 2 }]);
+});
+
 test("ignores a position that arrives after its request was cancelled", async () => {
   const { adapters } = await openNewCall((location) => location.setPosition(null));
   await pressElements("remove-location-button");

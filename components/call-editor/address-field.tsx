@@ -14,7 +14,6 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { AddressSuggestion } from "@/utils/address-suggestions";
 import type { CallFormValues } from "@/utils/call-form";
 
-import { useAddressFromPosition } from "./use-address-from-position";
 import type { CallLocation } from "./use-call-location";
 
 const SOURCE_ICONS: Record<AddressSuggestion["source"], IconName> = {
@@ -35,13 +34,13 @@ export function AddressField({
   // Only typed text is a query. It outlives a blur, so the first tap on a suggestion reaches it.
   const [query, setQuery] = useState("");
   const suggestions = useAddressSuggestions(query.trim());
-  useAddressFromPosition(form, location);
 
   function selectSuggestion({ address, coordinates }: AddressSuggestion): void {
     setQuery("");
     Keyboard.dismiss();
-    form.setValue("address", address, { shouldDirty: true, shouldValidate: true });
+    // New coordinates clear an automatic address, so they are set first.
     if (coordinates) location.setCoordinates(coordinates);
+    form.setValue("address", address, { shouldDirty: true, shouldValidate: true });
   }
 
   return (

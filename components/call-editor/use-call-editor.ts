@@ -9,7 +9,7 @@ import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
-import { attachLateCoordinates, createCall, updateCall, type CallInput } from "@/services/calls";
+import { createCall, updateCall, type CallInput } from "@/services/calls";
 import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-form";
 import { describeDayLimit } from "@/utils/day-text";
 
@@ -59,9 +59,7 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const markSaved = useDiscardPrompt(form.formState.isDirty);
 
   function finishSave(savedCallId: string): void {
-    void location.getPendingRequest()?.then(async (result) => {
-      if (result.ok) await attachLateCoordinates(context, savedCallId, result.position);
-    });
+    void location.attachLateResults(savedCallId);
     context.adapters.haptics.playFeedback("success");
     showSnackbar({ message: t("callEditor.saved") });
     markSaved();

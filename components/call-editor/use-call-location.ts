@@ -1,28 +1,42 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 
-import { useAdapters } from "@/hooks/use-adapters";
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { useDevicePosition } from "@/hooks/use-position";
+import { useServiceContext } from "@/hooks/use-records";
 import type { Coordinates } from "@/schemas/call";
+import { attachLateCoordinates } from "@/services/calls";
 import type { LocationResult } from "@/services/location";
+import type { Position } from "@/types/adapters/location";
 import type { CallFormValues } from "@/utils/call-form";
+import { MAX_PRECISE_ACCURACY_METERS } from "@/utils/distance";
+
+import { useAutomaticAddress } from "./use-automatic-address";
 
 export interface CallLocation {
   /** The state of the latest request for the device's position. */
   request: "idle" | "pending" | LocationResult;
   requestPosition: () => void;
-  /** Sets the form's coordinates and abandons a pending request. */
+  cancelRequest: () => void;
+  /** Sets the form's coordinates and cancels a pending request. */
   setCoordinates: (coordinates: Coordinates | null) => void;
-  getPendingRequest: () => Promise<LocationResult> | null;
+  /** Adds the position and the address that had not arrived yet to the saved call `callId`. */
+  attachLateResults: (callId: string) => Promise<void>;
 }
 
-/** Fills the form's coordinates from the device. A new call requests the position as it opens. */
+function getPreciseCoordinates(position: Position): Coordinates | null {
+  return position.accuracyMeters > MAX_PRECISE_ACCURACY_METERS ? null : position;
+}
+
+/** Fills the form's coordinates and address from the device. A new call requests the position as it opens. */
 export function useCallLocation(form: UseFormReturn<CallFormValues>, isNewCall: boolean): CallLocation {
-  const { location } = useAdapters();
+  const context = useServiceContext();
   const { refreshPosition } = useDevicePosition();
   const [request, setRequest] = useState<CallLocation["request"]>(isNewCall ? "pending" : "idle");
   const pendingRequest = useRef<Promise<LocationResult>>(null);
+  // Null for an approximate position, and for coordinates that were stored before the editor opened.
+  const [lookupCoordinates, setLookupCoordinates] = useState<Coordinates | null>(null);
+  const automaticAddress = useAutomaticAddress(form, lookupCoordinates);
 
   /** The automatic request is not an edit, so it must not cause the discard prompt. */
   function startRequest({ shouldDirty }: { shouldDirty: boolean }): void {
@@ -33,8 +47,9 @@ export function useCallLocation(form: UseFormReturn<CallFormValues>, isNewCall: 
       pendingRequest.current = null;
       setRequest(result);
       if (!result.ok) return;
+      automaticAddress.clearAddress();
+      setLookupCoordinates(getPreciseCoordinates(result.position));
       form.setValue("coordinates", { lat: result.position.lat, lng: result.position.lng }, { shouldDirty });
-      if (form.getFieldState("name").invalid) void form.trigger("name");
     });
   }
 
@@ -51,14 +66,28 @@ export function useCallLocation(form: UseFormReturn<CallFormValues>, isNewCall: 
   // The user may have granted the permission in the phone's settings.
   useForegroundEffect(() => {
     if (typeof request === "string" || request.ok || request.reason !== "blocked") return;
-    void location.getPermission().then((permission) => permission === "granted" && requestPosition());
+    void context.adapters.location.getPermission().then((permission) => permission === "granted" && requestPosition());
   });
 
-  function setCoordinates(coordinates: Coordinates | null): void {
+  function cancelRequest(): void {
     pendingRequest.current = null;
     setRequest("idle");
+  }
+
+  function setCoordinates(coordinates: Coordinates | null): void {
+    cancelRequest();
+    automaticAddress.clearAddress();
+    setLookupCoordinates(coordinates);
     form.setValue("coordinates", coordinates, { shouldDirty: true });
   }
 
-  return { request, requestPosition, setCoordinates, getPendingRequest: () => pendingRequest.current };
+  async function attachLateResults(callId: string): Promise<void> {
+    const savedCoordinates = form.getValues("coordinates");
+    const result = await pendingRequest.current;
+    if (result?.ok) await attachLateCoordinates(context, callId, result.position, savedCoordinates);
+    const coordinates = result?.ok ? getPreciseCoordinates(result.position) : lookupCoordinates;
+    if (coordinates) await automaticAddress.attachAddress(callId, coordinates);
+  }
+
+  return { request, requestPosition, cancelRequest, setCoordinates, attachLateResults };
 }

@@ -1,0 +1,49 @@
+import { useEffect, useRef } from "react";
+import type { UseFormReturn } from "react-hook-form";
+
+import { useServiceContext, useSetting } from "@/hooks/use-records";
+import type { Coordinates } from "@/schemas/call";
+import { attachLateAddress } from "@/services/calls";
+import type { CallFormValues } from "@/utils/call-form";
+
+interface AutomaticAddress {
+  /** Empties the address field, unless the user has changed its automatic value. */
+  clearAddress: () => void;
+  /** Looks up the address of a call that was saved before the form received one. */
+  attachAddress: (callId: string, coordinates: Coordinates) => Promise<void>;
+}
+
+/** Fills an empty address field with the address at `coordinates`, when address look-up is on. */
+export function useAutomaticAddress(
+  { getValues, setValue }: UseFormReturn<CallFormValues>,
+  coordinates: Coordinates | null,
+): AutomaticAddress {
+  const context = useServiceContext();
+  const { placesApi } = context.adapters;
+  const [addressLookup] = useSetting("addressLookup");
+  const filledAddress = useRef<string>(null);
+
+  useEffect(() => {
+    if (addressLookup !== "on" || !coordinates || getValues("address") !== "") return undefined;
+    const controller = new AbortController();
+    void placesApi.findNearestPlace(coordinates, controller.signal).then((place) => {
+      if (!place || controller.signal.aborted || getValues("address") !== "") return;
+      filledAddress.current = place.label;
+      setValue("address", place.label);
+    });
+    return () => controller.abort();
+  }, [addressLookup, coordinates, getValues, placesApi, setValue]);
+
+  function clearAddress(): void {
+    if (getValues("address") === filledAddress.current) setValue("address", "");
+    filledAddress.current = null;
+  }
+
+  async function attachAddress(callId: string, callCoordinates: Coordinates): Promise<void> {
+    if (addressLookup !== "on" || getValues("address") !== "" || filledAddress.current !== null) return;
+    const place = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
+    if (place) await attachLateAddress(context, callId, place.label, callCoordinates);
+  }
+
+  return { clearAddress, attachAddress };
+}
