@@ -24,6 +24,16 @@ test("requires a name, an address or coordinates", async () => {
   expect(screen.getByText("Enter a name or an address, or use your location.")).toBeOnTheScreen();
 });
 
+test.each([
+  ["an address", () => fillField("call-address-input", "7 Orchard Lane")],
+  ["a position", () => pressElements("use-location-button")],
+])("clears the error of an empty call when it gains %s", async (_title, editForm) => {
+  await openNewCall();
+  await pressElements("remove-location-button", "save-button");
+  await editForm();
+  expect(screen.queryByText("Enter a name or an address, or use your location.")).toBeNull();
+});
+
 test("names the limit of an overlong name", async () => {
   await openNewCall();
   await fillField("call-name-input", "n".repeat(121));

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
@@ -57,6 +57,19 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const form = useForm({ resolver, defaultValues: toCallFormValues(call) });
   const location = useCallLocation(form, callId === undefined);
   const markSaved = useDiscardPrompt(form.formState.isDirty);
+
+  // The error for a call without a name, an address and coordinates is on `name`, but any of the three resolves it.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ["address", "coordinates"],
+        formState: { values: true },
+        callback: () => {
+          if (form.getFieldState("name").invalid) void form.trigger("name");
+        },
+      }),
+    [form],
+  );
 
   function finishSave(savedCallId: string): void {
     void location.attachLateResults(savedCallId);
