@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { fillField, pickDateTime, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { advanceTimers, fillField, pickDateTime, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
 
@@ -83,6 +83,26 @@ test("records Not at home in one tap, with Undo", async () => {
   expect(screen.getByTestId("visit-row")).toHaveTextContent(/Not at home/);
   await pressElements("undo-button");
   expect(screen.queryByTestId("visit-row")).toBeNull();
+});
+
+test("records one Not at home on a double tap", async () => {
+  await openCall();
+  await pressElements("not-at-home-button", "not-at-home-button");
+  expect(screen.getAllByTestId("visit-row")).toHaveLength(1);
+});
+
+test("records Not at home again after Undo", async () => {
+  await openCall();
+  await pressElements("not-at-home-button", "undo-button", "not-at-home-button");
+  expect(screen.getAllByTestId("visit-row")).toHaveLength(1);
+});
+
+test("records a second Not at home later on the same day", async () => {
+  await openCall();
+  await pressElements("not-at-home-button");
+  await advanceTimers(5000);
+  await pressElements("not-at-home-button");
+  expect(screen.getAllByTestId("visit-row")).toHaveLength(2);
 });
 
 test("deletes a visit from its editor", async () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
 
 import { useShareCall } from "@/components/sharing/use-share-call";
 import type { IconName } from "@/components/ui/icon";
@@ -27,11 +28,23 @@ export function useCallActions(callId: string): CallActions {
   const showSnackbar = useShowSnackbar();
   const shareCall = useShareCall(callId);
 
+  // While Undo is offered for a not-at-home, another one for the same call is a repeated tap.
+  const notAtHomeCallId = useRef<string>(null);
+  function resetNotAtHome(): void {
+    if (notAtHomeCallId.current === callId) notAtHomeCallId.current = null;
+  }
+
   const handleNotAtHome = useSingleFlight(async () => {
+    if (notAtHomeCallId.current === callId) return;
     const result = await recordNotAtHome(context, callId);
     if (!result.ok) return;
     context.adapters.haptics.playFeedback("success");
-    showSnackbar({ message: t("visits.notAtHomeRecorded"), undo: result.undo });
+    notAtHomeCallId.current = callId;
+    showSnackbar({
+      message: t("visits.notAtHomeRecorded"),
+      undo: () => result.undo().finally(resetNotAtHome),
+      onExpire: resetNotAtHome,
+    });
   });
 
   const handleDelete = useSingleFlight(async () => {
