@@ -28,6 +28,12 @@ test("does not ask again after the user declines", async () => {
   expect(screen.queryByTestId("address-lookup-accept")).toBeNull();
 });
 
+test("does not ask while an existing call is edited", async () => {
+  await openNewCall();
+  await pressElements("save-button", "call-row", "edit-call-button");
+  expect(screen.queryByTestId("address-lookup-accept")).toBeNull();
+});
+
 test("fills the address from the position", async () => {
   await openNewCall();
   await pressElements("address-lookup-accept");

@@ -21,12 +21,13 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
   const { t } = useTranslator();
   const today = useToday();
   const callId = route.params?.callId;
+  const isNewCall = callId === undefined;
   const { form, location, saveCall } = useCallEditor(callId);
   const { control } = form;
 
   return (
     <Screen
-      header={<EditorHeader title={callId ? t("callEditor.editTitle") : t("calls.newCall")} onSave={saveCall} />}
+      header={<EditorHeader title={isNewCall ? t("calls.newCall") : t("callEditor.editTitle")} onSave={saveCall} />}
       testID="call-editor-screen"
     >
       <ScreenScrollView>
@@ -36,7 +37,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
             name="name"
             label={t("callEditor.name")}
             placeholder={t("callEditor.namePlaceholder")}
-            autoFocus={callId === undefined}
+            autoFocus={isNewCall}
             autoCapitalize="words"
             autoCorrect={false}
             autoComplete="off"
@@ -47,7 +48,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
           />
           <AddressField form={form} location={location} />
           <LocationField control={control} location={location} />
-          <AddressLookupPrompt />
+          {isNewCall && <AddressLookupPrompt />}
         </RuledPage>
         <Card>
           <Controller
@@ -76,7 +77,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
             )}
           />
         </Card>
-        {callId === undefined && <FirstCallCard control={control} />}
+        {isNewCall && <FirstCallCard control={control} />}
         <Card>
           <FormTextField
             control={control}
