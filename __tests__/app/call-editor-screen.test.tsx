@@ -1,21 +1,45 @@
 import { screen } from "@testing-library/react-native";
 
 import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { TODAY } from "@/__tests__/support/test-context";
 import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
 import { listActiveCalls } from "@/utils/call-records";
+import { getDayFigures } from "@/utils/day-entries";
 
 async function openNewCall(arrangeLocation = () => {}) {
   const { adapters, loadStoredRecords } = await renderApp({
     arrangeAdapters: ({ location }) => arrangeLocation(location),
   });
   await pressElements("tab-calls", "new-call-button");
-  return { adapters, loadCalls: async () => listActiveCalls((await loadStoredRecords()).callBuckets) };
+  return {
+    adapters,
+    loadStoredRecords,
+    loadCalls: async () => listActiveCalls((await loadStoredRecords()).callBuckets),
+  };
 }
 
 test("saves a call that has only coordinates", async () => {
   const { loadCalls } = await openNewCall();
   await pressElements("save-button");
   expect(await loadCalls()).toMatchObject([{ name: "", address: "", ...SAMPLE_TOWN_CENTER }]);
+});
+
+test("adds the placements of the first call to today", async () => {
+  const { loadStoredRecords } = await openNewCall();
+  await pressElements("add-placement-button", "placement-book-bible", "picker-done", "save-button");
+  expect(getDayFigures(await loadStoredRecords(), TODAY).placements).toEqual({ "book-bible": 1 });
+});
+
+test("adds no placements once We spoke today is turned off", async () => {
+  const { loadStoredRecords } = await openNewCall();
+  await pressElements(
+    "add-placement-button",
+    "placement-book-bible",
+    "picker-done",
+    "first-call-switch",
+    "save-button",
+  );
+  expect(getDayFigures(await loadStoredRecords(), TODAY).placements).toEqual({});
 });
 
 test("requires a name, an address or coordinates", async () => {
