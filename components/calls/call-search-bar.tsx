@@ -74,5 +74,5 @@ export function CallSearchBar({
 
 const styles = StyleSheet.create({
   bar: { columnGap: SPACING.xs, paddingHorizontal: SPACING.md },
-  search: { flexGrow: 1, flexBasis: 170 },
+  search: { flexGrow: 1, flexBasis: "58%" },
 });

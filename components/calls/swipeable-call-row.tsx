@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement, type RefObject } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { AppText } from "@/components/ui/app-text";
@@ -23,7 +23,7 @@ import { CallActionsSheet } from "./call-actions-sheet";
 import { CallRow, type CallRowDetail } from "./call-row";
 import { useCallActions, type CallAction } from "./use-call-actions";
 
-const SWIPE_ACTION_WIDTH = 72;
+const SWIPE_ACTION_WIDTH = 76;
 
 function describeNextVisit(translator: Translator, { nextVisit }: Call, today: LocalDate): CallRowDetail | undefined {
   if (nextVisit === undefined) return undefined;
@@ -58,6 +58,7 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { position } = useDevicePosition();
   const actions = useCallActions(call.id);
   const swipeActions = [actions.visit, actions.share, actions.delete];
@@ -83,7 +84,7 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
   }
 
   const renderSwipeActions = (): ReactElement => (
-    <View style={[styles.actions, { width: swipeActions.length * SWIPE_ACTION_WIDTH }]}>
+    <View style={[styles.actions, { width: swipeActions.length * SWIPE_ACTION_WIDTH * fontScale }]}>
       {isRevealed &&
         swipeActions.map((action) => (
           <Touchable
@@ -141,13 +142,13 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   foreground: { backgroundColor: colors.surface },
   row: { paddingHorizontal: SPACING.lg },
-  actions: { flexDirection: "row" },
+  actions: { flexDirection: "row", maxWidth: "90%" },
   action: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     backgroundColor: colors.accent,
   },
   shareAction: { backgroundColor: colors.neutral },

@@ -33,21 +33,28 @@ export function NextVisitField({ baseDate, nextVisit, onChange }: NextVisitField
       testID: `next-visit-weeks-${count}`,
     })),
   ];
+  const chips = presets.map(({ date, ...chipProps }) => (
+    <Chip
+      key={chipProps.testID}
+      {...chipProps}
+      role="radio"
+      isFlexible
+      isSelected={date === nextVisit}
+      onPress={() => onChange(date)}
+    />
+  ));
 
   return (
     <Column>
       <FieldLabel label={t("visits.nextVisit")} />
       <Row role="radiogroup" aria-label={t("visits.nextVisit")} isWrapping style={styles.presets}>
-        {presets.map(({ date, ...chipProps }) => (
-          <Chip
-            key={chipProps.testID}
-            {...chipProps}
-            role="radio"
-            isFlexible
-            isSelected={date === nextVisit}
-            onPress={() => onChange(date)}
-          />
-        ))}
+        {/* The chips wrap in pairs, so that none is alone on its line. */}
+        <Row isWrapping style={styles.presetPair}>
+          {chips.slice(0, 2)}
+        </Row>
+        <Row isWrapping style={styles.presetPair}>
+          {chips.slice(2)}
+        </Row>
       </Row>
       {nextVisit === null ? (
         <ListRow
@@ -72,4 +79,5 @@ export function NextVisitField({ baseDate, nextVisit, onChange }: NextVisitField
 
 const styles = StyleSheet.create({
   presets: { columnGap: 6 },
+  presetPair: { flexGrow: 1, columnGap: 6 },
 });

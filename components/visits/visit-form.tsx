@@ -83,7 +83,7 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
               </AppText>
             )}
           </Column>
-          <Column>
+          <Column gap="xs">
             <Divider isAccent />
             <DateRow
               label={t("common.date")}
@@ -144,6 +144,6 @@ const styles = StyleSheet.create({
   page: { gap: SPACING.sm },
   error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   outcomes: { columnGap: SPACING.sm },
-  outcome: { flexGrow: 1, minWidth: "45%" },
+  outcome: { flexGrow: 1, minWidth: "48%" },
   nextVisit: { paddingBottom: SPACING.xs },
 });
