@@ -1,7 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { create } from "axios";
 
-import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import {
+  advanceTimers,
+  emitDeviceEvent,
+  fillField,
+  pressElements,
+  pressText,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { listActiveCalls } from "@/utils/call-records";
 
 const PLACE = { label: "7 Orchard Lane, Fernhollow", lat: 1, lng: 2, isExact: true };
@@ -89,6 +96,17 @@ test("keeps an edited address when the position is removed", async () => {
   await fillField("call-address-input", "7B Orchard Lane");
   await pressElements("remove-location-button");
   expect(getAddressInput()).toHaveDisplayValue("7B Orchard Lane");
+});
+
+test("does not look up an approximate position after its retry is cancelled", async () => {
+  const { location, network } = await openNewCall({
+    arrangeAdapters: (adapters) => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 101 }),
+  });
+  await pressElements("address-lookup-accept");
+  location.setPosition(null);
+  await pressText("Retry");
+  await pressElements("remove-location-button");
+  expect(network.requests).toEqual([]);
 });
 
 describe("after Save", () => {

@@ -56,7 +56,7 @@ export function LocationField({
           <Button
             label={isPending ? t("common.cancel") : t("common.remove")}
             variant="text"
-            onPress={() => location.setCoordinates(isPending ? coordinates : null)}
+            onPress={isPending ? location.cancelRequest : () => location.setCoordinates(null)}
             testID="remove-location-button"
           />
         </Row>
