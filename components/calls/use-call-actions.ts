@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
 
 import { useShareCall } from "@/components/sharing/use-share-call";
 import type { IconName } from "@/components/ui/icon";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
@@ -28,23 +28,11 @@ export function useCallActions(callId: string): CallActions {
   const showSnackbar = useShowSnackbar();
   const shareCall = useShareCall(callId);
 
-  // While Undo is offered for a not-at-home, another one for the same call is a repeated tap.
-  const notAtHomeCallId = useRef<string>(null);
-  function resetNotAtHome(): void {
-    if (notAtHomeCallId.current === callId) notAtHomeCallId.current = null;
-  }
-
-  const handleNotAtHome = useSingleFlight(async () => {
-    if (notAtHomeCallId.current === callId) return;
+  const handleNotAtHome = useDoubleTapGuard(async () => {
     const result = await recordNotAtHome(context, callId);
     if (!result.ok) return;
     context.adapters.haptics.playFeedback("success");
-    notAtHomeCallId.current = callId;
-    showSnackbar({
-      message: t("visits.notAtHomeRecorded"),
-      undo: () => result.undo().finally(resetNotAtHome),
-      onExpire: resetNotAtHome,
-    });
+    showSnackbar({ message: t("visits.notAtHomeRecorded"), undo: result.undo });
   });
 
   const handleDelete = useSingleFlight(async () => {
