@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { CallFilterBar } from "@/components/calls/call-filter-bar";
 import { CallSearchBar } from "@/components/calls/call-search-bar";
@@ -10,6 +11,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
 import { SectionList } from "@/components/ui/section-list";
+import { SPACING } from "@/constants/theme";
 import { useActiveCalls, useSearchedCalls } from "@/hooks/use-calls";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
@@ -83,7 +85,11 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
         renderItem={renderCall}
         scrollResetKey={JSON.stringify([query, sortOrder, filter])}
         ListHeaderComponent={
-          sortOrder === "distance" && failure ? <LocationBanner failure={failure} onRetry={requestPosition} /> : null
+          sortOrder === "distance" && failure ? (
+            <View style={styles.banner}>
+              <LocationBanner failure={failure} onRetry={requestPosition} />
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState
@@ -139,3 +145,7 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">): ReactEleme
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingTop: SPACING.sm },
+});
