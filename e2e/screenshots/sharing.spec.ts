@@ -12,6 +12,28 @@ test("share a call", async ({ app }) => {
   await app.page.evaluate(() => (window.doorleaf.mail.hasAccount = false));
   await app.tapElements("share-notes-switch", "share-mail");
   await captureScreen(app, "share-no-mail");
+  await app.page.evaluate(() => {
+    window.doorleaf.sharing.shareFile = () => Promise.reject(new Error("share sheet is unavailable"));
+  });
+  await app.tapElements("share-nearby");
+  await captureScreen(app, "share-sheet-failed");
+  await app.page.evaluate(() => {
+    window.doorleaf.files.writeTemporaryFile = () => Promise.reject(new Error("storage is full"));
+  });
+  await app.tapElements("share-nearby");
+  await captureScreen(app, "share-file-not-written");
+});
+
+test("share a call that exceeds the file size limit", async ({ app }) => {
+  // This file is below the limit, and the indented file that the app writes for the same call is above it.
+  const largeFileText = createCallFileText((packet) => {
+    packet.visits = Array(490).fill({ ...packet.visits[0], placements: {}, notes: "A long talk. ".repeat(150) });
+  });
+  await app.openApp();
+  await openFileWithApp(app, largeFileText);
+  await app.tapElements("receive-import", "share-call-button", "share-nearby");
+  await expect(app.getElement("share-failure")).toBeVisible();
+  await captureScreen(app, "share-too-large");
 });
 
 test("receive a call", async ({ app }) => {
