@@ -32,7 +32,7 @@ test("acceptance 8: a custom book appears in the placement picker under Books", 
   await app.openApp();
   await app.tapElements("tab-settings", "library-link", "new-publication-button");
   await app.fillField("publication-title-input", "Sample Study Guide");
-  await app.tapElements("publication-save", "back-button");
+  await app.tapElements("sheet-save", "back-button");
   await addCall(app, "Ana");
   await app.tapElements("call-row", "add-visit-button", "add-placement-button");
   await expect(app.getElement("placement-picker")).toContainText(/Books.*Sample Study Guide.*Brochures/);
@@ -51,4 +51,17 @@ test("a call is deleted from its swipe actions", async ({ app }) => {
   await app.swipeElement("call-row", -220);
   await app.tapElements("call-action-delete");
   await expect(app.getText("No calls yet. Tap + to record interest.")).toBeVisible();
+});
+
+test("swiping a row closes the row that was open", async ({ app }) => {
+  await app.openApp();
+  await addCall(app, "Ana");
+  await addCall(app, "Benjamin Okafor", "magazine-route-switch");
+  await expect(app.getElement("call-row")).toHaveText([/Ana/, /Benjamin/]);
+  await app.swipeElement("call-row", -220);
+  await expect(app.getElement("call-action-share")).toHaveCount(1);
+  await app.swipeElement("route-icon", -220);
+  await expect(app.getElement("call-action-share")).toHaveCount(1);
+  await app.tapElements("call-action-share");
+  await expect(app.getElement("share-call-sheet")).toContainText("Benjamin Okafor");
 });

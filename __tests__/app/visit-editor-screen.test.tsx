@@ -66,7 +66,7 @@ test("adds a title without losing the half-written visit", async () => {
   await fillField("visit-notes-input", "Asked about prayer");
   await pressElements("add-placement-button", "picker-new-title");
   await fillField("publication-title-input", "Sample Study Guide");
-  await pressElements("publication-save", "picker-done", "save-button");
+  await pressElements("sheet-save", "picker-done", "save-button");
   expect(screen.getByTestId("visit-row")).toHaveTextContent(/Asked about prayer.*Sample Study Guide/);
 });
 

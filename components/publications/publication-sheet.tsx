@@ -3,12 +3,10 @@ import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { FormSheet } from "@/components/ui/form-sheet";
 import { Row } from "@/components/ui/layout";
-import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
-import { useSheetDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
@@ -47,7 +45,6 @@ export function PublicationSheet({
     resolver: zodResolver(publicationSchema.pick({ kind: true }).extend({ title: titleSchema })),
     defaultValues: { title: publication?.title ?? initialTitle, kind: publication?.kind ?? initialKind },
   });
-  const dismissSheet = useSheetDiscardPrompt(formState.dirtyFields.title === true);
 
   const submitForm = useSingleFlight(() =>
     handleSubmit(async (values) => {
@@ -73,10 +70,10 @@ export function PublicationSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={publication ? t("publications.rename") : t("publications.newTitle")}
-      onDismiss={dismissSheet}
-      footer={<Button label={t("common.save")} isFlexible onPress={submitForm} testID="publication-save" />}
+      hasUnsavedChanges={formState.dirtyFields.title === true}
+      onSave={submitForm}
     >
       <FormTextField
         control={control}
@@ -109,7 +106,7 @@ export function PublicationSheet({
           )}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 
