@@ -43,6 +43,17 @@ describe("pins", () => {
     expect(adapters.linking.openedUrls).toEqual([expect.stringContaining("destination=40.872000,-119.070000")]);
   });
 
+  test("open a card with the latest notes of a visit", async () => {
+    const visits = [
+      { callId: "Ana", date: "2026-12-01", notes: "Left a tract." },
+      { callId: "Ana", date: "2026-12-08", notes: "Asked about prayer." },
+      { callId: "Ana", date: "2026-12-15", notes: "" },
+    ];
+    await renderMap({ calls: [createPinnedCall("Ana", 1)], visits });
+    await pressElements("map-pin");
+    expect(screen.getByTestId("pin-card-notes")).toHaveTextContent("Asked about prayer.");
+  });
+
   test("at one position open as a list", async () => {
     await renderMap({ calls: [createPinnedCall("Ben", 1), createPinnedCall("Ana", 1)] });
     await pressElements("map-cluster");

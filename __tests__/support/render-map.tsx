@@ -23,9 +23,9 @@ export async function layOutMaps() {
 }
 
 /** Renders the app with `calls` and the location permission, and opens the Map tab. */
-export async function renderMap({ calls = [], arrangeAdapters = () => {}, TileMap = TestTileMap } = {}) {
+export async function renderMap({ calls = [], visits = [], arrangeAdapters = () => {}, TileMap = TestTileMap } = {}) {
   const app = await renderApp({
-    records: createRecordsFixture({ calls }),
+    records: createRecordsFixture({ calls, visits }),
     views: { TileMap },
     arrangeAdapters: (adapters) => {
       adapters.location.permission.status = "granted";

@@ -12,6 +12,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useCallRecord } from "@/hooks/use-calls";
 import { useNavigationApp } from "@/hooks/use-navigation-app";
 import { useDevicePosition } from "@/hooks/use-position";
 import { useToday } from "@/hooks/use-today";
@@ -19,6 +20,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { describeCallLocation, getCallTitle } from "@/utils/call-text";
 import { describeRelativeDate } from "@/utils/day-text";
 import { getCallDistanceMeters, type PinnedCall } from "@/utils/distance";
+import { sortVisitsNewestFirst } from "@/utils/visit-dates";
 
 import { useStoredPinEditor } from "./use-stored-pin-editor";
 
@@ -34,6 +36,8 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
   const editPin = useStoredPinEditor();
   const title = getCallTitle(translator, call);
   const location = describeCallLocation(translator, call, getCallDistanceMeters(call, position));
+  const visits = useCallRecord(call.id)?.visits ?? [];
+  const latestNotes = sortVisitsNewestFirst(visits).find(({ notes }) => notes !== "")?.notes ?? call.notes;
 
   useAnnouncement(title);
   useFocusEffect(
@@ -73,7 +77,12 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
           />
         )}
       </Row>
-      <Row gap="sm" isWrapping>
+      {latestNotes !== "" && (
+        <AppText variant="secondary" numberOfLines={2} testID="pin-card-notes">
+          {latestNotes}
+        </AppText>
+      )}
+      <Row gap="sm" isWrapping style={styles.actions}>
         <ActionTile
           label={t("map.open")}
           icon="account-outline"
@@ -99,14 +108,9 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    justifyContent: "space-between",
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.lg,
-  },
+  card: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
   header: { flexDirection: "row", marginRight: -SPACING.md },
   title: { paddingTop: SPACING.sm },
-  badges: { gap: 6, paddingBottom: SPACING.xs },
+  badges: { gap: 6 },
+  actions: { marginTop: "auto" },
 });
