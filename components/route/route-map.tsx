@@ -13,6 +13,8 @@ import type { RoutePlanner } from "./use-route-planner";
 
 /** More numbers than this would cover each other, so a longer route shows only its current leg. */
 const MAX_DRAWN_STOP_COUNT = 20;
+/** Keeps the stops above the data's credit and the platform's logo. */
+const FIT_INSETS = { top: 0, bottom: 20 };
 
 /** The numbered stops, joined by straight lines. A change to the route fits the camera again. */
 export function RouteMap({
@@ -33,7 +35,8 @@ export function RouteMap({
 
   const viewport = createViewport(size);
   const [userMove, setUserMove] = useState<{ path: typeof path; camera: MapCamera }>();
-  const camera = userMove?.path === path ? userMove.camera : (fitCamera(path, viewport) ?? getFallbackCamera(regions));
+  const fittedCamera = fitCamera(path, createViewport(size, FIT_INSETS)) ?? getFallbackCamera(regions);
+  const camera = userMove?.path === path ? userMove.camera : fittedCamera;
   const markers = [
     ...createPositionMarkers(translator, origin),
     ...drawnStops.map((stop) => createStopMarker(translator, stop, legStops.includes(stop))),
