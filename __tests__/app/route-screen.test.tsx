@@ -95,3 +95,9 @@ test("says so when no call has a location", async () => {
   await openRoute({ calls: [createCallFixture()] });
   expect(within(screen.getByTestId("route-screen")).getByText("No calls with a location")).toBeOnTheScreen();
 });
+
+test("names the display mode that limits its calls", async () => {
+  await renderMap({ calls: ["Ana", "Ben"].map((name, index) => createPinnedCall(name, index, { priority: "high" })) });
+  await pressElements("map-mode-highOnly", "route-button");
+  expect(screen.getByTestId("route-scope-all")).toHaveAccessibleName("High only, 2");
+});

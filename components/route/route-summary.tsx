@@ -20,6 +20,8 @@ const TRAVEL_MODE_ICONS: Record<TravelMode, IconName> = { walking: "walk", drivi
 export function RouteSummary({ planner }: { planner: RoutePlanner }): ReactElement {
   const { t, formatDistance } = useTranslator();
   const [travelMode, setTravelMode] = useSetting("travelMode");
+  const [displayMode] = useSetting("mapDisplayMode");
+  const allCallsLabel = displayMode === "priority" ? t("route.scope.all") : t(`map.mode.${displayMode}`);
   const routeMeters = calculateRouteMeters(planner.stops);
 
   return (
@@ -41,7 +43,7 @@ export function RouteSummary({ planner }: { planner: RoutePlanner }): ReactEleme
               <Chip
                 key={scope}
                 role="radio"
-                label={t(`route.scope.${scope}`)}
+                label={scope === "all" ? allCallsLabel : t(`route.scope.${scope}`)}
                 count={planner.callCounts[scope]}
                 isSelected={scope === planner.scope}
                 isFlexible
