@@ -36,7 +36,7 @@ function intersectsView({ west, south, east, north }: Bounds, view: Bounds): boo
   return overlapsLongitudes && north >= view.south && south <= view.north;
 }
 
-/** Returns whether `camera` is zoomed in beyond the world map on a place that no region covers. */
+/** Returns whether `camera` is zoomed in beyond the world map on a position that no region covers. */
 export function isMissingStreets(regions: readonly MapRegion[], camera: MapCamera, viewport: Viewport): boolean {
   const center = getVisibleCenter(camera, viewport);
   return (

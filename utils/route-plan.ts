@@ -2,6 +2,7 @@ import type { Coordinates } from "@/schemas/call";
 
 import { calculateDistanceMeters, type PinnedCall } from "./distance";
 import { orderRoute } from "./route-order";
+import { sumValues } from "./sum-values";
 
 export interface RouteStop {
   call: PinnedCall;
@@ -25,7 +26,7 @@ export function planRoute(calls: readonly PinnedCall[], origin: Coordinates | un
 }
 
 export function calculateRouteMeters(stops: readonly RouteStop[]): number {
-  return stops.reduce((total, { distanceMeters = 0 }) => total + distanceMeters, 0);
+  return sumValues(stops.map(({ distanceMeters = 0 }) => distanceMeters));
 }
 
 /** Splits `stops` into consecutive legs of at most `maxStopCount`. */

@@ -11,7 +11,7 @@ import { isMissingStreets } from "@/utils/map-regions";
 import type { MapViewProps } from "./map-controls";
 import { useIsMapDrawn } from "./use-is-map-drawn";
 
-/** Says so when the map is zoomed in on a place outside every region. */
+/** A notice that is rendered while `camera` is zoomed in outside every region. */
 export function CoverageNotice({
   camera,
   viewport,
