@@ -5,8 +5,8 @@ const getTop = async (locator) => (await locator.boundingBox()).y;
 
 test("a pin opens its card, and a tap on the map closes it", async ({ app }) => {
   await openMap(app);
-  await app.page.getByRole("button", { name: "Tomas Lindqvist, High priority" }).tap();
-  await expect(app.getElement("pin-card")).toContainText("41 Alder Close");
+  await app.page.getByRole("button", { name: "Daniel Osei, High priority" }).tap();
+  await expect(app.getElement("pin-card")).toContainText("22 Orchard Lane");
   await app.getElement("tile-map").tap({ position: { x: 380, y: 90 } });
   await expect(app.getElement("pin-card")).toBeHidden();
 });

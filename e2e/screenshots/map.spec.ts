@@ -41,7 +41,7 @@ test("map without calls, then with two at one position", async ({ app }) => {
 
 test("map actions of a call", async ({ app }) => {
   await openMap(app);
-  await app.tapElements("map-call-row", "pin-open-button", "call-route-button");
+  await app.tapElements("tab-calls", "call-row", "call-route-button");
   await captureScreen(app, "route-one-call");
   await app.tapElements("back-button", "locate-on-map-button", "pin-move-button");
   await captureScreen(app, "map-move-pin");
@@ -92,6 +92,7 @@ test("failed and running extraction", async ({ app }) => {
 test("map without a Maps key", async ({ app }) => {
   await app.openApp({ seed: "sample", mapsKey: "missing" });
   await app.tapElements("tab-map");
+  await expect(app.getElement("nearby-header")).toBeInViewport();
   await captureScreen(app, "map-no-key");
   await app.tapElements("route-button");
   await captureScreen(app, "route-no-key");

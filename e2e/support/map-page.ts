@@ -12,6 +12,7 @@ export async function openMap(app: AppPage, parameters = {}, arrangeAdapters: ()
   await app.page.evaluate(arrangeAdapters);
   await app.tapElements("tab-map");
   await waitForTiles(app);
+  await expect(app.page.getByTestId(/^(nearby-header|map-empty)$/)).toBeInViewport();
 }
 
 export async function addRegionFile(app: AppPage, content: Uint8Array) {
