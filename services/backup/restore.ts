@@ -6,12 +6,13 @@ import {
   encryptedVersionSchema,
   type BackupKey,
 } from "@/schemas/encrypted-snapshot";
-import { SCHEMA_VERSION } from "@/schemas/records";
+import { SCHEMA_VERSION, type Records } from "@/schemas/records";
 import type { Snapshot } from "@/schemas/snapshot";
 import type { ServiceContext } from "@/services/service-context";
 import type { Success, Undo, WriteFailure } from "@/types/result";
 import { convertSnapshotToRecords, countRecords, type BackedUpRecords } from "@/utils/snapshot";
 import { decryptSnapshot } from "@/utils/snapshot-encryption";
+import { mergeRecords } from "@/utils/snapshot-merge";
 import { parseSnapshot, type SnapshotFailure } from "@/utils/snapshot-validation";
 
 import type { BackupContext, BackupFailure, BackupResult } from "./backup-context";
@@ -19,6 +20,19 @@ import { readBackupKey, resolveDecryptionKey, storeBackupKey } from "./password"
 import { sendAuthorizedRequest, signOut } from "./session";
 
 const NO_BACKUP: BackupFailure = { ok: false, reason: "noBackup" };
+
+/** Returns to the `previous` records, and keeps every change that was made to the `restored` ones. */
+function revertRestore(
+  { adapters, recordStore }: ServiceContext,
+  previous: Records,
+  restored: Records,
+): ReturnType<Undo> {
+  const { lastBackup, hasQuarantinedData } = previous.device;
+  return recordStore.commitChange((current) => {
+    const edited = { ...current, device: { ...current.device, lastBackup, hasQuarantinedData } };
+    return mergeRecords({ base: restored, edited, target: previous }, adapters.clock.getNow());
+  });
+}
 
 /** Replaces everything that a backup holds in one commit. The timer and the rest of the device state stay. */
 export async function replaceRecords(
@@ -32,7 +46,7 @@ export async function replaceRecords(
     records: { ...replacement, timer: previous.timer, device: { ...previous.device, lastBackup, hasQuarantinedData } },
   }));
   if (!result.ok) return result;
-  return { ok: true, undo: () => replaceRecords(context, result.previous, result.previous.device) };
+  return { ok: true, undo: () => revertRestore(context, result.previous, result.records) };
 }
 
 /** Returns the validated snapshot of `backup`, and its key if it is encrypted. */
