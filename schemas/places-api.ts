@@ -7,7 +7,7 @@ import { MAX_ADDRESS_LENGTH } from "./limits";
 export const MIN_QUERY_LETTER_COUNT = 3;
 
 export const placeSchema = coordinatesSchema.extend({
-  /** The whole address, such as "7 Orchard Lane, Fernhollow 89000". */
+  /** The whole address, such as "7 Orchard Lane, Wrenfield 89000". */
   label: z.string().min(1).max(MAX_ADDRESS_LENGTH),
   /** False when the coordinates are those of the street, because the house number is missing or unknown. */
   isExact: z.boolean(),

@@ -16,7 +16,7 @@ const NUMBER_FIRST_ROWS = [
   createAddressRow("12", "West 41st Avenue"),
   createAddressRow("3", "St. Mary's Rd"),
   createAddressRow("40", "Route 66"),
-  createAddressRow("14-16", "Fern Street"),
+  createAddressRow("14-16", "Wren Street"),
   createAddressRow("5 bis", "Rue de l’Église"),
   createAddressRow(undefined, "Quarry Path", { postcode: undefined }),
 ];
@@ -47,80 +47,78 @@ describeContract((openApi) => {
     });
 
     test.each([
-      ["the number first", "9 Orchard Lane", "9 Orchard Lane, Fernhollow 89000"],
-      ["the number last", "orchard lane 9", "9 Orchard Lane, Fernhollow 89000"],
-      ["an incomplete word", "9 orc", "9 Orchard Lane, Fernhollow 89000"],
+      ["the number first", "9 Orchard Lane", "9 Orchard Lane, Wrenfield 89000"],
+      ["the number last", "orchard lane 9", "9 Orchard Lane, Wrenfield 89000"],
+      ["an incomplete word", "9 orc", "9 Orchard Lane, Wrenfield 89000"],
       ["a whole label", "7 Orchard Lane, Millbrook 89500", "7 Orchard Lane, Millbrook 89500"],
       ["a state that the data lacks", "7 Orchard Lane, Millbrook, NV 89500", "7 Orchard Lane, Millbrook 89500"],
       ["an incomplete postcode", "7 orchard lane 895", "7 Orchard Lane, Millbrook 89500"],
       ["a postcode and no number", "orchard lane 89500", "Orchard Lane, Millbrook 89500"],
-      ["an abbreviation in the query", "9 Orchard Ln.", "9 Orchard Lane, Fernhollow 89000"],
-      ["an abbreviation in the data", "3 saint marys road", "3 St. Mary's Rd, Fernhollow 89000"],
-      ["an ordinal without its suffix", "12 w 41 ave", "12 West 41st Avenue, Fernhollow 89000"],
-      ["a number in the street's name", "route 66 40", "40 Route 66, Fernhollow 89000"],
-      ["a detached number suffix", "9 a orchard", "9A Orchard Lane, Fernhollow 89000"],
-      ["a number range", "14-16 fern", "14-16 Fern Street, Fernhollow 89000"],
-      ["missing accents", "5 bis rue de l'eglise", "5 bis Rue de l’Église, Fernhollow 89000"],
-      ["a street without numbers", "quarry", "Quarry Path, Fernhollow"],
+      ["an abbreviation in the query", "9 Orchard Ln.", "9 Orchard Lane, Wrenfield 89000"],
+      ["an abbreviation in the data", "3 saint marys road", "3 St. Mary's Rd, Wrenfield 89000"],
+      ["an ordinal without its suffix", "12 w 41 ave", "12 West 41st Avenue, Wrenfield 89000"],
+      ["a number in the street's name", "route 66 40", "40 Route 66, Wrenfield 89000"],
+      ["a detached number suffix", "9 a orchard", "9A Orchard Lane, Wrenfield 89000"],
+      ["a number range", "14-16 wren", "14-16 Wren Street, Wrenfield 89000"],
+      ["missing accents", "5 bis rue de l'eglise", "5 bis Rue de l’Église, Wrenfield 89000"],
+      ["a street without numbers", "quarry", "Quarry Path, Wrenfield"],
       ["a German abbreviation", "hauptstr. 7", "Hauptstraße 7, 10115 Berlin"],
       ["a Spanish abbreviation", "c/ alcala 21", "Calle de Alcalá 21, 28014 Madrid"],
       ["an Italian contraction", "p.za navona 2", "Piazza Navona 2, 00186 Roma"],
       ["Cyrillic text", "ТВЕРСКАЯ 4", "Тверская улица 4"],
-      ["a missing letter", "9 orchrd lane", "9 Orchard Lane, Fernhollow 89000"],
-      ["an extra letter", "9 orcharrd lane", "9 Orchard Lane, Fernhollow 89000"],
-      ["a wrong first letter", "9 archard lane", "9 Orchard Lane, Fernhollow 89000"],
-      ["transposed letters", "9 orchard lnae", "9 Orchard Lane, Fernhollow 89000"],
-      ["a missing space", "9 orchardlane", "9 Orchard Lane, Fernhollow 89000"],
-      ["a typo in an incomplete word", "9 orhca", "9 Orchard Lane, Fernhollow 89000"],
-      ["a typo in an ordinal", "12 west 41sst avenue", "12 West 41st Avenue, Fernhollow 89000"],
+      ["a missing letter", "9 orchrd lane", "9 Orchard Lane, Wrenfield 89000"],
+      ["an extra letter", "9 orcharrd lane", "9 Orchard Lane, Wrenfield 89000"],
+      ["a wrong first letter", "9 archard lane", "9 Orchard Lane, Wrenfield 89000"],
+      ["transposed letters", "9 orchard lnae", "9 Orchard Lane, Wrenfield 89000"],
+      ["a missing space", "9 orchardlane", "9 Orchard Lane, Wrenfield 89000"],
+      ["a typo in an incomplete word", "9 orhca", "9 Orchard Lane, Wrenfield 89000"],
+      ["a typo in an ordinal", "12 west 41sst avenue", "12 West 41st Avenue, Wrenfield 89000"],
       ["a typo in the locality", "7 orchard lane milbrook", "7 Orchard Lane, Millbrook 89500"],
     ])("handles %s", async (_description, query, expectedLabel) => {
       expect((await getLabels(query))[0]).toBe(expectedLabel);
     });
 
     test("returns the coordinates of a known house", async () => {
-      expect(await getSuggestions("9a orchard lane fernhollow")).toMatchObject([
-        { lat: 52.003, lng: 5, isExact: true },
-      ]);
+      expect(await getSuggestions("9a orchard lane wrenfield")).toMatchObject([{ lat: 52.003, lng: 5, isExact: true }]);
     });
 
     test("keeps an unknown number in the label and returns the middle of the street", async () => {
-      expect(await getSuggestions("99b orchard lane fernhollow")).toEqual([
-        { label: "99B Orchard Lane, Fernhollow 89000", lat: 52.002, lng: 5, isExact: false },
+      expect(await getSuggestions("99b orchard lane wrenfield")).toEqual([
+        { label: "99B Orchard Lane, Wrenfield 89000", lat: 52.002, lng: 5, isExact: false },
       ]);
     });
 
     test("ranks the equal number, then numbers with a suffix, then streets without it", async () => {
       expect(await getLabels("9 orchard lane")).toEqual([
-        "9 Orchard Lane, Fernhollow 89000",
-        "9A Orchard Lane, Fernhollow 89000",
+        "9 Orchard Lane, Wrenfield 89000",
+        "9A Orchard Lane, Wrenfield 89000",
         "9 Orchard Lane, Millbrook 89500",
       ]);
     });
 
     test("ranks a whole word before a prefix", async () => {
       await importRows([createAddressRow("1", "Oakes Way"), createAddressRow("1", "Oak Boulevard")]);
-      expect((await getLabels("1 oak"))[0]).toBe("1 Oak Boulevard, Fernhollow 89000");
+      expect((await getLabels("1 oak"))[0]).toBe("1 Oak Boulevard, Wrenfield 89000");
     });
 
     test("ranks a street that has a word for each query word first", async () => {
       await importRows([createAddressRow("1", "George Street"), createAddressRow("1", "Saint George Street")]);
-      expect((await getLabels("1 st george st"))[0]).toBe("1 Saint George Street, Fernhollow 89000");
+      expect((await getLabels("1 st george st"))[0]).toBe("1 Saint George Street, Wrenfield 89000");
     });
 
     test("does not read a compass letter as a number suffix", async () => {
       await importRows([createAddressRow("1", "East Main Street"), createAddressRow("1", "West Main Street")]);
-      expect(await getLabels("1 e main st")).toEqual(["1 East Main Street, Fernhollow 89000"]);
+      expect(await getLabels("1 e main st")).toEqual(["1 East Main Street, Wrenfield 89000"]);
     });
 
     test("lists a street once when its rows differ in case, spacing or Unicode form", async () => {
       const names = ["Café Road", "CAFÉ ROAD", " Café  Road.", "Cafe\u0301 Road"];
       await importRows(names.map((name) => createAddressRow("1", name)));
-      expect(await getLabels("cafe")).toEqual(["Café Road, Fernhollow 89000"]);
+      expect(await getLabels("cafe")).toEqual(["Café Road, Wrenfield 89000"]);
     });
 
     test("does not list a locality's streets for the start of its name", async () => {
-      expect(await getLabels("fern")).toEqual(["Fern Street, Fernhollow 89000"]);
+      expect(await getLabels("wren")).toEqual(["Wren Street, Wrenfield 89000"]);
     });
 
     test("finds the one house among more equally named streets than it ranks", async () => {
@@ -158,7 +156,7 @@ describeContract((openApi) => {
         createAddressRow("2", "East Road", { lng: 5.0005 }),
       ]);
       expect(await getNearestPlace(52, 5)).toEqual({
-        label: "2 East Road, Fernhollow 89000",
+        label: "2 East Road, Wrenfield 89000",
         lat: 52,
         lng: 5.0005,
         isExact: true,
@@ -180,12 +178,12 @@ describeContract((openApi) => {
         createAddressRow(undefined, "Mill Road"),
         createAddressRow("1", "Mill Road", { lat: 52.0002 }),
       ]);
-      expect((await getNearestPlace(52, 5)).label).toBe("1 Mill Road, Fernhollow 89000");
+      expect((await getNearestPlace(52, 5)).label).toBe("1 Mill Road, Wrenfield 89000");
     });
 
     test("returns the street when no house is near", async () => {
       await importRows([createAddressRow(undefined, "Mill Road")]);
-      expect(await getNearestPlace(52, 5)).toMatchObject({ label: "Mill Road, Fernhollow 89000", isExact: false });
+      expect(await getNearestPlace(52, 5)).toMatchObject({ label: "Mill Road, Wrenfield 89000", isExact: false });
     });
 
     test("distinguishes houses that are a millionth of a degree apart", async () => {
@@ -196,7 +194,7 @@ describeContract((openApi) => {
         }),
       );
       await importRows(rows);
-      expect((await getNearestPlace(52.000002, 5.000003)).label).toBe("103 Mill Road, Fernhollow 89000");
+      expect((await getNearestPlace(52.000002, 5.000003)).label).toBe("103 Mill Road, Wrenfield 89000");
     });
 
     test("searches across the antimeridian", async () => {
@@ -209,7 +207,7 @@ describeContract((openApi) => {
     await importRows([createAddressRow("1", "Old Road")]);
     await importRows([createAddressRow("1", "Other Road", { lat: 10 })], { regionId: "other" });
     await importRows([createAddressRow("1", "New Road", { lat: 20 })]);
-    expect(await getLabels("1 road")).toEqual(["1 New Road, Fernhollow 89000", "1 Other Road, Fernhollow 89000"]);
+    expect(await getLabels("1 road")).toEqual(["1 New Road, Wrenfield 89000", "1 Other Road, Wrenfield 89000"]);
     expect(await getNearestPlace(52, 5)).toBeNull();
   });
 

@@ -150,13 +150,13 @@ describe("the address importer", () => {
   test("adds addresses to a running server", async () => {
     const { status, stdout } = runImporter([createAddressRow("7", "Orchard Lane")]);
     expect([status, stdout]).toEqual([0, "Imported region test (streets: 1, addresses: 1)\n"]);
-    expect(await getNearestLabel()).toBe("7 Orchard Lane, Fernhollow 89000");
+    expect(await getNearestLabel()).toBe("7 Orchard Lane, Wrenfield 89000");
   });
 
   test("changes nothing when a line is invalid", async () => {
     runImporter([createAddressRow("7", "Orchard Lane")]);
     const { status, stderr } = runImporter([createAddressRow("1", "Mill Road"), createAddressRow("2", "")]);
     expect([status, stderr]).toEqual([1, expect.stringContaining("line 3 is invalid: street")]);
-    expect(await getNearestLabel()).toBe("7 Orchard Lane, Fernhollow 89000");
+    expect(await getNearestLabel()).toBe("7 Orchard Lane, Wrenfield 89000");
   });
 });

@@ -6,7 +6,7 @@ export const ADDRESS_FILE_HEADER = {
 };
 
 export function createAddressRow(houseNumber, street, overrides = {}) {
-  return { houseNumber, street, locality: "Fernhollow", postcode: "89000", lat: 52, lng: 5, ...overrides };
+  return { houseNumber, street, locality: "Wrenfield", postcode: "89000", lat: 52, lng: 5, ...overrides };
 }
 
 export function formatAddressFile(rows) {

@@ -6,7 +6,7 @@ function joinParts(parts: (string | null | undefined)[], separator: string): str
   return parts.filter(Boolean).join(separator);
 }
 
-/** Returns "7 Orchard Lane, Fernhollow 89000" or "Hauptstraße 7, 10115 Berlin". */
+/** Returns "7 Orchard Lane, Wrenfield 89000" or "Hauptstraße 7, 10115 Berlin". */
 function formatLabel(
   { name, locality, isNumberFirst }: Street,
   houseNumber: string | undefined,
