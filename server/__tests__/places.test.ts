@@ -136,6 +136,10 @@ describeContract((openApi) => {
       expect(await getSuggestions(query)).toEqual([]);
     });
 
+    test("returns nothing for a word that exceeds 2 KiB once decomposed", async () => {
+      expect(await getSuggestions("각".repeat(300))).toEqual([]);
+    });
+
     test("answers any text with a valid response", async () => {
       const fragments = fc.oneof(
         fc.string({ unit: "binary" }),

@@ -6,6 +6,8 @@ import { isOrdinal, splitWords } from "./address-tokens";
 const MAX_WORD_COUNT = 12;
 const MAX_NUMBER_CANDIDATES = 2;
 const MAX_HOUSE_NUMBER_LENGTH = 16;
+/** PostgreSQL rejects a search word of 2 KiB, and quotes the whole query in its error log. */
+const MAX_WORD_LENGTH = 300;
 
 /** Excludes the compass letters: the "E" of "12 E Main Street" is not part of the number. */
 const NUMBER_SUFFIX_PATTERN = /^(?:(?![nsew])[a-z]|bis|ter)$/;
@@ -35,7 +37,7 @@ function extractHouseNumber(words: string[], startIndex: number, wordCount: numb
 export function parseQuery(text: string): ParsedQuery[] {
   const words = splitWords(text).slice(0, MAX_WORD_COUNT);
   const letterCount = words.join("").match(/\p{L}/gu)?.length ?? 0;
-  if (letterCount < MIN_QUERY_LETTER_COUNT) return [];
+  if (letterCount < MIN_QUERY_LETTER_COUNT || words.some(({ length }) => length > MAX_WORD_LENGTH)) return [];
 
   const numberIndexes = words.flatMap((word, index) => (isPossibleHouseNumber(word) ? index : []));
   const numberedQueries = numberIndexes.slice(0, MAX_NUMBER_CANDIDATES).flatMap((index) => {
