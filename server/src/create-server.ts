@@ -33,6 +33,8 @@ function scheduleCleanup(server: FastifyInstance, { repositories, clock }: Serve
 
   let timer: ReturnType<typeof setInterval> | undefined;
   server.addHook("onListen", (done) => {
+    // An instance that is restarted more often than the interval would otherwise never delete a row.
+    deleteExpiredRows();
     timer = setInterval(deleteExpiredRows, CLEANUP_INTERVAL_MS);
     done();
   });
