@@ -123,6 +123,17 @@ describe("the code sheet", () => {
     expect(server.codes).toHaveLength(2);
   });
 
+  test.each([
+    [90, "Try again in 2 minutes."],
+    [86_000, "Try again in 24 hours."],
+  ])("describes a Retry-After of %i s as %j", async (delaySeconds, expectedText) => {
+    await openCodeSheet();
+    const refusal = { status: 429, headers: { "retry-after": delaySeconds }, data: { error: "tooManyRequests" } };
+    server.interceptOnce("POST /auth/sessions", async () => refusal);
+    await enterCode();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   test("keeps the code when the connection is lost", async () => {
     const { adapters } = await openCodeSheet();
     adapters.network.isOffline = true;

@@ -1,8 +1,16 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/constants/time";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
+import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { BackupFailure } from "@/services/backup/backup-context";
 import { describeSize } from "@/utils/backup-text";
 import type { Translator } from "@/utils/translator";
+
+function describeRetryDelay({ t }: Translator, delaySeconds: number): string {
+  const minutes = Math.ceil((delaySeconds * MS_PER_SECOND) / MS_PER_MINUTE);
+  return minutes <= MINUTES_PER_HOUR
+    ? t("backup.failure.retryAfterMinutes", { count: minutes })
+    : t("backup.failure.retryAfterHours", { count: Math.ceil(minutes / MINUTES_PER_HOUR) });
+}
 
 /** `email` is the signed-in address. */
 export function describeFailure(
@@ -18,8 +26,7 @@ export function describeFailure(
     return { title, message: t("backup.failure.corruptSection", { section: t(`backup.section.${failure.section}`) }) };
   }
   if (failure.reason === "tooManyRequests" && failure.retryAfterSeconds) {
-    const count = Math.ceil((failure.retryAfterSeconds * MS_PER_SECOND) / MS_PER_MINUTE);
-    return { title, message: t("backup.failure.retryAfter", { count }) };
+    return { title, message: describeRetryDelay(translator, failure.retryAfterSeconds) };
   }
   const limit = describeSize(translator, MAX_SNAPSHOT_BYTES);
   return { title, message: t(`backup.failure.${textKey}.message`, { email, limit }) };
