@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { Badge } from "@/components/ui/badge";
 import { RuledList } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
@@ -17,6 +16,12 @@ interface BackupListSheetProps {
 export function BackupListSheet({ backups, onChoose }: BackupListSheetProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+
+  function describeBackup(meta: BackupMeta, isLatest: boolean): string {
+    const origin = describeOrigin(translator, meta);
+    return isLatest ? `${t("backup.earlier.latest")} · ${origin}` : origin;
+  }
+
   return (
     <Sheet title={t("backup.earlier.title")} subtitle={t("backup.earlier.detail")}>
       <RuledList>
@@ -25,12 +30,10 @@ export function BackupListSheet({ backups, onChoose }: BackupListSheetProps): Re
             key={meta.id}
             icon={index === 0 ? "cloud-check-outline" : "history"}
             title={describeCreationTime(translator, meta)}
-            subtitle={describeOrigin(translator, meta)}
+            subtitle={describeBackup(meta, index === 0)}
             onPress={() => onChoose(meta)}
             testID="backup-list-row"
-          >
-            {index === 0 && <Badge label={t("backup.earlier.latest")} tone="accent" />}
-          </ListRow>
+          />
         ))}
       </RuledList>
     </Sheet>
