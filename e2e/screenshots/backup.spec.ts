@@ -27,6 +27,12 @@ async function captureFieldError(app, screenName) {
   await captureScreen(app, screenName);
 }
 
+function refusePosts(app, path, status, error) {
+  return app.page.route(`**${path}`, (route) =>
+    route.request().method() === "POST" ? route.fulfill({ status, json: { error } }) : route.fallback(),
+  );
+}
+
 test("first backup", async ({ app, devServer }) => {
   await app.openApp({ seed: "sample", api: devServer.url, now: "2027-01-19T20:12:00-08:00" });
   await app.page.evaluate(() => (window.doorleaf.backupApi.serverName = "backup.doorleaf.example"));
@@ -94,6 +100,26 @@ test("backup server states", async ({ app, devServer }) => {
     await app.tapElements("backup-code-resend");
   }
   await captureState(app, "backup-request-failure", "backup-code-limit");
+});
+
+test("refused codes and uploads", async ({ app, devServer }) => {
+  await app.openApp({ seed: "sample", api: devServer.url });
+  await app.tapElements("tab-settings", "backup-now-button", "backup-intro-continue");
+  await requestCode(app);
+  await refusePosts(app, "/auth/sessions", 400, "expiredCode");
+  await app.fillField("backup-code-input", "12345678");
+  await captureFieldError(app, "backup-code-expired");
+  await refusePosts(app, "/auth/sessions", 429, "tooManyAttempts");
+  await app.fillField("backup-code-input", "87654321");
+  await captureFieldError(app, "backup-code-too-many-attempts");
+
+  await app.page.unrouteAll();
+  await refusePosts(app, "/backups", 413, "tooLarge");
+  await enterCode(app, devServer);
+  await app.tapElements("backup-password-decline");
+  await captureState(app, "backup-failure-tooLarge", "backup-too-large");
+  await app.tapElements("sheet-close", "backup-link", "backup-sign-out-row");
+  await captureState(app, "confirm-accept", "backup-sign-out");
 });
 
 test("backup file states", async ({ app, devServer }) => {
