@@ -16,16 +16,17 @@ import type { RestorePreview } from "@/services/backup/backup-context";
 import { BackupSummary } from "./backup-summary";
 
 const COUNTED_SECTIONS = recordCountsSchema.keyof().options;
+const COUNT_COLUMN_WIDTH = "30%";
 
 function CountTable({ localCounts, backupCounts }: Omit<RestorePreview, "meta">): ReactElement {
   const { t, formatNumber } = useTranslator();
   return (
     <RuledList>
       <Row aria-hidden gap="sm" style={[styles.row, styles.headerRow]}>
-        <AppText variant="overline" color="textSecondary" align="right" style={styles.count}>
+        <AppText variant="overline" color="textSecondary" align="right" style={styles.header}>
           {t("backup.confirmation.thisPhone")}
         </AppText>
-        <AppText variant="overline" color="accent" align="right" style={styles.count}>
+        <AppText variant="overline" color="accent" align="right" style={styles.header}>
           {t("backup.confirmation.backup")}
         </AppText>
       </Row>
@@ -83,5 +84,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
   headerRow: { justifyContent: "flex-end", alignItems: "flex-end" },
   name: { flex: 1 },
-  count: { width: "30%" },
+  // A header grows past its column, so that large text does not break it inside a word.
+  header: { minWidth: COUNT_COLUMN_WIDTH },
+  count: { width: COUNT_COLUMN_WIDTH },
 });
