@@ -115,6 +115,15 @@ describe("the code sheet", () => {
     expect(screen.getByTestId("backup-code-resend")).toBeEnabled();
   });
 
+  test("offers Sign in again only after an expired code is replaced", async () => {
+    await openCodeSheet();
+    server.clock.advanceMinutes(11);
+    await enterCode();
+    expect(screen.queryByTestId("backup-code-submit")).toBeNull();
+    await pressAndWait("backup-code-resend");
+    expect(screen.getByTestId("backup-code-submit")).toBeEnabled();
+  });
+
   test("sends a new code only after 30 s", async () => {
     await openCodeSheet();
     expect(screen.queryByTestId("backup-code-resend")).toBeNull();

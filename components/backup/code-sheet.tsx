@@ -25,20 +25,47 @@ interface CodeSheetProps {
 
 export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeSheetProps): ReactElement {
   const { t } = useTranslator();
-  const { code, codeError, isSubmitting, requestResult, resendDelaySeconds, changeCode, submitCode, resendCode } =
-    useCodeForm(email, onSignedIn);
+  const {
+    code,
+    codeError,
+    needsNewCode,
+    isSubmitting,
+    requestResult,
+    resendDelaySeconds,
+    changeCode,
+    submitCode,
+    resendCode,
+  } = useCodeForm(email, onSignedIn);
+  const canResend = resendDelaySeconds === 0;
+  const resendControl = canResend ? (
+    <Button label={t("backup.code.resend")} variant="text" onPress={resendCode} testID="backup-code-resend" />
+  ) : (
+    <AppText color="textSecondary" isTabular>
+      {t("backup.code.resendIn", { seconds: resendDelaySeconds })}
+    </AppText>
+  );
 
   return (
     <Sheet
       title={t("backup.code.title")}
       footer={
-        <Button
-          label={t("backup.code.submit")}
-          isFlexible
-          isLoading={isSubmitting}
-          onPress={submitCode}
-          testID="backup-code-submit"
-        />
+        needsNewCode ? (
+          <Button
+            label={t("backup.code.resend")}
+            isFlexible
+            isLoading={!canResend}
+            onPress={resendCode}
+            testID="backup-code-resend"
+          />
+        ) : (
+          <Button
+            label={t("backup.code.submit")}
+            isFlexible
+            isLoading={isSubmitting}
+            onPress={submitCode}
+            testID="backup-code-submit"
+          />
+        )
       }
     >
       {isRenewal && !requestResult && <Banner tone="accent" message={t("backup.code.sessionExpired")} />}
@@ -63,13 +90,7 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
           style={styles.input}
         />
         <Row isJustified isWrapping style={styles.actions}>
-          {resendDelaySeconds > 0 ? (
-            <AppText color="textSecondary" isTabular>
-              {t("backup.code.resendIn", { seconds: resendDelaySeconds })}
-            </AppText>
-          ) : (
-            <Button label={t("backup.code.resend")} variant="text" onPress={resendCode} testID="backup-code-resend" />
-          )}
+          {!needsNewCode && resendControl}
           {onChangeEmail && (
             <Button
               label={t("backup.code.changeEmail")}

@@ -18,6 +18,8 @@ const RESEND_DELAY_SECONDS = 30;
 interface CodeForm {
   code: string;
   codeError: string | undefined;
+  /** True when the server accepts no further attempt with the code that it sent. */
+  needsNewCode: boolean;
   isSubmitting: boolean;
   /** The result of the last resend, or a failure of the last submission that is not about the code. */
   requestResult: ApiResult | undefined;
@@ -48,7 +50,7 @@ export function useCodeForm(email: string, onSignedIn: (session: Session) => voi
         onSignedIn({ email, token: result.token });
       } else if (isCodeRejection(result.reason)) {
         haptics.playFeedback("warning");
-        setError("code", { message: t(`backup.signInFailure.${result.reason}`) });
+        setError("code", { type: result.reason, message: t(`backup.signInFailure.${result.reason}`) });
         if (result.reason !== "wrongCode") startResendDelay(0);
       } else {
         setRequestResult(result);
@@ -76,6 +78,7 @@ export function useCodeForm(email: string, onSignedIn: (session: Session) => voi
   return {
     code: field.value,
     codeError: fieldState.error?.message,
+    needsNewCode: fieldState.error?.type === "expiredCode" || fieldState.error?.type === "tooManyAttempts",
     isSubmitting: formState.isSubmitting,
     requestResult,
     resendDelaySeconds,
