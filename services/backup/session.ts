@@ -59,6 +59,12 @@ export async function signOut(context: BackupContext): Promise<BackupResult> {
 
 /** Deletes the account and its backups from the server. The records on this phone stay. */
 export async function deleteBackups(context: BackupContext): Promise<BackupResult> {
+  const confirmedEmail = context.recordStore.getState().device.backupEmail;
+  const session = await ensureSession(context, "account");
+  if (!session.ok) return session;
+  // An unreadable token leads to a new sign-in, which can be to an account that the confirmation did not name.
+  if (session.email !== confirmedEmail) return { ok: true };
+
   const deletion = await sendAuthorizedRequest(context, "connecting", context.adapters.backupApi.deleteAccount);
   if (!deletion.ok) return deletion;
   await deleteSecret(context, "token");
