@@ -1,7 +1,10 @@
+import { createBackupFixture, postJson, signInOverHttp } from "@/server/__tests__/support/api-client";
+
 import { test } from "./support/api-server";
 import { expect } from "./support/app-page";
 import {
   choosePassword,
+  EMAIL,
   enterCode,
   enterPassword,
   makeFirstBackup,
@@ -23,6 +26,10 @@ async function readRecordShards(app) {
       return name ? [[name, JSON.parse(json, omitNotificationId)]] : [];
     }),
   );
+}
+
+function getWriteCount(app) {
+  return app.page.evaluate(() => window.doorleaf.storage.writeCount);
 }
 
 function listReminderTexts(app) {
@@ -58,16 +65,46 @@ test("acceptance 12: an offline backup shows its message and changes no data", a
   productionServer,
 }) => {
   await makeFirstBackup(app, productionServer);
-  const getWriteCount = () => app.page.evaluate(() => window.doorleaf.storage.writeCount);
-  const initialWriteCount = await getWriteCount();
+  const initialWriteCount = await getWriteCount(app);
 
   await app.page.unrouteAll();
   await context.setOffline(true);
   await app.tapElements("backup-now-button");
 
   await expect(app.getText(OFFLINE_MESSAGE)).toBeVisible();
-  expect(await getWriteCount()).toBe(initialWriteCount);
+  expect(await getWriteCount(app)).toBe(initialWriteCount);
 });
+
+test("an offline backup while signed out shows its message before any prompt", async ({ app, context, devServer }) => {
+  await app.openApp({ seed: "sample", api: devServer.url });
+  await app.tapElements("tab-settings");
+
+  await context.setOffline(true);
+  await app.tapElements("backup-now-button");
+
+  await expect(app.page.getByRole("dialog")).toContainText(OFFLINE_MESSAGE);
+});
+
+for (const { name, backup, expectedMessage } of [
+  { name: "the body {}", backup: createBackupFixture({}), expectedMessage: "This isn't a Doorleaf backup" },
+  {
+    name: "schemaVersion 2",
+    backup: createBackupFixture({ schemaVersion: 2 }, { schemaVersion: 2 }),
+    expectedMessage: "Update Doorleaf first",
+  },
+]) {
+  test(`a backup with ${name} is refused with its cause and changes no data`, async ({ app, productionServer }) => {
+    await postJson(`${productionServer.url}/backups`, backup, await signInOverHttp(productionServer, EMAIL));
+    await app.openApp({ seed: "sample", api: productionServer.url });
+    const expectedShards = await readRecordShards(app);
+
+    await app.tapElements("tab-settings", "restore-button");
+    await signIn(app, productionServer);
+
+    await expect(app.getText(expectedMessage)).toBeVisible();
+    expect(await readRecordShards(app)).toEqual(expectedShards);
+  });
+}
 
 test("ten years of records return from a password-protected backup", async ({ app, productionServer }) => {
   await makeFirstBackup(app, productionServer, { seed: "large", hasPassword: true });
