@@ -11,7 +11,7 @@ import {
 } from "@/__tests__/support/render-app";
 import { listActiveCalls } from "@/utils/call-records";
 
-const PLACE = { label: "7 Orchard Lane, Fernhollow", lat: 1, lng: 2, isExact: true };
+const PLACE = { label: "7 Orchard Lane, Wrenfield", lat: 1, lng: 2, isExact: true };
 
 async function openNewCall({ replyDelayMs = 0, body = { place: PLACE, places: [PLACE] }, arrangeAdapters } = {}) {
   const adapter = (config) =>

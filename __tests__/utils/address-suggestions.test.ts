@@ -27,9 +27,9 @@ test.each([
 });
 
 test("prefers the server's full address to the same address from a call", () => {
-  const places = [{ label: "12 Orchard Lane, Fernhollow", lat: 3, lng: 4, isExact: true }];
+  const places = [{ label: "12 Orchard Lane, Wrenfield", lat: 3, lng: 4, isExact: true }];
   expect(listAddressSuggestions("12 orch", calls, places)).toEqual([
-    { address: "12 Orchard Lane, Fernhollow", coordinates: { lat: 3, lng: 4 }, source: "address" },
+    { address: "12 Orchard Lane, Wrenfield", coordinates: { lat: 3, lng: 4 }, source: "address" },
   ]);
 });
 
