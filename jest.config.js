@@ -58,6 +58,7 @@ const nodeProject = {
 };
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     {
