@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
 
 import { LoadFailureMessage } from "@/components/startup/load-failure-message";
 import { PresentationProvider } from "@/components/startup/presentation-provider";
@@ -7,48 +7,53 @@ import { loadIconFont } from "@/components/ui/icon";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { ServicesContext } from "@/hooks/use-records";
-import type { ServiceContext } from "@/services/service-context";
-import { openRecordStore, type LoadFailure, type ShouldRetryWrite } from "@/stores/record-store";
-import type { Success } from "@/types/result";
+import { openRecordStore, type LoadResult, type ShouldRetryWrite } from "@/stores/record-store";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 
+import type { LaunchOptions } from "./app-effects";
 import { LoadedApp } from "./loaded-app";
 
 /** Loads the records behind the splash screen, then shows the app or the reason why the load failed. */
 export function AppLoader(): ReactElement | null {
   const adapters = useAdapters();
   const openSheet = useOpenSheet();
-  const [loadResult, setLoadResult] = useState<
-    Success<{ context: ServiceContext; shouldRestore?: boolean }> | LoadFailure
-  >();
+  const [loadResult, setLoadResult] = useState<LoadResult & LaunchOptions>();
 
-  const loadApp = useCallback(() => {
+  const loadApp = useCallback(async () => {
     const shouldRetryWrite: ShouldRetryWrite = () =>
       new Promise((resolve) => openSheet(<WriteFailureSheet onRetry={() => resolve(true)} />, () => resolve(false)));
 
-    void openRecordStore(adapters.storage, shouldRetryWrite).then((result) =>
-      setLoadResult(result.ok ? { ok: true, context: { adapters, recordStore: result.recordStore } } : result),
-    );
+    const loading = openRecordStore(adapters.storage, shouldRetryWrite);
+    // Each icon requests the font again, so its failure need not stop the launch.
+    await Promise.allSettled([loadIconFont()]);
+    return loading;
   }, [adapters, openSheet]);
 
   useEffect(() => {
-    void loadIconFont();
-    loadApp();
+    void loadApp().then(setLoadResult);
   }, [loadApp]);
 
+  const context = useMemo(
+    () => (loadResult?.ok ? { adapters, recordStore: loadResult.recordStore } : null),
+    [adapters, loadResult],
+  );
+
   if (!loadResult) return null;
-  return loadResult.ok ? (
-    <ServicesContext value={loadResult.context}>
-      <LoadedApp shouldRestore={loadResult.shouldRestore} />
-    </ServicesContext>
-  ) : (
+  if (loadResult.ok) {
+    return (
+      <ServicesContext value={context}>
+        <LoadedApp shouldRestore={loadResult.shouldRestore} />
+      </ServicesContext>
+    );
+  }
+
+  const retryLoad = loadResult.reason === "damaged" ? loadResult.retryLoad : loadApp;
+  return (
     <PresentationProvider settings={EMPTY_RECORDS.settings}>
       <LoadFailureMessage
         failure={loadResult}
-        onRetry={loadApp}
-        onRecovered={(recordStore, options) =>
-          setLoadResult({ ok: true, context: { adapters, recordStore }, ...options })
-        }
+        onRetry={() => void retryLoad().then(setLoadResult)}
+        onRecovered={(recordStore, options) => setLoadResult({ ok: true, recordStore, ...options })}
       />
     </PresentationProvider>
   );

@@ -32,12 +32,14 @@ export type DamageFailure = Failure<
   "damaged",
   {
     damagedNames: string[];
+    retryLoad: () => Promise<LoadResult>;
     /** Moves the damaged values to quarantine and opens the remaining records. */
     quarantineDamage: () => Promise<OpenedStore | WriteFailure>;
   }
 >;
 
 export type LoadFailure = Failure<"newerVersion"> | Failure<"unreadable"> | DamageFailure;
+export type LoadResult = OpenedStore | LoadFailure;
 
 function createRecordStore(
   repository: RecordRepository,
@@ -71,12 +73,7 @@ function createRecordStore(
   };
 }
 
-/** Loads the records. A store exists only after a successful load, so unreadable data is never overwritten. */
-export async function openRecordStore(
-  storage: KeyValueStorage,
-  shouldRetryWrite: ShouldRetryWrite,
-): Promise<OpenedStore | LoadFailure> {
-  const repository = createRecordRepository(storage);
+async function loadRecordStore(repository: RecordRepository, shouldRetryWrite: ShouldRetryWrite): Promise<LoadResult> {
   const openStore = (records: Records): OpenedStore => ({
     ok: true,
     recordStore: createRecordStore(repository, records, shouldRetryWrite),
@@ -92,10 +89,21 @@ export async function openRecordStore(
         () => openStore(remainingRecords),
         () => ({ ok: false, reason: "writeFailed" }),
       );
-    return { ok: false, reason: "damaged", damagedNames, quarantineDamage };
+    return {
+      ok: false,
+      reason: "damaged",
+      damagedNames,
+      quarantineDamage,
+      retryLoad: () => loadRecordStore(repository, shouldRetryWrite),
+    };
   } catch (error) {
     return error instanceof NewerSchemaError
       ? { ok: false, reason: "newerVersion" }
       : { ok: false, reason: "unreadable" };
   }
+}
+
+/** Loads the records. A store exists only after a successful load, so unreadable data is never overwritten. */
+export function openRecordStore(storage: KeyValueStorage, shouldRetryWrite: ShouldRetryWrite): Promise<LoadResult> {
+  return loadRecordStore(createRecordRepository(storage), shouldRetryWrite);
 }

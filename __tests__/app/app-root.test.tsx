@@ -4,14 +4,14 @@ import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
 import { THEMES } from "@/constants/theme";
-import { getStorageKey, MANIFEST_KEY } from "@/stores/persistence/storage-keys";
+import { getStorageKey } from "@/stores/persistence/storage-keys";
 
 test("opens the records when a failed load is retried", async () => {
   const { adapters } = await renderApp({
     records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
-    arrangeAdapters: ({ storage }) => storage.unreadableKeys.add(MANIFEST_KEY),
+    arrangeAdapters: ({ storage }) => (storage.isUnavailable = true),
   });
-  adapters.storage.unreadableKeys.clear();
+  adapters.storage.isUnavailable = false;
   await pressElements("retry-button");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:30");
 });

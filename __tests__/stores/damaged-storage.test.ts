@@ -119,7 +119,22 @@ test("replaces a lost publication that history references", async () => {
   ]);
 });
 
-test("loads every record when only the manifest is malformed", async () => {
-  const { result } = await openDamagedStorage((storage) => storage.values.set(MANIFEST_KEY, TRUNCATED_JSON));
+test("reports an unreadable shard again when the load is retried on iOS", async () => {
+  const { result } = await openWithUnreadableMonth("ios");
+  expect((await result.retryLoad()).damagedNames).toEqual([JANUARY_NAME]);
+});
+
+test("loads every record when a retry can read the shard", async () => {
+  const { storage, result } = await openWithUnreadableMonth("android");
+  storage.unreadableKeys.clear();
+  expect((await result.retryLoad()).recordStore.getState()).toEqual(records);
+});
+
+test.each([
+  ["malformed", (storage) => storage.values.set(MANIFEST_KEY, TRUNCATED_JSON)],
+  ["missing", (storage) => storage.values.delete(MANIFEST_KEY)],
+  ["unreadable", (storage) => storage.unreadableKeys.add(MANIFEST_KEY)],
+])("loads every record when only the manifest is %s", async (_state, damageStorage) => {
+  const { result } = await openDamagedStorage(damageStorage);
   expect(result.recordStore.getState()).toEqual(records);
 });

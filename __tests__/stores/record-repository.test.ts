@@ -30,13 +30,13 @@ async function loadRecords(storage) {
 
 test("stores the records under the keys of format version 1", async () => {
   expect(await (await createSeededStorage()).getAllKeys()).toEqual([
+    "doorleaf/manifest",
     "doorleaf/generation/1/month/2026-12",
     "doorleaf/generation/1/month/2027-01",
     "doorleaf/generation/1/month/2027-02",
     "doorleaf/generation/1/calls/130",
     "doorleaf/generation/1/publications",
     "doorleaf/generation/1/settings",
-    "doorleaf/manifest",
   ]);
 });
 

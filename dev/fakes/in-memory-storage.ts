@@ -9,8 +9,10 @@ export type StorageWrite = readonly [key: string, value: string | null];
 
 export interface InMemoryStorage extends KeyValueStorage {
   readonly values: Map<string, string>;
-  /** Keys whose read is rejected. On iOS, each read after the first resolves to null instead. */
+  /** Keys whose read is rejected. After the first rejection, iOS treats the key as absent. */
   readonly unreadableKeys: Set<string>;
+  /** While true, listing the keys is rejected, as when the database cannot be opened. */
+  isUnavailable: boolean;
   /** The number of atomic writes attempted so far. */
   writeCount: number;
   writtenLength: number;
@@ -35,8 +37,11 @@ export function createInMemoryStorage({
   const values = new Map(entries);
   const rejectedKeys = new Set<string>();
 
+  const isDropped = (key: string): boolean =>
+    platform === "ios" && rejectedKeys.has(key) && storage.unreadableKeys.has(key);
+
   function readValue(key: string): string | null {
-    if (platform === "ios" && rejectedKeys.has(key) && storage.unreadableKeys.has(key)) return null;
+    if (isDropped(key)) return null;
     const value = values.get(key) ?? null;
     const mayBeOversized = platform === "android" && value !== null && value.length * 3 > ANDROID_MAX_READABLE_BYTES;
     if (
@@ -79,10 +84,14 @@ export function createInMemoryStorage({
   const storage: InMemoryStorage = {
     values,
     unreadableKeys: new Set(),
+    isUnavailable: false,
     writeCount: 0,
     writtenLength: 0,
     shouldFailWrite: () => false,
-    getAllKeys: async () => [...values.keys()],
+    getAllKeys: async () => {
+      if (storage.isUnavailable) throw new Error("storage is unavailable");
+      return [...values.keys()].filter((key) => !isDropped(key));
+    },
     getItem: async (key) => readValue(key),
     multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
     setItem: (key, value) => writeBatch([[key, value]]),

@@ -1,3 +1,5 @@
+import { delMany, entries, setMany } from "idb-keyval";
+
 import { getDevApiUrl } from "@/dev/api-url";
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes/fake-adapters";
 import { createInMemoryStorage, type StorageWrite } from "@/dev/fakes/in-memory-storage";
@@ -7,12 +9,11 @@ import { seedStorage } from "@/dev/sample-data/seed-storage";
 import { createHttpClient } from "@/lib/http-client";
 import type { Records } from "@/schemas/records";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
-import { delMany, entries, setMany } from "idb-keyval";
 
 import { pickBrowserFile } from "./browser-file-picker";
 import { getBrowserLocale } from "./browser-locale";
-import { downloadPreviewPacks } from "./preview-packs";
 import { browserSecureStorage } from "./browser-secure-storage";
+import { downloadPreviewPacks } from "./preview-packs";
 
 export const RECORD_SEEDS: Record<string, (now: Date, parameters: URLSearchParams) => Records> = {
   sample: createSampleRecords,
@@ -39,7 +40,7 @@ function persistWrites(writes: readonly StorageWrite[]): Promise<void> {
 
 /**
  * Returns fake adapters on the browser's clock, locale and IndexedDB.
- * `seed` selects the records that fill an empty storage, and `unreadableKey` makes the read of that key fail.
+ * `seed` selects the records that fill an empty storage. `unreadableKey` and `unavailableStorage` make the load fail.
  */
 export async function createPreviewAdapters(parameters: URLSearchParams): Promise<FakeAdapters> {
   const seedName = parameters.get("seed") ?? "sample";
@@ -49,6 +50,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
 
   const storage = createInMemoryStorage({ entries: await entries<string, string>(), persistWrites });
   await seedStorage(storage, () => createRecords(new Date(), parameters));
+  storage.isUnavailable = parameters.has("unavailableStorage");
   for (const key of parameters.getAll("unreadableKey")) storage.unreadableKeys.add(key);
 
   const httpClient = createHttpClient(getPreviewApiUrl(parameters));

@@ -53,10 +53,10 @@ test("empty day editor", async ({ app }) => {
 });
 
 test("storage failures", async ({ app }) => {
-  await app.openApp({ unreadableKey: "doorleaf/manifest" });
+  await app.openApp({ unavailableStorage: "true" });
   await captureScreen(app, "load-failure");
   await app.page.evaluate(() => {
-    window.doorleaf.storage.unreadableKeys.clear();
+    window.doorleaf.storage.isUnavailable = false;
     window.doorleaf.storage.shouldFailWrite = () => true;
   });
   await app.tapElements("retry-button", "timer-start");

@@ -6,7 +6,7 @@ import { parseJson } from "@/utils/parse-json";
 
 import { getKeyGeneration, MANIFEST_KEY } from "./storage-keys";
 
-/** The generation of an install that has not written a manifest yet. */
+/** The generation of an install that has not stored any record yet. */
 export const NO_GENERATION = 0;
 
 const manifestSchema = z.object({ schemaVersion: z.int().min(1), generation: z.int().min(0) });
@@ -21,15 +21,13 @@ function inferGeneration(keys: readonly string[]): number {
   return [...new Set(generations)].sort((left, right) => countKeys(right) - countKeys(left))[0] ?? NO_GENERATION;
 }
 
-/** Returns the current generation. A malformed manifest loses no record: the generation follows from `keys`. */
+/** Returns the current generation. When the manifest is missing, unreadable or malformed, it follows from `keys`. */
 export async function readCurrentGeneration(
   storage: KeyValueStorage,
   keys: readonly string[],
 ): Promise<{ generation: number; isInferred: boolean }> {
-  const json = await storage.getItem(MANIFEST_KEY);
-  if (json === null) return { generation: NO_GENERATION, isInferred: false };
-
-  const value = parseJson(json);
+  const json = await storage.getItem(MANIFEST_KEY).catch(() => null);
+  const value = parseJson(json ?? "");
   const schemaVersion =
     manifestSchema.pick({ schemaVersion: true }).safeParse(value).data?.schemaVersion ?? SCHEMA_VERSION;
   if (schemaVersion > SCHEMA_VERSION)

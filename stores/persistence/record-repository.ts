@@ -36,13 +36,16 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
   let generation = NO_GENERATION;
   /** Changes that are in the stored journal and may be missing from their shards. */
   let journaledChanges: readonly ShardChange[] = [];
-  /** True when the manifest is malformed, or after a rejected write of it, which iOS may still flush later. */
+  /** True when the manifest could not be loaded, or after a rejected write of it, which iOS may still flush later. */
   let isManifestInDoubt = false;
+  let unreadNames: string[] = [];
 
   const loadRecords: RecordRepository["loadRecords"] = async () => {
     const keys = await storage.getAllKeys();
     ({ generation, isInferred: isManifestInDoubt } = await readCurrentGeneration(storage, keys));
     const { values, unreadableNames } = await readGeneration(storage, keys, generation);
+    // iOS treats a key as absent after one failed read, so a repeated load must remember the failure.
+    unreadNames = [...new Set([...unreadNames, ...unreadableNames])].filter((name) => !values.has(name));
 
     const journal = journalSchema.safeParse(parseJson(values.get(JOURNAL_NAME) ?? "[]"));
     values.delete(JOURNAL_NAME);
@@ -55,7 +58,7 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     const { records, malformedNames } = parseShards(values);
     return {
       records,
-      damagedNames: [...unreadableNames, ...malformedNames, ...(journal.success ? [] : [JOURNAL_NAME])],
+      damagedNames: [...unreadNames, ...malformedNames, ...(journal.success ? [] : [JOURNAL_NAME])],
     };
   };
 
