@@ -1,5 +1,5 @@
 import type { DayEntry } from "@/schemas/day-entry";
-import type { LocalDate, MonthKey, Placements } from "@/schemas/primitives";
+import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { SCHEMA_VERSION, type MonthRecords, type Records } from "@/schemas/records";
 import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
 
@@ -8,8 +8,6 @@ import { compareValues } from "./compare-values";
 import { EMPTY_RECORDS } from "./empty-records";
 import { getMonthKey, getYearKey } from "./local-date";
 import { listMonthRecords } from "./month-records";
-import { filterPlacements } from "./placements";
-import { getPublicationCatalog, type PublicationCatalog } from "./publication-catalog";
 
 /** The part of `Records` that a backup holds and a restore replaces. */
 export type BackedUpRecords = Omit<Records, "timer" | "device">;
@@ -23,43 +21,19 @@ interface MutableCallRecord extends Pick<Snapshot, "visits"> {
   call: Snapshot["calls"][number];
 }
 
-export function hasUnknownPublication(placements: Placements, catalog: PublicationCatalog): boolean {
-  return Object.keys(placements).some((id) => !catalog.has(id));
-}
-
-function omitUnknownPublications<Value extends { placements: Placements }>(
-  value: Value,
-  catalog: PublicationCatalog,
-): Value {
-  return hasUnknownPublication(value.placements, catalog)
-    ? { ...value, placements: filterPlacements(value.placements, catalog) }
-    : value;
-}
-
-/**
- * Returns the snapshot of `records`. It omits references to calls and publications that are deleted or were lost
- * with an unreadable shard, because a restore refuses a snapshot with a dangling reference.
- */
+/** Returns the snapshot of `records`. A deleted call is omitted with its visits and links. */
 export function createSnapshot(records: BackedUpRecords): Snapshot {
   const months = listMonthRecords(records)
     .sort(([leftMonth], [rightMonth]) => compareValues(leftMonth, rightMonth))
     .map(([, monthRecords]) => monthRecords);
   const callRecords = listActiveCallRecords(records.callBuckets);
   const callIds = new Set(callRecords.map(({ call }) => call.id));
-  const catalog = getPublicationCatalog(records.publications);
   return {
     schemaVersion: SCHEMA_VERSION,
-    days: months
-      .flatMap(({ dayEntries }) => Object.values(dayEntries))
-      .map((dayEntry) => omitUnknownPublications(dayEntry, catalog)),
+    days: months.flatMap(({ dayEntries }) => Object.values(dayEntries)),
     notes: months.flatMap(({ notes }) => notes).map(({ notificationId, ...note }) => note),
     calls: callRecords.map(({ call }) => ({ ...call, deleted: false })),
-    visits: callRecords
-      .flatMap(({ visits }) => visits)
-      .map((visit) => ({
-        ...omitUnknownPublications(visit, catalog),
-        contribution: visit.contribution && omitUnknownPublications(visit.contribution, catalog),
-      })),
+    visits: callRecords.flatMap(({ visits }) => visits),
     publications: [...records.publications],
     callLinks: months.flatMap(({ callLinks }) => callLinks).filter(({ callId }) => callIds.has(callId)),
     studiedCalls: months.flatMap(({ studiedCalls }) => studiedCalls),
