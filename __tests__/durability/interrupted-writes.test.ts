@@ -10,7 +10,7 @@ import { createSnapshot } from "@/utils/snapshot";
 
 import { createArgumentSource, USE_CASES } from "./use-cases";
 
-const SEEDS = [1, 2, 3, 4];
+const SEEDS = [1, 2, 3, 4, 5, 6];
 const RUNNING_TIMER = { running: true, startedAt: `${TODAY}T08:00:00.000Z`, accumulatedMs: 0 };
 const FAULTS = {
   "the process stops": (faultIndex) => (writeIndex) => writeIndex >= faultIndex,

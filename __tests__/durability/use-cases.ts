@@ -29,7 +29,8 @@ const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits
 /** Returns random arguments that refer to the current records of `context`. */
 export function createArgumentSource(context, random, snapshot) {
   const records = context.recordStore.getState();
-  const callRecord = random.drawItem([...listActiveCallRecords(records.callBuckets), MISSING_CALL_RECORD]);
+  const callRecords = listActiveCallRecords(records.callBuckets);
+  const callRecord = callRecords.length > 0 ? random.drawItem(callRecords) : MISSING_CALL_RECORD;
   const drawDate = () =>
     shiftDate(toLocalDate(context.adapters.clock.getNow()), random.drawItem([1, 0, 0, -1, -2, -30]));
   const newPublication = createPublicationFixture({ id: random.drawId(), kind: random.drawItem(PUBLICATION_KINDS) });
