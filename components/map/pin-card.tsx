@@ -82,27 +82,29 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
           {latestNotes}
         </AppText>
       )}
-      <Row gap="sm" isWrapping style={styles.actions}>
-        <ActionTile
-          label={t("map.open")}
-          icon="account-outline"
-          onPress={() => navigation.navigate("CallDetail", { callId: call.id })}
-          testID="pin-open-button"
-        />
-        <ActionTile
-          label={t("map.navigate")}
-          icon="navigation-variant-outline"
-          onPress={() => void openDirections([call])}
-          testID="pin-navigate-button"
-        />
-        <ActionTile
-          label={t("map.pin.move")}
-          icon="map-marker-radius-outline"
-          onPress={() => editPin(call)}
-          testID="pin-move-button"
-        />
-      </Row>
-      <Button label={visit.title} icon={visit.icon} onPress={visit.onPress} testID="pin-visit-button" />
+      <Column gap="sm" style={styles.actions}>
+        <Button label={visit.title} icon={visit.icon} onPress={visit.onPress} testID="pin-visit-button" />
+        <Row gap="sm" isWrapping>
+          <ActionTile
+            label={t("map.open")}
+            icon="account-outline"
+            onPress={() => navigation.navigate("CallDetail", { callId: call.id })}
+            testID="pin-open-button"
+          />
+          <ActionTile
+            label={t("map.navigate")}
+            icon="navigation-variant-outline"
+            onPress={() => void openDirections([call])}
+            testID="pin-navigate-button"
+          />
+          <ActionTile
+            label={t("map.pin.move")}
+            icon="map-marker-radius-outline"
+            onPress={() => editPin(call)}
+            testID="pin-move-button"
+          />
+        </Row>
+      </Column>
     </Column>
   );
 }
