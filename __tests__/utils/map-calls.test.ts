@@ -27,8 +27,8 @@ test("includes every call in the overview when the position is unknown", () => {
   expect(listOverviewPositions([NEARBY_CALL, DISTANT_CALL])).toEqual([NEARBY_CALL, DISTANT_CALL]);
 });
 
-test("limits the overview to the position and 12 nearby calls", () => {
-  expect(listOverviewPositions(Array(20).fill(NEARBY_CALL), ORIGIN)).toHaveLength(13);
+test("limits the overview to the position and 9 nearby calls", () => {
+  expect(listOverviewPositions(Array(20).fill(NEARBY_CALL), ORIGIN)).toHaveLength(10);
 });
 
 test("leaves a distant call out of the overview", () => {
