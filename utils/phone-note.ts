@@ -1,4 +1,13 @@
-const DIGIT_SEQUENCE_PATTERN = /(\+?\(?\d(?:[ .\-/()]{0,2}\d)+(?![\d:]))/;
+/** A space continues a number, unless the digits just before it are already long enough to be one. */
+const SPACE = String.raw`(?<!(?:\d[./)-]?){7}) `;
+const AREA_CODE_START = String.raw`\((?=\d+\))`;
+const SEPARATOR = String.raw`(?:[./-]|\)[ -]?|(?:${SPACE})?(?:${AREA_CODE_START})?)`;
+/** The last digits must not be those of a time, such as "18:00", "18h" or "6pm". */
+const NOT_A_TIME = String.raw`(?!\d|:\d|h| ?[ap]m\b)`;
+const DIGIT_SEQUENCE_PATTERN = new RegExp(
+  String.raw`(\+?(?:${AREA_CODE_START})?\d(?:${SEPARATOR}\d)+${NOT_A_TIME})`,
+  "i",
+);
 const DATE_PATTERN = /^(\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\2\d{4})$/;
 const MIN_DIGIT_COUNT = 7;
 /** The limit of ITU-T E.164. */
@@ -11,10 +20,11 @@ export interface PhoneNotePart {
 }
 
 function getDialUrl(digitSequence: string): string | undefined {
-  const digits = digitSequence.replace(/\D/g, "");
+  const isInternational = digitSequence.startsWith("+");
+  const digits = (isInternational ? digitSequence.replace("(0)", "") : digitSequence).replace(/\D/g, "");
   if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT || DATE_PATTERN.test(digitSequence))
     return undefined;
-  return `tel:${digitSequence.startsWith("+") ? "+" : ""}${digits}`;
+  return `tel:${isInternational ? "+" : ""}${digits}`;
 }
 
 /** Splits `phoneNote` into phone numbers and other text. The parts concatenate to `phoneNote`. */
