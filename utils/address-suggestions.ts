@@ -8,8 +8,8 @@ import { filterBySearchQuery, normalizeSearchText } from "./search-text";
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_OWN_SUGGESTION_COUNT = 3;
-/** A number such as "7" or "14B" that stands as a word before the first comma. */
-const HOUSE_NUMBER_PATTERN = /^([^,]*?)\b(\d{1,5}[a-z]?)\b/i;
+/** A number such as "7" or "14B" that stands as a word. */
+const HOUSE_NUMBER_PATTERN = /\b\d{1,5}[a-z]?\b/i;
 
 export interface AddressSuggestion {
   address: string;
@@ -23,15 +23,24 @@ export function isAddressQuery(text: string): boolean {
   return text.length <= MAX_ADDRESS_LENGTH && (text.match(/\p{L}/gu)?.length ?? 0) >= MIN_QUERY_LETTER_COUNT;
 }
 
+/** Returns `address` from its street on, with `houseNumber`. Undefined when the street part has no number to replace. */
+function replaceHouseNumber(address: string, streetQuery: string, houseNumber: string): string | undefined {
+  const parts = address.split(",");
+  const [streetPart] = filterBySearchQuery(parts, streetQuery, normalizeSearchText);
+  if (streetPart === undefined || !HOUSE_NUMBER_PATTERN.test(streetPart)) return undefined;
+  return [streetPart.replace(HOUSE_NUMBER_PATTERN, houseNumber), ...parts.slice(parts.indexOf(streetPart) + 1)]
+    .join(",")
+    .trim();
+}
+
 /** Returns the addresses of `calls` on the street in `query`. A typed house number replaces the call's own. */
 function listOwnSuggestions(calls: readonly Call[], query: string): AddressSuggestion[] {
-  const houseNumber = HOUSE_NUMBER_PATTERN.exec(query)?.[2];
-  const streetQuery = query.replace(HOUSE_NUMBER_PATTERN, "$1");
-  return filterBySearchQuery(calls, streetQuery, getNormalizedAddress).map((call) => {
+  const houseNumber = HOUSE_NUMBER_PATTERN.exec(query)?.[0];
+  const streetQuery = query.replace(HOUSE_NUMBER_PATTERN, "");
+  return filterBySearchQuery(calls, streetQuery, getNormalizedAddress).flatMap((call) => {
     const address =
-      houseNumber === undefined
-        ? call.address
-        : call.address.replace(HOUSE_NUMBER_PATTERN, (_match, prefix: string) => prefix + houseNumber);
+      houseNumber === undefined ? call.address : replaceHouseNumber(call.address, streetQuery, houseNumber);
+    if (address === undefined) return [];
     return { address, coordinates: address === call.address ? getCallCoordinates(call) : undefined, source: "ownCall" };
   });
 }

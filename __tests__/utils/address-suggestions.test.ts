@@ -41,3 +41,11 @@ test("suggests at most 3 of the user's own addresses, and 8 in all", () => {
     ...Array(5).fill("street"),
   ]);
 });
+
+test.each([
+  ["Flat 2, 7 Orchard Lane, Wrenfield", ["12 Orchard Lane, Wrenfield"]],
+  ["Orchard Lane, 89000 Wrenfield", []],
+])("replaces only the street's own number in %j", (address, expectedAddresses) => {
+  const suggestions = listAddressSuggestions("12 orch", [createCallFixture({ address })], []);
+  expect(suggestions.map((suggestion) => suggestion.address)).toEqual(expectedAddresses);
+});
