@@ -100,3 +100,12 @@ test("ignores a position that arrives after its request was cancelled", async ()
   await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
   expect(screen.queryByTestId("call-coordinates")).toBeNull();
 });
+
+test("keeps a position that arrives while the saved call is edited again", async () => {
+  const { adapters, loadCalls } = await openNewCall((location) => location.setPosition(null));
+  await fillField("call-name-input", "Ana");
+  await pressElements("save-button", "call-row", "edit-call-button", "priority-option-high");
+  await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
+  await pressElements("save-button");
+  expect(await loadCalls()).toMatchObject([{ priority: "high", lat: 1, lng: 2 }]);
+});

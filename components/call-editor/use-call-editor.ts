@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
@@ -44,6 +44,14 @@ function toCallInput({
   };
 }
 
+/** Returns only the edited fields, so that a position or address stored while the form was open survives. */
+function toCallChanges(values: CallFormValues, initialValues: CallFormValues): Partial<CallInput> {
+  const initialInput = new Map(Object.entries(toCallInput(initialValues)));
+  return Object.fromEntries(
+    Object.entries(toCallInput(values)).filter(([field, value]) => value !== initialInput.get(field)),
+  );
+}
+
 /** Holds the form of the call `callId`, or of a new call when it is undefined. */
 export function useCallEditor(callId: string | undefined): CallEditor {
   const translator = useTranslator();
@@ -54,7 +62,8 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const call = useCallRecord(callId)?.call;
 
   const resolver = useMemo(() => zodResolver(createCallFormSchema(t)), [t]);
-  const form = useForm({ resolver, defaultValues: toCallFormValues(call) });
+  const [initialValues] = useState(() => toCallFormValues(call));
+  const form = useForm({ resolver, defaultValues: initialValues });
   const location = useCallLocation(form, callId === undefined);
   const markSaved = useDiscardPrompt(form.formState.isDirty);
 
@@ -82,7 +91,7 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const saveCall = useSingleFlight(
     form.handleSubmit(async (values) => {
       if (callId !== undefined) {
-        if ((await updateCall(context, callId, toCallInput(values))).ok) finishSave(callId);
+        if ((await updateCall(context, callId, toCallChanges(values, initialValues))).ok) finishSave(callId);
         return;
       }
       const result = await createCall(
