@@ -86,14 +86,15 @@ export function removeVisit(
   return result.ok ? { ...result, visit } : result;
 }
 
-/** Reverses `removeVisit`. */
+/** Reverses `removeVisit`, unless its call or one of its publications has been deleted since. */
 export function restoreVisit(
   records: Records,
   { visit, inverseDeltas }: RemovedVisit,
   now: Date,
 ): Success<{ records: Records }> | VisitFailure {
   const callRecord = getCallRecord(records, visit.callId);
-  if (!callRecord) return NOT_FOUND;
+  const catalog = getPublicationCatalog(records.publications);
+  if (!callRecord || Object.keys(visit.placements).some((id) => !catalog.has(id))) return NOT_FOUND;
   const updatedRecords = putVisits(records, callRecord, upsertById(callRecord.visits, visit), now);
   return applyDayDeltas(addVisitReferences(updatedRecords, visit), inverseDeltas, now);
 }

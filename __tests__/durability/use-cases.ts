@@ -6,7 +6,15 @@ import { sharedCallSchema } from "@/schemas/share-packet";
 import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { replaceRecords } from "@/services/backup/restore";
 import { importCall } from "@/services/call-import";
-import { attachLateCoordinates, createCall, deleteCall, purgeDeletedCalls, updateCall } from "@/services/calls";
+import {
+  attachLateAddress,
+  attachLateCoordinates,
+  createCall,
+  deleteCall,
+  purgeDeletedCalls,
+  updateCall,
+  updateCallFilter,
+} from "@/services/calls";
 import { adjustDays, clearDay, saveDay } from "@/services/days";
 import { deleteNote, saveNote } from "@/services/notes";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
@@ -91,6 +99,8 @@ export const USE_CASES = {
     createCall(context, { name: "Ana", address: "", priority, magazineRoute: false, notes: "" }, placements),
   updateCall: (context, { callId, priority }) => updateCall(context, callId, { priority }),
   attachLateCoordinates: (context, { callId }) => attachLateCoordinates(context, callId, { lat: 1, lng: 2 }),
+  attachLateAddress: (context, { callId }) => attachLateAddress(context, callId, "9 Mill Road", { lat: 1, lng: 2 }),
+  updateCallFilter: (context, { flag }) => updateCallFilter(context, (filter) => ({ ...filter, hasCoordinates: flag })),
   deleteCall: (context, { callId }) => deleteCall(context, callId),
   purgeDeletedCalls: (context) => purgeDeletedCalls(context),
   addVisit: (context, { callId, visitInput }) => addVisit(context, callId, visitInput),

@@ -2,6 +2,7 @@ import { createCallFixture, createPublicationFixture, createRecordsFixture } fro
 import { createTestContext, TODAY } from "@/__tests__/support/test-context";
 import { createI18n } from "@/config/i18n";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
+import { deleteVisit } from "@/services/visits";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
 import { getPublicationTitle } from "@/utils/publication-text";
 
@@ -65,4 +66,12 @@ test("stores a built-in publication only while it is hidden", async () => {
   expect(listStoredPublications(context)).toEqual([{ ...builtIn, hidden: true }]);
   await setPublicationHidden(context, builtIn, false);
   expect(listStoredPublications(context)).toEqual([]);
+});
+
+test("does not restore a deleted visit whose publication was deleted since", async () => {
+  const call = createCallFixture();
+  const context = await createLibraryContext({ calls: [call], visits: [{ placements: { [publication.id]: 1 } }] });
+  const { undo } = await deleteVisit(context, { id: "visit-1", callId: call.id });
+  await deletePublication(context, publication);
+  expect(await undo()).toEqual({ ok: false, reason: "notFound" });
 });
