@@ -1,35 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import type { LocalDate } from "@/schemas/primitives";
-
 import { useAdapters } from "./use-adapters";
-import { useOverlayStores } from "./use-overlays";
+import { useDeferredNavigation } from "./use-deferred-navigation";
 
-/** Opens the day of a tapped reminder. It waits for open sheets, whose input may belong to the screen under them. */
+/** Opens the day of a tapped reminder. */
 export function useReminderTaps(): void {
   const { notifications } = useAdapters();
-  const { sheetStore } = useOverlayStores();
   const navigation = useNavigation();
+  const deferNavigation = useDeferredNavigation();
 
-  useEffect(() => {
-    let pendingDate: LocalDate | undefined;
-
-    function openPendingDate(): void {
-      const date = pendingDate;
-      if (date === undefined || sheetStore.getState().sheets.length > 0) return;
-      pendingDate = undefined;
-      navigation.navigate("Tabs", { screen: "Calendar", params: { date } }, { pop: true });
-    }
-
-    const removeSheetListener = sheetStore.subscribe(openPendingDate);
-    const removeTapListener = notifications.subscribeToTaps((date) => {
-      pendingDate = date;
-      openPendingDate();
-    });
-    return () => {
-      removeSheetListener();
-      removeTapListener();
-    };
-  }, [navigation, notifications, sheetStore]);
+  useEffect(
+    () =>
+      notifications.subscribeToTaps((date) =>
+        deferNavigation(() => navigation.navigate("Tabs", { screen: "Calendar", params: { date } }, { pop: true })),
+      ),
+    [deferNavigation, navigation, notifications],
+  );
 }

@@ -34,7 +34,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    minWidth: "30%",
+    minWidth: "26%",
     maxWidth: "100%",
     paddingHorizontal: 6,
     paddingVertical: SPACING.sm,
