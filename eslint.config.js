@@ -49,6 +49,7 @@ module.exports = defineConfig([
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
           pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
           "newlines-between": "always",
           alphabetize: { order: "asc" },
         },

@@ -1,3 +1,7 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { Suspense, use, type ReactElement } from "react";
+
 import { AppRoot } from "@/app/app-root";
 import { getDevApiUrl } from "@/dev/api-url";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
@@ -8,9 +12,6 @@ import { getEmbeddedSettings } from "@/lib/embedded-settings";
 import { nativeMapFiles } from "@/lib/map-files";
 import { createNativeAdapters } from "@/lib/native-adapters";
 import { createNativeViews } from "@/lib/native-views";
-import { registerRootComponent } from "expo";
-import Constants from "expo-constants";
-import { Suspense, use, type ReactElement } from "react";
 
 const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
 const settings = { ...getEmbeddedSettings(), apiUrl: getDevApiUrl(metroHostname) };

@@ -1,8 +1,9 @@
 import "./preview.css";
 
+import { registerRootComponent } from "expo";
+
 import { AppRoot } from "@/app/app-root";
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
-import { registerRootComponent } from "expo";
 
 import { loadFonts } from "./load-fonts";
 import { NotificationBanner } from "./notification-banner";

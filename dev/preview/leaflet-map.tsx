@@ -1,13 +1,13 @@
 import "leaflet/dist/leaflet.css";
 
+import { divIcon, map as createMap, marker as createMarker, polyline, type Map as LeafletMap } from "leaflet";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { createPortal } from "react-dom";
 
 import { MAP_PALETTE } from "@/constants/map-palette";
 import type { FakeMapFiles } from "@/dev/fakes/fake-map-files";
 import type { MapCamera, MapMarker, TileMapProps } from "@/types/adapters/map";
 import { isSameCamera, MAX_ZOOM, MIN_ZOOM } from "@/utils/map-camera";
-import { divIcon, map as createMap, marker as createMarker, polyline, type Map as LeafletMap } from "leaflet";
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
-import { createPortal } from "react-dom";
 
 import { ExtractedTileLayer } from "./leaflet-tile-layer";
 

@@ -1,8 +1,8 @@
+import { GridLayer, type Coords, type DoneCallback } from "leaflet";
 
 import type { FakeMapFiles } from "@/dev/fakes/fake-map-files";
 import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
 import type { TileLayer } from "@/types/adapters/map";
-import { GridLayer, type Coords, type DoneCallback } from "leaflet";
 
 /** Draws extracted tiles as `UrlTile` does: above the layer's `maxZoom`, it scales up a part of an ancestor tile. */
 export class ExtractedTileLayer extends GridLayer {

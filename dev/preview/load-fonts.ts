@@ -1,9 +1,10 @@
-import { FONT_FAMILY } from "@/constants/theme";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Asset } from "expo-asset";
+
+import { FONT_FAMILY } from "@/constants/theme";
 
 const FONT_ASSETS_BY_WEIGHT = {
   400: Inter_400Regular,

@@ -1,6 +1,7 @@
+import { useEffect, useState, type ReactElement } from "react";
+
 import type { FakeNotifications } from "@/dev/fakes/fake-notifications";
 import type { NotificationRequest } from "@/types/adapters/notifications";
-import { useEffect, useState, type ReactElement } from "react";
 
 const POLL_INTERVAL_MS = 500;
 

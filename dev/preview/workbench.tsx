@@ -1,5 +1,6 @@
-import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
 import { useEffect, useRef, useState, type ReactElement } from "react";
+
+import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
 
 import { DeviceControls } from "./controls/device-controls";
 import { LocationControls } from "./controls/location-controls";

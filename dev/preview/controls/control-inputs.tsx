@@ -1,6 +1,7 @@
+import type { PropsWithChildren, ReactElement } from "react";
+
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
 import type { FakePermission } from "@/dev/fakes/fake-permission";
-import type { PropsWithChildren, ReactElement } from "react";
 
 export interface ControlProps {
   adapters: FakeAdapters;

@@ -1,6 +1,7 @@
+import type { ReactElement } from "react";
+
 import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
 import type { Position } from "@/types/adapters/location";
-import type { ReactElement } from "react";
 
 import { CheckboxControl, ControlGroup, PermissionControls, SelectControl, type ControlProps } from "./control-inputs";
 

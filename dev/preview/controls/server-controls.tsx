@@ -1,7 +1,8 @@
+import { useEffect, useState, type ReactElement } from "react";
+
 import { serverModeBodySchema, type ServerMode } from "@/dev/server/dev-api";
 import { createHttpClient } from "@/lib/http-client";
 import type { MailMessage } from "@/server/src/mail/mailer";
-import { useEffect, useState, type ReactElement } from "react";
 
 import { getPreviewApiUrl } from "../preview-adapters";
 import { CheckboxControl, ControlGroup, ControlLog, SelectControl, type ControlProps } from "./control-inputs";

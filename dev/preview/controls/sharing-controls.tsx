@@ -1,5 +1,6 @@
-import { getFileName, type FakeFiles } from "@/dev/fakes/fake-files";
 import type { ReactElement } from "react";
+
+import { getFileName, type FakeFiles } from "@/dev/fakes/fake-files";
 
 import { pickBrowserFile } from "../browser-file-picker";
 import { CheckboxControl, ControlGroup, type ControlProps } from "./control-inputs";
