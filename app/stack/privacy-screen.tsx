@@ -9,6 +9,7 @@ import { useTranslator } from "@/hooks/use-translator";
 
 const TOPICS = [
   { name: "backup", icon: "cloud-upload-outline" },
+  { name: "signIn", icon: "email-outline" },
   { name: "addresses", icon: "home-search-outline" },
   { name: "location", icon: "crosshairs-gps" },
   { name: "map", icon: "map-outline" },
