@@ -22,6 +22,9 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+/** From this many metres or feet on, a distance is shown in kilometres or miles. */
+const MAX_SHORT_DISTANCE = 1000;
 
 export interface Formatter {
   formatDate: (date: LocalDate, style: DateStyle) => string;
@@ -59,8 +62,10 @@ export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLo
     formatInstant: (instant) => `${formatDate(toLocalDate(instant), "shortDate")}, ${formatTime(toLocalTime(instant))}`,
     formatNumber: (value) => numberFormat.format(value),
     formatDistance: (meters) => {
-      if (!usesMiles && meters < METERS_PER_KILOMETER) return `${Math.floor(meters / 10) * 10}\u00A0m`;
-      const distance = Math.max(0.1, meters / (usesMiles ? METERS_PER_MILE : METERS_PER_KILOMETER));
+      const shortDistance = usesMiles ? meters / METERS_PER_FOOT : meters;
+      if (shortDistance < MAX_SHORT_DISTANCE)
+        return `${Math.floor(shortDistance / 10) * 10}\u00A0${usesMiles ? "ft" : "m"}`;
+      const distance = meters / (usesMiles ? METERS_PER_MILE : METERS_PER_KILOMETER);
       return `${numberFormat.format(distance < 10 ? distance : Math.round(distance))}\u00A0${usesMiles ? "mi" : "km"}`;
     },
   };

@@ -35,6 +35,8 @@ test("formats the same date after the time zone changes", () => {
 });
 
 test.each([
+  [US_LOCALE, 30, "90\u00A0ft"],
+  [US_LOCALE, 305, "0.2\u00A0mi"],
   [US_LOCALE, 805, "0.5\u00A0mi"],
   [US_LOCALE, 40_000, "25\u00A0mi"],
   [IRISH_LOCALE, 999, "990\u00A0m"],
