@@ -59,9 +59,16 @@ export function Button({
         isFlexible && styles.flexible,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
+      {isLoading && (
+        <ActivityIndicator
+          aria-hidden
+          size="small"
+          color={colors[foreground]}
+          style={!icon && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isLoading && <Icon name={icon} size={19} color={foreground} />}
-      <AppText weight="semibold" color={foreground} align="center">
+      <AppText weight="semibold" color={foreground} align="center" style={isLoading && !icon && styles.hiddenLabel}>
         {label}
       </AppText>
     </Touchable>
@@ -80,5 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   contained: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADII.control },
+  // The label keeps its space under the spinner, so the button does not change its width.
+  hiddenLabel: { opacity: 0 },
   flexible: { flexGrow: 1, minWidth: "45%" },
 });
