@@ -38,9 +38,11 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}/native.json`])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
