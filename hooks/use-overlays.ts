@@ -6,7 +6,7 @@ import type { SnackbarOptions, SnackbarStore } from "@/stores/snackbar-store";
 
 import { createRequiredContext } from "./create-required-context";
 
-export interface OverlayStores {
+interface OverlayStores {
   sheetStore: SheetStore;
   snackbarStore: SnackbarStore;
 }

@@ -9,7 +9,7 @@ export interface SnackbarOptions {
   onExpire?: () => void;
 }
 
-export interface ActiveSnackbar extends SnackbarOptions {
+interface ActiveSnackbar extends SnackbarOptions {
   id: number;
   /** A `performance.now()` value. */
   shownAtMs: number;

@@ -12,7 +12,7 @@ import { getMonthKey } from "./local-date";
 import { getMonthRecords, updateMonthRecords } from "./month-records";
 
 /** Everything that clearing a day removed. */
-export interface ClearedDay {
+interface ClearedDay {
   date: LocalDate;
   figures: DayFigures;
   studiedCalls: StudiedCall[];

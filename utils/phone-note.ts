@@ -13,7 +13,7 @@ const MIN_DIGIT_COUNT = 7;
 /** The limit of ITU-T E.164. */
 const MAX_DIGIT_COUNT = 15;
 
-export interface PhoneNotePart {
+interface PhoneNotePart {
   text: string;
   /** A `tel:` URL, when `text` is a phone number. */
   dialUrl?: string;

@@ -20,7 +20,7 @@ export interface TotalEdit {
 }
 
 /** A signed change to one figure. It differs from a `TotalEdit` in naming the kind of a placement. */
-export interface FigureEdit {
+interface FigureEdit {
   figure: FigureName;
   difference: number;
 }

@@ -6,7 +6,7 @@ import { shiftMonth } from "./local-date";
 export const ROLE_SCOPES = ["onward", "singleMonth"] as const;
 export type RoleScope = (typeof ROLE_SCOPES)[number];
 
-export type MonthRole = Omit<RoleChange, "month">;
+type MonthRole = Omit<RoleChange, "month">;
 
 export const DEFAULT_GOAL_HOURS: Record<Role, number> = {
   publisher: 0,

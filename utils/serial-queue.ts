@@ -1,4 +1,4 @@
-export type Enqueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
+type Enqueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 /** Returns a function that runs tasks one at a time, in call order. A rejection reaches only its own caller. */
 export function createSerialQueue(): Enqueue {

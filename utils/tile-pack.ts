@@ -15,7 +15,7 @@ import type { Failure, Success } from "@/types/result";
 export const PALETTE_CHUNK_OFFSET = 33;
 
 /** Resolves to fewer than `length` bytes when the range extends past the end of the file. */
-export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
+type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
 
 export interface TilePack {
   metadata: TilePackMetadata;
@@ -25,7 +25,7 @@ export interface TilePack {
   readTile: (tile: TileCoordinates, themeName: Theme["name"]) => Promise<Uint8Array | undefined>;
 }
 
-export type OpenTilePackResult = Success<{ pack: TilePack }> | Failure<"invalidPack" | "newerFormat">;
+type OpenTilePackResult = Success<{ pack: TilePack }> | Failure<"invalidPack" | "newerFormat">;
 
 /** A pack's root directory lists only leaf directories, and those list the tiles. */
 async function readTileEntries({ cache, source }: PMTiles, header: Header): Promise<Entry[]> {

@@ -17,7 +17,7 @@ export type VisitKey = Pick<Visit, "id" | "callId">;
 export type VisitFailure = DayLimitFailure | Failure<"futureDate"> | typeof NOT_FOUND;
 
 /** A deleted visit, with the deltas that restore what its deletion subtracted. */
-export interface RemovedVisit {
+interface RemovedVisit {
   visit: Visit;
   inverseDeltas: DatedDelta[];
 }

@@ -18,7 +18,7 @@ export interface CallAction {
   testID: string;
 }
 
-export type CallActions = Record<"visit" | "notAtHome" | "share" | "delete", CallAction>;
+type CallActions = Record<"visit" | "notAtHome" | "share" | "delete", CallAction>;
 
 /** Returns the quick actions on one call, for its swipe buttons, its long-press sheet and its page. */
 export function useCallActions(callId: string): CallActions {

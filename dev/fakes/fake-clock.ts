@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from "@/constants/time";
 import type { Clock } from "@/types/adapters/device";
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** `dateTime` is an ISO 8601 string. Without an offset it is local time. */
   setNow: (dateTime: string) => void;
   advanceMinutes: (minutes: number) => void;

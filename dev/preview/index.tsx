@@ -1,8 +1,10 @@
 import "./preview.css";
 
 import { registerRootComponent } from "expo";
+import { Asset } from "expo-asset";
 
 import { AppRoot } from "@/app/app-root";
+import icon from "@/assets/images/icon.png";
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
 
 import { loadFonts } from "./load-fonts";
@@ -33,6 +35,8 @@ async function startApp(): Promise<void> {
     </>
   ));
 }
+
+document.head.append(Object.assign(document.createElement("link"), { rel: "icon", href: Asset.fromModule(icon).uri }));
 
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   void loadFonts();

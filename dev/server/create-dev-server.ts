@@ -17,7 +17,7 @@ const DEV_SECRET_KEY = Buffer.alloc(KEY_BYTES, "development");
 const DEFAULT_DELAY_MS = 20_000;
 const MAX_MESSAGE_COUNT = 50;
 
-export interface DevServerOptions {
+interface DevServerOptions {
   repositories?: Repositories;
   clock?: Clock;
   /** The latency of the "delay" mode. */

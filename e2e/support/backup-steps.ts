@@ -2,7 +2,7 @@ import type { ApiServer } from "./api-server";
 import { expect, type AppPage } from "./app-page";
 
 export const EMAIL = "ruth@example.com";
-export const PASSWORD = "olive tree by the gate";
+const PASSWORD = "olive tree by the gate";
 
 export async function requestCode(app: AppPage) {
   await app.fillField("backup-email-input", EMAIL);

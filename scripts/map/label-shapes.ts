@@ -39,7 +39,7 @@ export function shapePointLabel(text: string, font: Font, [x, y]: Point): LabelS
   return { runs, boxes: runs.map((run) => createCenteredBox(run.center, measureTextWidth(run.text, font), font.size)) };
 }
 
-export interface MeasuredText {
+interface MeasuredText {
   width: number;
   height: number;
   /** `offset` is the distance from the centre of the text to the centre of the glyph. */

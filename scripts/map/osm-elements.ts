@@ -20,7 +20,7 @@ export interface OsmMember {
   role: string;
 }
 
-export type OsmElement =
+type OsmElement =
   | OsmHeader
   | { type: "node"; id: number; lat: number; lon: number; tags?: Tags }
   | { type: "way"; id: number; refs: number[]; tags?: Tags }

@@ -6,7 +6,7 @@ import { MapBuildError } from "./map-build-error";
 import { createProgressReporter, type ReportProgress } from "./progress";
 import { formatBounds } from "./read-extract";
 
-export interface BuildOutput {
+interface BuildOutput {
   metadata: TilePackMetadata;
   outputPaths: string[];
 }

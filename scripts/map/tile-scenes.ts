@@ -43,7 +43,7 @@ export interface TileScene {
   labels: Label[];
 }
 
-export type TileCoverage = Pick<TilePackMetadata, "bounds" | "minZoom" | "maxZoom">;
+type TileCoverage = Pick<TilePackMetadata, "bounds" | "minZoom" | "maxZoom">;
 
 /** Drops the features outside `box`, and crops the areas that extend past it. */
 export function clipFeatures(features: Feature[], box: Box): Feature[] {

@@ -15,7 +15,7 @@ const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 const SOCKET_IDLE_TIMEOUT_MS = MINUTE_MS;
 const CLEANUP_INTERVAL_MS = HOUR_MS;
 
-export interface ServerOptions extends Omit<ServerContext, "keys"> {
+interface ServerOptions extends Omit<ServerContext, "keys"> {
   secretKey: Buffer;
   /** The reverse proxies whose `X-Forwarded-For` header identifies the client. */
   trustedProxies?: string[];

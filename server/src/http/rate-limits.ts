@@ -14,7 +14,7 @@ export interface RateLimit {
   getSubject: (request: FastifyRequest) => string;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts `request`. Throws `tooManyRequests` at the first limit that it exceeds. */
   consumeQuota: (request: FastifyRequest) => Promise<void>;
   /** Reverses `consumeQuota`. */
