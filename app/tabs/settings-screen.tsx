@@ -27,12 +27,6 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             onPress={() => navigation.navigate("PublicationLibrary")}
             testID="library-link"
           />
-          <ListRow
-            icon="map-outline"
-            title={t("mapRegions.title")}
-            onPress={() => navigation.navigate("MapRegions")}
-            testID="map-regions-link"
-          />
           <ImportCallRow />
         </SettingsSection>
         <SettingsSection title={t("common.tabs.calendar")}>
@@ -47,6 +41,12 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
           <ShakeRow />
         </SettingsSection>
         <SettingsSection title={t("settings.section.map")}>
+          <ListRow
+            icon="map-outline"
+            title={t("mapRegions.title")}
+            onPress={() => navigation.navigate("MapRegions")}
+            testID="map-regions-link"
+          />
           <AddressLookupRow />
         </SettingsSection>
         <SettingsSection title={t("settings.section.app")}>
