@@ -1,6 +1,6 @@
-import { suggestResponseSchema } from "@/schemas/places-api";
 import fc from "fast-check";
 
+import { suggestResponseSchema } from "@/schemas/places-api";
 import { buildRegionIndex } from "@/server/src/places/region-index";
 
 import { ADDRESS_FILE_HEADER, createAddressRow } from "./support/address-fixtures";

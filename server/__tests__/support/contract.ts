@@ -1,6 +1,5 @@
 import { createFakeClock } from "@/dev/fakes/fake-clock";
 import { createInMemoryRepositories } from "@/dev/server/in-memory-repositories";
-
 import { createServer } from "@/server/src/create-server";
 import { openDatabase } from "@/server/src/postgres/database";
 import { createPostgresRepositories } from "@/server/src/postgres/postgres-repositories";

@@ -1,5 +1,6 @@
-import { codeRequestSchema, sessionRequestSchema } from "@/schemas/backup-api";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+
+import { codeRequestSchema, sessionRequestSchema } from "@/schemas/backup-api";
 
 import { DAY_MS, HOUR_MS } from "../durations";
 import { parseInput } from "../http/api-error";

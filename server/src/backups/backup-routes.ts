@@ -1,5 +1,6 @@
-import { backupMetaSchema, backupSchema, MAX_SNAPSHOT_BYTES, type BackupMeta } from "@/schemas/backup-api";
 import type { FastifyInstance, FastifyReply } from "fastify";
+
+import { backupMetaSchema, backupSchema, MAX_SNAPSHOT_BYTES, type BackupMeta } from "@/schemas/backup-api";
 
 import { createAuthenticationHook } from "../auth/sessions";
 import { HOUR_MS } from "../durations";

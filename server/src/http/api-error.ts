@@ -1,6 +1,7 @@
-import type { ApiErrorCode } from "@/schemas/backup-api";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
+
+import type { ApiErrorCode } from "@/schemas/backup-api";
 
 const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   invalidRequest: 400,

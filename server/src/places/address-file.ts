@@ -1,12 +1,13 @@
 import { readFile } from "node:fs/promises";
 
+import type { z } from "zod";
+
 import {
   addressFileHeaderSchema,
   addressRowSchema,
   type AddressFileHeader,
   type AddressRow,
 } from "@/schemas/address-file";
-import type { z } from "zod";
 
 export interface AddressFile {
   header: AddressFileHeader;

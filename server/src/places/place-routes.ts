@@ -1,5 +1,6 @@
-import { reverseQuerySchema, suggestQuerySchema } from "@/schemas/places-api";
 import type { FastifyInstance } from "fastify";
+
+import { reverseQuerySchema, suggestQuerySchema } from "@/schemas/places-api";
 
 import { MINUTE_MS } from "../durations";
 import { parseInput } from "../http/api-error";
