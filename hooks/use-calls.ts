@@ -1,11 +1,14 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo } from "react";
 
 import type { Call } from "@/schemas/call";
 import type { CallRecord } from "@/schemas/records";
 import { getCallRecord, listActiveCallRecords, listActiveCalls } from "@/utils/call-records";
-import { searchCalls } from "@/utils/call-search";
+import { prepareCallSearch, searchCalls } from "@/utils/call-search";
 
 import { useRecords } from "./use-records";
+
+/** Long enough for the list to be drawn first. */
+const SEARCH_PREPARATION_DELAY_MS = 1000;
 
 /** Returns the calls that are not deleted, in no particular order. */
 export function useActiveCalls(): readonly Call[] {
@@ -20,6 +23,11 @@ export function useCallRecord(callId: string | undefined): CallRecord | undefine
 /** Returns the active calls that match `query`. The search is deferred, so it never delays a keystroke. */
 export function useSearchedCalls(query: string): readonly Call[] {
   const callRecords = useRecords((records) => listActiveCallRecords(records.callBuckets));
+  useEffect(() => {
+    const timeout = setTimeout(() => prepareCallSearch(callRecords), SEARCH_PREPARATION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [callRecords]);
+
   const deferredQuery = useDeferredValue(query);
   return useMemo(() => searchCalls(callRecords, deferredQuery).map(({ call }) => call), [callRecords, deferredQuery]);
 }

@@ -13,3 +13,8 @@ const getSearchText = memoizeByReference(({ call, visits }: CallRecord) =>
 export function searchCalls(callRecords: readonly CallRecord[], query: string): readonly CallRecord[] {
   return filterBySearchQuery(callRecords, query, getSearchText);
 }
+
+/** Computes the search text of `callRecords` ahead of the first query. */
+export function prepareCallSearch(callRecords: readonly CallRecord[]): void {
+  for (const callRecord of callRecords) getSearchText(callRecord);
+}

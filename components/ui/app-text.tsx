@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { FONT_FAMILY, FONT_WEIGHTS, TEXT_VARIANTS, type ColorName, type TextVariant } from "@/constants/theme";
-import { useTheme } from "@/hooks/use-theme";
+import { createThemedStyles } from "@/hooks/use-theme";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,14 +21,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       style={[
         styles.text,
         variantStyles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         weight && { fontWeight: FONT_WEIGHTS[weight] },
         align && { textAlign: align },
         isTabular && styles.tabular,
@@ -37,6 +37,10 @@ export function AppText({
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 

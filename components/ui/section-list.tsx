@@ -9,6 +9,9 @@ import { CardSegment } from "./card";
 import { SCREEN_CONTENT_PADDING } from "./screen";
 import { SectionHeader } from "./section-header";
 
+/** Rendering rows is the main cost of opening, filtering and searching a list, so few are drawn off screen. */
+const DRAW_DISTANCE = 100;
+
 /** With this default behaviour on, FlashList follows the first visible row when the rows are sorted again. */
 const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
@@ -60,6 +63,7 @@ export function SectionList<Item extends { id: string }>({
         {...listProps}
         ref={listRef}
         data={entries}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
