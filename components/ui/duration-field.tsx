@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, type TextInput } from "react-native";
+import { Pressable, StyleSheet, View, type TextInput } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
@@ -11,8 +11,6 @@ import { FieldError } from "./field-error";
 import { Column, Row } from "./layout";
 import { useFieldFrame } from "./use-field-frame";
 
-const TWO_DIGIT_WIDTH = 40;
-
 interface UnitInputProps extends Omit<AppTextInputProps, "ref"> {
   unit: string;
   hasError: boolean;
@@ -21,7 +19,6 @@ interface UnitInputProps extends Omit<AppTextInputProps, "ref"> {
 
 /** A large numeric input with its unit. A tap anywhere in the frame focuses it. */
 export function UnitInput({ unit, hasError, ref, ...inputProps }: UnitInputProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const { frameStyle, focusHandlers } = useFieldFrame(hasError, inputProps);
   const focusInput = (): void => inputRef.current?.focus();
@@ -29,17 +26,23 @@ export function UnitInput({ unit, hasError, ref, ...inputProps }: UnitInputProps
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={[frameStyle, styles.frame]}>
-      <AppTextInput
-        ref={inputRef}
-        variant="title"
-        placeholder="0"
-        inputMode="numeric"
-        returnKeyType="done"
-        selectTextOnFocus
-        {...inputProps}
-        {...focusHandlers}
-        style={[styles.input, { width: TWO_DIGIT_WIDTH * fontScale }]}
-      />
+      <View style={styles.value}>
+        {/* An input has no content width, so this text reserves two digits at any font scale. */}
+        <AppText aria-hidden variant="title" style={styles.widthGuide}>
+          00
+        </AppText>
+        <AppTextInput
+          ref={inputRef}
+          variant="title"
+          placeholder="0"
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          {...inputProps}
+          {...focusHandlers}
+          style={styles.input}
+        />
+      </View>
       <AppText aria-hidden color="textSecondary">
         {unit}
       </AppText>
@@ -93,5 +96,7 @@ export function DurationField({
 const styles = StyleSheet.create({
   part: { flexGrow: 1, minWidth: "45%" },
   frame: { flexDirection: "row", alignItems: "center", paddingHorizontal: SPACING.md },
-  input: { flexGrow: 1, minHeight: 52 },
+  value: { flexGrow: 1, minHeight: 52 },
+  widthGuide: { opacity: 0, paddingRight: SPACING.xs },
+  input: { position: "absolute", width: "100%", height: "100%" },
 });
