@@ -47,15 +47,19 @@ export function describeDayLimit({ t, formatDate }: Translator, { date, figure }
     : t("figures.limit.count", values);
 }
 
-/** Returns "Today", "Tomorrow", "Yesterday", "3 days ago" or the date. */
-export function describeRelativeDate({ t, formatDate }: Translator, date: LocalDate, today: LocalDate): string {
+/** Returns "today", "tomorrow", "yesterday", "3 days ago" or the date, for use inside a sentence. */
+export function describeDateInSentence({ t, formatDate }: Translator, date: LocalDate, today: LocalDate): string {
   const elapsedDayCount = countDaysBetween(date, today);
-  if (elapsedDayCount === -1) return t("common.tomorrow");
-  if (elapsedDayCount === 0) return t("common.today");
-  if (elapsedDayCount === 1) return t("common.yesterday");
-  if (elapsedDayCount > 1 && elapsedDayCount <= MAX_RELATIVE_DAY_COUNT)
-    return t("common.daysAgo", { count: elapsedDayCount });
-  return capitalizeFirstLetter(
-    formatDate(date, getYearKey(date) === getYearKey(today) ? "shortWeekdayDate" : "shortDateYear"),
-  );
+  if (elapsedDayCount === -1) return t("common.tomorrow").toLowerCase();
+  if (elapsedDayCount === 0) return t("common.today").toLowerCase();
+  if (elapsedDayCount === 1) return t("common.yesterday").toLowerCase();
+  if (elapsedDayCount > 1 && elapsedDayCount <= MAX_RELATIVE_DAY_COUNT) {
+    return t("common.daysAgo", { count: elapsedDayCount }).toLowerCase();
+  }
+  return formatDate(date, getYearKey(date) === getYearKey(today) ? "shortWeekdayDate" : "shortDateYear");
+}
+
+/** Returns the same as `describeDateInSentence`, for use on its own. */
+export function describeRelativeDate(translator: Translator, date: LocalDate, today: LocalDate): string {
+  return capitalizeFirstLetter(describeDateInSentence(translator, date, today));
 }

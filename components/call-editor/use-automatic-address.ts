@@ -26,10 +26,10 @@ export function useAutomaticAddress(
   useEffect(() => {
     if (addressLookup !== "on" || !coordinates || getValues("address") !== "") return undefined;
     const controller = new AbortController();
-    void placesApi.findNearestPlace(coordinates, controller.signal).then((place) => {
-      if (!place || controller.signal.aborted || getValues("address") !== "") return;
-      filledAddress.current = place.label;
-      setValue("address", place.label);
+    void placesApi.findNearestPlace(coordinates, controller.signal).then((nearestPlace) => {
+      if (!nearestPlace || controller.signal.aborted || getValues("address") !== "") return;
+      filledAddress.current = nearestPlace.label;
+      setValue("address", nearestPlace.label);
     });
     return () => controller.abort();
   }, [addressLookup, coordinates, getValues, placesApi, setValue]);
@@ -41,8 +41,8 @@ export function useAutomaticAddress(
 
   async function attachAddress(callId: string, callCoordinates: Coordinates): Promise<void> {
     if (addressLookup !== "on" || getValues("address") !== "" || filledAddress.current !== null) return;
-    const place = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
-    if (place) await attachLateAddress(context, callId, place.label, callCoordinates);
+    const nearestPlace = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
+    if (nearestPlace) await attachLateAddress(context, callId, nearestPlace.label, callCoordinates);
   }
 
   return { clearAddress, attachAddress };

@@ -17,7 +17,7 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import { updateCall } from "@/services/calls";
-import { describeRelativeDate } from "@/utils/day-text";
+import { describeDateInSentence, describeRelativeDate } from "@/utils/day-text";
 
 import { useCallActions } from "./use-call-actions";
 
@@ -72,7 +72,7 @@ export function NextVisitCard({ call }: { call: Call }): ReactElement {
         </Touchable>
         {lastVisit !== undefined && (
           <AppText variant="secondary" color="textSecondary" style={styles.lastVisit}>
-            {t("visits.lastVisit", { date: describeRelativeDate(translator, lastVisit, today) })}
+            {t("visits.lastVisit", { date: describeDateInSentence(translator, lastVisit, today) })}
           </AppText>
         )}
       </Row>

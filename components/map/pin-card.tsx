@@ -18,7 +18,7 @@ import { useDevicePosition } from "@/hooks/use-position";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeCallLocation, getCallTitle } from "@/utils/call-text";
-import { describeRelativeDate } from "@/utils/day-text";
+import { describeDateInSentence } from "@/utils/day-text";
 import { getCallDistanceMeters, type PinnedCall } from "@/utils/distance";
 import { sortVisitsNewestFirst } from "@/utils/visit-dates";
 
@@ -73,7 +73,7 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
         {call.nextVisit !== undefined && (
           <Badge
             tone={call.nextVisit < today ? "error" : "neutral"}
-            label={t("map.nextVisit", { date: describeRelativeDate(translator, call.nextVisit, today) })}
+            label={t("map.nextVisit", { date: describeDateInSentence(translator, call.nextVisit, today) })}
           />
         )}
       </Row>

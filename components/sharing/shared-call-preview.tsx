@@ -13,7 +13,7 @@ import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SharedCall } from "@/schemas/share-packet";
-import { describeRelativeDate } from "@/utils/day-text";
+import { describeDateInSentence } from "@/utils/day-text";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
 import { sortVisitsNewestFirst } from "@/utils/visit-dates";
 
@@ -55,7 +55,7 @@ export function SharedCallPreview({
                 <>
                   <Divider />
                   <DetailLine icon="calendar-blank-outline">
-                    {t("sharing.nextVisit", { date: describeRelativeDate(translator, call.nextVisit, today) })}
+                    {t("sharing.nextVisit", { date: describeDateInSentence(translator, call.nextVisit, today) })}
                   </DetailLine>
                 </>
               )}
