@@ -8,7 +8,10 @@ test("map, list and card", async ({ app }) => {
   await openMap(app);
   await captureScreen(app, "map");
   await app.tapElements("nearby-header");
-  await app.getElement("unpinned-call-row").scrollIntoViewIfNeeded();
+  await expect(async () => {
+    await app.getElement("nearby-list").evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(app.getElement("unpinned-call-row")).toBeInViewport({ ratio: 0.9, timeout: 500 });
+  }).toPass();
   await captureScreen(app, "map-list");
   await app.tapElements("unpinned-call-row");
   await captureScreen(app, "map-set-pin");

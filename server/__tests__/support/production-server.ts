@@ -34,16 +34,16 @@ export async function startProductionServer(command?: ServerCommand): Promise<Pr
     return instance;
   }
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     await Promise.all(instances.map((instance) => instance.stop()));
     await Promise.all([smtp.stop(), database.drop()]);
   }
 
   try {
     const firstInstance = await startInstance();
-    return { url: firstInstance.url, process: firstInstance, database, smtp, startInstance, stop };
+    return { url: firstInstance.url, process: firstInstance, database, smtp, startInstance, stop: stopServer };
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

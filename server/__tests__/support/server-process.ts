@@ -34,7 +34,7 @@ export function startServerProcess(
   const exitCode = new Promise<number | null>((resolve) => child.on("close", resolve));
   let output = "";
 
-  function stop(): Promise<number | null> {
+  function stopProcess(): Promise<number | null> {
     child.kill("SIGTERM");
     return exitCode;
   }
@@ -43,7 +43,7 @@ export function startServerProcess(
     function handleOutput(chunk: Buffer): void {
       output += chunk.toString();
       const url = /listening at (http:\/\/[\d.:]+)["\n]/.exec(output)?.[1];
-      if (url && child.pid) resolve({ url, pid: child.pid, getOutput: () => output, stop });
+      if (url && child.pid) resolve({ url, pid: child.pid, getOutput: () => output, stop: stopProcess });
     }
     child.stdout.on("data", handleOutput);
     child.stderr.on("data", handleOutput);
