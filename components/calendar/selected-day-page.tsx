@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, type LayoutChangeEvent } from "react-native";
 
 import { DayCalls } from "@/components/calls/day-calls";
@@ -32,6 +32,8 @@ export function SelectedDayPage({ onSummaryLayout, onTimeAdded }: SelectedDayPag
   const navigation = useNavigation();
   const today = useToday();
   const date = useCalendar((state) => state.selectedDate);
+  // The call rows are the main cost of a selection, so they render after the rest of the page.
+  const deferredDate = useDeferredValue(date);
   const entry = useRecords((records) => getDayEntry(records, date));
   const isFuture = date > today;
 
@@ -67,7 +69,7 @@ export function SelectedDayPage({ onSummaryLayout, onTimeAdded }: SelectedDayPag
         {!isFuture && <DayPresets key={date} date={date} onTimeAdded={onTimeAdded} />}
       </Column>
       <DayNotes date={date} />
-      <DayCalls date={date} />
+      <DayCalls date={deferredDate} />
     </RuledPage>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -72,7 +72,7 @@ function DueCallRow({ call }: { call: Call }): ReactElement {
 }
 
 /** The calls that are due on, or linked to, the day selected on Calendar. */
-export function DayCalls({ date }: { date: LocalDate }): ReactElement {
+export const DayCalls = memo(function DayCalls({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslator();
   const context = useServiceContext();
   const navigation = useNavigation();
@@ -119,7 +119,7 @@ export function DayCalls({ date }: { date: LocalDate }): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1 },
