@@ -35,7 +35,7 @@ export type CallBucket = Readonly<Record<string, CallRecord>>;
  * so reference equality identifies the shards to write and the components to render.
  */
 export interface Records {
-  /** Months grouped by `YYYY`, which keeps the cost of an update independent of the number of months. */
+  /** Months grouped by `YYYY`, so that an update copies one entry per year instead of one per month. */
   readonly years: Readonly<Record<string, Readonly<Record<MonthKey, MonthRecords>>>>;
   readonly callBuckets: readonly CallBucket[];
   /** Custom publications, and hidden copies of built-in ones. */
