@@ -3,9 +3,14 @@ import type { Placements } from "@/schemas/primitives";
 import type { PlacementKind, Publication, PublicationKind } from "@/schemas/publication";
 
 import type { PublicationCatalog } from "./publication-catalog";
+import { sumValues } from "./sum-values";
 
 export function sumPlacements(placements: Placements): number {
-  return Object.values(placements).reduce((total, count) => total + count, 0);
+  return sumValues(Object.values(placements));
+}
+
+export function hasUnknownPublication(placements: Placements, catalog: PublicationCatalog): boolean {
+  return Object.keys(placements).some((id) => !catalog.has(id));
 }
 
 /** Returns the counts above 0 whose publication is in `catalog` and satisfies `isIncluded`. */

@@ -1,9 +1,9 @@
-import type { Placements } from "@/schemas/primitives";
 import { SCHEMA_VERSION } from "@/schemas/records";
 import { snapshotSchema, snapshotVersionSchema, type Snapshot, type SnapshotSection } from "@/schemas/snapshot";
 import type { Failure, Success } from "@/types/result";
 
-import { getPublicationCatalog, type PublicationCatalog } from "./publication-catalog";
+import { hasUnknownPublication } from "./placements";
+import { getPublicationCatalog } from "./publication-catalog";
 
 /** `section` is the first invalid part of the snapshot. It is absent when the snapshot could not be decoded at all. */
 export type SnapshotFailure = Failure<"notBackup" | "newerVersion"> | Failure<"corrupt", { section?: SnapshotSection }>;
@@ -19,10 +19,6 @@ function findSectionWithDuplicate(snapshot: Snapshot): SnapshotSection | undefin
   return (["notes", "calls", "visits", "publications"] as const).find((section) =>
     hasDuplicateKey<{ id: string }>(snapshot[section], ({ id }) => id),
   );
-}
-
-function hasUnknownPublication(placements: Placements, catalog: PublicationCatalog): boolean {
-  return Object.keys(placements).some((id) => !catalog.has(id));
 }
 
 /** `studiedCalls` is not checked, because a studied call outlives its call and its visit. */

@@ -8,6 +8,7 @@ import { compareValues } from "./compare-values";
 import { EMPTY_RECORDS } from "./empty-records";
 import { getMonthKey, getYearKey } from "./local-date";
 import { listMonthRecords } from "./month-records";
+import { sumValues } from "./sum-values";
 
 /** The part of `Records` that a backup holds and a restore replaces. */
 export type BackedUpRecords = Omit<Records, "timer" | "device">;
@@ -80,8 +81,8 @@ export function countRecords(records: BackedUpRecords): RecordCounts {
   const callRecords = listActiveCallRecords(records.callBuckets);
   return {
     calls: callRecords.length,
-    visits: callRecords.reduce((count, { visits }) => count + visits.length, 0),
-    days: months.reduce((count, [, { dayEntries }]) => count + Object.keys(dayEntries).length, 0),
-    notes: months.reduce((count, [, { notes }]) => count + notes.length, 0),
+    visits: sumValues(callRecords.map(({ visits }) => visits.length)),
+    days: sumValues(months.map(([, { dayEntries }]) => Object.keys(dayEntries).length)),
+    notes: sumValues(months.map(([, { notes }]) => notes.length)),
   };
 }

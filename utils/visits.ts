@@ -6,7 +6,7 @@ import { getCallRecord, NOT_FOUND, putCallRecord } from "./call-records";
 import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "./day-entries";
 import { negateDelta } from "./day-figures";
 import { toLocalDate } from "./local-date";
-import { filterPlacements } from "./placements";
+import { filterPlacements, hasUnknownPublication } from "./placements";
 import { getPublicationCatalog } from "./publication-catalog";
 import { upsertById } from "./upsert-by-id";
 import { getContributionFields, isContributionChanged, type VisitInput } from "./visit-contribution";
@@ -94,7 +94,7 @@ export function restoreVisit(
 ): Success<{ records: Records }> | VisitFailure {
   const callRecord = getCallRecord(records, visit.callId);
   const catalog = getPublicationCatalog(records.publications);
-  if (!callRecord || Object.keys(visit.placements).some((id) => !catalog.has(id))) return NOT_FOUND;
+  if (!callRecord || hasUnknownPublication(visit.placements, catalog)) return NOT_FOUND;
   const updatedRecords = putVisits(records, callRecord, upsertById(callRecord.visits, visit), now);
   return applyDayDeltas(addVisitReferences(updatedRecords, visit), inverseDeltas, now);
 }
