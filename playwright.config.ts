@@ -6,12 +6,15 @@ const STATIC_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 /** The address of a preview that is already running, such as that of `npm run dev`. By default `dist/preview` is served. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
 
-const SCREENSHOT_VARIANTS: Record<string, Project["use"]> = {
+const NARROW_VIEWPORT = { width: 320, height: 568 };
+const SCREENSHOT_VARIANTS: Record<string, Project["use"] & { fontScale?: number }> = {
   light: {},
   dark: { colorScheme: "dark" },
-  narrow: { viewport: { width: 320, height: 568 } },
-  "large-text": {},
-  french: { locale: "fr-FR" },
+  narrow: { viewport: NARROW_VIEWPORT },
+  "large-text": { fontScale: 2 },
+  french: { locale: "fr-FR", viewport: NARROW_VIEWPORT },
+  italian: { locale: "it-IT", viewport: NARROW_VIEWPORT },
+  spanish: { locale: "es-ES", viewport: NARROW_VIEWPORT },
 };
 
 export default defineConfig({
@@ -35,9 +38,10 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "e2e", testIgnore: "screenshots/**" },
-    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, { fontScale, ...options }]) => ({
       name: `screenshots-${variant}`,
       testDir: "e2e/screenshots",
+      metadata: { fontScale },
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" as const }, ...options },
     })),
   ],

@@ -7,6 +7,7 @@ import { AppRoot } from "@/app/app-root";
 import icon from "@/assets/images/icon.png";
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
 
+import { overrideFontScale } from "./browser-font-scale";
 import { loadFonts } from "./load-fonts";
 import { NotificationBanner } from "./notification-banner";
 import { createPreviewAdapters } from "./preview-adapters";
@@ -28,6 +29,7 @@ async function startApp(): Promise<void> {
   const [adapters] = await Promise.all([createPreviewAdapters(parameters), loadFonts()]);
   const views = createPreviewViews(adapters, parameters);
   window.doorleaf = adapters;
+  overrideFontScale(Number(parameters.get("fontScale") ?? 1));
   registerRootComponent(() => (
     <>
       <AppRoot adapters={adapters} views={views} />

@@ -7,11 +7,14 @@ const SWIPE_RELEASE_DELAY_MS = 150;
 
 /** Drives the preview by test id, with touch input. */
 export class AppPage {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly fontScale = 1,
+  ) {}
 
   async openApp({ seed = "empty", now = DEFAULT_NOW, ...parameters }: Record<string, string> = {}) {
     await this.page.clock.setSystemTime(new Date(now));
-    await this.page.goto(`/?${new URLSearchParams({ seed, ...parameters })}`);
+    await this.page.goto(`/?${new URLSearchParams({ seed, fontScale: String(this.fontScale), ...parameters })}`);
     await this.waitForLaunch();
   }
 
@@ -97,10 +100,10 @@ export class AppPage {
 
 /** A test with an `app` fixture, which fails on any uncaught error in the page. */
 export const test = baseTest.extend<{ app: AppPage }>({
-  app: async ({ page }, runTest) => {
+  app: async ({ page }, runTest, { project }) => {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
-    await runTest(new AppPage(page));
+    await runTest(new AppPage(page, project.metadata.fontScale));
     expect(pageErrors).toEqual([]);
   },
 });

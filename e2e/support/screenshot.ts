@@ -2,7 +2,6 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test, type AppPage } from "./app-page";
 
-const LARGE_FONT_SCALE = 2;
 const LAYOUT_DELAY_MS = 200;
 
 /** Scales every text as a phone's font size setting does, honouring `allowFontScaling` and `maxFontSizeMultiplier`. */
@@ -49,13 +48,13 @@ async function assertAccessible({ page }: AppPage, screenName: string) {
  * With `height`, the viewport is extended for the capture so that it shows a whole scrolling screen.
  */
 export async function captureScreen(app: AppPage, screenName: string, { height }: { height?: number } = {}) {
-  const { page } = app;
+  const { page, fontScale } = app;
   const variant = test.info().project.name.replace("screenshots-", "");
   const viewport = page.viewportSize();
   if (height) await page.setViewportSize({ ...viewport, height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  if (variant === "large-text") {
-    await page.evaluate(applyFontScale, LARGE_FONT_SCALE);
+  if (fontScale !== 1) {
+    await page.evaluate(applyFontScale, fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
   }
   await page.screenshot({ path: `dist/screenshots/${variant}/${screenName}.png` });
