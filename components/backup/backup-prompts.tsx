@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 
-import { ConfirmSheet } from "@/components/ui/use-confirm";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { BackupPrompts, Session, SignInPurpose } from "@/services/backup/backup-context";
 import type { SheetStore } from "@/stores/sheet-store";
 import { CancellationError } from "@/utils/task-progress";

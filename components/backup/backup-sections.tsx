@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { SettingsSection } from "@/components/settings/settings-section";
 import { ListCard } from "@/components/ui/card";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ListRow } from "@/components/ui/list-row";
-import { ConfirmSheet } from "@/components/ui/use-confirm";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ActionSheet } from "@/components/ui/option-sheet";
+import { ActionSheet } from "@/components/ui/action-sheet";
 import { useCallRecord } from "@/hooks/use-calls";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { AppText } from "@/components/ui/app-text";
-import { ActionSheet, type SheetAction } from "@/components/ui/option-sheet";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
-import { Chip } from "@/components/ui/chip";
-import { Column, Row } from "@/components/ui/layout";
+import { ChipGroup } from "@/components/ui/chip-group";
+import { Column } from "@/components/ui/layout";
 import { FieldLabel } from "@/components/ui/text-field";
-import { SPACING, TONES, type ColorName, type Tone } from "@/constants/theme";
+import { TONES, type ColorName, type Tone } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { PRIORITIES, type Priority } from "@/schemas/call";
 
@@ -31,24 +30,17 @@ export function PriorityPicker({
   return (
     <Column>
       <FieldLabel label={t("calls.priority.label")} />
-      <Row role="radiogroup" aria-label={t("calls.priority.label")} isWrapping style={styles.options}>
-        {PRIORITIES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`calls.priority.${option}`)}
-            dotColor={getPriorityColor(option)}
-            isSelected={option === priority}
-            isFlexible
-            onPress={() => onChange(option)}
-            testID={`priority-option-${option}`}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label={t("calls.priority.label")}
+        options={PRIORITIES.map((value) => ({
+          value,
+          label: t(`calls.priority.${value}`),
+          dotColor: getPriorityColor(value),
+        }))}
+        selectedValue={priority}
+        onSelect={onChange}
+        testID="priority-option"
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { columnGap: SPACING.sm },
-});

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 
-import { Chip } from "@/components/ui/chip";
-import { Row } from "@/components/ui/layout";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { TextField } from "@/components/ui/text-field";
 import { useTranslator } from "@/hooks/use-translator";
 import { DEFAULT_GOAL_HOURS, REDUCED_AUXILIARY_GOAL_HOURS } from "@/utils/roles";
+
+const AUXILIARY_GOAL_HOURS = [DEFAULT_GOAL_HOURS.auxiliaryPioneer, REDUCED_AUXILIARY_GOAL_HOURS];
 
 interface GoalHoursFieldProps {
   role: "auxiliaryPioneer" | "personalGoal";
@@ -31,18 +32,15 @@ export function GoalHoursField({ role, text, onChangeText, error }: GoalHoursFie
     );
   }
   return (
-    <Row role="radiogroup" aria-label={t("goals.goalHours")} gap="xs" isWrapping>
-      {[DEFAULT_GOAL_HOURS.auxiliaryPioneer, REDUCED_AUXILIARY_GOAL_HOURS].map((hours) => (
-        <Chip
-          key={hours}
-          role="radio"
-          label={t("figures.hourCount", { count: hours })}
-          isSelected={String(hours) === text}
-          isFlexible
-          onPress={() => onChangeText(String(hours))}
-          testID={`goal-hours-${hours}`}
-        />
-      ))}
-    </Row>
+    <ChipGroup
+      label={t("goals.goalHours")}
+      options={AUXILIARY_GOAL_HOURS.map((count) => ({
+        value: String(count),
+        label: t("figures.hourCount", { count }),
+      }))}
+      selectedValue={text}
+      onSelect={onChangeText}
+      testID="goal-hours"
+    />
   );
 }

@@ -4,9 +4,9 @@ import { useController, useForm } from "react-hook-form";
 
 import { PeriodStepper } from "@/components/reports/period-stepper";
 import { Banner } from "@/components/ui/banner";
-import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { FormSheet } from "@/components/ui/form-sheet";
-import { Column, Row } from "@/components/ui/layout";
+import { Column } from "@/components/ui/layout";
 import { OptionList } from "@/components/ui/option-sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
@@ -102,19 +102,13 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
           onChange={({ date }) => setMonth(getMonthKey(date))}
           testID="role-month"
         />
-        <Row role="radiogroup" gap="xs" isWrapping>
-          {ROLE_SCOPES.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`goals.scope.${value}`)}
-              isSelected={value === scope}
-              isFlexible
-              onPress={() => setScope(value)}
-              testID={`role-scope-${value}`}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t("goals.section.months")}
+          options={ROLE_SCOPES.map((value) => ({ value, label: t(`goals.scope.${value}`) }))}
+          selectedValue={scope}
+          onSelect={setScope}
+          testID="role-scope"
+        />
       </Column>
       {scope === "onward" && roleChanges.some((change) => change.month > month) && (
         <Banner tone="warning" message={t("goals.replacesLaterRoles")} testID="later-roles-warning" />

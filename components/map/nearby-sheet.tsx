@@ -1,7 +1,7 @@
 import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { LocationBanner } from "@/components/calls/location-banner";
@@ -10,9 +10,9 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
+import { SheetHandle } from "@/components/ui/sheet-handle";
 import { Touchable } from "@/components/ui/touchable";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
-import { createThemedStyles } from "@/hooks/use-theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Viewport } from "@/utils/map-camera";
 
@@ -40,7 +40,6 @@ interface NearbySheetProps {
 
 /** The draggable list of calls by distance. */
 export function NearbySheet({ callMap, viewport: { height, insets }, controls }: NearbySheetProps): ReactElement {
-  const styles = useStyles();
   const panelStyles = usePanelStyles();
   const { t } = useTranslator();
   const navigation = useNavigation();
@@ -98,7 +97,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
           <View
             onLayout={({ nativeEvent }) => setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, nativeEvent.layout.height))}
           >
-            <View style={styles.handle} />
+            <SheetHandle />
             <Row isWrapping isJustified gap="sm" style={styles.header}>
               <Touchable
                 label={[title, ...counts].join(", ")}
@@ -159,17 +158,9 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: SPACING.lg },
-  handle: {
-    alignSelf: "center",
-    width: 36,
-    height: 4,
-    marginVertical: SPACING.sm,
-    borderRadius: RADII.full,
-    backgroundColor: colors.border,
-  },
-  header: { paddingBottom: SPACING.sm },
+  header: { paddingVertical: SPACING.sm },
   summary: { flexGrow: 1, flexBasis: "55%", justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
   banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-}));
+});

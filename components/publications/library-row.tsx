@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { ActionSheet, type SheetAction } from "@/components/ui/option-sheet";
 import { PaddedRow } from "@/components/ui/section-list";
 import { useOpenSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";

@@ -1,11 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { FormSheet } from "@/components/ui/form-sheet";
-import { Row } from "@/components/ui/layout";
 import { FormTextField } from "@/components/ui/text-field";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
@@ -90,26 +88,20 @@ export function PublicationSheet({
           control={control}
           name="kind"
           render={({ field }) => (
-            <Row role="radiogroup" aria-label={t("publications.kind.label")} isWrapping style={styles.kinds}>
-              {kinds.map((kind) => (
-                <Chip
-                  key={kind}
-                  role="radio"
-                  label={t(`publications.kind.${kind}`)}
-                  icon={PUBLICATION_ICONS[kind]}
-                  isSelected={kind === field.value}
-                  onPress={() => field.onChange(kind)}
-                  testID={`kind-option-${kind}`}
-                />
-              ))}
-            </Row>
+            <ChipGroup
+              label={t("publications.kind.label")}
+              options={kinds.map((value) => ({
+                value,
+                label: t(`publications.kind.${value}`),
+                icon: PUBLICATION_ICONS[value],
+              }))}
+              selectedValue={field.value}
+              onSelect={field.onChange}
+              testID="kind-option"
+            />
           )}
         />
       )}
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  kinds: { columnGap: 6 },
-});

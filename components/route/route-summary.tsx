@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { RuledPage } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import type { IconName } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
@@ -38,35 +38,29 @@ export function RouteSummary({ planner }: { planner: RoutePlanner }): ReactEleme
       </Row>
       <Column>
         {planner.callCounts.all !== 1 && (
-          <Row role="radiogroup" aria-label={t("route.scope.label")} isWrapping style={styles.chips}>
-            {ROUTE_SCOPES.map((scope) => (
-              <Chip
-                key={scope}
-                role="radio"
-                label={scope === "all" ? allCallsLabel : t(`route.scope.${scope}`)}
-                count={planner.callCounts[scope]}
-                isSelected={scope === planner.scope}
-                isFlexible
-                onPress={() => planner.changeScope(scope)}
-                testID={`route-scope-${scope}`}
-              />
-            ))}
-          </Row>
+          <ChipGroup
+            label={t("route.scope.label")}
+            options={ROUTE_SCOPES.map((value) => ({
+              value,
+              label: value === "all" ? allCallsLabel : t(`route.scope.${value}`),
+              count: planner.callCounts[value],
+            }))}
+            selectedValue={planner.scope}
+            onSelect={planner.changeScope}
+            testID="route-scope"
+          />
         )}
-        <Row role="radiogroup" aria-label={t("route.travelMode.label")} isWrapping style={styles.chips}>
-          {TRAVEL_MODES.map((mode) => (
-            <Chip
-              key={mode}
-              role="radio"
-              label={t(`route.travelMode.${mode}`)}
-              icon={TRAVEL_MODE_ICONS[mode]}
-              isSelected={mode === travelMode}
-              isFlexible
-              onPress={() => setTravelMode(mode)}
-              testID={`travel-mode-${mode}`}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          label={t("route.travelMode.label")}
+          options={TRAVEL_MODES.map((value) => ({
+            value,
+            label: t(`route.travelMode.${value}`),
+            icon: TRAVEL_MODE_ICONS[value],
+          }))}
+          selectedValue={travelMode}
+          onSelect={setTravelMode}
+          testID="travel-mode"
+        />
       </Column>
     </RuledPage>
   );
@@ -75,5 +69,4 @@ export function RouteSummary({ planner }: { planner: RoutePlanner }): ReactEleme
 const styles = StyleSheet.create({
   page: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   totals: { alignItems: "baseline", columnGap: SPACING.sm },
-  chips: { columnGap: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ConfirmSheet } from "@/components/ui/use-confirm";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useTranslator } from "@/hooks/use-translator";
 
 export function WriteFailureSheet({ onRetry }: { onRetry: () => void }): ReactElement {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useCloseSheet } from "@/hooks/use-overlays";
@@ -63,35 +63,6 @@ export function OptionSheet<Value extends string | number>({
   return (
     <Sheet title={listProps.title} subtitle={subtitle}>
       <OptionList {...listProps} onSelect={handleSelect} />
-    </Sheet>
-  );
-}
-
-export interface SheetAction extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "isDestructive" | "testID"> {
-  onPress: () => void;
-}
-
-interface ActionSheetProps extends Pick<SheetProps, "title" | "subtitle"> {
-  actions: readonly SheetAction[];
-}
-
-/** A sheet that closes before it runs the chosen action. `children` are rendered above the actions. */
-export function ActionSheet({ actions, children, ...sheetProps }: PropsWithChildren<ActionSheetProps>): ReactElement {
-  const closeSheet = useCloseSheet();
-
-  function runAction(action: SheetAction): void {
-    closeSheet();
-    action.onPress();
-  }
-
-  return (
-    <Sheet {...sheetProps}>
-      {children}
-      <RuledList>
-        {actions.map((action) => (
-          <ListRow key={action.title} {...action} trailingIcon={null} onPress={() => runAction(action)} />
-        ))}
-      </RuledList>
     </Sheet>
   );
 }

@@ -14,6 +14,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./layout";
+import { SheetHandle } from "./sheet-handle";
 import { useSheetAnimation } from "./use-sheet-animation";
 
 export interface SheetProps {
@@ -93,7 +94,7 @@ export function Sheet({
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
-              <View style={styles.handle} />
+              <SheetHandle />
               <Row style={styles.header}>
                 <Column isFlexible>
                   <AppText role="heading" variant="subheading">
@@ -150,14 +151,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   fullHeight: { flex: 1 },
-  handle: {
-    alignSelf: "center",
-    width: 36,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADII.full,
-    backgroundColor: colors.border,
-  },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
