@@ -1,4 +1,4 @@
-import { defineConfig, type Project } from "@playwright/test";
+import { defineConfig, type PlaywrightTestOptions } from "@playwright/test";
 
 import { findChromium } from "./scripts/find-chromium";
 
@@ -7,7 +7,7 @@ const STATIC_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 const runningPreviewUrl = process.env.PREVIEW_URL;
 
 const NARROW_VIEWPORT = { width: 320, height: 568 };
-const SCREENSHOT_VARIANTS: Record<string, Project["use"] & { fontScale?: number }> = {
+const SCREENSHOT_VARIANTS: Record<string, Partial<PlaywrightTestOptions> & { fontScale?: number }> = {
   light: {},
   dark: { colorScheme: "dark" },
   narrow: { viewport: NARROW_VIEWPORT },

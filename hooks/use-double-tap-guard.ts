@@ -7,16 +7,16 @@ import { DOUBLE_TAP_TIMEOUT_MS } from "./use-double-tap";
  * Returns a handler that starts `action` and ignores the second tap of a double tap. It is for a control that stays
  * on screen after its write, which usually ends between the taps, so that `useSingleFlight` would let both through.
  */
-export function useDoubleTapGuard<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => Promise<unknown>,
-): (...parameters: Parameters) => void {
+export function useDoubleTapGuard<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): (...args: Args) => void {
   const { clock } = useAdapters();
   const lastTapMs = useRef(-Infinity);
-  return (...parameters) => {
+  return (...args) => {
     const nowMs = clock.getNow().getTime();
     // The difference is negative after the clock is set back.
     if (Math.abs(nowMs - lastTapMs.current) < DOUBLE_TAP_TIMEOUT_MS) return;
     lastTapMs.current = nowMs;
-    void action(...parameters);
+    void action(...args);
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useStore } from "zustand";
 
-import type { SheetEntry, SheetStore } from "@/stores/sheet-store";
+import { findTopSheet, type SheetEntry, type SheetStore } from "@/stores/sheet-store";
 import type { SnackbarOptions, SnackbarStore } from "@/stores/snackbar-store";
 
 import { createRequiredContext } from "./create-required-context";
@@ -27,7 +27,7 @@ export function useCloseSheet(): () => void {
 }
 
 export function useHasOpenSheet(): boolean {
-  return useStore(useOverlayStores().sheetStore, (state) => state.sheets.some((sheet) => !sheet.isClosing));
+  return useStore(useOverlayStores().sheetStore, (state) => findTopSheet(state.sheets) !== undefined);
 }
 
 export function useShowSnackbar(): (options: SnackbarOptions) => void {

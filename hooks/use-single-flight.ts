@@ -1,14 +1,14 @@
 import { useRef } from "react";
 
 /** Returns a handler that starts `action` unless an earlier call is still pending, so a double tap writes once. */
-export function useSingleFlight<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => Promise<unknown>,
-): (...parameters: Parameters) => void {
+export function useSingleFlight<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): (...args: Args) => void {
   const isPending = useRef(false);
-  return (...parameters) => {
+  return (...args) => {
     if (isPending.current) return;
     isPending.current = true;
-    void action(...parameters).finally(() => {
+    void action(...args).finally(() => {
       isPending.current = false;
     });
   };

@@ -8,6 +8,8 @@ import { createRequiredContext } from "./create-required-context";
 import { useAdapters } from "./use-adapters";
 import { useForegroundEffect } from "./use-foreground-effect";
 
+const POLL_INTERVAL_MS = 5 * MS_PER_SECOND;
+
 export const [TodayContext, useToday] = createRequiredContext<LocalDate>("TodayContext");
 
 /** Returns the value for `TodayContext`. Polling covers midnight as well as clock and time zone changes. */
@@ -17,7 +19,7 @@ export function useClockDate(): LocalDate {
 
   useForegroundEffect(() => setToday(toLocalDate(clock.getNow())));
   useEffect(() => {
-    const interval = setInterval(() => setToday(toLocalDate(clock.getNow())), 5 * MS_PER_SECOND);
+    const interval = setInterval(() => setToday(toLocalDate(clock.getNow())), POLL_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [clock]);
 

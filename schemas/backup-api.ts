@@ -1,12 +1,13 @@
 import { z } from "zod";
 
+import { BYTES_PER_MEGABYTE, MAX_EMAIL_LENGTH } from "./limits";
 import { timestampSchema } from "./primitives";
 
 export const SIGN_IN_CODE_LENGTH = 8;
-export const MAX_SNAPSHOT_BYTES = 64 * 1024 * 1024;
+export const MAX_SNAPSHOT_BYTES = 64 * BYTES_PER_MEGABYTE;
 export const MAX_DEVICE_LABEL_LENGTH = 80;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
 /** `POST /auth/codes`, answered with 202 and `{}`. */
 export const codeRequestSchema = z.object({ email: emailSchema, language: z.string().max(8).optional() });

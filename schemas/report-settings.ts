@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_NAME_LENGTH } from "./limits";
+import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from "./limits";
 import { monthKeySchema } from "./monthly-report";
 
 export const ROLES = ["publisher", "auxiliaryPioneer", "regularPioneer", "specialPioneer", "personalGoal"] as const;
@@ -8,8 +8,6 @@ export type Role = (typeof ROLES)[number];
 
 export const MAX_GOAL_HOURS = 300;
 export const DEFAULT_CREDIT_CAP_HOURS = 55;
-
-const MAX_EMAIL_LENGTH = 254;
 
 /** A role that applies from `month` until the next change. A `goalHours` of 0 means no goal. */
 const roleChangeSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { callSchema, type Call, type Coordinates } from "./call";
+import { BYTES_PER_MEGABYTE } from "./limits";
 import { placementsSchema } from "./primitives";
 import { publicationSchema, type Publication } from "./publication";
 import { visitSchema, type Visit } from "./visit";
@@ -9,7 +10,7 @@ export const SHARE_FORMAT_VERSION = 1;
 export const SHARE_FORMAT = `call-share/${SHARE_FORMAT_VERSION}` as const;
 
 export const MAX_CALL_FILE_MEGABYTES = 1;
-export const MAX_CALL_FILE_BYTES = MAX_CALL_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_CALL_FILE_BYTES = MAX_CALL_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /** What the app writes to a call file. */
 export interface SharePacket {

@@ -2,6 +2,8 @@ import { THEMES, type Theme } from "@/constants/theme";
 import { mapRegionSchema, type MapRegion } from "@/schemas/map";
 import type { Adapters } from "@/types/adapters";
 import type { MapFiles, TileLayer } from "@/types/adapters/map";
+import { parseJson } from "@/utils/parse-json";
+import { yieldToEventLoop } from "@/utils/task-progress";
 import type { TilePack } from "@/utils/tile-pack";
 
 /** File writes are synchronous, so the extraction yields to rendering and input after this many tiles. */
@@ -23,11 +25,7 @@ export function deleteRegionDirectory(mapFiles: MapFiles, directoryName: string)
 
 /** Returns undefined for a manifest that is missing or whose write was interrupted. */
 function parseManifest(manifestText: string | null): MapRegion | undefined {
-  try {
-    return mapRegionSchema.parse(JSON.parse(manifestText ?? ""));
-  } catch {
-    return undefined;
-  }
+  return mapRegionSchema.safeParse(parseJson(manifestText ?? "")).data;
 }
 
 /** Returns the complete regions, and deletes what an interrupted extraction or removal left. */
@@ -53,7 +51,7 @@ async function writeTiles(
   for (const [index, tile] of tiles.entries()) {
     if (index % TILES_PER_BATCH === 0) {
       onProgress(index / tiles.length);
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
     const tilePath = `${tile.z}/${tile.x}/${tile.y}`;
     for (const { name: themeName } of Object.values(THEMES)) {

@@ -21,13 +21,17 @@ interface SheetState {
 
 export type SheetStore = StoreApi<SheetState>;
 
+export function findTopSheet(sheets: readonly SheetEntry[]): SheetEntry | undefined {
+  return sheets.findLast((sheet) => !sheet.isClosing);
+}
+
 export function createSheetStore(): SheetStore {
   let nextId = 0;
   return createStore<SheetState>((set, get) => ({
     sheets: [],
     openSheet: (element, onClose) => {
       // A double tap on the opening control must not stack two copies of one sheet.
-      const topSheet = get().sheets.findLast((sheet) => !sheet.isClosing);
+      const topSheet = findTopSheet(get().sheets);
       if (topSheet?.element.type === element.type && topSheet.element.key === element.key) {
         onClose?.();
         return;

@@ -3,16 +3,8 @@ import type { LocalDate } from "@/schemas/primitives";
 import type { RecordCounts } from "@/schemas/snapshot";
 
 import { countDaysBetween, toLocalDate, toLocalTime } from "./local-date";
+import { describeSize } from "./size-text";
 import type { Translator } from "./translator";
-
-const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-export function describeSize({ t, formatNumber }: Translator, sizeBytes: number): string {
-  return sizeBytes < BYTES_PER_MEGABYTE
-    ? t("backup.size.kilobytes", { size: formatNumber(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE)) })
-    : t("backup.size.megabytes", { size: formatNumber(sizeBytes / BYTES_PER_MEGABYTE) });
-}
 
 /** Returns text such as "24 calls, 86 days". */
 export function describeCounts({ t }: Translator, { calls, days }: RecordCounts): string {

@@ -13,6 +13,12 @@ const RECENT_DAY_COUNT = 30;
 const WALKING_DISTANCE_METERS = 1000;
 const SHORT_DRIVE_METERS = 8000;
 
+type GroupKey =
+  | Call["priority"]
+  | ("overdue" | "today" | "nextWeek" | "later" | "noNextVisit")
+  | ("pastWeek" | "pastMonth" | "earlier" | "notVisited")
+  | ("walking" | "shortDrive" | "far" | "notOnMap" | "unknownDistance");
+
 interface GroupingOptions {
   sortOrder: CallSortOrder;
   today: LocalDate;
@@ -59,9 +65,3 @@ export function groupCalls(
   };
   return groupItems(sortedCalls, groupKeyGetters[sortOrder], (groupKey) => t(`calls.group.${groupKey}`));
 }
-
-type GroupKey =
-  | Call["priority"]
-  | ("overdue" | "today" | "nextWeek" | "later" | "noNextVisit")
-  | ("pastWeek" | "pastMonth" | "earlier" | "notVisited")
-  | ("walking" | "shortDrive" | "far" | "notOnMap" | "unknownDistance");

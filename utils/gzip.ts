@@ -3,12 +3,11 @@ import { Gunzip, Gzip } from "fflate";
 
 import type { TaskOptions } from "@/types/task";
 
-import { reportProgress } from "./task-progress";
+import { reportProgress, yieldToEventLoop } from "./task-progress";
 
 const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 const DECOMPRESSION_CHUNK_BYTES = 64 * 1024;
 
-/** Yields to the event loop before each chunk, so that progress is drawn and Cancel is handled. */
 async function pushChunks(
   stream: Gzip | Gunzip,
   bytes: Uint8Array,
@@ -16,7 +15,7 @@ async function pushChunks(
   options: TaskOptions,
 ): Promise<void> {
   for (let offset = 0; offset < bytes.length; offset += chunkBytes) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     reportProgress(options, offset / bytes.length);
     const endOffset = offset + chunkBytes;
     stream.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);

@@ -7,6 +7,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { startOfWeek } from "date-fns/startOfWeek";
 
+import { DAYS_PER_WEEK } from "@/constants/time";
 import type { LocalDate, LocalTime, MonthKey } from "@/schemas/primitives";
 import type { Weekday } from "@/types/adapters/device";
 
@@ -60,6 +61,11 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) => shiftDate(startDate, index));
+}
+
+/** Returns the seven dates of the week that contains `date`. */
+export function listWeekDates(date: LocalDate, firstWeekday: Weekday): LocalDate[] {
+  return listDates(getFirstDateOfWeek(date, firstWeekday), DAYS_PER_WEEK);
 }
 
 export function listMonthDates(month: MonthKey): LocalDate[] {

@@ -2,6 +2,7 @@ import type { Coordinates } from "@/schemas/call";
 import { REGION_MAX_ZOOM, type Bounds } from "@/schemas/tile-pack";
 import type { MapCamera, Size } from "@/types/adapters/map";
 
+import { clampValue } from "./clamp-value";
 import { RADIANS_PER_DEGREE } from "./distance";
 
 export const MIN_ZOOM = 2;
@@ -31,7 +32,6 @@ interface WorldPoint {
   y: number;
 }
 
-const clampValue = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
 
 function projectCoordinates({ lat, lng }: Coordinates): WorldPoint {

@@ -1,9 +1,8 @@
-import { DAYS_PER_WEEK } from "@/constants/time";
 import type { Records } from "@/schemas/records";
 import type { Weekday } from "@/types/adapters/device";
 import type { ReportPeriod } from "@/types/report-period";
 
-import { getFirstDateOfWeek, getMonthKey, listDates, listMonthDates } from "./local-date";
+import { getMonthKey, listMonthDates, listWeekDates } from "./local-date";
 import { getMonthPeriod, listPeriodMonths } from "./report-period";
 import { calculatePeriodTotals } from "./totals";
 
@@ -15,9 +14,7 @@ export interface ChartBar {
 function listBarPeriods(period: ReportPeriod, firstWeekday: Weekday): ReportPeriod[] {
   if (period.unit === "year") return listPeriodMonths(period).map(getMonthPeriod);
   const dates =
-    period.unit === "month"
-      ? listMonthDates(getMonthKey(period.date))
-      : listDates(getFirstDateOfWeek(period.date, firstWeekday), DAYS_PER_WEEK);
+    period.unit === "month" ? listMonthDates(getMonthKey(period.date)) : listWeekDates(period.date, firstWeekday);
   return dates.map((date) => ({ unit: "day", date }));
 }
 

@@ -8,3 +8,8 @@ export function reportProgress({ signal, onProgress }: TaskOptions, fraction: nu
   if (signal?.aborted) throw new CancellationError();
   onProgress?.(fraction);
 }
+
+/** Lets rendering and input run between two parts of a synchronous operation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

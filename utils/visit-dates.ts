@@ -10,6 +10,10 @@ export function sortVisitsNewestFirst<Item extends Pick<Visit, "date">>(visits: 
   return [...visits].sort((left, right) => compareValues(left.date, right.date)).reverse();
 }
 
+export function findLatestVisitNotes(visits: readonly Visit[]): string | undefined {
+  return sortVisitsNewestFirst(visits).find(({ notes }) => notes !== "")?.notes;
+}
+
 /** Returns the latest date on which the person was at home. */
 export function getLastVisitDate(visits: readonly Pick<Visit, "date" | "outcome">[]): LocalDate | undefined {
   return sortVisitsNewestFirst(visits).find((visit) => visit.outcome !== "notAtHome")?.date;

@@ -2,7 +2,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from "@/constants/time";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { BackupFailure } from "@/services/backup/backup-context";
-import { describeSize } from "@/utils/backup-text";
+import { describeSize } from "@/utils/size-text";
 import type { Translator } from "@/utils/translator";
 
 function describeRetryDelay({ t }: Translator, delaySeconds: number): string {

@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
 import type { BackupPrompts, BackupStage } from "@/services/backup/backup-context";
-import type { SheetStore } from "@/stores/sheet-store";
+import { findTopSheet, type SheetStore } from "@/stores/sheet-store";
 import type { TaskOptions } from "@/types/task";
 
 import { ProgressSheet, type Progress } from "./progress-sheet";
@@ -15,8 +15,7 @@ export function createProgressPresenter(
   controller: AbortController,
 ): Pick<BackupPrompts, "startStage" | "endStage"> {
   const progressStore = createStore<Progress>(() => ({ stage: "connecting", percent: 0 }));
-  const getTopSheetId = (): number | undefined =>
-    sheetStore.getState().sheets.findLast((sheet) => !sheet.isClosing)?.id;
+  const getTopSheetId = (): number | undefined => findTopSheet(sheetStore.getState().sheets)?.id;
   let openTimeout: ReturnType<typeof setTimeout> | undefined;
   let sheetId: number | undefined;
 

@@ -3,17 +3,16 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
-import { DAYS_PER_WEEK } from "@/constants/time";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { getFirstDateOfWeek, listDates } from "@/utils/local-date";
+import { listWeekDates } from "@/utils/local-date";
 
 /** The weekday names, each under a binder ring. Day cells read their own weekday, so screen readers skip this. */
 export const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
   const styles = useStyles();
   const { formatDate, locale } = useTranslator();
-  const weekDates = listDates(getFirstDateOfWeek(useToday(), locale.firstWeekday), DAYS_PER_WEEK);
+  const weekDates = listWeekDates(useToday(), locale.firstWeekday);
   return (
     <View aria-hidden testID="weekday-header" style={styles.row}>
       {weekDates.map((date) => (

@@ -9,18 +9,17 @@ import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapRegion } from "@/schemas/map";
 import { getRegionName, hasStreets } from "@/utils/map-regions";
-
-const BYTES_PER_MEGABYTE = 1_000_000;
+import { describeSize } from "@/utils/size-text";
 
 export function RegionRow({ region }: { region: MapRegion }): ReactElement {
   const translator = useTranslator();
-  const { t, formatNumber } = translator;
+  const { t } = translator;
   const { removeRegion } = useMapLibrary();
   const confirm = useConfirm();
   const showSnackbar = useShowSnackbar();
   const name = getRegionName(translator, region);
   const detail = hasStreets(region) ? t("mapRegions.streetDetail") : t("mapRegions.worldDetail");
-  const size = t("mapRegions.size", { megabytes: formatNumber(Math.max(0.1, region.sizeBytes / BYTES_PER_MEGABYTE)) });
+  const size = describeSize(translator, region.sizeBytes);
 
   const confirmRemoval = useSingleFlight(async () => {
     const isConfirmed = await confirm({

@@ -20,7 +20,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { describeCallLocation, getCallTitle } from "@/utils/call-text";
 import { describeDateInSentence } from "@/utils/day-text";
 import { getCallDistanceMeters, type PinnedCall } from "@/utils/distance";
-import { sortVisitsNewestFirst } from "@/utils/visit-dates";
+import { findLatestVisitNotes } from "@/utils/visit-dates";
 
 import { useStoredPinEditor } from "./use-stored-pin-editor";
 
@@ -37,7 +37,7 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
   const title = getCallTitle(translator, call);
   const location = describeCallLocation(translator, call, getCallDistanceMeters(call, position));
   const visits = useCallRecord(call.id)?.visits ?? [];
-  const latestNotes = sortVisitsNewestFirst(visits).find(({ notes }) => notes !== "")?.notes ?? call.notes;
+  const latestNotes = findLatestVisitNotes(visits) ?? call.notes;
 
   useAnnouncement(title);
   useFocusEffect(

@@ -4,12 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
 import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/constants/theme";
-import { DAYS_PER_WEEK } from "@/constants/time";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { FigureName } from "@/utils/day-figures";
-import { getDayOfMonth, getFirstDateOfMonth, getFirstDateOfWeek, listDates, listMonthDates } from "@/utils/local-date";
+import { getDayOfMonth, getFirstDateOfMonth, listMonthDates, listWeekDates } from "@/utils/local-date";
 import { countLeadingCells } from "@/utils/month-grid";
 import { getFigureValue, type DayEdit } from "@/utils/report-edit";
 import { describeFigureValue, formatDifference, formatFigure } from "@/utils/report-text";
@@ -27,7 +26,7 @@ function DayGrid({
   renderDay: (date: LocalDate) => ReactElement;
 }): ReactElement {
   const { formatDate, locale } = useTranslator();
-  const firstWeekDates = listDates(getFirstDateOfWeek(getFirstDateOfMonth(month), locale.firstWeekday), DAYS_PER_WEEK);
+  const firstWeekDates = listWeekDates(getFirstDateOfMonth(month), locale.firstWeekday);
   return (
     <View style={styles.grid}>
       {firstWeekDates.map((date) => (

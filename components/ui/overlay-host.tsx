@@ -5,13 +5,14 @@ import { useStore } from "zustand";
 import { UNDO_TIMEOUT_MS } from "@/constants/time";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { SheetEntryContext, useOverlayStores } from "@/hooks/use-overlays";
+import { findTopSheet } from "@/stores/sheet-store";
 
 /** Renders the open sheets above `children`, and expires the snackbar that the focused screen shows. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const { sheetStore, snackbarStore } = useOverlayStores();
   const sheets = useStore(sheetStore, (state) => state.sheets);
   const snackbar = useStore(snackbarStore, (state) => state.snackbar);
-  const topSheet = sheets.findLast((sheet) => !sheet.isClosing);
+  const topSheet = findTopSheet(sheets);
 
   useAnnouncement(snackbar?.message);
   useEffect(() => {

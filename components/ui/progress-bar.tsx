@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { RADII } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
+import { clampValue } from "@/utils/clamp-value";
 
 interface ProgressBarProps {
   /** Accessibility label. */
@@ -15,7 +16,7 @@ interface ProgressBarProps {
 }
 
 function toPercent(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction)) * 100;
+  return clampValue(fraction, 0, 1) * 100;
 }
 
 export function ProgressBar({ label, fraction, secondaryFraction = 0, testID }: ProgressBarProps): ReactElement {

@@ -6,6 +6,7 @@ import { useAdapters } from "@/hooks/use-adapters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_COUNT } from "@/schemas/limits";
+import { clampValue } from "@/utils/clamp-value";
 
 import { AppText } from "./app-text";
 import { AppTextInput } from "./app-text-input";
@@ -40,7 +41,7 @@ function StepButton({
 
   function handlePress(): void {
     haptics.playFeedback("selection");
-    onChange(Math.min(MAX_COUNT, Math.max(0, count + (isIncrement ? 1 : -1))));
+    onChange(clampValue(count + (isIncrement ? 1 : -1), 0, MAX_COUNT));
   }
 
   return (

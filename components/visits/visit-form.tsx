@@ -19,7 +19,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { CallRecord } from "@/schemas/records";
 import { VISIT_OUTCOMES, type Visit, type VisitOutcome } from "@/schemas/visit";
 import { getCallTitle } from "@/utils/call-text";
-import { isNewestVisit, sortVisitsNewestFirst } from "@/utils/visit-dates";
+import { findLatestVisitNotes, isNewestVisit } from "@/utils/visit-dates";
 
 import { ContributionCard } from "./contribution-card";
 import { NextVisitField } from "./next-visit-field";
@@ -58,7 +58,7 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
   const { control, formState } = editor.form;
   const [date, outcome] = useWatch({ control, name: ["date", "outcome"] });
   const otherVisits = callRecord.visits.filter(({ id }) => id !== visit?.id);
-  const previousNotes = visit ? undefined : sortVisitsNewestFirst(otherVisits).find(({ notes }) => notes !== "")?.notes;
+  const previousNotes = visit ? undefined : findLatestVisitNotes(otherVisits);
   const saveError = formState.errors.root?.message;
 
   return (
