@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import {
   MAX_CALL_FILE_BYTES,
   packetVersionSchema,
@@ -9,16 +7,17 @@ import {
 } from "@/schemas/share-packet";
 import type { Failure, Success, WriteFailure } from "@/types/result";
 import { putSharedCall } from "@/utils/call-import";
+import type { GetDisplayedTitle } from "@/utils/publication-catalog";
 
 import { readJsonFile } from "./json-file";
 import type { ServiceContext } from "./service-context";
 
-export type CallFileFailure =
-  Failure<"unreadable" | "tooLarge" | "malformed" | "newerFormat"> | Failure<"invalidField", { field: string }>;
-export type CallFileResult = Success<{ sharedCall: SharedCall }> | CallFileFailure;
+type CallFileSection = Exclude<keyof SharedCall, "format">;
 
-/** Reaches `visits[0].placements`. A deeper segment is a key from the file, of any length. */
-const MAX_FIELD_PATH_DEPTH = 3;
+export type CallFileFailure =
+  | Failure<"unreadable" | "tooLarge" | "malformed" | "newerFormat">
+  | Failure<"invalidField", { section: CallFileSection }>;
+export type CallFileResult = Success<{ sharedCall: SharedCall }> | CallFileFailure;
 
 /** Reads and validates the call file at `uri` by its content alone. It stores nothing. */
 export async function readCallFile({ adapters }: ServiceContext, uri: string): Promise<CallFileResult> {
@@ -31,17 +30,21 @@ export async function readCallFile({ adapters }: ServiceContext, uri: string): P
 
   const parsed = sharedCallSchema.safeParse(file.value);
   if (parsed.success) return { ok: true, sharedCall: parsed.data };
-  const fieldPath = parsed.error.issues[0]?.path.slice(0, MAX_FIELD_PATH_DEPTH) ?? [];
-  return { ok: false, reason: "invalidField", field: z.core.toDotPath(fieldPath) };
+  return { ok: false, reason: "invalidField", section: parsed.error.issues[0]?.path[0] as CallFileSection };
 }
 
 /** Stores the call, its visits and the publications that the library lacks in one commit. */
 export function importCall(
   { adapters, recordStore }: ServiceContext,
   sharedCall: SharedCall,
+  getDisplayedTitle?: GetDisplayedTitle,
 ): Promise<Success<{ callId: string }> | WriteFailure> {
   return recordStore.commitChange((records) => ({
     ok: true,
-    ...putSharedCall(records, sharedCall, adapters.generateId, adapters.clock.getNow()),
+    ...putSharedCall(records, sharedCall, {
+      generateId: adapters.generateId,
+      now: adapters.clock.getNow(),
+      getDisplayedTitle,
+    }),
   }));
 }

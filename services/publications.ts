@@ -1,7 +1,12 @@
 import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
-import { getPublicationCatalog, getTitleKey } from "@/utils/publication-catalog";
+import {
+  getPublicationCatalog,
+  getTitleKey,
+  indexByTitleKey,
+  type GetDisplayedTitle,
+} from "@/utils/publication-catalog";
 import { listUsedPublicationIds } from "@/utils/publication-usage";
 import { upsertById } from "@/utils/upsert-by-id";
 
@@ -24,17 +29,13 @@ function removePublication(records: Records, { id }: Publication): Records {
 export function saveCustomPublication(
   { recordStore }: ServiceContext,
   publication: Publication,
-  getDisplayedTitle: (publication: Publication) => string = ({ title }) => title,
+  getDisplayedTitle?: GetDisplayedTitle,
 ): Promise<Success | DuplicateTitleFailure | WriteFailure> {
   return recordStore.commitChange((records): Success<{ records: Records }> | DuplicateTitleFailure => {
-    const titleKey = getTitleKey(publication);
-    const duplicate = [...getPublicationCatalog(records.publications).values()]
-      .filter(({ id }) => id !== publication.id)
-      .find((candidate) =>
-        [candidate.title, getDisplayedTitle(candidate)].some(
-          (title) => getTitleKey({ ...candidate, title }) === titleKey,
-        ),
-      );
+    const otherPublications = [...getPublicationCatalog(records.publications).values()].filter(
+      ({ id }) => id !== publication.id,
+    );
+    const duplicate = indexByTitleKey(otherPublications, getDisplayedTitle).get(getTitleKey(publication));
     if (duplicate) return { ok: false, reason: "duplicateTitle", duplicate };
     return { ok: true, records: putPublication(records, publication) };
   });

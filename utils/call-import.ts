@@ -7,9 +7,21 @@ import type { SharedCall } from "@/schemas/share-packet";
 import type { Visit } from "@/schemas/visit";
 
 import { putCallRecord } from "./call-records";
-import { getPublicationCatalog, getTitleKey, type PublicationCatalog } from "./publication-catalog";
+import {
+  getPublicationCatalog,
+  getTitleKey,
+  indexByTitleKey,
+  type GetDisplayedTitle,
+  type PublicationCatalog,
+} from "./publication-catalog";
 import { collectPublicationIds } from "./share-packet";
 import { getLastVisitDate } from "./visit-dates";
+
+interface ImportOptions {
+  generateId: () => string;
+  now: Date;
+  getDisplayedTitle?: GetDisplayedTitle;
+}
 
 interface PublicationMatches {
   localIdsBySharedId: Map<string, string>;
@@ -21,20 +33,21 @@ interface PublicationMatches {
 function matchPublications(
   { visits, publications }: SharedCall,
   catalog: PublicationCatalog,
-  generateId: () => string,
+  { generateId, getDisplayedTitle }: ImportOptions,
 ): PublicationMatches {
   const referencedIds = collectPublicationIds(visits);
-  const localIdsByTitleKey = new Map([...catalog].map(([id, publication]) => [getTitleKey(publication), id]));
+  const publicationsByTitleKey = indexByTitleKey([...catalog.values()], getDisplayedTitle);
   const matches: PublicationMatches = { localIdsBySharedId: new Map(), newPublications: [] };
 
   for (const { id, kind, title } of publications) {
     if (!referencedIds.has(id)) continue;
     const titleKey = getTitleKey({ kind, title });
-    let localId = catalog.get(id)?.builtIn ? id : localIdsByTitleKey.get(titleKey);
+    let localId = catalog.get(id)?.builtIn ? id : publicationsByTitleKey.get(titleKey)?.id;
     if (localId === undefined) {
       localId = generateId();
-      localIdsByTitleKey.set(titleKey, localId);
-      matches.newPublications.push({ id: localId, kind, title, builtIn: false, hidden: false });
+      const newPublication = { id: localId, kind, title, builtIn: false, hidden: false };
+      publicationsByTitleKey.set(titleKey, newPublication);
+      matches.newPublications.push(newPublication);
     }
     matches.localIdsBySharedId.set(id, localId);
   }
@@ -56,11 +69,11 @@ function toLocalPlacements(placements: Placements, localIdsBySharedId: ReadonlyM
 export function putSharedCall(
   records: Records,
   sharedCall: SharedCall,
-  generateId: () => string,
-  now: Date,
+  options: ImportOptions,
 ): { records: Records; callId: string } {
+  const { generateId, now } = options;
   const catalog = getPublicationCatalog(records.publications);
-  const { localIdsBySharedId, newPublications } = matchPublications(sharedCall, catalog, generateId);
+  const { localIdsBySharedId, newPublications } = matchPublications(sharedCall, catalog, options);
   const call: Call = {
     ...sharedCall.call,
     id: generateId(),

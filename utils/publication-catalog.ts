@@ -18,3 +18,19 @@ export const getPublicationCatalog = memoizeByReference(
 export function getTitleKey({ kind, title }: Pick<Publication, "kind" | "title">): string {
   return `${kind}:${normalizeSearchText(title).trim().replace(/\s+/g, " ")}`;
 }
+
+/** Returns the title of a publication in the app's language. */
+export type GetDisplayedTitle = (publication: Publication) => string;
+
+/** Indexes `publications` by the `getTitleKey` of both their stored and their displayed title. */
+export function indexByTitleKey(
+  publications: readonly Publication[],
+  getDisplayedTitle: GetDisplayedTitle = ({ title }) => title,
+): Map<string, Publication> {
+  const publicationsByTitleKey = new Map<string, Publication>();
+  for (const publication of publications) {
+    publicationsByTitleKey.set(getTitleKey(publication), publication);
+    publicationsByTitleKey.set(getTitleKey({ ...publication, title: getDisplayedTitle(publication) }), publication);
+  }
+  return publicationsByTitleKey;
+}

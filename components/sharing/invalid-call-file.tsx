@@ -14,7 +14,7 @@ export function InvalidCallFile({ failure }: { failure: CallFileFailure }): Reac
   const title = t("sharing.receive.invalid");
   const cause =
     failure.reason === "invalidField"
-      ? t("sharing.receive.failure.invalidField", { field: failure.field })
+      ? t(`sharing.receive.failure.invalidField.${failure.section}`)
       : t(`sharing.receive.failure.${failure.reason}`, { megabytes: MAX_CALL_FILE_MEGABYTES });
   useAnnouncement(title);
   return (

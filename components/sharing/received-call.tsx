@@ -17,6 +17,7 @@ import type { SharedCall } from "@/schemas/share-packet";
 import { importCall } from "@/services/call-import";
 import { getCallTitle } from "@/utils/call-text";
 import { findDuplicateCall } from "@/utils/duplicate-call";
+import { getPublicationTitle } from "@/utils/publication-text";
 
 import { SharedCallPreview } from "./shared-call-preview";
 
@@ -42,7 +43,7 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
   const handleImport = useSingleFlight(async () => {
     // The screen stays mounted during its exit transition, when a second tap would import twice.
     if (!navigation.isFocused()) return;
-    const result = await importCall(context, sharedCall);
+    const result = await importCall(context, sharedCall, (publication) => getPublicationTitle(translator, publication));
     if (!result.ok) return;
     context.adapters.haptics.playFeedback("success");
     navigation.dispatch(StackActions.replace("CallDetail", { callId: result.callId }));
