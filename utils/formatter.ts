@@ -53,7 +53,8 @@ export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLo
   }
 
   const formatDate: Formatter["formatDate"] = (date, style) => formatWallClock(date, "12:00", DATE_STYLES[style]);
-  const formatTime: Formatter["formatTime"] = (time) => formatWallClock("2000-01-01", time, timeOptions);
+  const formatTime: Formatter["formatTime"] = (time) =>
+    formatWallClock("2000-01-01", time, timeOptions).replace(/\s/g, "\u00A0");
 
   return {
     formatDate,

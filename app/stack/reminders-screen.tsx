@@ -10,7 +10,7 @@ import { ListCard } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column, Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
-import { Screen, SCREEN_CONTENT_PADDING } from "@/components/ui/screen";
+import { Screen, useContentPadding } from "@/components/ui/screen";
 import { BackHeader } from "@/components/ui/screen-headers";
 import { SPACING } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
@@ -45,6 +45,7 @@ export function RemindersScreen(): ReactElement {
   const { clock, notifications } = useAdapters();
   const { openExactAlarmSettings } = notifications;
   const today = useToday();
+  const contentPadding = useContentPadding();
   const notes = useUpcomingNotes();
   const [leadMinutes] = useSetting("reminderLeadMinutes");
   const openNoteEditor = useStoredNoteEditor();
@@ -59,7 +60,7 @@ export function RemindersScreen(): ReactElement {
         data={reminders}
         keyExtractor={({ note }) => note.id}
         renderItem={({ item }) => <ReminderItem {...item} />}
-        contentContainerStyle={SCREEN_CONTENT_PADDING}
+        contentContainerStyle={contentPadding}
         ListHeaderComponent={
           <Column gap="md">
             {reminders.length > 0 && <ReminderStatusBanner />}

@@ -5,7 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { DueReportPrompt } from "@/components/reports/due-report-prompt";
 import { Column } from "@/components/ui/layout";
-import { ScreenScrollView, SNACKBAR_CLEARANCE } from "@/components/ui/screen";
+import { ScreenScrollView, useContentPadding } from "@/components/ui/screen";
 import { SPACING } from "@/constants/theme";
 import { useCalendarStore } from "@/hooks/use-calendar";
 import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
@@ -23,6 +23,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
   const calendarStore = useCalendarStore();
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
+  const snackbarClearance = useContentPadding().paddingBottom;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const metrics = useRef({ scrollOffset: 0, viewportHeight: 0, upperCardsHeight: 0, summaryHeight: 0 });
   const scrollTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -38,12 +39,12 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
         const clearance = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
         if (clearance >= minimumClearance || !navigation.isFocused()) return;
         scrollViewRef.current?.scrollTo({
-          y: scrollOffset + SNACKBAR_CLEARANCE - clearance,
+          y: scrollOffset + snackbarClearance - clearance,
           animated: !isMotionReduced,
         });
       }, DOUBLE_TAP_TIMEOUT_MS);
     },
-    [isMotionReduced, navigation],
+    [isMotionReduced, navigation, snackbarClearance],
   );
 
   useEffect(
@@ -59,8 +60,8 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
   useEffect(() => {
     if (!params) return;
     calendarStore.getState().showDate(params.date);
-    scrollToSummary(SNACKBAR_CLEARANCE);
-  }, [calendarStore, params, scrollToSummary]);
+    scrollToSummary(snackbarClearance);
+  }, [calendarStore, params, scrollToSummary, snackbarClearance]);
 
   return (
     <ScreenScrollView
@@ -75,7 +76,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
       </Column>
       <SelectedDayPage
         onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}
-        onTimeAdded={() => scrollToSummary(SNACKBAR_CLEARANCE)}
+        onTimeAdded={() => scrollToSummary(snackbarClearance)}
       />
     </ScreenScrollView>
   );

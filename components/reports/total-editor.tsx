@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { z } from "zod";
 
 import { AppText } from "@/components/ui/app-text";
@@ -30,6 +30,9 @@ export const TOTAL_TEST_IDS: Record<TotalName, string> = {
   returnVisits: "report-return-visits",
   studies: "report-studies",
 };
+
+/** No number pad has a colon. Android's password keyboard adds a row of digits and offers no suggestions. */
+const DURATION_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "visible-password";
 
 interface TotalEditorProps {
   period: ReportPeriod;
@@ -88,8 +91,7 @@ export function TotalEditor({ period, totalName, storedValue, onClose }: TotalEd
           value={text}
           onChangeText={onChange}
           onSubmitEditing={submitForm}
-          // The decimal pad has no colon.
-          keyboardType={isDurationFigure(totalName) ? "numbers-and-punctuation" : "number-pad"}
+          keyboardType={isDurationFigure(totalName) ? DURATION_KEYBOARD_TYPE : "number-pad"}
           returnKeyType="done"
           autoCorrect={false}
           autoFocus

@@ -1,21 +1,25 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ComponentProps, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 
+import { Column } from "./layout";
 import { Snackbar } from "./snackbar";
 
-/** The height at the bottom of a screen's content that a snackbar covers. */
-export const SNACKBAR_CLEARANCE = 64;
-
-export const SCREEN_CONTENT_PADDING = { paddingHorizontal: SPACING.md, paddingBottom: SNACKBAR_CLEARANCE } as const;
+/** The height that a snackbar covers with one line of text at the default size. */
+const SNACKBAR_CLEARANCE = 64;
 
 /** The space kept between the focused field and the keyboard, for the field's error message. */
 const KEYBOARD_CLEARANCE = 72;
+
+/** Returns the padding of a screen's scrolling content. `paddingBottom` lets its end scroll above a snackbar. */
+export function useContentPadding(): { paddingHorizontal: number; paddingBottom: number } {
+  return { paddingHorizontal: SPACING.md, paddingBottom: SNACKBAR_CLEARANCE * useWindowDimensions().fontScale };
+}
 
 interface ScreenProps {
   header?: ReactNode;
@@ -61,7 +65,7 @@ export function ScreenScrollView({
   children,
   ...scrollViewProps
 }: PropsWithChildren<ScreenScrollViewProps>): ReactElement {
-  const styles = useStyles();
+  const contentPadding = useContentPadding();
   return (
     <KeyboardAwareScrollView
       {...scrollViewProps}
@@ -69,7 +73,9 @@ export function ScreenScrollView({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     >
-      <View style={styles.content}>{children}</View>
+      <Column gap="md" style={contentPadding}>
+        {children}
+      </Column>
     </KeyboardAwareScrollView>
   );
 }
@@ -77,5 +83,4 @@ export function ScreenScrollView({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  content: { ...SCREEN_CONTENT_PADDING, gap: SPACING.md },
 }));

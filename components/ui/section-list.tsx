@@ -6,7 +6,7 @@ import { SPACING } from "@/constants/theme";
 import { flattenSections, type ListSection, type SectionListEntry } from "@/utils/list-sections";
 
 import { CardSegment } from "./card";
-import { SCREEN_CONTENT_PADDING } from "./screen";
+import { useContentPadding } from "./screen";
 import { SectionHeader } from "./section-header";
 
 /** Rendering rows is the main cost of opening, filtering and searching a list, so few are drawn off screen. */
@@ -36,6 +36,7 @@ export function SectionList<Item extends { id: string }>({
   isInSheet,
   ...listProps
 }: SectionListProps<Item>): ReactElement {
+  const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<SectionListEntry<Item>>>(null);
   const entries = useMemo(
     () => flattenSections(sections).filter((entry) => entry.type === "item" || entry.title !== ""),
@@ -70,7 +71,7 @@ export function SectionList<Item extends { id: string }>({
         maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={isInSheet ? undefined : SCREEN_CONTENT_PADDING}
+        contentContainerStyle={isInSheet ? undefined : contentPadding}
       />
     </View>
   );

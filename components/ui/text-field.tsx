@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
@@ -9,6 +9,8 @@ import { AppTextInput, type AppTextInputProps } from "./app-text-input";
 import { FieldError } from "./field-error";
 import { Column, Row } from "./layout";
 import { useFieldFrame } from "./use-field-frame";
+
+const MULTILINE_MIN_HEIGHT = 92;
 
 interface TextFieldProps extends AppTextInputProps {
   error?: string;
@@ -27,6 +29,7 @@ export function FieldLabel({ label }: { label: string }): ReactElement {
 /** A labelled text input for use on a card or a sheet. */
 export function TextField({ error, counterLimit, style, ...inputProps }: TextFieldProps): ReactElement {
   const { frameStyle, focusHandlers } = useFieldFrame(error !== undefined, inputProps);
+  const { fontScale } = useWindowDimensions();
   const textLength = inputProps.value?.length ?? 0;
   return (
     <Column gap="xs">
@@ -41,7 +44,12 @@ export function TextField({ error, counterLimit, style, ...inputProps }: TextFie
       <AppTextInput
         {...inputProps}
         {...focusHandlers}
-        style={[frameStyle, styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[
+          frameStyle,
+          styles.input,
+          inputProps.multiline && [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }],
+          style,
+        ]}
       />
       <FieldError message={error} />
     </Column>
@@ -86,5 +94,5 @@ export function FormTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   input: { minHeight: 46, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  multiline: { minHeight: 92, maxHeight: 220, textAlignVertical: "top" },
+  multiline: { maxHeight: 220, textAlignVertical: "top" },
 });
