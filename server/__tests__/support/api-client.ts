@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { Agent, request, type ClientRequest, type OutgoingHttpHeaders } from "node:http";
 
 import { sessionResponseSchema, type Backup, type BackupMeta } from "@/schemas/backup-api";
 
@@ -30,6 +31,17 @@ export function postJson(url: string, body: unknown, headers: Record<string, str
     headers: { "content-type": "application/json", ...headers },
     body: body instanceof Buffer ? body : JSON.stringify(body),
   });
+}
+
+/** Sends the headers of an upload and none of its body. */
+export function startUpload(url: string, headers: OutgoingHttpHeaders): ClientRequest {
+  const upload = request(`${url}/backups`, {
+    method: "POST",
+    agent: new Agent({ keepAlive: true }),
+    headers: { "content-type": "application/json", ...headers },
+  });
+  upload.flushHeaders();
+  return upload;
 }
 
 /** Signs in with the code that arrives by SMTP. Returns the headers that authenticate a request. */

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply } from "fastify";
 
-import { backupMetaSchema, backupSchema, MAX_SNAPSHOT_BYTES, type BackupMeta } from "@/schemas/backup-api";
+import { backupMetaSchema, backupSchema, type BackupMeta } from "@/schemas/backup-api";
 
 import { createAuthenticationHook } from "../auth/sessions";
 import { HOUR_MS } from "../durations";
@@ -8,10 +8,7 @@ import { ApiError, parseInput } from "../http/api-error";
 import { createRateLimiter, type RateLimit } from "../http/rate-limits";
 import type { ServerContext } from "../server-context";
 import { decodeBackup, encodeBackup } from "./backup-encoding";
-
-const ENVELOPE_OVERHEAD_BYTES = 64 * 1024;
-/** The largest snapshot, encrypted on the phone and therefore in base64. */
-export const MAX_UPLOAD_BYTES = Math.ceil((MAX_SNAPSHOT_BYTES * 4) / 3) + ENVELOPE_OVERHEAD_BYTES;
+import { createUploadCapacityHook, MAX_UPLOAD_BYTES } from "./upload-limits";
 
 const TRANSFER_LIMIT: RateLimit = {
   name: "transfersPerAccount",
@@ -46,7 +43,7 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
 
   scope.post<{ Body: Buffer }>(
     "/backups",
-    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: transferHooks },
+    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: [...transferHooks, createUploadCapacityHook()] },
     async ({ accountId, body }, reply) => {
       const meta = parseUpload(body);
       const content = await encodeBackup(backupKey, { accountId, backupId: meta.id }, body);
