@@ -16,6 +16,7 @@ function getEmail(request: FastifyRequest): string {
 }
 
 // The limits per IP address allow for a congregation on one Wi-Fi network.
+// Their windows must not exceed an hour, because the privacy policy states how long an IP address is retained.
 const IP_SEND_LIMIT: RateLimit = { name: "sendsPerIp", maxCount: 60, windowMs: HOUR_MS, getSubject: getClientIp };
 const EMAIL_SEND_LIMIT: RateLimit = { name: "sendsPerEmail", maxCount: 5, windowMs: HOUR_MS, getSubject: getEmail };
 const FAILURE_LIMITS: RateLimit[] = [
