@@ -27,6 +27,17 @@ describeContract((openApi) => {
       },
     );
 
+    test.each([
+      [undefined, "is your Doorleaf code"],
+      ["es", "es tu código de Doorleaf"],
+      ["fr-CA", "est votre code Doorleaf"],
+      ["it", "è il tuo codice Doorleaf"],
+      ["de", "is your Doorleaf code"],
+    ])("writes the sign-in mail for language %s", async (language, expectedSubject) => {
+      await api.server.inject({ method: "POST", url: "/auth/codes", payload: { email: EMAIL, language } });
+      expect(api.messages[0].subject).toContain(expectedSubject);
+    });
+
     test("mails at most 5 codes to one address, from any number of IP addresses", async () => {
       await runConcurrently(8, (index) => api.requestCode(EMAIL, { remoteAddress: `192.0.2.${index}` }));
       expect(api.messages).toHaveLength(5);
@@ -206,23 +217,5 @@ describeContract((openApi) => {
       await api.server.inject({ method: "DELETE", url: "/account", headers });
       expect(await api.getJson("/backups", otherHeaders)).toEqual({ error: "unauthorized" });
     });
-
-    test("the cleanup deletes only expired sessions", async () => {
-      const { auth } = api.repositories;
-      await auth.createSession({ tokenHash: "expired", accountId: "account", expiresAt: new Date(1000) });
-      await auth.createSession({ tokenHash: "valid", accountId: "account", expiresAt: new Date(3000) });
-      await auth.deleteExpired(new Date(2000));
-      expect(await auth.findAccountId("expired", new Date(0))).toBeUndefined();
-      expect(await auth.findAccountId("valid", new Date(0))).toBe("account");
-    });
-  });
-
-  test("the cleanup deletes only expired rate limit counters", async () => {
-    const { rateLimits } = api.repositories;
-    await rateLimits.incrementCounter("expired", new Date(0), 1000);
-    await rateLimits.incrementCounter("valid", new Date(0), 3000);
-    await rateLimits.deleteExpired(new Date(2000));
-    expect((await rateLimits.incrementCounter("expired", new Date(0), 1000)).count).toBe(1);
-    expect((await rateLimits.incrementCounter("valid", new Date(0), 3000)).count).toBe(2);
   });
 });

@@ -2,7 +2,8 @@ import { fastify, type FastifyInstance } from "fastify";
 
 import { registerAuthRoutes } from "./auth/auth-routes";
 import { registerBackupRoutes } from "./backups/backup-routes";
-import { HOUR_MS, MINUTE_MS } from "./durations";
+import { scheduleCleanup } from "./cleanup";
+import { MINUTE_MS } from "./durations";
 import { ApiError, handleError } from "./http/api-error";
 import { createLoggerOptions, type LogStream } from "./http/logging";
 import { registerRateLimitPlugin } from "./http/rate-limits";
@@ -13,7 +14,6 @@ import type { ServerContext } from "./server-context";
 /** Long enough for the largest upload on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 const SOCKET_IDLE_TIMEOUT_MS = MINUTE_MS;
-const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 interface ServerOptions extends Omit<ServerContext, "keys"> {
   secretKey: Buffer;
@@ -21,27 +21,6 @@ interface ServerOptions extends Omit<ServerContext, "keys"> {
   trustedProxies?: string[];
   /** Without it, nothing is logged. */
   logStream?: LogStream;
-}
-
-function scheduleCleanup(server: FastifyInstance, { repositories, clock }: ServerContext): void {
-  function deleteExpiredRows(): void {
-    const now = clock.getNow();
-    Promise.all([repositories.auth.deleteExpired(now), repositories.rateLimits.deleteExpired(now)]).catch(
-      (error: unknown) => server.log.error({ err: error }, "deleting expired rows failed"),
-    );
-  }
-
-  let timer: ReturnType<typeof setInterval> | undefined;
-  server.addHook("onListen", (done) => {
-    // An instance that is restarted more often than the interval would otherwise never delete a row.
-    deleteExpiredRows();
-    timer = setInterval(deleteExpiredRows, CLEANUP_INTERVAL_MS);
-    done();
-  });
-  server.addHook("onClose", (_server, done) => {
-    clearInterval(timer);
-    done();
-  });
 }
 
 /** Returns the API, not yet listening. Hooks that the caller adds apply to every route. */
