@@ -1,7 +1,7 @@
 import type { Call } from "@/schemas/call";
 import type { VisitOutcome } from "@/schemas/visit";
 
-export type SampleVisit = [daysAgo: number, outcome: VisitOutcome, notes?: string, publicationId?: string];
+type SampleVisit = [daysAgo: number, outcome: VisitOutcome, notes?: string, publicationId?: string];
 
 export interface SampleCall
   extends

@@ -17,7 +17,6 @@ export interface OsmHeader {
 export interface OsmMember {
   type: "node" | "way" | "relation";
   ref: number;
-  role: string;
 }
 
 type OsmElement =

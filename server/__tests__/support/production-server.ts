@@ -7,7 +7,6 @@ import { createTemporaryDatabase, type TemporaryDatabase } from "./temporary-dat
 export interface ProductionServer {
   /** It sends no CORS headers, so a browser test forwards requests to it with `page.route`. */
   url: string;
-  process: ServerProcess;
   database: TemporaryDatabase;
   smtp: SmtpReceiver;
   /** Starts another process with the same settings. */
@@ -40,8 +39,8 @@ export async function startProductionServer(command?: ServerCommand): Promise<Pr
   }
 
   try {
-    const firstInstance = await startInstance();
-    return { url: firstInstance.url, process: firstInstance, database, smtp, startInstance, stop: stopServer };
+    const { url } = await startInstance();
+    return { url, database, smtp, startInstance, stop: stopServer };
   } catch (error) {
     await stopServer();
     throw error;

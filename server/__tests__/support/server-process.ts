@@ -3,8 +3,6 @@ import { execFileSync, spawn } from "node:child_process";
 export interface ServerProcess {
   url: string;
   pid: number;
-  /** Returns everything written to stdout and stderr so far. */
-  getOutput: () => string;
   /** Sends SIGTERM and returns the exit code. */
   stop: () => Promise<number | null>;
 }
@@ -43,7 +41,7 @@ export function startServerProcess(
     function handleOutput(chunk: Buffer): void {
       output += chunk.toString();
       const url = /listening at (http:\/\/[\d.:]+)["\n]/.exec(output)?.[1];
-      if (url && child.pid) resolve({ url, pid: child.pid, getOutput: () => output, stop: stopProcess });
+      if (url && child.pid) resolve({ url, pid: child.pid, stop: stopProcess });
     }
     child.stdout.on("data", handleOutput);
     child.stderr.on("data", handleOutput);

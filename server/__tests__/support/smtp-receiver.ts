@@ -5,7 +5,7 @@ import { SMTPServer } from "smtp-server";
 
 const HOST = "127.0.0.1";
 
-export interface ReceivedMail {
+interface ReceivedMail {
   recipients: string[];
   /** The message as transmitted, headers included. */
   source: string;
