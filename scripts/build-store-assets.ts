@@ -1,97 +1,15 @@
-// Builds the store pictures and the README's picture from `dist/screenshots`, and the privacy policy from the app's text.
-import { mkdirSync, writeFileSync } from "node:fs";
+// Builds the store and README images from `dist/screenshots`, and the privacy policy from the app's text.
+import { writeFileSync } from "node:fs";
 
-import { createCanvas, GlobalFonts, loadImage, type SKRSContext2D } from "@napi-rs/canvas";
-
-import { FONT_FAMILY, THEMES } from "@/constants/theme";
-import englishPrivacy from "@/locales/en/privacy.json";
-import spanishPrivacy from "@/locales/es/privacy.json";
-import frenchPrivacy from "@/locales/fr/privacy.json";
-import italianPrivacy from "@/locales/it/privacy.json";
+import { renderReadmeImage, writeStoreImages } from "./store-assets/images";
+import { formatPrivacyPolicy } from "./store-assets/privacy-policy";
 
 const OUTPUT_DIRECTORY = "app-store-assets";
-const SCREEN_ASPECT_RATIO = 390 / 844;
-const JPEG_QUALITY = 88;
-const { colors } = THEMES.light;
-
-const STORE_SIZES = { "app-store": { width: 1320, height: 2868 }, "google-play": { width: 1080, height: 2160 } };
-const CAPTIONS_BY_SCREEN = {
-  calendar: ["Your whole month", "at a glance"],
-  calls: ["Know who to", "call on next"],
-  call: ["Remember", "every visit"],
-  map: ["Find your calls,", "even offline"],
-  "reports-month": ["Your report,", "ready to send"],
-};
-const README_SCREENS = ["light/calendar", "light/calls", "light/map", "dark/reports-year"];
-
-async function drawScreen(
-  context: SKRSContext2D,
-  screenPath: string,
-  x: number,
-  y: number,
-  width: number,
-): Promise<void> {
-  const image = await loadImage(`dist/screenshots/${screenPath}.png`);
-  const height = width / SCREEN_ASPECT_RATIO;
-  context.save();
-  context.beginPath();
-  context.roundRect(x, y, width, height, width * 0.04);
-  context.lineWidth = width * 0.03;
-  context.strokeStyle = colors.text;
-  context.stroke();
-  context.clip();
-  context.imageSmoothingQuality = "high";
-  context.drawImage(image, x, y, width, height);
-  context.restore();
-}
-
-async function renderStorePicture(
-  screenName: string,
-  captionLines: string[],
-  { width, height }: { width: number; height: number },
-): Promise<Buffer> {
-  const canvas = createCanvas(width, height);
-  const context = canvas.getContext("2d");
-  context.fillStyle = colors.accent;
-  context.fillRect(0, 0, width, height);
-  context.fillStyle = colors.onAccent;
-  context.font = `bold ${Math.round(height * 0.04)}px ${FONT_FAMILY}`;
-  context.textAlign = "center";
-  captionLines.forEach((line, index) => context.fillText(line, width / 2, height * (0.085 + 0.048 * index)));
-  const screenWidth = height * 0.78 * SCREEN_ASPECT_RATIO;
-  await drawScreen(context, `light/${screenName}`, (width - screenWidth) / 2, height * 0.18, screenWidth);
-  return canvas.encode("jpeg", JPEG_QUALITY);
-}
-
-async function renderReadmePicture(): Promise<Buffer> {
-  const screenWidth = 468;
-  const gap = 36;
-  const canvas = createCanvas(README_SCREENS.length * (screenWidth + gap), screenWidth / SCREEN_ASPECT_RATIO + gap);
-  for (const [index, screenPath] of README_SCREENS.entries()) {
-    await drawScreen(canvas.getContext("2d"), screenPath, gap / 2 + index * (screenWidth + gap), gap / 2, screenWidth);
-  }
-  return canvas.encode("png");
-}
-
-function formatPrivacyPolicy({ title, headline, summary, topics }: typeof englishPrivacy): string {
-  const sections = Object.values(topics).map((topic) => `## ${topic.title}\n\n${topic.text}\n`);
-  return [`# Doorleaf: ${title}\n\n**${headline}.** ${summary}\n`, ...sections].join("\n");
-}
 
 async function buildStoreAssets(): Promise<void> {
-  GlobalFonts.registerFromPath(require.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf"), FONT_FAMILY);
-  for (const [storeName, size] of Object.entries(STORE_SIZES)) {
-    mkdirSync(`${OUTPUT_DIRECTORY}/${storeName}`, { recursive: true });
-    for (const [index, [screenName, captionLines]] of Object.entries(CAPTIONS_BY_SCREEN).entries()) {
-      writeFileSync(
-        `${OUTPUT_DIRECTORY}/${storeName}/${index + 1}-${screenName}.jpg`,
-        await renderStorePicture(screenName, captionLines, size),
-      );
-    }
-  }
-  writeFileSync("docs/screens.png", await renderReadmePicture());
-  const policies = [englishPrivacy, spanishPrivacy, frenchPrivacy, italianPrivacy].map(formatPrivacyPolicy);
-  writeFileSync(`${OUTPUT_DIRECTORY}/privacy-policy.md`, policies.join("\n"));
+  await writeStoreImages(OUTPUT_DIRECTORY);
+  writeFileSync("docs/screens.png", await renderReadmeImage());
+  writeFileSync(`${OUTPUT_DIRECTORY}/privacy-policy.md`, formatPrivacyPolicy());
 }
 
 void buildStoreAssets();
