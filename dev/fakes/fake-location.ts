@@ -14,7 +14,7 @@ export interface FakeLocation extends Location {
 
 export function createFakeLocation(): FakeLocation {
   const permission = createFakePermission();
-  const fixes = createEventSource<Position>();
+  const positionUpdates = createEventSource<Position>();
   let currentPosition: Position | null = { ...SAMPLE_TOWN_CENTER, accuracyMeters: 8 };
 
   const location: FakeLocation = {
@@ -27,12 +27,12 @@ export function createFakeLocation(): FakeLocation {
     getCurrentPosition: async () => {
       if (permission.status !== "granted")
         throw new Error(`location permission must be granted, got ${permission.status}`);
-      return currentPosition ?? new Promise((resolve) => fixes.subscribe(resolve));
+      return currentPosition ?? new Promise((resolve) => positionUpdates.subscribe(resolve));
     },
     getLastKnownPosition: async () => location.lastKnownPosition,
     setPosition: (position) => {
       currentPosition = position;
-      if (position) fixes.emit(position);
+      if (position) positionUpdates.emit(position);
     },
   };
   return location;

@@ -70,11 +70,12 @@ export function createInMemoryStorage({
       applyAtomicWrite(writes);
     } else {
       for (const [key, value] of writes) {
-        const losesFileFirst =
+        const isMovedInline =
           value !== null &&
           value.length <= IOS_MAX_INLINE_LENGTH &&
           (values.get(key)?.length ?? 0) > IOS_MAX_INLINE_LENGTH;
-        if (losesFileFirst) applyAtomicWrite([[key, null]]);
+        // iOS deletes the file of the previous value before it writes the manifest.
+        if (isMovedInline) applyAtomicWrite([[key, null]]);
         applyAtomicWrite([[key, value]]);
       }
     }

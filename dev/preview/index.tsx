@@ -8,11 +8,11 @@ import icon from "@/assets/images/icon.png";
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";
 
 import { overrideFontScale } from "./browser-font-scale";
+import { DesktopPreview } from "./desktop-preview";
 import { loadFonts } from "./load-fonts";
 import { NotificationBanner } from "./notification-banner";
 import { createPreviewAdapters } from "./preview-adapters";
 import { createPreviewViews } from "./preview-views";
-import { Workbench } from "./workbench";
 
 declare global {
   interface Window {
@@ -22,7 +22,7 @@ declare global {
 }
 
 /** A window at least this wide shows the app in a phone-sized frame beside the controls. */
-const MIN_WORKBENCH_WIDTH = 760;
+const MIN_DESKTOP_WIDTH = 760;
 
 async function startApp(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
@@ -40,9 +40,9 @@ async function startApp(): Promise<void> {
 
 document.head.append(Object.assign(document.createElement("link"), { rel: "icon", href: Asset.fromModule(icon).uri }));
 
-if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
   void loadFonts();
-  registerRootComponent(Workbench);
+  registerRootComponent(DesktopPreview);
 } else {
   void startApp();
 }

@@ -44,7 +44,7 @@ function LeafletMarker({ map, marker }: { map: LeafletMap; marker: MapMarker }):
   );
 }
 
-/** The preview's stand-in for the native map. It draws the tiles that the app extracted into `mapFiles`. */
+/** The preview's implementation of `TileMap`. It draws the tiles that the app extracted into `mapFiles`. */
 export function LeafletTileMap({ mapFiles, ...props }: TileMapProps & { mapFiles: FakeMapFiles }): ReactElement {
   const { size, camera, isMotionReduced, theme, markers, path } = props;
   const containerRef = useRef<HTMLDivElement>(null);

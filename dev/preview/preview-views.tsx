@@ -4,7 +4,7 @@ import type { NativeViews } from "@/types/adapters";
 import { BrowserDateTimePicker } from "./browser-date-time-picker";
 import { LeafletTileMap } from "./leaflet-map";
 
-/** Returns the browser's stand-ins for the native views. `mapsKey=missing` shows an Android build without the key. */
+/** Returns browser implementations of the native views. `mapsKey=missing` shows an Android build without the key. */
 export function createPreviewViews({ mapFiles }: FakeAdapters, parameters: URLSearchParams): NativeViews {
   return {
     DateTimePicker: BrowserDateTimePicker,

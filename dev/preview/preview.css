@@ -3,7 +3,7 @@
   scrollbar-width: none;
 }
 
-.workbench {
+.desktop-preview {
   display: flex;
   flex: 1;
   justify-content: center;
@@ -16,7 +16,7 @@
     14px/1.4 Inter,
     sans-serif;
 }
-.workbench iframe {
+.desktop-preview iframe {
   flex: none;
   align-self: center;
   width: 390px;
@@ -25,41 +25,41 @@
   border-radius: 32px;
   box-shadow: 0 16px 48px #11181c40;
 }
-.workbench aside {
+.desktop-preview aside {
   flex: 0 1 680px;
   overflow-y: auto;
 }
-.workbench h1 {
+.desktop-preview h1 {
   margin: 8px 0 0;
   font-size: 22px;
 }
-.workbench h2 {
+.desktop-preview h2 {
   margin: 0 0 6px;
   color: #5c656b;
   font-size: 11px;
   letter-spacing: 0.8px;
   text-transform: uppercase;
 }
-.workbench .control-groups {
+.desktop-preview .control-groups {
   columns: 300px;
   column-gap: 12px;
 }
-.workbench section {
+.desktop-preview section {
   margin-bottom: 12px;
   padding: 14px 16px;
   border-radius: 12px;
   background: #fff;
   break-inside: avoid;
 }
-.workbench label {
+.desktop-preview label {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 12px;
   min-height: 32px;
 }
-.workbench button,
-.workbench select {
+.desktop-preview button,
+.desktop-preview select {
   margin: 3px 6px 3px 0;
   padding: 6px 10px;
   border: 0;
@@ -70,7 +70,7 @@
   font-weight: 600;
   cursor: pointer;
 }
-.workbench pre {
+.desktop-preview pre {
   max-height: 180px;
   margin: 6px 0 0;
   padding: 8px 10px;

@@ -19,10 +19,10 @@ import {
 } from "@/scripts/map/geometry";
 
 import type { ElementTags, ExtractBuilder } from "./extract-builder";
-import { GROUNDS, LINES, PLACES, PUBLIC_BUILDINGS, RIVER_NAME, RIVER_VERTICES, ROADS, TOWN_NAME } from "./town-plan";
+import { AREAS, LINES, PLACES, PUBLIC_BUILDINGS, RIVER_NAME, RIVER_VERTICES, ROADS, TOWN_NAME } from "./town-plan";
 
 const VERTEX_SPACING_METERS = 12;
-const CORNER_RADIUS_METERS = { road: 50, line: 80, ground: 24, river: 160 };
+const CORNER_RADIUS_METERS = { road: 50, line: 80, area: 24, river: 160 };
 const RIVER_HALF_WIDTH_METERS = 17;
 const OBSTACLE_SPACING_METERS = 4;
 const HOUSE_CLEARANCE_METERS = 11;
@@ -39,22 +39,22 @@ function closePath(path: Path): Path {
 }
 
 /** A smooth distortion of the plane, which curves the streets and keeps their junctions connected. */
-function bendPoint([east, north]: Point): Point {
+function warpPoint([east, north]: Point): Point {
   return [
     east - 60 * Math.sin(north / 340) - 14 * Math.sin(north / 150 + east / 400),
     north + 42 * Math.sin(east / 330) + 13 * Math.sin(east / 115 + north / 260),
   ];
 }
 
-/** Rounds the corners of `path` with a moving average, and then bends it. */
-function curvePath(path: Path, cornerRadius: number): Path {
+/** Rounds the corners of `path` with a moving average, and then warps it. */
+function smoothPath(path: Path, cornerRadius: number): Path {
   const points = [getPoint(path, 0), ...samplePath(path, VERTEX_SPACING_METERS), getPoint(path, -1)];
   return points.map((_, index) => {
     const windowRadius = Math.min(Math.round(cornerRadius / VERTEX_SPACING_METERS), index, points.length - 1 - index);
     const neighbors = points.slice(index - windowRadius, index + windowRadius + 1);
     const calculateMean = (axis: 0 | 1): number =>
       neighbors.reduce((sum, point) => sum + point[axis], 0) / neighbors.length;
-    return bendPoint([calculateMean(0), calculateMean(1)]);
+    return warpPoint([calculateMean(0), calculateMean(1)]);
   });
 }
 
@@ -139,24 +139,24 @@ export function generateTown(builder: ExtractBuilder, center: Coordinates, seed:
   }
 
   for (const [place, name, vertex] of PLACES) {
-    builder.addNode(convertToCoordinates(bendPoint(getPoint(parseVertices(vertex), 0))), { place, name });
+    builder.addNode(convertToCoordinates(warpPoint(getPoint(parseVertices(vertex), 0))), { place, name });
   }
-  const river = curvePath(parseVertices(RIVER_VERTICES), CORNER_RADIUS_METERS.river);
+  const river = smoothPath(parseVertices(RIVER_VERTICES), CORNER_RADIUS_METERS.river);
   addObstacleWay(river, { waterway: "river", name: RIVER_NAME });
   addObstacleWay(createRiverOutline(river), { natural: "water" });
   for (const [tags, vertices] of LINES)
-    addObstacleWay(curvePath(parseVertices(vertices), CORNER_RADIUS_METERS.line), tags);
-  for (const [tags, vertices] of GROUNDS) {
-    addObstacleWay(curvePath(closePath(parseVertices(vertices)), CORNER_RADIUS_METERS.ground), tags);
+    addObstacleWay(smoothPath(parseVertices(vertices), CORNER_RADIUS_METERS.line), tags);
+  for (const [tags, vertices] of AREAS) {
+    addObstacleWay(smoothPath(closePath(parseVertices(vertices)), CORNER_RADIUS_METERS.area), tags);
   }
   for (const [tags, vertices] of PUBLIC_BUILDINGS) {
-    addObstacleWay(closePath(parseVertices(vertices)).map(bendPoint), { building: "yes", ...tags });
+    addObstacleWay(closePath(parseVertices(vertices)).map(warpPoint), { building: "yes", ...tags });
   }
 
   const streets = ROADS.map(([highway, name, vertices]) => ({
     highway,
     name,
-    path: curvePath(parseVertices(vertices), CORNER_RADIUS_METERS.road),
+    path: smoothPath(parseVertices(vertices), CORNER_RADIUS_METERS.road),
   }));
   for (const { path, ...tags } of streets) addObstacleWay(path, tags);
   for (const { path, name } of streets) {

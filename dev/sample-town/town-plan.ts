@@ -1,4 +1,4 @@
-// The fictional town, drawn on a straight grid that the generator bends. A vertex is "east,north" in metres.
+// The fictional town, drawn on a straight grid that the generator warps. A vertex is "east,north" in metres.
 import type { ElementTags } from "./extract-builder";
 
 export const TOWN_NAME = "Wrenfield";
@@ -70,7 +70,7 @@ export const LINES: [tags: ElementTags, vertices: string][] = [
 ];
 
 /** Areas with rounded corners and no houses. */
-export const GROUNDS: [tags: ElementTags, vertices: string][] = [
+export const AREAS: [tags: ElementTags, vertices: string][] = [
   [{ leisure: "park", name: "Jubilee Park" }, "40,255 40,465 -545,465 -545,255"],
   [{ natural: "water", name: "Swan Pond" }, "-290,320 -290,380 -390,405 -470,370 -440,315"],
   [{ natural: "wood", name: "Badger Wood" }, "-640,440 -620,720 -500,950 -820,1000 -1080,880 -1020,620 -860,430"],

@@ -13,7 +13,7 @@ import { StorageControls } from "./controls/storage-controls";
 const POLL_INTERVAL_MS = 300;
 
 /** Shows the app in a phone-sized frame, beside controls for that frame's fake adapters. */
-export function Workbench(): ReactElement {
+export function DesktopPreview(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   // The fakes are mutable objects, so each poll stores a new wrapper to render their current state.
   const [{ adapters }, setPollResult] = useState<{ adapters?: FakeAdapters }>({});
@@ -27,7 +27,7 @@ export function Workbench(): ReactElement {
   }, []);
 
   return (
-    <main className="workbench">
+    <main className="desktop-preview">
       <iframe ref={frameRef} title="Doorleaf" src={location.href} />
       <aside>
         <h1>Doorleaf preview</h1>
