@@ -53,8 +53,12 @@ describe("a successful build", () => {
     pack = await openPackFile(path.join(outputDirectory, "region.pmtiles"));
   });
 
-  test("reports its progress and exits with status 0", () => {
-    expect(result).toMatchObject({ status: 0, stderr: expect.stringMatching(/Rendering \d+ tiles: 100%/) });
+  test("exits with status 0", () => {
+    expect(result.status).toBe(0);
+  });
+
+  test("reports its progress", () => {
+    expect(result.stderr).toMatch(/Rendering \d+ tiles: 100%/);
   });
 
   test("records the region's name, bounds and credit", () => {
@@ -98,14 +102,24 @@ describe("a successful build", () => {
     expect((await buildRegion(createOptions({ workerCount: 1 }))).contentHash).toBe(pack.metadata.contentHash);
   });
 
-  test("keeps the region id and changes the content hash when the data changes", async () => {
-    const updatedPath = writeExtract(
-      ({ addWay }) => addWay(parsePath("0,0 99,99"), { highway: "primary" }),
-      TEST_BOUNDS,
-    );
-    const metadata = await buildRegion(createOptions({ extractPath: updatedPath }));
-    expect(metadata.regionId).toBe(pack.metadata.regionId);
-    expect(metadata.contentHash).not.toBe(pack.metadata.contentHash);
+  describe("repeated with other data", () => {
+    let metadata;
+
+    beforeAll(async () => {
+      const updatedPath = writeExtract(
+        ({ addWay }) => addWay(parsePath("0,0 99,99"), { highway: "primary" }),
+        TEST_BOUNDS,
+      );
+      metadata = await buildRegion(createOptions({ extractPath: updatedPath }));
+    });
+
+    test("keeps the region id", () => {
+      expect(metadata.regionId).toBe(pack.metadata.regionId);
+    });
+
+    test("changes the content hash", () => {
+      expect(metadata.contentHash).not.toBe(pack.metadata.contentHash);
+    });
   });
 });
 
