@@ -1,4 +1,10 @@
-/** Metro resolves an imported asset to a value that `expo-font` and `Image` accept. */
+/** Metro resolves an imported font to a value that `expo-font` accepts. */
+declare module "*.ttf" {
+  const asset: number;
+  export default asset;
+}
+
+/** Metro resolves an imported image to a value that `Image` accepts. */
 declare module "*.png" {
   const asset: number;
   export default asset;

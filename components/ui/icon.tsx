@@ -1,10 +1,15 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ComponentProps, ReactElement } from "react";
+import createIconSet from "@expo/vector-icons/createIconSet";
+import type { ReactElement } from "react";
 
+import glyphMap from "@/assets/icon-font/glyph-map.json";
+import iconFont from "@/assets/icon-font/icons.ttf";
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>["name"];
+const IconSet = createIconSet(glyphMap, "doorleaf-icons", iconFont);
+
+/** To use another icon of MaterialCommunityIcons, write its name and run `npm run build:icon-font`. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -16,9 +21,9 @@ interface IconProps {
 /** A decorative icon. The enclosing control carries the accessibility label. */
 export function Icon({ name, size = 22, color = "textSecondary", testID }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} testID={testID} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} testID={testID} />;
 }
 
 export function loadIconFont(): Promise<void> {
-  return MaterialCommunityIcons.loadFont();
+  return IconSet.loadFont();
 }
