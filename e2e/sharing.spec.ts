@@ -1,6 +1,7 @@
+import { CALL_FILE_PATH, CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+
 import { AppPage, expect, test } from "./support/app-page";
 import { openFileWithApp } from "./support/call-files";
-import { CALL_FILE_PATH, CALL_FILE_TEXT } from "../__tests__/support/call-files";
 
 test("acceptance 10: a call shared from one device is imported on another with its visits", async ({
   app: sender,

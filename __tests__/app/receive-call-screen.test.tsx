@@ -1,9 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { listAllCallRecords } from "@/utils/call-records";
-
-import { CALL_FILE_TEXT } from "../support/call-files";
-import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "../support/render-app";
 
 function openFile({ files, incomingFiles }, content = CALL_FILE_TEXT) {
   incomingFiles.openFile(files.addFile("call.json", content).uri);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createCallFixture, createRecordsFixture } from "../support/fixtures";
-import { advanceTimers, pressElements, renderApp } from "../support/render-app";
+import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { advanceTimers, pressElements, renderApp } from "@/__tests__/support/render-app";
 
 const RECORDS = createRecordsFixture({
   calls: [createCallFixture({ notes: "Private call note" })],

@@ -1,5 +1,9 @@
 import * as fc from "fast-check";
 
+import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-files";
+import { CALL_ID, createCallFixture, createPublicationFixture } from "@/__tests__/support/fixtures";
+import { importCallFileContent } from "@/__tests__/support/import-call-file";
+import { createTestContext } from "@/__tests__/support/test-context";
 import { BUILT_IN_PUBLICATIONS } from "@/constants/built-in-publications";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { callSchema, PRIORITIES } from "@/schemas/call";
@@ -8,11 +12,6 @@ import { VISIT_OUTCOMES, visitSchema } from "@/schemas/visit";
 import { shareCallFile } from "@/services/call-sharing";
 import { getPublicationCatalog, getTitleKey } from "@/utils/publication-catalog";
 import { createSharePacket } from "@/utils/share-packet";
-
-import { CALL_FILE_TEXT, createCallFileText } from "../support/call-files";
-import { CALL_ID, createCallFixture, createPublicationFixture } from "../support/fixtures";
-import { importCallFileContent } from "../support/import-call-file";
-import { createTestContext } from "../support/test-context";
 
 const SEED = 20270121;
 

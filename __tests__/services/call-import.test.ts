@@ -1,12 +1,11 @@
 import { readFileSync } from "node:fs";
 
+import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-files";
+import { createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { importCallFileContent, readCallFileContent } from "@/__tests__/support/import-call-file";
+import { createTestContext, restartContext } from "@/__tests__/support/test-context";
 import { MAX_CALL_FILE_BYTES } from "@/schemas/share-packet";
 import { listAllCallRecords } from "@/utils/call-records";
-
-import { CALL_FILE_TEXT, createCallFileText } from "../support/call-files";
-import { createPublicationFixture, createRecordsFixture } from "../support/fixtures";
-import { importCallFileContent, readCallFileContent } from "../support/import-call-file";
-import { createTestContext, restartContext } from "../support/test-context";
 
 let context;
 

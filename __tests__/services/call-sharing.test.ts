@@ -1,9 +1,8 @@
+import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { createTestContext } from "@/__tests__/support/test-context";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { getFileName } from "@/dev/fakes/fake-files";
 import { composeCallMail, shareCallFile } from "@/services/call-sharing";
-
-import { CALL_FILE_TEXT } from "../support/call-files";
-import { createTestContext } from "../support/test-context";
 
 let context;
 let packet;

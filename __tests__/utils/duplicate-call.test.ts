@@ -1,6 +1,5 @@
+import { createCallFixture } from "@/__tests__/support/fixtures";
 import { findDuplicateCall } from "@/utils/duplicate-call";
-
-import { createCallFixture } from "../support/fixtures";
 
 const COORDINATES = { lat: 39.37, lng: -76.72 };
 const call = createCallFixture({ name: "Inés Carrasco", address: "19 Beech Avenue", ...COORDINATES });

@@ -1,8 +1,12 @@
+import {
+  CALL_ID,
+  createCallFixture,
+  createPublicationFixture,
+  createRecordsFixture,
+} from "@/__tests__/support/fixtures";
 import { getCallRecord } from "@/utils/call-records";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
 import { createSharePacket, hasNotes } from "@/utils/share-packet";
-
-import { CALL_ID, createCallFixture, createPublicationFixture, createRecordsFixture } from "../support/fixtures";
 
 const records = createRecordsFixture({
   calls: [createCallFixture({ notes: "Private call note" })],
