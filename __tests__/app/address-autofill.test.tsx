@@ -9,16 +9,15 @@ import {
   pressText,
   renderApp,
 } from "@/__tests__/support/render-app";
-import { listActiveCalls } from "@/utils/call-records";
 
 const PLACE = { label: "7 Orchard Lane, Wrenfield", lat: 1, lng: 2, isExact: true };
 
 async function openNewCall({ replyDelayMs = 0, body = { place: PLACE, places: [PLACE] }, arrangeAdapters } = {}) {
   const adapter = (config) =>
     new Promise((resolve) => setTimeout(() => resolve({ status: 200, data: body, config }), replyDelayMs));
-  const { adapters, loadStoredRecords } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
+  const { adapters, loadStoredCalls } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
   await pressElements("tab-calls", "new-call-button");
-  return { ...adapters, loadCall: async () => listActiveCalls((await loadStoredRecords()).callBuckets)[0] };
+  return { ...adapters, loadCall: async () => (await loadStoredCalls())[0] };
 }
 
 const getAddressInput = () => screen.getByTestId("call-address-input");

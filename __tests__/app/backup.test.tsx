@@ -4,6 +4,7 @@ import backupFile from "@/__tests__/fixtures/v1/backup-file.json";
 import snapshot from "@/__tests__/fixtures/v1/snapshot.json";
 import { RECORDS } from "@/__tests__/support/backup-context";
 import { createBackupServer, EMAIL } from "@/__tests__/support/backup-server";
+import { setPickedFile } from "@/__tests__/support/device-files";
 import { advanceTimers, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 
 let server;
@@ -58,8 +59,7 @@ async function makeFirstBackup() {
 
 async function openRestoreConfirmation() {
   const app = await openBackupScreen();
-  const { files } = app.adapters;
-  files.nextPickedFile = files.addFile("backup.json", JSON.stringify({ meta: backupFile.meta, body: snapshot }));
+  setPickedFile(app.adapters, "backup.json", JSON.stringify({ meta: backupFile.meta, body: snapshot }));
   await pressElements("backup-file-restore-row");
   return app;
 }

@@ -1,37 +1,28 @@
 import { screen } from "@testing-library/react-native";
 
 import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
-import { TODAY } from "@/__tests__/support/test-context";
 import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
-import { listActiveCalls } from "@/utils/call-records";
-import { getDayFigures } from "@/utils/day-entries";
 
 async function openNewCall(arrangeLocation = () => {}) {
-  const { adapters, loadStoredRecords } = await renderApp({
-    arrangeAdapters: ({ location }) => arrangeLocation(location),
-  });
+  const app = await renderApp({ arrangeAdapters: ({ location }) => arrangeLocation(location) });
   await pressElements("tab-calls", "new-call-button");
-  return {
-    adapters,
-    loadStoredRecords,
-    loadCalls: async () => listActiveCalls((await loadStoredRecords()).callBuckets),
-  };
+  return app;
 }
 
 test("saves a call that has only coordinates", async () => {
-  const { loadCalls } = await openNewCall();
+  const { loadStoredCalls } = await openNewCall();
   await pressElements("save-button");
-  expect(await loadCalls()).toMatchObject([{ name: "", address: "", ...SAMPLE_TOWN_CENTER }]);
+  expect(await loadStoredCalls()).toMatchObject([{ name: "", address: "", ...SAMPLE_TOWN_CENTER }]);
 });
 
 test("adds the placements of the first call to today", async () => {
-  const { loadStoredRecords } = await openNewCall();
+  const { loadStoredFigures } = await openNewCall();
   await pressElements("add-placement-button", "placement-book-bible", "picker-done", "save-button");
-  expect(getDayFigures(await loadStoredRecords(), TODAY).placements).toEqual({ "book-bible": 1 });
+  expect((await loadStoredFigures()).placements).toEqual({ "book-bible": 1 });
 });
 
 test("adds no placements once We spoke today is turned off", async () => {
-  const { loadStoredRecords } = await openNewCall();
+  const { loadStoredFigures } = await openNewCall();
   await pressElements(
     "add-placement-button",
     "placement-book-bible",
@@ -39,7 +30,7 @@ test("adds no placements once We spoke today is turned off", async () => {
     "first-call-switch",
     "save-button",
   );
-  expect(getDayFigures(await loadStoredRecords(), TODAY).placements).toEqual({});
+  expect((await loadStoredFigures()).placements).toEqual({});
 });
 
 test("requires a name, an address or coordinates", async () => {
@@ -78,20 +69,20 @@ test("disables Use my location with an explanation when permission is denied", a
 });
 
 test("attaches a position that arrives after Save", async () => {
-  const { adapters, loadCalls } = await openNewCall((location) => location.setPosition(null));
+  const { adapters, loadStoredCalls } = await openNewCall((location) => location.setPosition(null));
   await fillField("call-name-input", "Green gate past the well");
   await pressElements("save-button");
   await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
-  expect(await loadCalls()).toMatchObject([{ name: "Green gate past the well", lat: 1, lng: 2 }]);
+  expect(await loadStoredCalls()).toMatchObject([{ name: "Green gate past the well", lat: 1, lng: 2 }]);
 });
 
 test("replaces stored coordinates with a requested position that arrives after Save", async () => {
-  const { adapters, loadCalls } = await openNewCall();
+  const { adapters, loadStoredCalls } = await openNewCall();
   await pressElements("save-button", "call-row", "edit-call-button");
   adapters.location.setPosition(null);
   await pressElements("use-location-button", "save-button");
   await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
-  expect(await loadCalls()).toMatchObject([{ lat: 1, lng: 2 }]);
+  expect(await loadStoredCalls()).toMatchObject([{ lat: 1, lng: 2 }]);
 });
 
 test("ignores a position that arrives after its request was cancelled", async () => {
@@ -102,10 +93,10 @@ test("ignores a position that arrives after its request was cancelled", async ()
 });
 
 test("keeps a position that arrives while the saved call is edited again", async () => {
-  const { adapters, loadCalls } = await openNewCall((location) => location.setPosition(null));
+  const { adapters, loadStoredCalls } = await openNewCall((location) => location.setPosition(null));
   await fillField("call-name-input", "Ana");
   await pressElements("save-button", "call-row", "edit-call-button", "priority-option-high");
   await emitDeviceEvent(() => adapters.location.setPosition({ lat: 1, lng: 2, accuracyMeters: 5 }));
   await pressElements("save-button");
-  expect(await loadCalls()).toMatchObject([{ priority: "high", lat: 1, lng: 2 }]);
+  expect(await loadStoredCalls()).toMatchObject([{ priority: "high", lat: 1, lng: 2 }]);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { openFileWithApp } from "@/__tests__/support/device-files";
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import {
   advanceTimers,
@@ -115,9 +116,7 @@ describe("a call that is deleted while the Receive screen covers its page", () =
     const { name, address } = JSON.parse(CALL_FILE_TEXT).call;
     const { adapters } = await openCalls(createRecordsFixture({ calls: [createCallFixture({ name, address })] }));
     await pressElements("call-row");
-    await emitDeviceEvent(() =>
-      adapters.incomingFiles.openFile(adapters.files.addFile("call.json", CALL_FILE_TEXT).uri),
-    );
+    await emitDeviceEvent(() => openFileWithApp(adapters, CALL_FILE_TEXT));
     await pressElements("open-duplicate-button", "delete-call-button");
   });
 

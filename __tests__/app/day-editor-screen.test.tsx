@@ -3,22 +3,21 @@ import { screen } from "@testing-library/react-native";
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
-import { getDayFigures } from "@/utils/day-entries";
 
 const CLEAR_PROMPT = "Clear all activities for this day?";
 
 async function openEditor(fixture = {}) {
   const app = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 150 } }, ...fixture }) });
   await pressElements("edit-day-button");
-  return { ...app, loadFigures: async () => getDayFigures(await app.loadStoredRecords(), TODAY) };
+  return app;
 }
 
 test("shows the cause and saves nothing for invalid input", async () => {
-  const { loadFigures } = await openEditor();
+  const { loadStoredFigures } = await openEditor();
   await fillField("hours-input", "24");
   await pressElements("save-button");
   expect(screen.getByText("A day can't have more than 24 hours.")).toBeOnTheScreen();
-  expect((await loadFigures()).minutes).toBe(150);
+  expect((await loadStoredFigures()).minutes).toBe(150);
 });
 
 test("leaves without a prompt when nothing changed", async () => {
@@ -34,12 +33,12 @@ test("keeps the draft when the discard prompt is declined", async () => {
 });
 
 test("saves the same time again after the day was cleared", async () => {
-  const { loadFigures } = await openEditor();
+  const { loadStoredFigures } = await openEditor();
   await pressElements("clear-day-button", "confirm-accept");
   await fillField("hours-input", "2");
   await fillField("minutes-input", "30");
   await pressElements("save-button");
-  expect((await loadFigures()).minutes).toBe(150);
+  expect((await loadStoredFigures()).minutes).toBe(150);
 });
 
 test("refills the form when clearing is undone", async () => {
@@ -62,9 +61,9 @@ test("ignores a shake after the editor is closed", async () => {
 });
 
 test("stores a placement under its chosen title", async () => {
-  const { loadFigures } = await openEditor();
+  const { loadStoredFigures } = await openEditor();
   await pressElements("book-increment", "choose-titles-button", "placement-book-bible", "picker-done", "save-button");
-  expect((await loadFigures()).placements).toEqual({ "other-book": 1, "book-bible": 1 });
+  expect((await loadStoredFigures()).placements).toEqual({ "other-book": 1, "book-bible": 1 });
 });
 
 test("shows a linked call on Calendar", async () => {

@@ -1,13 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { pressElements, renderApp } from "@/__tests__/support/render-app";
+import { pressElements } from "@/__tests__/support/render-app";
+import { renderWithReminder } from "@/__tests__/support/render-reminder";
 
 test("switching the language translates the screen and a pending reminder", async () => {
-  const { adapters } = await renderApp({
-    records: createRecordsFixture({ notes: [createNoteFixture({ time: "16:00", remind: true })] }),
-    arrangeAdapters: ({ notifications }) => (notifications.permission.status = "granted"),
-  });
+  const { adapters } = await renderWithReminder();
   const listPendingTitles = () => [...adapters.notifications.pending.values()].map(({ title }) => title);
   expect(listPendingTitles()).toEqual([expect.stringContaining("Reminder for Thursday")]);
 

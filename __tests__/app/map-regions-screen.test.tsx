@@ -1,10 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
+import { setPickedFile } from "@/__tests__/support/device-files";
 import { bundlePack, readTownPack } from "@/__tests__/support/map-fixtures";
 import { pressElements, renderApp } from "@/__tests__/support/render-app";
 
 async function addRegionFile(content) {
-  await renderApp({ arrangeAdapters: ({ files }) => (files.nextPickedFile = files.addFile("town.pmtiles", content)) });
+  await renderApp({ arrangeAdapters: (adapters) => setPickedFile(adapters, "town.pmtiles", content) });
   await pressElements("tab-settings", "map-regions-link", "add-region-button");
 }
 

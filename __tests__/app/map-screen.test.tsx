@@ -6,7 +6,6 @@ import { bundlePack, createPinnedCall } from "@/__tests__/support/map-fixtures";
 import { pressElements } from "@/__tests__/support/render-app";
 import { getMapProps, layOutMaps, listLabels, moveCamera, renderMap } from "@/__tests__/support/render-map";
 import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
-import { listActiveCalls } from "@/utils/call-records";
 
 const CALLS = [
   createPinnedCall("Ana", 3, { priority: "high" }),
@@ -14,8 +13,6 @@ const CALLS = [
   createPinnedCall("Cleo", 2),
 ];
 const DISTANT_CAMERA = { center: { lat: 10, lng: 20 }, zoom: 17 };
-
-const loadCalls = async ({ loadStoredRecords }) => listActiveCalls((await loadStoredRecords()).callBuckets);
 
 describe("pins", () => {
   test.each([
@@ -134,7 +131,7 @@ describe("the pin sheet", () => {
     const app = await renderMap({ calls: [createCallFixture()] });
     await pressElements("unpinned-call-row");
     await choosePosition();
-    expect(await loadCalls(app)).toMatchObject([DISTANT_CAMERA.center]);
+    expect(await app.loadStoredCalls()).toMatchObject([DISTANT_CAMERA.center]);
   });
 
   test("offers Undo for a moved pin", async () => {
@@ -142,7 +139,7 @@ describe("the pin sheet", () => {
     await pressElements("map-pin", "pin-move-button");
     await choosePosition();
     await pressElements("undo-button");
-    expect(await loadCalls(app)).toMatchObject([SAMPLE_TOWN_CENTER]);
+    expect(await app.loadStoredCalls()).toMatchObject([SAMPLE_TOWN_CENTER]);
   });
 
   test("moves the pin of an unsaved call", async () => {
@@ -150,7 +147,7 @@ describe("the pin sheet", () => {
     await pressElements("tab-calls", "new-call-button", "edit-pin-button");
     await choosePosition();
     await pressElements("save-button");
-    expect(await loadCalls(app)).toMatchObject([DISTANT_CAMERA.center]);
+    expect(await app.loadStoredCalls()).toMatchObject([DISTANT_CAMERA.center]);
   });
 
   test("refuses a pin while zoomed out", async () => {

@@ -10,6 +10,7 @@ import {
   pressText,
   renderApp,
 } from "@/__tests__/support/render-app";
+import { renderWithReminder } from "@/__tests__/support/render-reminder";
 import { TODAY } from "@/__tests__/support/test-context";
 import { APP_SETTINGS_URL } from "@/dev/fakes/fake-device";
 
@@ -19,13 +20,6 @@ async function enterReminderNote(addButtonId = "add-note-button", time = "16:00"
   await pressElements("note-add-time");
   await pickDateTime("note-time", `${TODAY}T${time}`);
   await pressElements("note-remind");
-}
-
-function renderWithReminder() {
-  return renderApp({
-    records: createRecordsFixture({ notes: [createNoteFixture({ time: "16:00", remind: true })] }),
-    arrangeAdapters: ({ notifications }) => (notifications.permission.status = "granted"),
-  });
 }
 
 async function saveReminderWithoutPermission() {
@@ -152,13 +146,7 @@ test("opens the day of a tapped notification once the open sheet is closed", asy
 });
 
 test("shows no prompt when storing notification ids fails at launch", async () => {
-  await renderApp({
-    records: createRecordsFixture({ notes: [createNoteFixture({ time: "16:00", remind: true })] }),
-    arrangeAdapters: ({ notifications, storage }) => {
-      notifications.permission.status = "granted";
-      storage.shouldFailWrite = () => true;
-    },
-  });
+  await renderWithReminder(({ storage }) => (storage.shouldFailWrite = () => true));
   await advanceTimers();
   expect(screen.queryByText("That couldn't be saved")).toBeNull();
 });

@@ -1,15 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { openFileWithApp, setPickedFile } from "@/__tests__/support/device-files";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { listAllCallRecords } from "@/utils/call-records";
 
-function openFile({ files, incomingFiles }, content = CALL_FILE_TEXT) {
-  incomingFiles.openFile(files.addFile("call.json", content).uri);
-}
-
-function launchWithFile(content) {
-  return renderApp({ arrangeAdapters: (adapters) => openFile(adapters, content) });
+function launchWithFile(content = CALL_FILE_TEXT) {
+  return renderApp({ arrangeAdapters: (adapters) => openFileWithApp(adapters, content) });
 }
 
 async function loadCallRecords({ loadStoredRecords }) {
@@ -31,7 +28,7 @@ test("stores nothing on Discard", async () => {
 
 test("shows one screen for a file that is delivered twice", async () => {
   const { adapters } = await launchWithFile();
-  await emitDeviceEvent(() => openFile(adapters));
+  await emitDeviceEvent(() => openFileWithApp(adapters, CALL_FILE_TEXT));
   await pressElements("receive-discard");
   expect(screen.queryByTestId("receive-call-screen")).toBeNull();
 });
@@ -48,7 +45,7 @@ test("warns before a repeat import", async () => {
   const { adapters } = await launchWithFile();
   expect(screen.queryByTestId("duplicate-warning")).toBeNull();
   await pressElements("receive-import");
-  await emitDeviceEvent(() => openFile(adapters));
+  await emitDeviceEvent(() => openFileWithApp(adapters, CALL_FILE_TEXT));
   expect(screen.getByTestId("duplicate-warning")).toHaveTextContent(/Zoë Marchetti is already in your calls/);
 });
 
@@ -63,7 +60,7 @@ test("keeps an unsaved form when a file is opened", async () => {
   const { adapters } = await renderApp();
   await pressElements("tab-calls", "new-call-button");
   await fillField("call-name-input", "Walter");
-  await emitDeviceEvent(() => openFile(adapters));
+  await emitDeviceEvent(() => openFileWithApp(adapters, CALL_FILE_TEXT));
   await pressElements("receive-discard");
   expect(screen.getByTestId("call-name-input")).toHaveDisplayValue("Walter");
 });
@@ -83,7 +80,7 @@ test("replaces an unreadable file with a picked one", async () => {
     arrangeAdapters: ({ incomingFiles }) => incomingFiles.openFile("content://mail/expired"),
   });
   expect(screen.getByTestId("call-file-unreadable")).toHaveTextContent(/isn't a valid call.*couldn't read it/);
-  adapters.files.nextPickedFile = adapters.files.addFile("call.json.txt", CALL_FILE_TEXT);
+  setPickedFile(adapters, "call.json.txt", CALL_FILE_TEXT);
   await pressElements("choose-file-button");
   expect(screen.getByText("Zoë Marchetti")).toBeOnTheScreen();
 });
@@ -96,7 +93,7 @@ test("stays on Calls when the picker is cancelled", async () => {
 
 test("reports a failed picker", async () => {
   await renderApp({
-    arrangeAdapters: ({ files }) => (files.pickFile = () => Promise.reject(new Error("copy failed"))),
+    arrangeAdapters: ({ files }) => jest.spyOn(files, "pickFile").mockRejectedValue(new Error("copy failed")),
   });
   await pressElements("tab-calls", "import-call-button");
   expect(screen.getByText("That file couldn't be opened. Try again.")).toBeOnTheScreen();

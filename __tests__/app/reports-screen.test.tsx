@@ -4,7 +4,6 @@ import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
-import { getDayFigures } from "@/utils/day-entries";
 
 async function renderReports(records = createRecordsFixture(), unit = "month") {
   const app = await renderApp({ records });
@@ -78,23 +77,23 @@ describe("inline edits", () => {
   });
 
   test("a Day edit writes to the day entry without a question", async () => {
-    const { loadStoredRecords } = await renderReports(undefined, "day");
+    const { loadStoredFigures } = await renderReports(undefined, "day");
     await submitFigure("report-return-visits", "3");
-    expect(getDayFigures(await loadStoredRecords(), TODAY).returnVisits).toBe(3);
+    expect((await loadStoredFigures()).returnVisits).toBe(3);
   });
 
   test("a Day placement edit asks only for the kind", async () => {
-    const { loadStoredRecords } = await renderReports(undefined, "day");
+    const { loadStoredFigures } = await renderReports(undefined, "day");
     await submitFigure("report-placements", "2");
     await pressElements("edit-kind-book");
-    expect(getDayFigures(await loadStoredRecords(), TODAY).placements).toEqual({ "other-book": 2 });
+    expect((await loadStoredFigures()).placements).toEqual({ "other-book": 2 });
   });
 
   test("a Year placement edit asks for the month, the kind and the day", async () => {
-    const { loadStoredRecords } = await renderReports(undefined, "year");
+    const { loadStoredFigures } = await renderReports(undefined, "year");
     await submitFigure("report-placements", "4");
     await pressElements("edit-month-2026-10", "edit-kind-tract", "edit-day-2026-10-07");
-    expect(getDayFigures(await loadStoredRecords(), "2026-10-07").placements).toEqual({ "other-tract": 4 });
+    expect((await loadStoredFigures("2026-10-07")).placements).toEqual({ "other-tract": 4 });
   });
 
   test("a decrease enables only the days that can take it", async () => {

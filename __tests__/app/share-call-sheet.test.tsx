@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { readFileText } from "@/__tests__/support/device-files";
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, pressElements, renderApp } from "@/__tests__/support/render-app";
 
@@ -25,12 +26,13 @@ test("opens from a row's long press", async () => {
 });
 
 test("removes the notes from the preview, the mail and its attachment", async () => {
-  const { files, mail } = await openShareSheet();
+  const adapters = await openShareSheet();
   await pressElements("share-notes-switch");
   expect(screen.getByTestId("share-call-sheet")).not.toHaveTextContent(/Private/);
   await pressElements("share-mail");
-  const [{ body, attachmentUris }] = mail.drafts;
-  expect(body + new TextDecoder().decode(await files.readBytes(attachmentUris[0]))).not.toContain("Private");
+  const [{ body, attachmentUris }] = adapters.mail.drafts;
+  expect(body).not.toContain("Private");
+  expect(await readFileText(adapters, attachmentUris[0])).not.toContain("Private");
 });
 
 test("shares once on a double tap", async () => {

@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-files";
 import { createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { importCallFileContent, readCallFileContent } from "@/__tests__/support/import-call-file";
+import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, restartContext } from "@/__tests__/support/test-context";
 import { MAX_CALL_FILE_BYTES } from "@/schemas/share-packet";
 import { listAllCallRecords } from "@/utils/call-records";
@@ -81,8 +82,7 @@ describe("a valid file", () => {
   test.each([0, 1, 2, 3, 4])("stores all or nothing when the process ends after %i writes", async (writeCount) => {
     context = await createTestContext({ platform: "ios" });
     const { storage } = context.adapters;
-    const firstFailedIndex = storage.writeCount + writeCount;
-    storage.shouldFailWrite = (writeIndex) => writeIndex >= firstFailedIndex;
+    rejectWritesAfter(storage, writeCount);
     await importCallFileContent(context, CALL_FILE_TEXT);
     storage.shouldFailWrite = () => false;
     const { callBuckets, publications } = (await restartContext(context)).recordStore.getState();
@@ -227,7 +227,7 @@ describe("a refused file", () => {
   });
 
   test("reports a failed read as unreadable", async () => {
-    context.adapters.files.readBytes = () => Promise.reject(new Error("permission revoked"));
+    jest.spyOn(context.adapters.files, "readBytes").mockRejectedValue(new Error("permission revoked"));
     expect(await readCallFileContent(context, CALL_FILE_TEXT)).toEqual({ ok: false, reason: "unreadable" });
   });
 

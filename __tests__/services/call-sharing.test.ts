@@ -1,4 +1,5 @@
 import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { readFileText } from "@/__tests__/support/device-files";
 import { createTestContext } from "@/__tests__/support/test-context";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { getFileName } from "@/dev/fakes/fake-files";
@@ -23,7 +24,7 @@ async function composeMail() {
 }
 
 async function readPacket(uri) {
-  return JSON.parse(new TextDecoder().decode(await context.adapters.files.readBytes(uri)));
+  return JSON.parse(await readFileText(context.adapters, uri));
 }
 
 test.each([
@@ -59,7 +60,7 @@ test.each([
   ["files", "writeTemporaryFile", "fileNotWritten"],
   ["sharing", "shareFile", "shareSheetFailed"],
 ])("reports a rejection of %s.%s as %s", async (adapterName, methodName, reason) => {
-  context.adapters[adapterName][methodName] = () => Promise.reject(new Error("native call failed"));
+  jest.spyOn(context.adapters[adapterName], methodName).mockRejectedValue(new Error("native call failed"));
   expect(await shareCallFile(context, ENGLISH_TRANSLATOR, packet, "json")).toEqual({ ok: false, reason });
 });
 

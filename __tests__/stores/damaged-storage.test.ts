@@ -4,6 +4,7 @@ import {
   createPublicationFixture,
   createRecordsFixture,
 } from "@/__tests__/support/fixtures";
+import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, getStoredFigures, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { adjustDays } from "@/services/days";
@@ -89,8 +90,7 @@ test("keeps an unreadable value when its month is written again", async () => {
 
 test.each([0, 1, 2, 3])("keeps the damaged value when quarantine stops after %i writes", async (writeCount) => {
   const { storage, result } = await openWithValue(JANUARY_NAME);
-  const stopIndex = storage.writeCount + writeCount;
-  storage.shouldFailWrite = (writeIndex) => writeIndex >= stopIndex;
+  rejectWritesAfter(storage, writeCount);
   await result.quarantineDamage();
   expect([...storage.values.values()]).toContain(TRUNCATED_JSON);
 });

@@ -1,4 +1,5 @@
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createInMemoryStorage } from "@/dev/fakes/in-memory-storage";
 import { createRecordRepository } from "@/stores/persistence/record-repository";
 import { fitsInOneValue } from "@/stores/persistence/shard-storage";
@@ -78,8 +79,7 @@ describe("removed months", () => {
 
   test("are replayed when only the journal was written", async () => {
     const storage = await createSeededStorage();
-    const journalIndex = storage.writeCount;
-    storage.shouldFailWrite = (writeIndex) => writeIndex > journalIndex;
+    rejectWritesAfter(storage, 1);
     await (await openRepository(storage)).saveRecords(records, januaryRecords);
     expect(await createRecordRepository(storage).loadRecords()).toEqual({ records: januaryRecords, damagedNames: [] });
   });

@@ -5,6 +5,7 @@ import {
   createRecordsFixture,
   createVisitInput,
 } from "@/__tests__/support/fixtures";
+import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, getStoredFigures, NOW, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { generateRecords } from "@/dev/sample-data/generated-records";
 import { adjustDays } from "@/services/days";
@@ -55,8 +56,7 @@ test("repeats a failed write when asked to retry", async () => {
 
 test.each(["android", "ios"])("replays a journal whose shards were not written on %s", async (platform) => {
   const context = await createTestContext({ records, platform });
-  const journalIndex = context.adapters.storage.writeCount;
-  context.adapters.storage.shouldFailWrite = (writeIndex) => writeIndex > journalIndex;
+  rejectWritesAfter(context.adapters.storage, 1);
   await addVisit(context, CALL_ID, createVisitInput());
   const restartedContext = await restartContext(context);
   expect(getStoredFigures(restartedContext).returnVisits).toBe(1);

@@ -8,6 +8,8 @@ export const EMAIL = "ruth@example.com";
 /** Also the password of the version 1 backup file. */
 export const PASSWORD = "olive tree by the gate";
 
+export const replyWithCaptivePortal = async () => ({ status: 200, headers: {}, data: "<html>Wi-Fi</html>" });
+
 /** Returns the server's real routes in memory. Its HTTP clients reach them without a socket. */
 export async function createBackupServer() {
   const clock = createFakeClock(NOW);

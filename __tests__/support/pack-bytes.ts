@@ -6,8 +6,18 @@ import { writeTilePack } from "@/scripts/map/write-tile-pack";
 
 export const TILE_SIZE_BYTES = 1024;
 
+/** Returns the bytes that `writeTilePack` writes for `description` and `tiles`. */
+export async function encodePack(description, tiles) {
+  const directory = mkdtempSync(path.join(tmpdir(), "doorleaf-pack-"));
+  const packPath = path.join(directory, "region.pmtiles");
+  await writeTilePack(packPath, description, tiles);
+  const bytes = new Uint8Array(readFileSync(packPath));
+  rmSync(directory, { recursive: true });
+  return bytes;
+}
+
 /** Returns a pack of the tiles 6/10/0 and 6/10/1. `fillByte` determines its content hash. */
-export async function createPackBytes({ fillByte = 1, ...overrides } = {}) {
+export function createPackBytes({ fillByte = 1, ...overrides } = {}) {
   const description = {
     regionId: "town",
     name: "Town",
@@ -18,10 +28,5 @@ export async function createPackBytes({ fillByte = 1, ...overrides } = {}) {
     ...overrides,
   };
   const tiles = [0, 1].map((y) => ({ tile: { z: 6, x: 10, y }, png: new Uint8Array(TILE_SIZE_BYTES).fill(fillByte) }));
-  const directory = mkdtempSync(path.join(tmpdir(), "doorleaf-pack-"));
-  const packPath = path.join(directory, "region.pmtiles");
-  await writeTilePack(packPath, description, tiles);
-  const bytes = new Uint8Array(readFileSync(packPath));
-  rmSync(directory, { recursive: true });
-  return bytes;
+  return encodePack(description, tiles);
 }

@@ -2,8 +2,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
+import { listActiveCalls } from "@/utils/call-records";
 
-import { createTestContext, restartContext } from "./test-context";
+import { createTestContext, getStoredFigures, restartContext } from "./test-context";
 
 /** Longer than a sheet's exit animation. */
 const FLUSH_DURATION_MS = 300;
@@ -29,7 +30,12 @@ export async function renderApp({ arrangeAdapters = () => {}, views = {}, ...con
   render(<AppRoot adapters={adapters} views={{ ...TEST_VIEWS, ...views }} />);
   await advanceTimers();
   const loadStoredRecords = async () => (await restartContext({ adapters })).recordStore.getState();
-  return { adapters, loadStoredRecords };
+  return {
+    adapters,
+    loadStoredRecords,
+    loadStoredCalls: async () => listActiveCalls((await loadStoredRecords()).callBuckets),
+    loadStoredFigures: async (date) => getStoredFigures(await restartContext({ adapters }), date),
+  };
 }
 
 /** Presses the first accessible element of each test id, in order, and waits for the effects of each press. */

@@ -1,6 +1,7 @@
 import backupFile from "@/__tests__/fixtures/v1/backup-file.json";
 import snapshot from "@/__tests__/fixtures/v1/snapshot.json";
 import { createBackupContext, getUserRecords, RECORDS } from "@/__tests__/support/backup-context";
+import { readFileText, setPickedFile } from "@/__tests__/support/device-files";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { restoreBackupFile, saveBackupFile } from "@/services/backup/backup-file";
 import { readBackupKey, setBackupPassword } from "@/services/backup/password";
@@ -10,14 +11,12 @@ const FILE_JSON = JSON.stringify(backupFile, null, 2);
 
 async function saveFile(context) {
   await saveBackupFile(context, "Save");
-  const { files, sharing } = context.adapters;
-  return new TextDecoder().decode(await files.readBytes(sharing.sharedFiles[0].uri));
+  return readFileText(context.adapters, context.adapters.sharing.sharedFiles[0].uri);
 }
 
 async function restoreFile(content) {
   const context = await createBackupContext();
-  const { files } = context.adapters;
-  files.nextPickedFile = files.addFile("backup.json", content);
+  setPickedFile(context.adapters, "backup.json", content);
   return { context, result: await restoreBackupFile(context) };
 }
 

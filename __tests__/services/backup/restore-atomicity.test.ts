@@ -2,6 +2,7 @@ import backupFile from "@/__tests__/fixtures/v1/backup-file.json";
 import snapshot from "@/__tests__/fixtures/v1/snapshot.json";
 import { createBackupContext, getUserRecords, omitDeviceState, RECORDS } from "@/__tests__/support/backup-context";
 import { createNoteFixture } from "@/__tests__/support/fixtures";
+import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { restartContext } from "@/__tests__/support/test-context";
 import { restoreBackup } from "@/services/backup/restore";
 import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
@@ -16,7 +17,7 @@ async function restoreUntilStop(platform, body, allowedWriteCount) {
   const context = await createBackupContext(undefined, { records: RECORDS, platform });
   const { storage } = context.adapters;
   const initialWriteCount = storage.writeCount;
-  storage.shouldFailWrite = (writeIndex) => writeIndex >= initialWriteCount + allowedWriteCount;
+  rejectWritesAfter(storage, allowedWriteCount);
   const result = await restoreBackup(context, { meta: backupFile.meta, body }, "server");
   return {
     isReportedComplete: result.ok,

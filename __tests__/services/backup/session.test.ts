@@ -5,7 +5,7 @@ import {
   readToken,
   RECORDS,
 } from "@/__tests__/support/backup-context";
-import { createBackupServer } from "@/__tests__/support/backup-server";
+import { createBackupServer, replyWithCaptivePortal } from "@/__tests__/support/backup-server";
 import { setBackupPassword } from "@/services/backup/password";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { deleteBackups, signOut } from "@/services/backup/session";
@@ -65,6 +65,6 @@ test("deletes the server's backups and keeps the records", async () => {
 });
 
 test("does not take a captive portal's page for a deletion", async () => {
-  server.interceptOnce("DELETE /account", async () => ({ status: 200, headers: {}, data: "<html>Wi-Fi</html>" }));
+  server.interceptOnce("DELETE /account", replyWithCaptivePortal);
   expect(await deleteBackups(context)).toEqual({ ok: false, reason: "offline" });
 });

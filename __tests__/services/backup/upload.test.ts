@@ -6,7 +6,7 @@ import {
   listServerBackups,
   RECORDS,
 } from "@/__tests__/support/backup-context";
-import { createBackupServer, EMAIL } from "@/__tests__/support/backup-server";
+import { createBackupServer, EMAIL, replyWithCaptivePortal } from "@/__tests__/support/backup-server";
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { NOW, restartContext } from "@/__tests__/support/test-context";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
@@ -62,7 +62,7 @@ test("measures sizeBytes in UTF-8", async () => {
 test("refuses a snapshot over the limit before uploading", async () => {
   const { getState } = context.recordStore;
   const note = createNoteFixture({ text: "x".repeat(MAX_SNAPSHOT_BYTES) });
-  context.recordStore.getState = () => putNote(getState(), note);
+  jest.spyOn(context.recordStore, "getState").mockImplementation(() => putNote(getState(), note));
   expect(await backUpToServer(context)).toEqual({ ok: false, reason: "tooLarge" });
   expect(context.adapters.network.requests).not.toContain("POST /backups");
 });
@@ -82,7 +82,7 @@ describe("without a connection", () => {
     async (route) => {
       await backUpToServer(context);
       const { lastBackup } = getDeviceState();
-      server.interceptOnce(route, async () => ({ status: 200, headers: {}, data: "<html>Wi-Fi</html>" }));
+      server.interceptOnce(route, replyWithCaptivePortal);
       expect(await backUpToServer(context)).toEqual(OFFLINE);
       expect(getDeviceState().lastBackup).toBe(lastBackup);
     },
