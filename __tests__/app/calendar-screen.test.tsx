@@ -139,23 +139,4 @@ describe("timer", () => {
     await pressElements("add-minutes-submit");
     expect(screen.getByText("Enter between 1 and 600 minutes.")).toBeOnTheScreen();
   });
-
-  test("stores the corrected time of a long run", async () => {
-    const { adapters } = await renderApp();
-    await pressElements("timer-start");
-    adapters.clock.advanceMinutes(600);
-    await pressElements("timer-stop", "timer-correct");
-    await fillField(`timer-${TODAY}-hours-input`, "2");
-    await pressElements("timer-save");
-    expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
-  });
-
-  test("does not offer to keep a run that overfills the day", async () => {
-    const { adapters } = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 1400 } } }) });
-    await pressElements("timer-start");
-    adapters.clock.advanceMinutes(60);
-    await pressElements("timer-stop");
-    expect(screen.getByText(/more than 24 hours/)).toBeOnTheScreen();
-    expect(screen.queryByTestId("timer-keep")).toBeNull();
-  });
 });

@@ -1,23 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
-import { openFileWithApp } from "@/__tests__/support/device-files";
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import {
-  advanceTimers,
-  emitDeviceEvent,
-  fillField,
-  pressElements,
-  pressText,
-  renderApp,
-} from "@/__tests__/support/render-app";
+import { advanceTimers, fillField, pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
 import { getCallBucketIndex, getCallRecord } from "@/utils/call-records";
 import { EMPTY_RECORDS } from "@/utils/empty-records";
 
-const calls = [
-  createCallFixture({ priority: "high", phoneNote: "010-5550-0142, after 6" }),
-  createCallFixture({ id: "call-2", name: "Tomas" }),
-];
+const calls = [createCallFixture({ priority: "high" }), createCallFixture({ id: "call-2", name: "Tomas" })];
 
 async function openCalls(records = createRecordsFixture({ calls })) {
   const app = await renderApp({ records });
@@ -111,25 +99,6 @@ test("restores a deleted call on Undo", async () => {
   expect(screen.getAllByTestId("call-row")).toHaveLength(2);
 });
 
-describe("a call that is deleted while the Receive screen covers its page", () => {
-  beforeEach(async () => {
-    const { name, address } = JSON.parse(CALL_FILE_TEXT).call;
-    const { adapters } = await openCalls(createRecordsFixture({ calls: [createCallFixture({ name, address })] }));
-    await pressElements("call-row");
-    await emitDeviceEvent(() => openFileWithApp(adapters, CALL_FILE_TEXT));
-    await pressElements("open-duplicate-button", "delete-call-button");
-  });
-
-  test("leaves the Receive screen open", () => {
-    expect(screen.getByTestId("receive-import")).toBeOnTheScreen();
-  });
-
-  test("closes its page when the Receive screen closes", async () => {
-    await pressElements("receive-discard");
-    expect(screen.getByTestId("calls-screen")).toBeOnTheScreen();
-  });
-});
-
 test("purges a deleted call when Undo expires", async () => {
   const { loadStoredRecords } = await openCalls();
   await pressElements("call-row", "delete-call-button");
@@ -142,21 +111,6 @@ test("finishes an interrupted purge at launch", async () => {
     records: createRecordsFixture({ calls: [createCallFixture({ deleted: true })] }),
   });
   expect(getCallRecord(await loadStoredRecords(), CALL_ID)).toBeUndefined();
-});
-
-test("dials the number in a phone note", async () => {
-  const { adapters } = await openCalls();
-  await pressElements("call-row");
-  await pressText("010-5550-0142");
-  expect(adapters.linking.openedUrls).toEqual(["tel:01055500142"]);
-});
-
-test("offers a choice when the phone note has several numbers", async () => {
-  const call = createCallFixture({ phoneNote: "Home 555-0142, work 555-0199" });
-  const { adapters } = await openCalls(createRecordsFixture({ calls: [call] }));
-  await pressElements("call-row", "phone-note");
-  fireEvent.press(screen.getByRole("button", { name: "555-0199" }));
-  expect(adapters.linking.openedUrls).toEqual(["tel:5550199"]);
 });
 
 test("mounts only the rows near the screen for 20,000 calls", async () => {

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressElements, renderApp } from "@/__tests__/support/render-app";
+import { createRecordsFixture } from "@/__tests__/support/fixtures";
+import { fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { TODAY } from "@/__tests__/support/test-context";
 
 /** Runs the timer from 22:00 on 4 January 2027 until `stopDateTime`. */
 async function renderTimerReview(stopDateTime) {
@@ -31,4 +33,23 @@ test("stores nothing for a cleared date", async () => {
   await renderTimerReview("2027-01-05T07:15");
   await pressElements("timer-correct", "timer-2027-01-05-clear", "timer-save");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
+});
+
+test("stores the corrected time of a long run", async () => {
+  const { adapters } = await renderApp();
+  await pressElements("timer-start");
+  adapters.clock.advanceMinutes(600);
+  await pressElements("timer-stop", "timer-correct");
+  await fillField(`timer-${TODAY}-hours-input`, "2");
+  await pressElements("timer-save");
+  expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
+});
+
+test("does not offer to keep a run that overfills the day", async () => {
+  const { adapters } = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 1400 } } }) });
+  await pressElements("timer-start");
+  adapters.clock.advanceMinutes(60);
+  await pressElements("timer-stop");
+  expect(screen.getByText(/more than 24 hours/)).toBeOnTheScreen();
+  expect(screen.queryByTestId("timer-keep")).toBeNull();
 });

@@ -1,15 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { fillField, pickDateTime, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { fillField, pickDateTime, pressElements } from "@/__tests__/support/render-app";
+import { openCall } from "@/__tests__/support/render-call";
 import { TODAY } from "@/__tests__/support/test-context";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
-
-async function openCall(fixture = {}) {
-  const { adapters } = await renderApp({ records: createRecordsFixture({ calls: [createCallFixture()], ...fixture }) });
-  await pressElements("tab-calls", "call-row");
-  return adapters;
-}
 
 test.each([
   [TODAY, true],
@@ -76,28 +70,6 @@ test("keeps a hidden title in the history and out of the picker", async () => {
   expect(screen.getByText(hiddenBook.title)).toBeOnTheScreen();
   await pressElements("add-visit-button", "add-placement-button");
   expect(screen.queryByText(hiddenBook.title)).toBeNull();
-});
-
-test("records Not at home in one tap, with Undo", async () => {
-  await openCall();
-  await pressElements("not-at-home-button");
-  expect(screen.getByTestId("visit-row")).toHaveTextContent(/Not at home/);
-  await pressElements("undo-button");
-  expect(screen.queryByTestId("visit-row")).toBeNull();
-});
-
-test("records one Not at home on a double tap", async () => {
-  await openCall();
-  await pressElements("not-at-home-button", "not-at-home-button");
-  expect(screen.getAllByTestId("visit-row")).toHaveLength(1);
-});
-
-test("records a second Not at home later on the same day", async () => {
-  const { clock } = await openCall();
-  await pressElements("not-at-home-button");
-  clock.advanceMinutes(60);
-  await pressElements("not-at-home-button");
-  expect(screen.getAllByTestId("visit-row")).toHaveLength(2);
 });
 
 test("deletes a visit from its editor", async () => {

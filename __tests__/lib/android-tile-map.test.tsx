@@ -1,12 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
-import { AppState, Platform } from "react-native";
+import { AppState } from "react-native";
 
 import { AndroidTileMap } from "@/lib/android-tile-map";
-import { createNativeViews } from "@/lib/native-views";
 import { NativeTileMap } from "@/lib/tile-map";
 
-jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-navigation/native", () => ({ useIsFocused: jest.fn() }));
 jest.mock("@/lib/tile-map", () => ({ NativeTileMap: jest.requireActual("react-native").View }));
 
@@ -15,11 +13,6 @@ const getMapInstance = () => screen.UNSAFE_queryByType(NativeTileMap)?.instance;
 beforeEach(() => {
   useIsFocused.mockReturnValue(true);
   render(<AndroidTileMap markers={[]} />);
-});
-
-test("is the map on Android only", () => {
-  const expectedView = Platform.select({ android: AndroidTileMap, ios: NativeTileMap });
-  expect(createNativeViews({ hasMapsKey: true }).TileMap).toBe(expectedView);
 });
 
 test("keeps the map view when the markers change", () => {

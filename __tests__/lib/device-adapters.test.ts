@@ -3,9 +3,11 @@ import { getCurrentPositionAsync } from "expo-location";
 import { Accelerometer } from "expo-sensors";
 
 import { nativeAccelerometer } from "@/lib/accelerometer";
+import { getDeviceLabel } from "@/lib/device-label";
 import { nativeLocalization } from "@/lib/localization";
 import { nativeLocation } from "@/lib/location";
 
+jest.mock("expo-device", () => ({ modelName: "iPhone 15", deviceName: "Ruth's iPhone" }));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
 jest.mock("expo-location", () => ({ Accuracy: { High: 4 }, getCurrentPositionAsync: jest.fn() }));
 jest.mock("expo-sensors", () => ({ Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() } }));
@@ -35,4 +37,8 @@ test("reads the phone's locale", () => {
     uses24HourClock: true,
     usesMiles: true,
   });
+});
+
+test("labels the phone by its model and not by its name", () => {
+  expect(getDeviceLabel()).toBe("iPhone 15");
 });

@@ -1,11 +1,9 @@
 import { getRandomValues } from "expo-crypto";
 import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 
-import { getDeviceLabel } from "@/lib/device-label";
 import { nativeCryptography, nativeSecureStorage } from "@/lib/security";
 
 jest.mock("expo-crypto", () => ({ getRandomValues: jest.fn((bytes) => bytes.fill(7)) }));
-jest.mock("expo-device", () => ({ modelName: "iPhone 15", deviceName: "Ruth's iPhone" }));
 jest.mock("expo-secure-store", () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
   getItemAsync: jest.fn(),
@@ -26,8 +24,4 @@ test("restricts keychain items to this device", async () => {
 test("takes random bytes from getRandomValues", () => {
   expect([...nativeCryptography.generateRandomBytes(3)]).toEqual([7, 7, 7]);
   expect(getRandomValues).toHaveBeenCalledTimes(1);
-});
-
-test("labels the phone by its model and not by its name", () => {
-  expect(getDeviceLabel()).toBe("iPhone 15");
 });

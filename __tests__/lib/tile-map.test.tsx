@@ -3,11 +3,9 @@ import { Platform, Text } from "react-native";
 import MapView, { Marker, UrlTile } from "react-native-maps";
 
 import { THEMES } from "@/constants/theme";
-import { createNativeViews } from "@/lib/native-views";
 import { NativeTileMap } from "@/lib/tile-map";
 
-// Both libraries require a native module at import. The map's JavaScript components run unchanged.
-jest.mock("@react-native-community/datetimepicker", () => ({}));
+// The library requires this native module at import. Its JavaScript components run unchanged.
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 
 const createMarker = (key, overrides = {}) => ({
@@ -67,10 +65,6 @@ test("repeats the land tile under the regions from zoom 15", () => {
 test("turns off the base map on Android only", () => {
   renderTileMap();
   expect(getMapView().props.mapType).toBe(Platform.select({ android: "none" }));
-});
-
-test("is unavailable without a Maps key on Android only", () => {
-  expect(createNativeViews({ hasMapsKey: false }).TileMap).toBe(Platform.select({ android: null, ios: NativeTileMap }));
 });
 
 test("pads the map symmetrically by the covered height", () => {

@@ -1,4 +1,7 @@
+import { calculateGoalProgress } from "@/utils/goal-progress";
+
 import { createRecordsFixture } from "./fixtures";
+import { TODAY } from "./test-context";
 
 const MINUTES_PER_DAY_ENTRY = 600;
 
@@ -25,4 +28,9 @@ export function createPioneerRecords(totalsByMonth = {}, settings = {}) {
     ),
     settings: { roleChanges: [createRoleChange("2025-09")], ...settings },
   });
+}
+
+/** Returns a regular pioneer's progress in January 2027, whose figures add up to `totals`. */
+export function calculateJanuaryProgress(totals, { settings, today = TODAY } = {}) {
+  return calculateGoalProgress(createPioneerRecords({ "2027-01": totals }, settings), ["2027-01"], today);
 }

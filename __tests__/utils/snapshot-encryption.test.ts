@@ -1,17 +1,11 @@
 import { createDecipheriv, scryptSync } from "node:crypto";
-import { gunzipSync, gzipSync } from "node:zlib";
+import { gunzipSync } from "node:zlib";
 
-import { compressBytes, decompressBytes } from "@/utils/gzip";
+import { createAbortingOptions } from "@/__tests__/support/task-options";
 import { decryptSnapshot, deriveBackupKey, encryptSnapshot } from "@/utils/snapshot-encryption";
 import { CancellationError } from "@/utils/task-progress";
 
 const SALT = "00".repeat(16);
-
-/** Returns task options that abort at the first progress report. */
-function createAbortingOptions() {
-  const controller = new AbortController();
-  return { signal: controller.signal, onProgress: () => controller.abort() };
-}
 
 test("writes an envelope that Node's scrypt, AES-256-GCM and gzip open", async () => {
   const json = '{"name":"Zoë"}';
@@ -42,29 +36,4 @@ test("does not report a cancelled decryption as a corrupt backup", async () => {
   const key = { salt: SALT, keyId: "01".repeat(16), secret: "02".repeat(32) };
   const envelope = await encryptSnapshot(new TextEncoder().encode("{}"), key, new Uint8Array(12));
   await expect(decryptSnapshot(envelope, key, { signal: AbortSignal.abort() })).rejects.toThrow(CancellationError);
-});
-
-test.each([262_143, 262_144, 262_145])(
-  "compresses all of %i bytes, around the end of the second chunk",
-  async (byteCount) => {
-    expect(gunzipSync(await compressBytes(new Uint8Array(byteCount), {})).length).toBe(byteCount);
-  },
-);
-
-test("reports the compressed fraction before each chunk", async () => {
-  const onProgress = jest.fn();
-  await compressBytes(new Uint8Array(262_144), { onProgress });
-  expect(onProgress.mock.calls).toEqual([[0], [0.5]]);
-});
-
-test("stops compressing when aborted", async () => {
-  await expect(compressBytes(new Uint8Array(1_000_000), createAbortingOptions())).rejects.toThrow(CancellationError);
-});
-
-test("stops decompressing past maxBytes", async () => {
-  await expect(decompressBytes(gzipSync(new Uint8Array(1001)), 1000, {})).rejects.toThrow("at most 1000 bytes");
-});
-
-test("decompresses exactly maxBytes", async () => {
-  expect(await decompressBytes(gzipSync(new Uint8Array(1000)), 1000, {})).toHaveLength(1000);
 });

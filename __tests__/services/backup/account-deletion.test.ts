@@ -1,18 +1,39 @@
-import { createBackupContext, listServerBackups, RECORDS } from "@/__tests__/support/backup-context";
-import { createBackupServer } from "@/__tests__/support/backup-server";
+import {
+  createBackupContext,
+  getUserRecords,
+  listServerBackups,
+  omitDeviceState,
+  RECORDS,
+} from "@/__tests__/support/backup-context";
+import { createBackupServer, replyWithCaptivePortal } from "@/__tests__/support/backup-server";
+import { restoreLatestBackup } from "@/services/backup/restore";
 import { deleteSecret } from "@/services/backup/secrets";
 import { deleteBackups } from "@/services/backup/session";
 import { backUpToServer } from "@/services/backup/upload";
 import { updateDeviceState } from "@/services/settings";
 
-describe("deleteBackups without a stored token", () => {
-  let context;
+let server;
+let context;
 
-  beforeEach(async () => {
-    context = await createBackupContext(await createBackupServer(), { records: RECORDS });
-    await backUpToServer(context);
-    await deleteSecret(context, "token");
-  });
+beforeEach(async () => {
+  server = await createBackupServer();
+  context = await createBackupContext(server, { records: RECORDS });
+  await backUpToServer(context);
+});
+
+test("deletes the server's backups and keeps the records", async () => {
+  await deleteBackups(context);
+  expect(await restoreLatestBackup(context)).toEqual({ ok: false, reason: "noBackup" });
+  expect(getUserRecords(context)).toEqual(omitDeviceState(RECORDS));
+});
+
+test("does not take a captive portal's page for a deletion", async () => {
+  server.interceptOnce("DELETE /account", replyWithCaptivePortal);
+  expect(await deleteBackups(context)).toEqual({ ok: false, reason: "offline" });
+});
+
+describe("without a stored token", () => {
+  beforeEach(() => deleteSecret(context, "token"));
 
   test("deletes after a sign-in to the confirmed account", async () => {
     expect(await deleteBackups(context)).toEqual({ ok: true, outcome: "deleted" });

@@ -1,14 +1,7 @@
-import {
-  createBackupContext,
-  getUserRecords,
-  omitDeviceState,
-  readToken,
-  RECORDS,
-} from "@/__tests__/support/backup-context";
-import { createBackupServer, replyWithCaptivePortal } from "@/__tests__/support/backup-server";
+import { createBackupContext, readToken, RECORDS } from "@/__tests__/support/backup-context";
+import { createBackupServer } from "@/__tests__/support/backup-server";
 import { setBackupPassword } from "@/services/backup/password";
-import { restoreLatestBackup } from "@/services/backup/restore";
-import { deleteBackups, signOut } from "@/services/backup/session";
+import { signOut } from "@/services/backup/session";
 import { backUpToServer } from "@/services/backup/upload";
 
 let server;
@@ -56,15 +49,4 @@ test("signs out while offline", async () => {
   context.adapters.network.isOffline = true;
   await signOut(context);
   expect(await readToken(context)).toBeNull();
-});
-
-test("deletes the server's backups and keeps the records", async () => {
-  await deleteBackups(context);
-  expect(await restoreLatestBackup(context)).toEqual({ ok: false, reason: "noBackup" });
-  expect(getUserRecords(context)).toEqual(omitDeviceState(RECORDS));
-});
-
-test("does not take a captive portal's page for a deletion", async () => {
-  server.interceptOnce("DELETE /account", replyWithCaptivePortal);
-  expect(await deleteBackups(context)).toEqual({ ok: false, reason: "offline" });
 });
