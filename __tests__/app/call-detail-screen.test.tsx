@@ -20,11 +20,15 @@ test("offers a choice when the phone note has several numbers", async () => {
   expect(adapters.linking.openedUrls).toEqual(["tel:5550199"]);
 });
 
-test("records Not at home in one tap, with Undo", async () => {
+test("records Not at home in one tap", async () => {
   await openCall();
   await pressElements("not-at-home-button");
   expect(screen.getByTestId("visit-row")).toHaveTextContent(/Not at home/);
-  await pressElements("undo-button");
+});
+
+test("removes a Not at home on Undo", async () => {
+  await openCall();
+  await pressElements("not-at-home-button", "undo-button");
   expect(screen.queryByTestId("visit-row")).toBeNull();
 });
 

@@ -47,10 +47,16 @@ test("refills the form when clearing is undone", async () => {
   expect(screen.getByTestId("hours-input")).toHaveDisplayValue("2");
 });
 
-test.each([true, false])("prompts on a shake only when the setting is on: %s", async (isShakeToClearEnabled) => {
-  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled } });
+test("prompts on a shake when the setting is on", async () => {
+  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled: true } });
   await emitDeviceEvent(adapters.accelerometer.simulateShake);
-  expect(screen.queryByText(CLEAR_PROMPT) !== null).toBe(isShakeToClearEnabled);
+  expect(screen.getByText(CLEAR_PROMPT)).toBeOnTheScreen();
+});
+
+test("ignores a shake when the setting is off", async () => {
+  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled: false } });
+  await emitDeviceEvent(adapters.accelerometer.simulateShake);
+  expect(screen.queryByText(CLEAR_PROMPT)).toBeNull();
 });
 
 test("ignores a shake after the editor is closed", async () => {

@@ -1,15 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressElements } from "@/__tests__/support/render-app";
+import { pressElements, renderApp } from "@/__tests__/support/render-app";
 import { renderWithReminder } from "@/__tests__/support/render-reminder";
 
-test("switching the language translates the screen and a pending reminder", async () => {
-  const { adapters } = await renderWithReminder();
-  const listPendingTitles = () => [...adapters.notifications.pending.values()].map(({ title }) => title);
-  expect(listPendingTitles()).toEqual([expect.stringContaining("Reminder for Thursday")]);
-
+test("switching the language translates the screen", async () => {
+  await renderApp();
   await pressElements("tab-settings", "language-row", "option-fr");
-
   expect(screen.getByTestId("language-row")).toHaveTextContent(/Langue/);
-  expect(listPendingTitles()).toEqual([expect.stringContaining("Rappel pour jeudi")]);
+});
+
+test("switching the language translates a pending reminder", async () => {
+  const { notifications } = (await renderWithReminder()).adapters;
+  expect(await notifications.listPending()).toMatchObject([
+    { title: expect.stringContaining("Reminder for Thursday") },
+  ]);
+  await pressElements("tab-settings", "language-row", "option-fr");
+  expect(await notifications.listPending()).toMatchObject([{ title: expect.stringContaining("Rappel pour jeudi") }]);
 });

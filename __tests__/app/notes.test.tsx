@@ -90,11 +90,15 @@ test("reschedules when the lead time changes", async () => {
   expect(listFireTimes(adapters)).toEqual([new Date(`${TODAY}T15:00`)]);
 });
 
-test("saves the note and offers the phone's settings when permission is denied", async () => {
-  const adapters = await saveReminderWithoutPermission();
+test("saves the note when permission is denied", async () => {
+  await saveReminderWithoutPermission();
   expect(screen.getByTestId("sticky-note")).toHaveTextContent(/Study with Nadia/);
+});
+
+test("offers the phone's settings when permission is denied", async () => {
+  const { linking } = await saveReminderWithoutPermission();
   await pressText("Open settings");
-  expect(adapters.linking.openedUrls).toEqual([APP_SETTINGS_URL]);
+  expect(linking.openedUrls).toEqual([APP_SETTINGS_URL]);
 });
 
 test("schedules the reminder when the app returns with permission", async () => {

@@ -78,10 +78,16 @@ test("routes one call from its page", async () => {
   expect(listOpenedLegs(adapters)).toEqual([["Eve"]]);
 });
 
-test("passes the travel mode, also in a build without a map", async () => {
-  const { linking } = await openRoute({ TileMap: null });
+test("passes the travel mode to the navigation app", async () => {
+  const { linking } = await openRoute();
   await pressElements("travel-mode-walking", "start-route-button");
   expect(linking.openedUrls).toEqual([expect.stringContaining("travelmode=walking")]);
+});
+
+test("starts a route in a build without a map", async () => {
+  const adapters = await openRoute({ TileMap: null });
+  await pressElements("start-route-button");
+  expect(listOpenedLegs(adapters)).toEqual([["Eve", "Dan", "Cleo", "Ben"]]);
 });
 
 test("stays on the leg when no navigation app opens", async () => {

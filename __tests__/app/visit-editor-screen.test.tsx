@@ -64,12 +64,19 @@ test("adds a title without losing the half-written visit", async () => {
   expect(screen.getByTestId("visit-row")).toHaveTextContent(/Asked about prayer.*Sample Study Guide/);
 });
 
-test("keeps a hidden title in the history and out of the picker", async () => {
+describe("a hidden title", () => {
   const hiddenBook = { ...getPublicationCatalog([]).get("book-bible"), hidden: true };
-  await openCall({ publications: [hiddenBook], visits: [{ placements: { "book-bible": 1 } }] });
-  expect(screen.getByText(hiddenBook.title)).toBeOnTheScreen();
-  await pressElements("add-visit-button", "add-placement-button");
-  expect(screen.queryByText(hiddenBook.title)).toBeNull();
+
+  beforeEach(() => openCall({ publications: [hiddenBook], visits: [{ placements: { "book-bible": 1 } }] }));
+
+  test("is shown in the history", () => {
+    expect(screen.getByText(hiddenBook.title)).toBeOnTheScreen();
+  });
+
+  test("is omitted from the picker", async () => {
+    await pressElements("add-visit-button", "add-placement-button");
+    expect(screen.queryByText(hiddenBook.title)).toBeNull();
+  });
 });
 
 test("deletes a visit from its editor", async () => {

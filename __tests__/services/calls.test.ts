@@ -30,9 +30,9 @@ test("records the first call together with a new call", async () => {
 });
 
 test.each([
-  [CALL_ID, { lat: 5, lng: 6 }],
-  ["call-2", { lat: 1, lng: 2 }],
-])("attaches a late position only to a call without coordinates: %s", async (callId, expectedCoordinates) => {
+  ["attaches a late position to a call without coordinates", CALL_ID, { lat: 5, lng: 6 }],
+  ["ignores a late position for a call that has coordinates", "call-2", { lat: 1, lng: 2 }],
+])("%s", async (_title, callId, expectedCoordinates) => {
   const context = await createTestContext({ records });
   await attachLateCoordinates(context, callId, { lat: 5, lng: 6 });
   expect(getRecord(context, callId).call).toMatchObject(expectedCoordinates);

@@ -46,10 +46,15 @@ test("keeps running when the write fails", async () => {
   expect(getOutcome(await restartContext(context))).toEqual({ running: true, minutes: 0 });
 });
 
-test("adds to today, with undo, while stopped", async () => {
+test("adds to today while stopped", async () => {
+  const context = await createTestContext();
+  await addTimerMinutes(context, 25);
+  expect(getOutcome(context)).toEqual({ running: false, minutes: 25 });
+});
+
+test("undoes the minutes that were added while stopped", async () => {
   const context = await createTestContext();
   const { undo } = await addTimerMinutes(context, 25);
-  expect(getOutcome(context)).toEqual({ running: false, minutes: 25 });
   await undo();
   expect(getStoredFigures(context).minutes).toBe(0);
 });
