@@ -84,6 +84,7 @@ test("removes the automatic address with its position", async () => {
   await openNewCall();
   await pressElements("address-lookup-accept");
   await advanceTimers();
+  expect(getAddressInput()).toHaveDisplayValue(PLACE.label);
   await pressElements("remove-location-button");
   expect(getAddressInput()).toHaveDisplayValue("");
 });

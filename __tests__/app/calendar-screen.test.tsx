@@ -5,8 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
-
-const listDayCells = () => screen.getAllByTestId(/^day-cell-/);
+import { listDates } from "@/utils/local-date";
 
 /** Returns a function that lists the test ids of the host elements rendered since this call. */
 function trackRenders(testIdPattern) {
@@ -24,12 +23,9 @@ test.each([
   ["2027-08", "monday", "2027-07-26", "2027-09-05"],
 ])("shows six weeks for %s with %s first", async (month, weekStart, firstDate, lastDate) => {
   await renderApp({ now: `${month}-10T12:00`, records: createRecordsFixture({ settings: { weekStart } }) });
-  const testIds = listDayCells().map(({ props }) => props.testID);
-  expect([new Set(testIds).size, testIds[0], testIds.at(-1)]).toEqual([
-    42,
-    `day-cell-${firstDate}`,
-    `day-cell-${lastDate}`,
-  ]);
+  const testIds = screen.getAllByTestId(/^day-cell-/).map(({ props }) => props.testID);
+  expect(testIds).toEqual(listDates(firstDate, 42).map((date) => `day-cell-${date}`));
+  expect(testIds.at(-1)).toBe(`day-cell-${lastDate}`);
 });
 
 test("totals only the named month", async () => {

@@ -58,7 +58,9 @@ test.each(["priority-filter-high", "route-filter-off", "coordinates-filter"])(
   "deselects %s on a second press",
   async (testId) => {
     await openCalls();
-    await pressElements(testId, testId);
+    await pressElements(testId);
+    expect(screen.getByTestId("filter-summary")).toBeOnTheScreen();
+    await pressElements(testId);
     expect(screen.queryByTestId("filter-summary")).toBeNull();
   },
 );

@@ -8,7 +8,7 @@ import { NativeTileMap } from "@/lib/tile-map";
 jest.mock("@react-navigation/native", () => ({ useIsFocused: jest.fn() }));
 jest.mock("@/lib/tile-map", () => ({ NativeTileMap: jest.requireActual("react-native").View }));
 
-const getMapInstance = () => screen.UNSAFE_queryByType(NativeTileMap)?.instance;
+const getMapInstance = () => screen.UNSAFE_getByType(NativeTileMap).instance;
 
 beforeEach(() => {
   useIsFocused.mockReturnValue(true);
@@ -17,14 +17,14 @@ beforeEach(() => {
 
 test("keeps the map view when the markers change", () => {
   const initialInstance = getMapInstance();
-  screen.rerender(<AndroidTileMap markers={[]} />);
+  screen.rerender(<AndroidTileMap markers={[{ key: "pin" }]} />);
   expect(getMapInstance()).toBe(initialInstance);
 });
 
 test("unmounts the map view when its screen loses focus", () => {
   useIsFocused.mockReturnValue(false);
   screen.rerender(<AndroidTileMap markers={[]} />);
-  expect(getMapInstance()).toBeUndefined();
+  expect(screen.UNSAFE_queryByType(NativeTileMap)).toBeNull();
 });
 
 test("mounts a new map view when the activity resumes", () => {

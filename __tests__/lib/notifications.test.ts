@@ -62,9 +62,14 @@ test("reports and clears the tap that launched the app", () => {
   expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
-test("opens the app's exact-alarm setting only on Android 12 or later", async () => {
+test("opens the app's exact-alarm setting on Android 12 and not on iOS", async () => {
   jest.spyOn(Platform, "Version", "get").mockReturnValue(31);
   await createNativeNotifications().openExactAlarmSettings?.();
   const androidCalls = [["android.settings.REQUEST_SCHEDULE_EXACT_ALARM", { data: "package:app.doorleaf" }]];
   expect(startActivityAsync.mock.calls).toEqual(Platform.select({ android: androidCalls, ios: [] }));
+});
+
+test("has no exact-alarm setting before Android 12", () => {
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(30);
+  expect(createNativeNotifications().openExactAlarmSettings).toBeNull();
 });

@@ -58,7 +58,7 @@ describe("a valid file", () => {
   test("changes none of the recipient's days or months", async () => {
     context = await createTestContext({ records: createRecordsFixture({ days: { "2027-01-16": { minutes: 60 } } }) });
     const { years } = context.recordStore.getState();
-    await importCallFileContent(context, CALL_FILE_TEXT);
+    expect(await importCallFileContent(context, CALL_FILE_TEXT)).toMatchObject({ ok: true });
     expect(context.recordStore.getState().years).toBe(years);
   });
 
@@ -128,10 +128,8 @@ describe("publications", () => {
   });
 
   test("skips a publication that no visit references", async () => {
-    await importCallFileContent(
-      context,
-      createCallFileText(({ visits }) => visits.pop()),
-    );
+    const text = createCallFileText(({ visits }) => visits.pop());
+    expect(await importCallFileContent(context, text)).toMatchObject({ ok: true });
     expect(listStoredTitles()).toEqual([]);
   });
 

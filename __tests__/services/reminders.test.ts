@@ -115,6 +115,7 @@ test("makes the scheduled set equal the plan after any edits, clock changes and 
 
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 10, maxLength: 25 }), async (steps) => {
+      setTimeZone("UTC");
       const context = await createReconciledContext(initialNotes);
       const { notifications, clock } = context.adapters;
       for (const runStep of steps) {

@@ -43,7 +43,8 @@ test("encrypts a file with the backup password when one is set", async () => {
 });
 
 test("does not count a restored file as a backup on the server", async () => {
-  const { context } = await restoreFile(FILE_JSON);
+  const { context, result } = await restoreFile(FILE_JSON);
+  expect(result).toMatchObject({ outcome: "restored" });
   expect(context.recordStore.getState().device.lastBackup).toBeUndefined();
 });
 

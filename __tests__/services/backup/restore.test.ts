@@ -53,7 +53,7 @@ test("returns ten years of records unchanged", async () => {
 test("keeps a running timer", async () => {
   await backUpFromOtherPhone();
   await startTimer(context);
-  await restoreLatestBackup(context);
+  expect(await restoreLatestBackup(context)).toMatchObject({ outcome: "restored" });
   expect(context.recordStore.getState().timer.running).toBe(true);
 });
 
