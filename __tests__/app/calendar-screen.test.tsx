@@ -28,10 +28,13 @@ test.each([
   expect(testIds.at(-1)).toBe(`day-cell-${lastDate}`);
 });
 
-test("totals only the named month", async () => {
-  await renderApp({
-    records: createRecordsFixture({ days: { "2026-12-31": { minutes: 60 }, "2027-01-01": { minutes: 45 } } }),
-  });
+test.each([
+  ["2026-02", "sunday", "2026-03-01"],
+  ["2027-01", "monday", "2026-12-31"],
+  ["2027-08", "monday", "2027-09-01"],
+])("totals %s with %s first without the visible day %s", async (month, weekStart, adjacentDate) => {
+  const days = { [adjacentDate]: { minutes: 60 }, [`${month}-01`]: { minutes: 45 } };
+  await renderApp({ now: `${month}-10T12:00`, records: createRecordsFixture({ days, settings: { weekStart } }) });
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("0:45");
 });
 
@@ -82,6 +85,13 @@ test("selects the new today when the app returns on a later date", async () => {
   adapters.clock.setNow("2027-02-01T07:00");
   await emitDeviceEvent(adapters.lifecycle.enterForeground);
   expect(screen.getByTestId("day-cell-2027-02-01")).toBeSelected();
+});
+
+test("selects the new today when midnight passes in the foreground", async () => {
+  const { adapters } = await renderApp({ now: `${TODAY}T23:59` });
+  adapters.clock.advanceMinutes(1);
+  await advanceTimers(5000);
+  expect(screen.getByTestId("day-cell-2027-01-22")).toBeSelected();
 });
 
 test("lists an overdue call under today", async () => {

@@ -15,6 +15,28 @@ test("saves a call that has only coordinates", async () => {
   expect(await loadStoredCalls()).toMatchObject([{ name: "", address: "", ...SAMPLE_TOWN_CENTER }]);
 });
 
+describe("a phone note", () => {
+  const PHONE_NOTE = "010-5550-0142, after 6";
+
+  async function saveCallWithPhoneNote() {
+    const app = await openNewCall();
+    await fillField("call-phone-input", PHONE_NOTE);
+    await pressElements("save-button");
+    return app;
+  }
+
+  test("is stored as typed", async () => {
+    const { loadStoredCalls } = await saveCallWithPhoneNote();
+    expect(await loadStoredCalls()).toMatchObject([{ phoneNote: PHONE_NOTE }]);
+  });
+
+  test("is shown as typed", async () => {
+    await saveCallWithPhoneNote();
+    await pressElements("call-row");
+    expect(screen.getByText(PHONE_NOTE)).toBeOnTheScreen();
+  });
+});
+
 test("adds the placements of the first call to today", async () => {
   const { loadStoredFigures } = await openNewCall();
   await pressElements("add-placement-button", "placement-book-bible", "picker-done", "save-button");

@@ -12,12 +12,25 @@ async function openEditor(fixture = {}) {
   return app;
 }
 
-test("shows the cause and saves nothing for invalid input", async () => {
-  const { loadStoredFigures } = await openEditor();
-  await fillField("hours-input", "24");
+test("shows 90 typed minutes as 1:30", async () => {
+  await openEditor({ days: {} });
+  await fillField("minutes-input", "90");
   await pressElements("save-button");
-  expect(screen.getByText("A day can't have more than 24 hours.")).toBeOnTheScreen();
-  expect((await loadStoredFigures()).minutes).toBe(150);
+  expect(screen.getByTestId("day-summary")).toHaveTextContent("1:30");
+});
+
+test.each([
+  ["24", "hours-input", "A day can't have more than 24 hours."],
+  ["1.5", "hours-input", "Use a whole number, in digits only."],
+  ["-1", "minutes-input", "This can't be negative."],
+  ["1000", "tract-input", "A count can't be more than 999."],
+])("refuses to save %j in %s of a day of 2:30, with the message %j", async (text, testId, expectedMessage) => {
+  const { loadStoredFigures } = await openEditor();
+  const initialFigures = await loadStoredFigures();
+  await fillField(testId, text);
+  await pressElements("save-button");
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(await loadStoredFigures()).toEqual(initialFigures);
 });
 
 test("leaves without a prompt when nothing changed", async () => {

@@ -2,8 +2,8 @@ import { screen, within } from "@testing-library/react-native";
 
 import { createCallFixture } from "@/__tests__/support/fixtures";
 import { createPinnedCall } from "@/__tests__/support/map-fixtures";
-import { emitDeviceEvent, pressElements, pressText } from "@/__tests__/support/render-app";
-import { renderMap } from "@/__tests__/support/render-map";
+import { emitDeviceEvent, fillField, pressElements, pressText } from "@/__tests__/support/render-app";
+import { listLabels, renderMap } from "@/__tests__/support/render-map";
 import { TODAY } from "@/__tests__/support/test-context";
 
 const CALLS = [
@@ -76,6 +76,16 @@ test("routes one call from its page", async () => {
   await pressText("Eve");
   await pressElements("pin-open-button", "call-route-button", "start-route-button");
   expect(listOpenedLegs(adapters)).toEqual([["Eve"]]);
+});
+
+test("routes a new call that has a description and a pin but no address", async () => {
+  const { adapters } = await renderMap();
+  await pressElements("tab-calls", "new-call-button");
+  await fillField("call-name-input", "Green gate past the well");
+  await pressElements("save-button", "tab-map");
+  expect(listLabels("map-pin")).toEqual(["Green gate past the well"]);
+  await pressElements("route-button", "start-route-button");
+  expect(adapters.linking.openedUrls).toEqual([expect.stringContaining("destination=40.870000,-119.070000")]);
 });
 
 test("passes the travel mode to the navigation app", async () => {

@@ -28,6 +28,27 @@ test("keeps a stored return visit uncounted", async () => {
   expect(screen.getByRole("switch")).not.toBeChecked();
 });
 
+test("counts the first visit of a day whose timer is still running", async () => {
+  await openCall();
+  await pressElements("back-button", "tab-calendar", "timer-start", "tab-calls", "call-row");
+  await pressElements("add-visit-button", "save-button", "back-button", "tab-calendar");
+  expect(screen.getByTestId("timer-stop")).toBeOnTheScreen();
+  expect(screen.getByTestId("day-summary")).toHaveTextContent("1 return visit");
+});
+
+test("shows one return visit on every screen for three attempts with one answered", async () => {
+  await openCall({ visits: [{ outcome: "notAtHome" }, { outcome: "notAtHome" }] });
+  await pressElements("add-visit-button", "save-button", "back-button", "tab-calendar");
+  expect(screen.getByTestId(`day-cell-${TODAY}`)).toHaveAccessibleName(/, 1 return visit\b/);
+  expect(screen.getByTestId("day-summary")).toHaveTextContent("1 return visit");
+  expect(screen.getByTestId("month-returnVisits")).toHaveTextContent("1");
+  await pressElements("tab-reports");
+  for (const unit of ["day", "month", "year"]) {
+    await pressElements(`report-unit-${unit}`);
+    expect(screen.getByTestId("report-return-visits")).toHaveTextContent("1");
+  }
+});
+
 test("says what the visit will add", async () => {
   await openCall();
   await pressElements(

@@ -53,3 +53,21 @@ test("rejects a call with a blank name, no address and no coordinates", () => {
     { path: ["name"], message: "Enter a name or an address, or use your location." },
   ]);
 });
+
+describe.each([
+  ["name", 120],
+  ["address", 300],
+  ["phoneNote", 200],
+  ["notes", 5000],
+])("the field %s", (fieldName, maxLength) => {
+  test(`keeps ${maxLength} characters`, () => {
+    const text = "n".repeat(maxLength);
+    expect(parseForm({ coordinates: COORDINATES, [fieldName]: text }).data[fieldName]).toBe(text);
+  });
+
+  test("names its limit for one more character", () => {
+    expect(parseForm({ coordinates: COORDINATES, [fieldName]: "n".repeat(maxLength + 1) }).error.issues).toMatchObject([
+      { path: [fieldName], message: `That's too long. The limit is ${maxLength} characters.` },
+    ]);
+  });
+});
