@@ -120,7 +120,7 @@ test("ten years of records return from a password-protected backup", async ({ ap
   expect(await readRecordShards(app)).toEqual(expectedShards);
 });
 
-test("a captive portal's page is not taken for a backup", async ({ app, productionServer }) => {
+test("an upload that a captive portal answers does not count as a backup", async ({ app, productionServer }) => {
   await makeFirstBackup(app, productionServer);
   await app.openApp({ api: productionServer.url, now: "2027-01-23T09:41:00-08:00" });
   await app.page.route("**/backups", (route) =>

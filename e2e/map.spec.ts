@@ -1,7 +1,7 @@
 import { expect, test } from "./support/app-page";
 import { openMap } from "./support/map-page";
 
-const getTop = async (locator) => (await locator.boundingBox()).y;
+const getTopOffset = async (locator) => (await locator.boundingBox()).y;
 
 test("a pin opens its card, and a tap on the map closes it", async ({ app }) => {
   await openMap(app);
@@ -14,7 +14,7 @@ test("a pin opens its card, and a tap on the map closes it", async ({ app }) => 
 test("the list is dragged up over the map", async ({ app }) => {
   await openMap(app);
   await app.swipeElement("nearby-header", 0, -350);
-  await expect.poll(() => getTop(app.getElement("nearby-header"))).toBeLessThan(100);
+  await expect.poll(() => getTopOffset(app.getElement("nearby-header"))).toBeLessThan(100);
 });
 
 test("dragging the map in the Call Editor moves the pin", async ({ app }) => {

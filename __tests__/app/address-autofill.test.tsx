@@ -110,7 +110,7 @@ test("does not look up an approximate position after its retry is cancelled", as
 });
 
 describe("after Save", () => {
-  const withholdPosition = ({ location }) => location.setPosition(null);
+  const clearPosition = ({ location }) => location.setPosition(null);
 
   test("attaches the address of a late reply", async () => {
     const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
@@ -123,7 +123,7 @@ describe("after Save", () => {
     [5, PLACE.label],
     [101, ""],
   ])("a late position with an accuracy of %d m gives the address %j", async (accuracyMeters, expectedAddress) => {
-    const { location, loadCall } = await openNewCall({ arrangeAdapters: withholdPosition });
+    const { location, loadCall } = await openNewCall({ arrangeAdapters: clearPosition });
     await fillField("call-name-input", "Ana");
     await pressElements("address-lookup-accept", "save-button");
     await emitDeviceEvent(() => location.setPosition({ lat: 1, lng: 2, accuracyMeters }));

@@ -23,7 +23,7 @@ async function waitForServer() {
   await advanceTimers();
 }
 
-async function pressAndWait(...testIds) {
+async function pressAndWaitForServer(...testIds) {
   for (const testId of testIds) {
     await pressElements(testId);
     await waitForServer();
@@ -39,9 +39,9 @@ async function openBackupScreen(device = {}) {
 
 async function openCodeSheet() {
   const app = await openBackupScreen();
-  await pressAndWait("backup-now-button", "backup-intro-continue");
+  await pressAndWaitForServer("backup-now-button", "backup-intro-continue");
   await fillField("backup-email-input", " Ruth@Example.com ");
-  await pressAndWait("backup-email-submit");
+  await pressAndWaitForServer("backup-email-submit");
   return app;
 }
 
@@ -53,7 +53,7 @@ async function enterCode(text = server.codes.at(-1)) {
 async function makeFirstBackup() {
   const app = await openCodeSheet();
   await enterCode();
-  await pressAndWait("backup-password-decline");
+  await pressAndWaitForServer("backup-password-decline");
   return app;
 }
 
@@ -67,7 +67,7 @@ async function openRestoreConfirmation() {
 describe("the first backup", () => {
   test("names the server before anything is sent", async () => {
     const { adapters } = await openBackupScreen();
-    await pressAndWait("backup-now-button");
+    await pressAndWaitForServer("backup-now-button");
     expect(screen.getByText(/^To backup\.doorleaf\.example/)).toBeOnTheScreen();
     expect(adapters.network.requests).toEqual(["GET /health"]);
   });
@@ -120,7 +120,7 @@ describe("the code sheet", () => {
     server.clock.advanceMinutes(11);
     await enterCode();
     expect(screen.queryByTestId("backup-code-submit")).toBeNull();
-    await pressAndWait("backup-code-resend");
+    await pressAndWaitForServer("backup-code-resend");
     expect(screen.getByTestId("backup-code-submit")).toBeEnabled();
   });
 
@@ -128,7 +128,7 @@ describe("the code sheet", () => {
     await openCodeSheet();
     expect(screen.queryByTestId("backup-code-resend")).toBeNull();
     await advanceTimers(30_000);
-    await pressAndWait("backup-code-resend");
+    await pressAndWaitForServer("backup-code-resend");
     expect(server.codes).toHaveLength(2);
   });
 
@@ -158,14 +158,14 @@ test("Cancel ends an upload without an error", async () => {
     "POST /backups",
     (_forwardRequest, { signal }) => new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
   );
-  await pressAndWait("backup-now-button", "backup-cancel");
+  await pressAndWaitForServer("backup-now-button", "backup-cancel");
   expect(screen.getByTestId("backup-now-button")).toBeEnabled();
   expect(screen.queryByText("Backup needs a connection")).toBeNull();
 });
 
 test("deleting the backups signs out and clears the last backup", async () => {
   await makeFirstBackup();
-  await pressAndWait("backup-delete-row", "confirm-accept");
+  await pressAndWaitForServer("backup-delete-row", "confirm-accept");
   expect(screen.getByText("No backup yet")).toBeOnTheScreen();
   expect(screen.getByText("Not signed in")).toBeOnTheScreen();
 });
@@ -194,22 +194,22 @@ describe("a restore", () => {
   test("schedules the restored reminders", async () => {
     const { notifications } = (await openRestoreConfirmation()).adapters;
     notifications.permission.status = "granted";
-    await pressAndWait("restore-confirm");
+    await pressAndWaitForServer("restore-confirm");
     expect(await notifications.listPending()).toMatchObject([{ body: "Study with Nadia" }]);
   });
 
   test("is reversed by Undo", async () => {
     const { loadStoredRecords } = await openRestoreConfirmation();
-    await pressAndWait("restore-confirm", "undo-button");
+    await pressAndWaitForServer("restore-confirm", "undo-button");
     expect(await loadStoredRecords()).toEqual(RECORDS);
   });
 
   test("completes after Retry when its write failed", async () => {
     const { storage } = (await openRestoreConfirmation()).adapters;
     storage.shouldFailWrite = () => true;
-    await pressAndWait("restore-confirm");
+    await pressAndWaitForServer("restore-confirm");
     storage.shouldFailWrite = () => false;
-    await pressAndWait("confirm-accept");
+    await pressAndWaitForServer("confirm-accept");
     expect(screen.getByText("Backup restored")).toBeOnTheScreen();
   });
 });

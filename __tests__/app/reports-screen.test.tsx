@@ -76,7 +76,7 @@ describe("inline edits", () => {
     expect(screen.getByTestId("report-edit-preview")).toHaveTextContent("Saves as 12:30 (+2:30)");
   });
 
-  test("a Day edit writes to the day entry without a question", async () => {
+  test("a Day edit writes to the day entry without a prompt", async () => {
     const { loadStoredFigures } = await renderReports(undefined, "day");
     await submitFigure("report-return-visits", "3");
     expect((await loadStoredFigures()).returnVisits).toBe(3);
@@ -96,7 +96,7 @@ describe("inline edits", () => {
     expect((await loadStoredFigures("2026-10-07")).placements).toEqual({ "other-tract": 4 });
   });
 
-  test("a decrease enables only the days that can take it", async () => {
+  test("a decrease enables only the days that have enough time to subtract", async () => {
     await renderReports(
       createRecordsFixture({ days: { "2027-01-05": { minutes: 180 }, "2027-01-06": { minutes: 60 } } }),
     );
@@ -105,13 +105,13 @@ describe("inline edits", () => {
     expect(screen.getByTestId("edit-day-2027-01-06")).toBeDisabled();
   });
 
-  test("a Year decrease that no month can take says why", async () => {
+  test("a Year decrease larger than any month's total shows the cause", async () => {
     await renderReports(createPioneerRecords({ "2026-12": { minutes: 60 }, "2027-01": { minutes: 60 } }), "year");
     await submitFigure("report-hours", "0");
     expect(screen.getByText(/^No single month can take this change/)).toBeOnTheScreen();
   });
 
-  test("dismissing the day question keeps the typed text", async () => {
+  test("dismissing the day prompt keeps the typed text", async () => {
     await renderReports();
     await submitFigure("report-hours", "2.5");
     await pressElements("sheet-close");

@@ -29,7 +29,7 @@ function listOpenedLegs({ linking }) {
   });
 }
 
-test("hands a long route over in legs, nearest stop first", async () => {
+test("opens a long route in legs, nearest stop first", async () => {
   const adapters = await openRoute();
   await pressElements("start-route-button", "start-route-button");
   expect(listOpenedLegs(adapters)).toEqual([["Eve", "Dan", "Cleo", "Ben"], ["Ana"]]);
@@ -44,7 +44,7 @@ test("keeps the order of a started route when the position changes", async () =>
   expect(listOpenedLegs(adapters)[1]).toEqual(["Ana"]);
 });
 
-test("skips no remaining stop when a finished one is dropped", async () => {
+test("skips no remaining stop when a finished one is removed", async () => {
   const adapters = await openRoute({ arrangeAdapters: (adapters) => (adapters.navigationApp = "appleSingleStop") });
   await pressElements("start-route-button", "start-route-button", "drop-stop-button", "start-route-button");
   expect(adapters.linking.openedUrls[2]).toContain(CALLS[2].lat.toFixed(6));
@@ -52,8 +52,8 @@ test("skips no remaining stop when a finished one is dropped", async () => {
 
 test.each([
   ["the due and overdue calls", ["route-scope-due"], ["Dan", "Ben"]],
-  ["the calls that remain after one is dropped", ["drop-stop-button"], ["Dan", "Cleo", "Ben", "Ana"]],
-])("routes %s", async (_, testIds, expectedNames) => {
+  ["the calls that remain after one is removed", ["drop-stop-button"], ["Dan", "Cleo", "Ben", "Ana"]],
+])("routes %s", async (_description, testIds, expectedNames) => {
   const adapters = await openRoute();
   await pressElements(...testIds, "start-route-button");
   expect(listOpenedLegs(adapters)).toEqual([expectedNames]);
@@ -107,7 +107,7 @@ test("stays on the leg when no navigation app opens", async () => {
   expect(screen.getByTestId("start-route-button")).toHaveTextContent("Navigate stops 1–4");
 });
 
-test("says so when no call has a location", async () => {
+test("shows the empty state when no call has a location", async () => {
   await openRoute({ calls: [createCallFixture()] });
   expect(within(screen.getByTestId("route-screen")).getByText("No calls with a location")).toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ test("stores the corrected time of a long run", async () => {
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
 });
 
-test("does not offer to keep a run that overfills the day", async () => {
+test("does not offer to keep a run that exceeds the day's 24 hours", async () => {
   const { adapters } = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 1400 } } }) });
   await pressElements("timer-start");
   adapters.clock.advanceMinutes(60);

@@ -49,7 +49,7 @@ test("shows one return visit on every screen for three attempts with one answere
   }
 });
 
-test("says what the visit will add", async () => {
+test("previews the figures that the visit will add", async () => {
   await openCall();
   await pressElements(
     "add-visit-button",
@@ -61,7 +61,7 @@ test("says what the visit will add", async () => {
   expect(screen.getByText("1 placement · 1 return visit · 1 study")).toBeOnTheScreen();
 });
 
-test("names the count that would pass 999", async () => {
+test("names the count that would exceed 999", async () => {
   await openCall({ days: { [TODAY]: { returnVisits: 999 } } });
   await pressElements("add-visit-button", "save-button");
   expect(screen.getByText("Return visits on Jan 21 can't be more than 999.")).toBeOnTheScreen();
@@ -75,7 +75,7 @@ test("lists a recent title first and marks that the person has it", async () => 
   );
 });
 
-test("adds a title without losing the half-written visit", async () => {
+test("adds a title without losing the unsaved visit", async () => {
   await openCall();
   await pressElements("add-visit-button");
   await fillField("visit-notes-input", "Asked about prayer");

@@ -40,10 +40,15 @@ async function runUseCase(name, platform, seed, shouldFailWrite = () => false) {
   notifications.permission.status = "granted";
   Object.assign(storage, { writeCount: 0, shouldFailWrite });
 
-  const before = context.recordStore.getState();
+  const initialRecords = context.recordStore.getState();
   await USE_CASES[name](context, createArgumentSource(context, random, snapshot));
-  const reloaded = (await restartContext(context)).recordStore.getState();
-  return { before, inMemory: context.recordStore.getState(), reloaded, writeCount: storage.writeCount };
+  const reloadedRecords = (await restartContext(context)).recordStore.getState();
+  return {
+    initialRecords,
+    finalRecords: context.recordStore.getState(),
+    reloadedRecords,
+    writeCount: storage.writeCount,
+  };
 }
 
 describe.each(["android", "ios"])("with the storage of %s", (platform) => {
@@ -51,11 +56,12 @@ describe.each(["android", "ios"])("with the storage of %s", (platform) => {
     test.each(Object.keys(USE_CASES))("%s reopens with the state before or after", async (name) => {
       expect.hasAssertions();
       for (const seed of SEEDS) {
-        const { before, inMemory: after, writeCount } = await runUseCase(name, platform, seed);
+        const { initialRecords, finalRecords: committedRecords, writeCount } = await runUseCase(name, platform, seed);
         for (let faultIndex = 0; faultIndex < writeCount; faultIndex++) {
-          const { inMemory, reloaded } = await runUseCase(name, platform, seed, FAULTS[faultName](faultIndex));
-          expect([before, after]).toContainEqual(reloaded);
-          expect(reloaded).toEqual(inMemory);
+          const shouldFailWrite = FAULTS[faultName](faultIndex);
+          const { finalRecords, reloadedRecords } = await runUseCase(name, platform, seed, shouldFailWrite);
+          expect([initialRecords, committedRecords]).toContainEqual(reloadedRecords);
+          expect(reloadedRecords).toEqual(finalRecords);
         }
       }
     });

@@ -25,7 +25,8 @@ const INITIAL_RECORDS = createRecordsFixture({
   visits: [{ placements: { [createPublicationFixture().id]: 1 } }],
 });
 
-const DEVICE_EVENTS = {
+/** The steps of a sequence that are not use cases. */
+const CONTROL_STEPS = {
   undo: async (state) => {
     await state.undo?.();
     state.undo = undefined;
@@ -71,7 +72,7 @@ test(
   "keeps every record valid, every reference resolvable and storage equal to memory after any sequence of steps",
   async () => {
     const stepArbitrary = fc.tuple(
-      fc.constantFrom(...Object.keys(USE_CASES), ...Object.keys(DEVICE_EVENTS), "undo", "undo"),
+      fc.constantFrom(...Object.keys(USE_CASES), ...Object.keys(CONTROL_STEPS), "undo", "undo"),
       fc.noBias(fc.integer()),
     );
     const stepsArbitrary = fc.array(stepArbitrary, { minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN });
@@ -79,17 +80,17 @@ test(
       setTimeZone("UTC");
       const state = { context: await createTestContext({ platform, records: INITIAL_RECORDS }) };
       state.context.adapters.notifications.permission.status = "granted";
-      DEVICE_EVENTS.takeSnapshot(state);
+      CONTROL_STEPS.takeSnapshot(state);
       for (const [index, [name, seed]] of steps.entries()) {
         const random = createSeededRandom(seed + index);
-        if (name in DEVICE_EVENTS) {
-          await DEVICE_EVENTS[name](state, random);
+        if (name in CONTROL_STEPS) {
+          await CONTROL_STEPS[name](state, random);
         } else {
           const result = await USE_CASES[name](
             state.context,
             createArgumentSource(state.context, random, state.snapshot),
           );
-          // An earlier undo sometimes stays on offer, so that other changes come between a change and its undo.
+          // An earlier undo is sometimes retained, so that other changes come between a change and its undo.
           state.undo = random.drawItem([result?.undo, state.undo]) ?? result?.undo ?? state.undo;
         }
         await assertInvariants(state.context);

@@ -16,52 +16,52 @@ import { createSharePacket } from "@/utils/share-packet";
 const SEED = 20270121;
 
 describe("round trip", () => {
-  const textUnit = fc.oneof(
+  const textUnitArbitrary = fc.oneof(
     fc.constantFrom("Inés", "e\u0301", "👨‍👩‍👧", "نادية", "\u200Fשרה", "王", '"', "\\", "\r\n", "\u0000", "\uD83D"),
     fc.string({ unit: "binary", minLength: 1, maxLength: 1 }),
   );
-  const text = fc.string({ unit: textUnit, maxLength: 10 });
+  const textArbitrary = fc.string({ unit: textUnitArbitrary, maxLength: 10 });
   const toOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined });
-  const date = fc
+  const dateArbitrary = fc
     .date({ min: new Date("1990-01-01"), max: new Date("2040-01-01"), noInvalidDate: true })
     .map((instant) => instant.toISOString().slice(0, 10));
   // Adding 0 turns -0, which JSON cannot represent, into 0.
-  const createDegrees = (max) => fc.double({ min: -max, max, noNaN: true }).map((degrees) => degrees + 0);
+  const createDegreesArbitrary = (max) => fc.double({ min: -max, max, noNaN: true }).map((degrees) => degrees + 0);
 
-  const callDetails = fc
+  const callDetailsArbitrary = fc
     .tuple(
       fc.record({
-        name: text,
-        address: text,
-        phoneNote: toOptional(text),
+        name: textArbitrary,
+        address: textArbitrary,
+        phoneNote: toOptional(textArbitrary),
         priority: fc.constantFrom(...PRIORITIES),
         magazineRoute: fc.boolean(),
-        notes: text,
-        nextVisit: toOptional(date),
+        notes: textArbitrary,
+        nextVisit: toOptional(dateArbitrary),
       }),
-      toOptional(fc.record({ lat: createDegrees(90), lng: createDegrees(180) })),
+      toOptional(fc.record({ lat: createDegreesArbitrary(90), lng: createDegreesArbitrary(180) })),
     )
     .filter(([{ name, address }, coordinates]) => (name + address).trim() !== "" || coordinates !== undefined)
     .map(([details, coordinates]) => ({ ...details, ...coordinates }));
 
-  const customPublications = fc
-    .uniqueArray(fc.record({ kind: fc.constantFrom(...PUBLICATION_KINDS), title: text.filter(Boolean) }), {
+  const customPublicationsArbitrary = fc
+    .uniqueArray(fc.record({ kind: fc.constantFrom(...PUBLICATION_KINDS), title: textArbitrary.filter(Boolean) }), {
       selector: getTitleKey,
       minLength: 2,
       maxLength: 2,
     })
     .map((items) => items.map((item, index) => createPublicationFixture({ ...item, id: `custom-${index}` })));
-  const publicationId = fc.oneof(
+  const publicationIdArbitrary = fc.oneof(
     fc.constantFrom("custom-0", "custom-1"),
     fc.constantFrom(...BUILT_IN_PUBLICATIONS.map(({ id }) => id)),
   );
-  const visit = fc.record({
+  const visitArbitrary = fc.record({
     id: fc.uuid(),
     callId: fc.constant(CALL_ID),
-    date,
+    date: dateArbitrary,
     outcome: fc.constantFrom(...VISIT_OUTCOMES),
-    notes: text,
-    placements: fc.dictionary(publicationId, fc.integer({ min: 1, max: 999 }), { maxKeys: 4 }),
+    notes: textArbitrary,
+    placements: fc.dictionary(publicationIdArbitrary, fc.integer({ min: 1, max: 999 }), { maxKeys: 4 }),
   });
 
   /** Returns `visits` without ids, which differ between devices. */
@@ -77,21 +77,27 @@ describe("round trip", () => {
 
   test("any valid call arrives unchanged", () =>
     fc.assert(
-      fc.asyncProperty(callDetails, fc.array(visit), customPublications, async (details, visits, publications) => {
-        const sender = await createTestContext();
-        const recipient = await createTestContext();
-        const callRecord = { call: createCallFixture(details), visits };
-        const packet = createSharePacket(callRecord, getPublicationCatalog(publications), { includesNotes: true });
-        await shareCallFile(sender, ENGLISH_TRANSLATOR, packet, "json");
-        const { files, sharing } = sender.adapters;
+      fc.asyncProperty(
+        callDetailsArbitrary,
+        fc.array(visitArbitrary),
+        customPublicationsArbitrary,
+        async (details, visits, publications) => {
+          const sender = await createTestContext();
+          const recipient = await createTestContext();
+          const callRecord = { call: createCallFixture(details), visits };
+          const packet = createSharePacket(callRecord, getPublicationCatalog(publications), { includesNotes: true });
+          await shareCallFile(sender, ENGLISH_TRANSLATOR, packet, "json");
+          const { files, sharing } = sender.adapters;
 
-        const imported = await importCallFileContent(recipient, await files.readBytes(sharing.sharedFiles[0].uri));
+          const imported = await importCallFileContent(recipient, await files.readBytes(sharing.sharedFiles[0].uri));
 
-        for (const [field, expectedValue] of Object.entries(details)) expect(imported.call[field]).toBe(expectedValue);
-        expect(toComparableVisits(imported.visits, recipient.recordStore.getState().publications)).toEqual(
-          toComparableVisits(visits, publications),
-        );
-      }),
+          for (const [field, expectedValue] of Object.entries(details))
+            expect(imported.call[field]).toBe(expectedValue);
+          expect(toComparableVisits(imported.visits, recipient.recordStore.getState().publications)).toEqual(
+            toComparableVisits(visits, publications),
+          );
+        },
+      ),
       { seed: SEED, numRuns: 150 },
     ));
 });
@@ -102,12 +108,12 @@ describe("mutation", () => {
     return Object.entries(value).flatMap(([key, child]) => [[key], ...listPaths(child).map((path) => [key, ...path])]);
   }
 
-  const replacement = fc.oneof(
+  const replacementArbitrary = fc.oneof(
     fc.constantFrom(undefined, null, "", "north", "2026-02-30", "__proto__", "a".repeat(6000), -1, 1.5, 1e308, [], {}),
     fc.jsonValue(),
   );
-  const replacedValueFile = fc
-    .tuple(fc.constantFrom(...listPaths(JSON.parse(CALL_FILE_TEXT))), replacement)
+  const replacedValueFileArbitrary = fc
+    .tuple(fc.constantFrom(...listPaths(JSON.parse(CALL_FILE_TEXT))), replacementArbitrary)
     .map(([path, value]) =>
       createCallFileText((packet) => {
         const parent = path.slice(0, -1).reduce((node, key) => node[key], packet);
@@ -115,14 +121,20 @@ describe("mutation", () => {
       }),
     );
   const bytes = new TextEncoder().encode(CALL_FILE_TEXT);
-  const byteIndex = fc.nat(bytes.length - 1);
-  const replacedByteFile = fc.tuple(byteIndex, fc.nat(255)).map(([index, byte]) => bytes.with(index, byte));
-  const truncatedFile = byteIndex.map((length) => bytes.slice(0, length));
-  const mutatedFile = fc.oneof({ arbitrary: replacedValueFile, weight: 4 }, replacedByteFile, truncatedFile);
+  const byteIndexArbitrary = fc.nat(bytes.length - 1);
+  const replacedByteFileArbitrary = fc
+    .tuple(byteIndexArbitrary, fc.nat(255))
+    .map(([index, byte]) => bytes.with(index, byte));
+  const truncatedFileArbitrary = byteIndexArbitrary.map((length) => bytes.slice(0, length));
+  const mutatedFileArbitrary = fc.oneof(
+    { arbitrary: replacedValueFileArbitrary, weight: 4 },
+    replacedByteFileArbitrary,
+    truncatedFileArbitrary,
+  );
 
   test("a mutated file is refused without a write, or imports as valid records", () =>
     fc.assert(
-      fc.asyncProperty(mutatedFile, async (content) => {
+      fc.asyncProperty(mutatedFileArbitrary, async (content) => {
         const context = await createTestContext();
         const { storage } = context.adapters;
         const initialWriteCount = storage.writeCount;

@@ -174,7 +174,7 @@ describe("a file saved by another program", () => {
   });
 });
 
-describe("a refused file", () => {
+describe("validation", () => {
   const DEEP_ARRAY = "[".repeat(200_000) + "]".repeat(200_000);
 
   test.each([
@@ -183,7 +183,7 @@ describe("a refused file", () => {
     ["unrelated JSON", '{ "name": "doorleaf" }'],
     ["null", "null"],
     ["Latin-1 bytes", Buffer.from(CALL_FILE_TEXT, "latin1")],
-  ])("is malformed with %s", async (_description, content) => {
+  ])("reports a file with %s as malformed", async (_description, content) => {
     expect(await readCallFileContent(context, content)).toEqual({ ok: false, reason: "malformed" });
   });
 
@@ -238,7 +238,7 @@ describe("a refused file", () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  test("does not refuse a file at the limit", async () => {
+  test("accepts a file at the limit", async () => {
     expect((await readCallFileContent(context, padToSize(MAX_CALL_FILE_BYTES))).ok).toBe(true);
   });
 });

@@ -9,7 +9,7 @@ const records = createRecordsFixture({
   visits: [{ outcome: "study" }],
 });
 
-const getRecord = (context, callId = CALL_ID) => getCallRecord(context.recordStore.getState(), callId);
+const getStoredCallRecord = (context, callId = CALL_ID) => getCallRecord(context.recordStore.getState(), callId);
 
 test("records the first call together with a new call", async () => {
   const context = await createTestContext();
@@ -22,7 +22,7 @@ test("records the first call together with a new call", async () => {
     nextVisit: "2027-01-28",
   };
   const { callId } = await createCall(context, input, { "tract-prayers": 1 });
-  expect(getRecord(context, callId)).toMatchObject({
+  expect(getStoredCallRecord(context, callId)).toMatchObject({
     call: { ...input, lastVisit: TODAY },
     visits: [{ outcome: "firstCall", date: TODAY }],
   });
@@ -35,7 +35,7 @@ test.each([
 ])("%s", async (_title, callId, expectedCoordinates) => {
   const context = await createTestContext({ records });
   await attachLateCoordinates(context, callId, { lat: 5, lng: 6 });
-  expect(getRecord(context, callId).call).toMatchObject(expectedCoordinates);
+  expect(getStoredCallRecord(context, callId).call).toMatchObject(expectedCoordinates);
 });
 
 test("omits a deleted call from the active calls", async () => {
@@ -48,7 +48,7 @@ test("purges a call with its links and leaves the month's figures", async () => 
   const context = await createTestContext({ records });
   await deleteCall(context, CALL_ID);
   await purgeDeletedCalls(context);
-  expect(getRecord(context)).toBeUndefined();
+  expect(getStoredCallRecord(context)).toBeUndefined();
   expect(getMonthRecords(context.recordStore.getState(), "2027-01")).toEqual({
     ...getMonthRecords(records, "2027-01"),
     callLinks: [],
@@ -61,5 +61,5 @@ test("can undo one deletion after another call is purged", async () => {
   const { undo } = await deleteCall(context, CALL_ID);
   await purgeDeletedCalls(context, "call-2");
   await undo();
-  expect(getRecord(context)).toMatchObject({ call: { deleted: false }, visits: [{ outcome: "study" }] });
+  expect(getStoredCallRecord(context)).toMatchObject({ call: { deleted: false }, visits: [{ outcome: "study" }] });
 });

@@ -59,11 +59,11 @@ describe("adjustDays", () => {
 describe("saveDay", () => {
   test("keeps time that the timer wrote while the editor was open", async () => {
     const context = await createTestContext();
-    const initial = getDraft(context);
+    const initialDraft = getDraft(context);
     await addTimerMinutes(context, 40);
-    await saveDay(context, TODAY, initial, {
-      ...initial,
-      figures: { ...initial.figures, placements: { "other-tract": 2 } },
+    await saveDay(context, TODAY, initialDraft, {
+      ...initialDraft,
+      figures: { ...initialDraft.figures, placements: { "other-tract": 2 } },
     });
     expect(getStoredFigures(context)).toMatchObject({ minutes: 40, placements: { "other-tract": 2 } });
   });
@@ -91,9 +91,9 @@ describe("saveDay", () => {
   test("keeps a change to a note that was stored while the editor was open", async () => {
     const notes = [createNoteFixture(), createNoteFixture({ id: "note-2" })];
     const context = await createTestContext({ records: createRecordsFixture({ notes }) });
-    const initial = getDraft(context);
+    const initialDraft = getDraft(context);
     await saveNote(context, createNoteFixture({ text: "Changed" }));
-    await saveDay(context, TODAY, initial, initial);
+    await saveDay(context, TODAY, initialDraft, initialDraft);
     expect(getDraft(context).notes.map(({ text }) => text)).toEqual(["Changed", "Study with Nadia"]);
   });
 
@@ -172,7 +172,7 @@ describe("clearDay", () => {
     expect(getStoredFigures(context).minutes).toBe(160);
   });
 
-  test("undo omits the share of a visit deleted in between", async () => {
+  test("undo omits the contribution of a visit deleted in between", async () => {
     const context = await createTestContext({ records });
     const { undo } = await clearDay(context, TODAY);
     await deleteVisit(context, VISIT_KEY);

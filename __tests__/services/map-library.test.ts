@@ -6,7 +6,7 @@ import { createMapLibrary } from "@/services/map-library";
 /** Two tiles in two themes, and the manifest. */
 const FILES_PER_REGION = 5;
 
-async function launchLibrary(adapters) {
+async function loadLibrary(adapters) {
   const library = createMapLibrary(adapters);
   await library.loadRegions();
   const addPack = async (packBytes) => library.addRegion(adapters.files.addFile("region.pmtiles", packBytes).uri);
@@ -25,7 +25,7 @@ const createValleyPack = (overrides) =>
 
 describe("bundled packs", () => {
   test("are extracted as {z}/{x}/{y} files for each theme, with the manifest last", async () => {
-    await launchLibrary(adapters);
+    await loadLibrary(adapters);
     const relativePaths = [...adapters.mapFiles.contentsByPath.keys()].map((path) =>
       path.split("/").slice(4).join("/"),
     );
@@ -34,9 +34,9 @@ describe("bundled packs", () => {
   });
 
   test("are not extracted again at the next launch", async () => {
-    await launchLibrary(adapters);
+    await loadLibrary(adapters);
     adapters.mapFiles.remainingWriteCount = 0;
-    expect((await launchLibrary(adapters)).store.getState().status).toBe("ready");
+    expect((await loadLibrary(adapters)).store.getState().status).toBe("ready");
   });
 
   test("are extracted once when two views load them at the same time", async () => {
@@ -46,14 +46,14 @@ describe("bundled packs", () => {
   });
 
   test("replace those of an earlier version of the app", async () => {
-    await launchLibrary(adapters);
+    await loadLibrary(adapters);
     bundlePack(adapters, await createValleyPack());
-    expect((await launchLibrary(adapters)).listNames()).toEqual(["Valley"]);
+    expect((await loadLibrary(adapters)).listNames()).toEqual(["Valley"]);
   });
 
   test("are extracted by a retry after the disk was full", async () => {
     adapters.mapFiles.remainingWriteCount = 1;
-    const { store, loadRegions } = await launchLibrary(adapters);
+    const { store, loadRegions } = await loadLibrary(adapters);
     expect(store.getState().status).toBe("failed");
     adapters.mapFiles.remainingWriteCount = Infinity;
     await loadRegions();
@@ -61,45 +61,45 @@ describe("bundled packs", () => {
   });
 
   test.each([1, 2, 3, 4])("are complete after the process ended following write %i", async (writeCount) => {
-    await launchLibrary(adapters);
+    await loadLibrary(adapters);
     const { contentsByPath } = adapters.mapFiles;
     for (const path of [...contentsByPath.keys()].slice(writeCount)) contentsByPath.delete(path);
-    await launchLibrary(adapters);
+    await loadLibrary(adapters);
     expect(contentsByPath.size).toBe(FILES_PER_REGION);
   });
 
   test("are extracted again when the manifest is truncated", async () => {
-    const [{ directoryName }] = (await launchLibrary(adapters)).store.getState().regions;
+    const [{ directoryName }] = (await loadLibrary(adapters)).store.getState().regions;
     adapters.mapFiles.writeFile(`${directoryName}/region.json`, '{"regionId":"to');
-    expect((await launchLibrary(adapters)).listNames()).toEqual(["Town"]);
+    expect((await loadLibrary(adapters)).listNames()).toEqual(["Town"]);
   });
 });
 
 describe("addRegion", () => {
   test("keeps the region after a relaunch, above the bundled one", async () => {
-    await (await launchLibrary(adapters)).addPack(await createValleyPack());
-    expect((await launchLibrary(adapters)).listNames()).toEqual(["Town", "Valley"]);
+    await (await loadLibrary(adapters)).addPack(await createValleyPack());
+    expect((await loadLibrary(adapters)).listNames()).toEqual(["Town", "Valley"]);
   });
 
   test("records the size of the extracted tiles", async () => {
-    const { region } = await (await launchLibrary(adapters)).addPack(await createValleyPack());
+    const { region } = await (await loadLibrary(adapters)).addPack(await createValleyPack());
     expect(region.sizeBytes).toBe(4 * TILE_SIZE_BYTES);
   });
 
   test("recognizes a pack that is already installed", async () => {
-    const { addPack } = await launchLibrary(adapters);
+    const { addPack } = await loadLibrary(adapters);
     expect(await addPack(await createPackBytes())).toMatchObject({ ok: true, isNew: false });
   });
 
-  test("replaces an earlier edition of the region", async () => {
-    const { addPack, listNames } = await launchLibrary(adapters);
+  test("replaces an earlier version of the region", async () => {
+    const { addPack, listNames } = await loadLibrary(adapters);
     await addPack(await createValleyPack());
     await addPack(await createValleyPack({ name: "Valley 2027", fillByte: 3 }));
     expect(listNames()).toEqual(["Town", "Valley 2027"]);
   });
 
   test("changes no file when the disk fills up during a replacement", async () => {
-    const { addPack } = await launchLibrary(adapters);
+    const { addPack } = await loadLibrary(adapters);
     await addPack(await createValleyPack());
     const expectedPaths = [...adapters.mapFiles.contentsByPath.keys()];
     adapters.mapFiles.remainingWriteCount = 3;
@@ -108,18 +108,18 @@ describe("addRegion", () => {
   });
 
   test("refuses a truncated pack", async () => {
-    const { addPack } = await launchLibrary(adapters);
+    const { addPack } = await loadLibrary(adapters);
     expect(await addPack((await createValleyPack()).slice(0, -10))).toEqual({ ok: false, reason: "invalidPack" });
   });
 
   test("reports a file that cannot be opened", async () => {
-    const { addRegion } = await launchLibrary(adapters);
+    const { addRegion } = await loadLibrary(adapters);
     expect(await addRegion("file:///missing")).toEqual({ ok: false, reason: "unreadableFile" });
   });
 });
 
 test("removeRegion deletes the region's files", async () => {
-  const { addPack, removeRegion } = await launchLibrary(adapters);
+  const { addPack, removeRegion } = await loadLibrary(adapters);
   await removeRegion((await addPack(await createValleyPack())).region);
   expect(adapters.mapFiles.contentsByPath.size).toBe(FILES_PER_REGION);
 });

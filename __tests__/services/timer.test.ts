@@ -9,7 +9,7 @@ async function runTimer(elapsedMinutes, options = {}) {
   return context;
 }
 
-function getOutcome(context) {
+function getTimerResult(context) {
   return { running: context.recordStore.getState().timer.running, minutes: getStoredFigures(context).minutes };
 }
 
@@ -17,7 +17,7 @@ test("stores elapsed and added time", async () => {
   const context = await runTimer(80);
   await addTimerMinutes(context, 40);
   await stopTimer(context);
-  expect(getOutcome(context)).toEqual({ running: false, minutes: 120 });
+  expect(getTimerResult(context)).toEqual({ running: false, minutes: 120 });
 });
 
 test("survives a restart", async () => {
@@ -43,13 +43,13 @@ test("keeps running when the write fails", async () => {
   const context = await runTimer(30);
   context.adapters.storage.shouldFailWrite = () => true;
   await stopTimer(context);
-  expect(getOutcome(await restartContext(context))).toEqual({ running: true, minutes: 0 });
+  expect(getTimerResult(await restartContext(context))).toEqual({ running: true, minutes: 0 });
 });
 
 test("adds to today while stopped", async () => {
   const context = await createTestContext();
   await addTimerMinutes(context, 25);
-  expect(getOutcome(context)).toEqual({ running: false, minutes: 25 });
+  expect(getTimerResult(context)).toEqual({ running: false, minutes: 25 });
 });
 
 test("undoes the minutes that were added while stopped", async () => {
@@ -70,10 +70,10 @@ test("asks for a review of more than 8 hours and stores nothing", async () => {
     reason: "needsReview",
     parts: [{ date: TODAY, minutes: 481 }],
   });
-  expect(getOutcome(context)).toEqual({ running: true, minutes: 0 });
+  expect(getTimerResult(context)).toEqual({ running: true, minutes: 0 });
 });
 
-test("asks for a review when the day would pass 24 hours", async () => {
+test("asks for a review when the day would exceed 24 hours", async () => {
   const context = await runTimer(41, { records: createRecordsFixture({ days: { [TODAY]: { minutes: 1400 } } }) });
   expect(await stopTimer(context)).toMatchObject({ reason: "needsReview" });
 });
@@ -82,5 +82,5 @@ test("stores corrected parts once", async () => {
   const context = await runTimer(700);
   const parts = [{ date: TODAY, minutes: 120 }];
   await Promise.all([stopTimerWithParts(context, parts), stopTimerWithParts(context, parts)]);
-  expect(getOutcome(context)).toEqual({ running: false, minutes: 120 });
+  expect(getTimerResult(context)).toEqual({ running: false, minutes: 120 });
 });

@@ -18,7 +18,7 @@ function createCallContext({ days = {}, ...callFields } = {}) {
 
 const addTestVisit = (context, overrides = {}) => addVisit(context, CALL_ID, createVisitInput(overrides));
 const getCall = (context) => getCallRecord(context.recordStore.getState(), CALL_ID).call;
-const getJanuary = (context) => getMonthRecords(context.recordStore.getState(), "2027-01");
+const getJanuaryRecords = (context) => getMonthRecords(context.recordStore.getState(), "2027-01");
 
 describe("day figures", () => {
   test.each([
@@ -53,7 +53,7 @@ describe("day figures", () => {
     expect(getStoredFigures(context, "2027-01-06")).toMatchObject({ placements, returnVisits: 1 });
   });
 
-  test("leaves a corrected day alone when only the notes are edited", async () => {
+  test("does not change a corrected day when only the notes are edited", async () => {
     const context = await createCallContext();
     const { key } = await addTestVisit(context);
     await adjustDays(context, [{ date: TODAY, delta: { returnVisits: -1 } }]);
@@ -69,7 +69,7 @@ describe("day figures", () => {
     expect(getStoredFigures(context)).toEqual(ZERO_FIGURES);
   });
 
-  test("stores nothing when a count would pass 999", async () => {
+  test("stores nothing when a count would exceed 999", async () => {
     const context = await createCallContext({ days: { [TODAY]: { returnVisits: 999 } } });
     const previousRecords = context.recordStore.getState();
     expect(await addTestVisit(context)).toMatchObject({ reason: "dayLimit", figure: "returnVisits" });
@@ -106,14 +106,14 @@ describe("day figures", () => {
           const context = await createCallContext({
             days: { "2027-01-05": { minutes: 90, returnVisits: 2, placements: { "other-tract": 1 } } },
           });
-          const expectedMonth = getJanuary(context);
+          const expectedMonth = getJanuaryRecords(context);
           const keys = [];
           for (const [input] of histories) keys.push((await addVisit(context, CALL_ID, input)).key);
           for (const [index, [, edits]] of histories.entries()) {
             for (const edit of edits) await updateVisit(context, keys[index], edit);
           }
           for (const key of keys) await deleteVisit(context, key);
-          expect(getJanuary(context)).toEqual(expectedMonth);
+          expect(getJanuaryRecords(context)).toEqual(expectedMonth);
         },
       ),
       { seed: 4 },
@@ -143,7 +143,7 @@ describe("editing", () => {
     await addTestVisit(context, { outcome: "study", date: "2027-01-05" });
     const { key } = await addTestVisit(context, { outcome: "study" });
     await updateVisit(context, key, createVisitInput({ outcome: "returnVisit" }));
-    expect(getJanuary(context).studiedCalls).toMatchObject([{ date: "2027-01-05" }]);
+    expect(getJanuaryRecords(context).studiedCalls).toMatchObject([{ date: "2027-01-05" }]);
   });
 });
 
@@ -173,7 +173,7 @@ describe("call links", () => {
     const { key } = await addTestVisit(context);
     await addTestVisit(context);
     await deleteVisit(context, key);
-    expect(getJanuary(context).callLinks).toEqual([{ date: TODAY, callId: CALL_ID, isManual: false }]);
+    expect(getJanuaryRecords(context).callLinks).toEqual([{ date: TODAY, callId: CALL_ID, isManual: false }]);
   });
 
   test.each([
@@ -185,23 +185,23 @@ describe("call links", () => {
       const context = await createCallContext();
       await addTestVisit(context, otherInput);
       await deleteVisit(context, (await addTestVisit(context)).key);
-      expect(getJanuary(context).callLinks.map(({ date }) => date)).toEqual(expectedDates);
+      expect(getJanuaryRecords(context).callLinks.map(({ date }) => date)).toEqual(expectedDates);
     },
   );
 
-  test("keeps a link that was made by hand", async () => {
+  test("keeps a manual link", async () => {
     const link = { date: TODAY, callId: CALL_ID, isManual: true };
     const context = await createTestContext({
       records: putCallLink(createRecordsFixture({ calls: [createCallFixture()] }), link),
     });
     await deleteVisit(context, (await addTestVisit(context)).key);
-    expect(getJanuary(context).callLinks).toEqual([link]);
+    expect(getJanuaryRecords(context).callLinks).toEqual([link]);
   });
 
   test("adds no link for a visit that is not counted", async () => {
     const context = await createCallContext();
     await addTestVisit(context, { countAsReturnVisit: false });
-    expect(getJanuary(context).callLinks).toEqual([]);
+    expect(getJanuaryRecords(context).callLinks).toEqual([]);
   });
 });
 

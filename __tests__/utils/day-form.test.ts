@@ -25,15 +25,19 @@ test.each([
 
 test.each([
   [{ time: { hours: "24", minutes: "1" } }, "A day can't have more than 24 hours."],
-  [{ time: { hours: "9".repeat(400) } }, "A day can't have more than 24 hours."],
   [{ time: { hours: "1.5" } }, "Use a whole number, in digits only."],
   [{ time: { minutes: "-1" } }, "This can't be negative."],
   [{ counts: { tract: "1000" } }, "A count can't be more than 999."],
   [{ counts: { studies: "-1" } }, "This can't be negative."],
   [{ counts: { videos: "1e2" } }, "Use a whole number, in digits only."],
   [{ counts: { videos: "1-2" } }, "Use a whole number, in digits only."],
-])("rejects invalid input %# with its cause", (input, expectedMessage) => {
+])("rejects %j with the message %j", (input, expectedMessage) => {
   expect(parseForm(input).error.issues[0].message).toBe(expectedMessage);
+});
+
+test("rejects hours that overflow to Infinity", () => {
+  const { error } = parseForm({ time: { hours: "9".repeat(400) } });
+  expect(error.issues[0].message).toBe("A day can't have more than 24 hours.");
 });
 
 test.each([

@@ -20,9 +20,9 @@ test("orders day and month as the phone's region does", () => {
 });
 
 test.each([
-  [US_LOCALE, /^12:05\sAM$/],
-  [IRISH_LOCALE, /^00:05$/],
-])("follows the phone's clock format %#", (deviceLocale, expectedPattern) => {
+  { deviceLocale: US_LOCALE, expectedPattern: /^12:05\sAM$/ },
+  { deviceLocale: IRISH_LOCALE, expectedPattern: /^00:05$/ },
+])("follows the clock format of a phone in $deviceLocale.regionCode", ({ deviceLocale, expectedPattern }) => {
   expect(createDeviceFormatter(deviceLocale).formatTime("00:05")).toMatch(expectedPattern);
 });
 
@@ -35,12 +35,12 @@ test("formats the same date after the time zone changes", () => {
 });
 
 test.each([
-  [US_LOCALE, 30, "90\u00A0ft"],
-  [US_LOCALE, 305, "0.2\u00A0mi"],
-  [US_LOCALE, 805, "0.5\u00A0mi"],
-  [US_LOCALE, 40_000, "25\u00A0mi"],
-  [IRISH_LOCALE, 999, "990\u00A0m"],
-  [IRISH_LOCALE, 1540, "1.5\u00A0km"],
-])("formats a distance in the phone's units %#", (deviceLocale, meters, expectedText) => {
+  { deviceLocale: US_LOCALE, meters: 30, expectedText: "90\u00A0ft" },
+  { deviceLocale: US_LOCALE, meters: 305, expectedText: "0.2\u00A0mi" },
+  { deviceLocale: US_LOCALE, meters: 805, expectedText: "0.5\u00A0mi" },
+  { deviceLocale: US_LOCALE, meters: 40_000, expectedText: "25\u00A0mi" },
+  { deviceLocale: IRISH_LOCALE, meters: 999, expectedText: "990\u00A0m" },
+  { deviceLocale: IRISH_LOCALE, meters: 1540, expectedText: "1.5\u00A0km" },
+])("formats $meters m in $deviceLocale.regionCode as $expectedText", ({ deviceLocale, meters, expectedText }) => {
   expect(createDeviceFormatter(deviceLocale).formatDistance(meters)).toBe(expectedText);
 });

@@ -23,13 +23,13 @@ describe("participation", () => {
   });
 
   test.each([{ minutes: 1 }, { placements: { "other-tract": 1 } }, { videos: 1 }, { returnVisits: 1 }, { studies: 1 }])(
-    "%j sets it",
+    "%j sets hasParticipated",
     (figures) => {
       expect(buildJanuaryReport({ days: { "2027-01-05": figures } }).figures.hasParticipated).toBe(true);
     },
   );
 
-  test("credit and carried minutes do not set it", () => {
+  test("credit and carried minutes do not set hasParticipated", () => {
     const records = createPioneerRecords({ "2026-12": { minutes: 40 }, "2027-01": { creditMinutes: 600 } });
     expect(buildHandInReport(records, "2027-01").figures.hasParticipated).toBe(false);
   });
@@ -67,12 +67,12 @@ describe("hours", () => {
     expect(buildHandInReport(records, month).reportedHours).toMatchObject(expected);
   });
 
-  test("credit is reported apart", () => {
+  test("credit is reported separately", () => {
     const records = createPioneerRecords({ "2027-01": { minutes: 30 * 60, creditMinutes: 40 * 60 } });
     expect(buildHandInReport(records, "2027-01").figures).toMatchObject({ hours: 30, creditMinutes: 40 * 60 });
   });
 
-  test("a personal goal reports none", () => {
+  test("a personal goal reports no hours", () => {
     const records = createPioneerRecords({}, { roleChanges: [createRoleChange("2026-09", "personalGoal", 10)] });
     expect(buildHandInReport(records, "2027-01").figures).not.toHaveProperty("hours");
   });

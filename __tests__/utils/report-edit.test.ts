@@ -15,7 +15,7 @@ test.each([
   ["videos", 1000, false],
   ["placements", -2, true],
   ["placements", -3, false],
-])("a day of 2:00, 2 tracts and 1 book can take %s %i: %s", (totalName, difference, expected) => {
+])("a day of 2:00, 2 tracts and 1 book accepts a change of %s by %i: %s", (totalName, difference, expected) => {
   const days = { [TODAY]: { minutes: 120, placements: { "other-tract": 2, "book-bible": 1 } } };
   expect(canApplyTotalEdit(createRecordsFixture({ days }), [TODAY], { totalName, difference })).toBe(expected);
 });
@@ -51,7 +51,7 @@ test("takes a decrease only from days that have the figure", () => {
   ]);
 });
 
-test("refuses more than the month holds", () => {
+test("refuses a difference above the month's capacity", () => {
   expect(
     distributeEdit(EMPTY_RECORDS, JANUARY_DATES, { figure: "minutes", difference: 31 * 1440 + 1 }, TODAY),
   ).toBeUndefined();

@@ -20,7 +20,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
     ]);
   });
 
-  test("books added time to the start date", () => {
+  test("assigns added time to the start date", () => {
     expect(splitInterval("2027-01-20T23:30", "2027-01-21T00:45", 20).map(({ minutes }) => minutes)).toEqual([50, 45]);
   });
 

@@ -27,7 +27,7 @@ test("deletes the server's backups and keeps the records", async () => {
   expect(getUserRecords(context)).toEqual(omitDeviceState(RECORDS));
 });
 
-test("does not take a captive portal's page for a deletion", async () => {
+test("fails as offline when a captive portal answers the deletion", async () => {
   server.interceptOnce("DELETE /account", replyWithCaptivePortal);
   expect(await deleteBackups(context)).toEqual({ ok: false, reason: "offline" });
 });

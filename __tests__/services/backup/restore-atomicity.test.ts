@@ -13,7 +13,7 @@ const LONG_NOTES = Array.from({ length: 1320 }, (_, index) =>
 );
 
 /** Restores `body` over `RECORDS`, rejecting every storage write after the first `allowedWriteCount`. */
-async function restoreUntilStop(platform, body, allowedWriteCount) {
+async function restoreWithWriteLimit(platform, body, allowedWriteCount) {
   const context = await createBackupContext(undefined, { records: RECORDS, platform });
   const { storage } = context.adapters;
   const initialWriteCount = storage.writeCount;
@@ -32,11 +32,11 @@ describe.each(["android", "ios"])("on %s", (platform) => {
     ["through the journal", snapshot, 1],
     ["into a new generation", { ...snapshot, notes: LONG_NOTES }, 2],
   ])("a restore %s, stopped after any write, reopens with all old or all new data", async (_name, body, generation) => {
-    const completeRun = await restoreUntilStop(platform, body, Infinity);
+    const completeRun = await restoreWithWriteLimit(platform, body, Infinity);
     expect(completeRun).toMatchObject({ isReportedComplete: true, generation });
 
     for (let writeCount = 0; writeCount < completeRun.writeCount; writeCount++) {
-      const { isReportedComplete, reopenedRecords } = await restoreUntilStop(platform, body, writeCount);
+      const { isReportedComplete, reopenedRecords } = await restoreWithWriteLimit(platform, body, writeCount);
       expect(reopenedRecords).toEqual(isReportedComplete ? completeRun.reopenedRecords : omitDeviceState(RECORDS));
     }
   });

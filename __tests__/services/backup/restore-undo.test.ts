@@ -19,10 +19,13 @@ import { getMonthKey } from "@/utils/local-date";
 import { updateMonthRecords } from "@/utils/month-records";
 import { createSnapshot } from "@/utils/snapshot";
 
-/** Restores `backup` over `local`, runs `changeRecords`, undoes the restore and returns the resulting snapshot. */
-async function undoAfterChange({ local = createRecordsFixture(), backup = createRecordsFixture() }, changeRecords) {
-  const context = await createTestContext({ records: local });
-  const { undo } = await replaceRecords(context, backup, backup.device);
+/** Restores `backupRecords` over `localRecords`, runs `changeRecords`, undoes the restore and returns a snapshot. */
+async function undoAfterChange(
+  { localRecords = createRecordsFixture(), backupRecords = createRecordsFixture() },
+  changeRecords,
+) {
+  const context = await createTestContext({ records: localRecords });
+  const { undo } = await replaceRecords(context, backupRecords, backupRecords.device);
   await changeRecords(context);
   await undo();
   return createSnapshot(context.recordStore.getState());
@@ -33,7 +36,7 @@ const createDayRecords = (minutes) => createRecordsFixture({ days: { [TODAY]: { 
 describe("undo of a restore", () => {
   test("adds the time of a later timer run to the previous day entry", async () => {
     const { days } = await undoAfterChange(
-      { local: createDayRecords(30), backup: createDayRecords(120) },
+      { localRecords: createDayRecords(30), backupRecords: createDayRecords(120) },
       async (context) => {
         await startTimer(context);
         context.adapters.clock.advanceMinutes(45);
@@ -44,31 +47,33 @@ describe("undo of a restore", () => {
   });
 
   test("keeps a later note and removes the restored one", async () => {
-    const backup = createRecordsFixture({ notes: [createNoteFixture({ id: "restored" })] });
-    const { notes } = await undoAfterChange({ backup }, (context) => saveNote(context, createNoteFixture()));
+    const backupRecords = createRecordsFixture({ notes: [createNoteFixture({ id: "restored" })] });
+    const { notes } = await undoAfterChange({ backupRecords }, (context) => saveNote(context, createNoteFixture()));
     expect(notes).toEqual([createNoteFixture()]);
   });
 
   test("keeps a later deletion", async () => {
     const records = createRecordsFixture({ notes: [createNoteFixture()] });
-    const { notes } = await undoAfterChange({ local: records, backup: records }, (context) =>
+    const { notes } = await undoAfterChange({ localRecords: records, backupRecords: records }, (context) =>
       deleteNote(context, createNoteFixture()),
     );
     expect(notes).toEqual([]);
   });
 
   test("keeps a later edit of a call and reverts its other fields", async () => {
-    const local = createRecordsFixture({ calls: [createCallFixture({ notes: "Has moved upstairs" })] });
-    const backup = createRecordsFixture({ calls: [createCallFixture()] });
-    const { calls } = await undoAfterChange({ local, backup }, (context) =>
+    const localRecords = createRecordsFixture({ calls: [createCallFixture({ notes: "Has moved upstairs" })] });
+    const backupRecords = createRecordsFixture({ calls: [createCallFixture()] });
+    const { calls } = await undoAfterChange({ localRecords, backupRecords }, (context) =>
       updateCall(context, CALL_ID, { priority: "high" }),
     );
     expect(calls).toMatchObject([{ notes: "Has moved upstairs", priority: "high" }]);
   });
 
   test("keeps a later visit with its restored call", async () => {
-    const backup = createRecordsFixture({ calls: [createCallFixture(), createCallFixture({ id: "call-2" })] });
-    const snapshot = await undoAfterChange({ backup }, (context) => addVisit(context, CALL_ID, createVisitInput()));
+    const backupRecords = createRecordsFixture({ calls: [createCallFixture(), createCallFixture({ id: "call-2" })] });
+    const snapshot = await undoAfterChange({ backupRecords }, (context) =>
+      addVisit(context, CALL_ID, createVisitInput()),
+    );
     expect(snapshot).toMatchObject({
       calls: [{ id: CALL_ID }],
       visits: [{ callId: CALL_ID }],
@@ -77,9 +82,9 @@ describe("undo of a restore", () => {
   });
 
   test("derives lastVisit from the merged visits", async () => {
-    const local = createRecordsFixture({ calls: [createCallFixture()], visits: [{ date: TODAY }] });
-    const backup = createRecordsFixture({ calls: [createCallFixture()] });
-    const { calls } = await undoAfterChange({ local, backup }, (context) =>
+    const localRecords = createRecordsFixture({ calls: [createCallFixture()], visits: [{ date: TODAY }] });
+    const backupRecords = createRecordsFixture({ calls: [createCallFixture()] });
+    const { calls } = await undoAfterChange({ localRecords, backupRecords }, (context) =>
       addVisit(context, CALL_ID, createVisitInput({ date: "2026-12-05" })),
     );
     expect(calls).toMatchObject([{ lastVisit: TODAY }]);
@@ -88,7 +93,7 @@ describe("undo of a restore", () => {
   test("keeps a later placement with its restored publication", async () => {
     const publications = [createPublicationFixture()];
     const placements = { [publications[0].id]: 2 };
-    const snapshot = await undoAfterChange({ backup: createRecordsFixture({ publications }) }, (context) =>
+    const snapshot = await undoAfterChange({ backupRecords: createRecordsFixture({ publications }) }, (context) =>
       adjustDays(context, [{ date: TODAY, delta: { placements } }]),
     );
     expect(snapshot).toMatchObject({ publications, days: [{ placements }] });
@@ -96,21 +101,25 @@ describe("undo of a restore", () => {
 
   test("keeps a later submission with the report's previous comments", async () => {
     const month = getMonthKey(TODAY);
-    const local = updateMonthRecords(createRecordsFixture(), month, () => ({ report: { month, comments: "Away" } }));
-    const { monthlyReports } = await undoAfterChange({ local }, (context) => setReportSent(context, month, true));
+    const localRecords = updateMonthRecords(createRecordsFixture(), month, () => ({
+      report: { month, comments: "Away" },
+    }));
+    const { monthlyReports } = await undoAfterChange({ localRecords }, (context) =>
+      setReportSent(context, month, true),
+    );
     expect(monthlyReports).toMatchObject([{ comments: "Away", submission: expect.anything() }]);
   });
 
   test("keeps a later setting and reverts the others", async () => {
-    const local = createRecordsFixture({ settings: { appearance: "dark" } });
-    const { settings } = await undoAfterChange({ local }, (context) =>
+    const localRecords = createRecordsFixture({ settings: { appearance: "dark" } });
+    const { settings } = await undoAfterChange({ localRecords }, (context) =>
       updateSettings(context, { reminderLeadMinutes: 60 }),
     );
     expect(settings).toMatchObject({ appearance: "dark", reminderLeadMinutes: 60 });
   });
 
-  test("changes nothing when a day would pass 24 hours", async () => {
-    const { days } = await undoAfterChange({ local: createDayRecords(1400) }, (context) =>
+  test("changes nothing when a day would exceed 24 hours", async () => {
+    const { days } = await undoAfterChange({ localRecords: createDayRecords(1400) }, (context) =>
       adjustDays(context, [{ date: TODAY, delta: { minutes: 60 } }]),
     );
     expect(days).toMatchObject([{ minutes: 60 }]);

@@ -125,7 +125,7 @@ describe("after a 401", () => {
   });
 });
 
-describe("the guard of the latest backup", () => {
+describe("the conflict check against the latest backup", () => {
   test("asks nothing for a repeat from the same install", async () => {
     await backUpToServer(context);
     await backUpToServer(context);
