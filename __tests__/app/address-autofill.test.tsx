@@ -9,16 +9,15 @@ import {
   pressText,
   renderApp,
 } from "@/__tests__/support/render-app";
-import { listActiveCalls } from "@/utils/call-records";
 
 const PLACE = { label: "7 Orchard Lane, Wrenfield", lat: 1, lng: 2, isExact: true };
 
 async function openNewCall({ replyDelayMs = 0, body = { place: PLACE, places: [PLACE] }, arrangeAdapters } = {}) {
   const adapter = (config) =>
     new Promise((resolve) => setTimeout(() => resolve({ status: 200, data: body, config }), replyDelayMs));
-  const { adapters, loadStoredRecords } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
+  const { adapters, loadStoredCalls } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
   await pressElements("tab-calls", "new-call-button");
-  return { ...adapters, loadCall: async () => listActiveCalls((await loadStoredRecords()).callBuckets)[0] };
+  return { ...adapters, loadCall: async () => (await loadStoredCalls())[0] };
 }
 
 const getAddressInput = () => screen.getByTestId("call-address-input");
@@ -85,6 +84,7 @@ test("removes the automatic address with its position", async () => {
   await openNewCall();
   await pressElements("address-lookup-accept");
   await advanceTimers();
+  expect(getAddressInput()).toHaveDisplayValue(PLACE.label);
   await pressElements("remove-location-button");
   expect(getAddressInput()).toHaveDisplayValue("");
 });
@@ -110,7 +110,7 @@ test("does not look up an approximate position after its retry is cancelled", as
 });
 
 describe("after Save", () => {
-  const withholdPosition = ({ location }) => location.setPosition(null);
+  const clearPosition = ({ location }) => location.setPosition(null);
 
   test("attaches the address of a late reply", async () => {
     const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
@@ -123,7 +123,7 @@ describe("after Save", () => {
     [5, PLACE.label],
     [101, ""],
   ])("a late position with an accuracy of %d m gives the address %j", async (accuracyMeters, expectedAddress) => {
-    const { location, loadCall } = await openNewCall({ arrangeAdapters: withholdPosition });
+    const { location, loadCall } = await openNewCall({ arrangeAdapters: clearPosition });
     await fillField("call-name-input", "Ana");
     await pressElements("address-lookup-accept", "save-button");
     await emitDeviceEvent(() => location.setPosition({ lat: 1, lng: 2, accuracyMeters }));

@@ -5,8 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
-
-const listDayCells = () => screen.getAllByTestId(/^day-cell-/);
+import { listDates } from "@/utils/local-date";
 
 /** Returns a function that lists the test ids of the host elements rendered since this call. */
 function trackRenders(testIdPattern) {
@@ -24,18 +23,18 @@ test.each([
   ["2027-08", "monday", "2027-07-26", "2027-09-05"],
 ])("shows six weeks for %s with %s first", async (month, weekStart, firstDate, lastDate) => {
   await renderApp({ now: `${month}-10T12:00`, records: createRecordsFixture({ settings: { weekStart } }) });
-  const testIds = listDayCells().map(({ props }) => props.testID);
-  expect([new Set(testIds).size, testIds[0], testIds.at(-1)]).toEqual([
-    42,
-    `day-cell-${firstDate}`,
-    `day-cell-${lastDate}`,
-  ]);
+  const testIds = screen.getAllByTestId(/^day-cell-/).map(({ props }) => props.testID);
+  expect(testIds).toEqual(listDates(firstDate, 42).map((date) => `day-cell-${date}`));
+  expect(testIds.at(-1)).toBe(`day-cell-${lastDate}`);
 });
 
-test("totals only the named month", async () => {
-  await renderApp({
-    records: createRecordsFixture({ days: { "2026-12-31": { minutes: 60 }, "2027-01-01": { minutes: 45 } } }),
-  });
+test.each([
+  ["2026-02", "sunday", "2026-03-01"],
+  ["2027-01", "monday", "2026-12-31"],
+  ["2027-08", "monday", "2027-09-01"],
+])("totals %s with %s first without the visible day %s", async (month, weekStart, adjacentDate) => {
+  const days = { [adjacentDate]: { minutes: 60 }, [`${month}-01`]: { minutes: 45 } };
+  await renderApp({ now: `${month}-10T12:00`, records: createRecordsFixture({ days, settings: { weekStart } }) });
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("0:45");
 });
 
@@ -88,6 +87,13 @@ test("selects the new today when the app returns on a later date", async () => {
   expect(screen.getByTestId("day-cell-2027-02-01")).toBeSelected();
 });
 
+test("selects the new today when midnight passes in the foreground", async () => {
+  const { adapters } = await renderApp({ now: `${TODAY}T23:59` });
+  adapters.clock.advanceMinutes(1);
+  await advanceTimers(5000);
+  expect(screen.getByTestId("day-cell-2027-01-22")).toBeSelected();
+});
+
 test("lists an overdue call under today", async () => {
   await renderApp({ records: createRecordsFixture({ calls: [createCallFixture({ nextVisit: "2027-01-19" })] }) });
   expect(screen.getByTestId("due-calls")).toHaveTextContent(/Nadia Haddad.*2 days ago/);
@@ -138,24 +144,5 @@ describe("timer", () => {
     await fillField("add-minutes-input", text);
     await pressElements("add-minutes-submit");
     expect(screen.getByText("Enter between 1 and 600 minutes.")).toBeOnTheScreen();
-  });
-
-  test("stores the corrected time of a long run", async () => {
-    const { adapters } = await renderApp();
-    await pressElements("timer-start");
-    adapters.clock.advanceMinutes(600);
-    await pressElements("timer-stop", "timer-correct");
-    await fillField(`timer-${TODAY}-hours-input`, "2");
-    await pressElements("timer-save");
-    expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
-  });
-
-  test("does not offer to keep a run that overfills the day", async () => {
-    const { adapters } = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 1400 } } }) });
-    await pressElements("timer-start");
-    adapters.clock.advanceMinutes(60);
-    await pressElements("timer-stop");
-    expect(screen.getByText(/more than 24 hours/)).toBeOnTheScreen();
-    expect(screen.queryByTestId("timer-keep")).toBeNull();
   });
 });

@@ -3,22 +3,34 @@ import { screen } from "@testing-library/react-native";
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
-import { getDayFigures } from "@/utils/day-entries";
 
 const CLEAR_PROMPT = "Clear all activities for this day?";
 
 async function openEditor(fixture = {}) {
   const app = await renderApp({ records: createRecordsFixture({ days: { [TODAY]: { minutes: 150 } }, ...fixture }) });
   await pressElements("edit-day-button");
-  return { ...app, loadFigures: async () => getDayFigures(await app.loadStoredRecords(), TODAY) };
+  return app;
 }
 
-test("shows the cause and saves nothing for invalid input", async () => {
-  const { loadFigures } = await openEditor();
-  await fillField("hours-input", "24");
+test("shows 90 typed minutes as 1:30", async () => {
+  await openEditor({ days: {} });
+  await fillField("minutes-input", "90");
   await pressElements("save-button");
-  expect(screen.getByText("A day can't have more than 24 hours.")).toBeOnTheScreen();
-  expect((await loadFigures()).minutes).toBe(150);
+  expect(screen.getByTestId("day-summary")).toHaveTextContent("1:30");
+});
+
+test.each([
+  ["24", "hours-input", "A day can't have more than 24 hours."],
+  ["1.5", "hours-input", "Use a whole number, in digits only."],
+  ["-1", "minutes-input", "This can't be negative."],
+  ["1000", "tract-input", "A count can't be more than 999."],
+])("refuses to save %j in %s of a day of 2:30, with the message %j", async (text, testId, expectedMessage) => {
+  const { loadStoredFigures } = await openEditor();
+  const initialFigures = await loadStoredFigures();
+  await fillField(testId, text);
+  await pressElements("save-button");
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(await loadStoredFigures()).toEqual(initialFigures);
 });
 
 test("leaves without a prompt when nothing changed", async () => {
@@ -34,12 +46,12 @@ test("keeps the draft when the discard prompt is declined", async () => {
 });
 
 test("saves the same time again after the day was cleared", async () => {
-  const { loadFigures } = await openEditor();
+  const { loadStoredFigures } = await openEditor();
   await pressElements("clear-day-button", "confirm-accept");
   await fillField("hours-input", "2");
   await fillField("minutes-input", "30");
   await pressElements("save-button");
-  expect((await loadFigures()).minutes).toBe(150);
+  expect((await loadStoredFigures()).minutes).toBe(150);
 });
 
 test("refills the form when clearing is undone", async () => {
@@ -48,10 +60,16 @@ test("refills the form when clearing is undone", async () => {
   expect(screen.getByTestId("hours-input")).toHaveDisplayValue("2");
 });
 
-test.each([true, false])("prompts on a shake only when the setting is on: %s", async (isShakeToClearEnabled) => {
-  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled } });
+test("prompts on a shake when the setting is on", async () => {
+  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled: true } });
   await emitDeviceEvent(adapters.accelerometer.simulateShake);
-  expect(screen.queryByText(CLEAR_PROMPT) !== null).toBe(isShakeToClearEnabled);
+  expect(screen.getByText(CLEAR_PROMPT)).toBeOnTheScreen();
+});
+
+test("ignores a shake when the setting is off", async () => {
+  const { adapters } = await openEditor({ settings: { isShakeToClearEnabled: false } });
+  await emitDeviceEvent(adapters.accelerometer.simulateShake);
+  expect(screen.queryByText(CLEAR_PROMPT)).toBeNull();
 });
 
 test("ignores a shake after the editor is closed", async () => {
@@ -62,9 +80,9 @@ test("ignores a shake after the editor is closed", async () => {
 });
 
 test("stores a placement under its chosen title", async () => {
-  const { loadFigures } = await openEditor();
+  const { loadStoredFigures } = await openEditor();
   await pressElements("book-increment", "choose-titles-button", "placement-book-bible", "picker-done", "save-button");
-  expect((await loadFigures()).placements).toEqual({ "other-book": 1, "book-bible": 1 });
+  expect((await loadStoredFigures()).placements).toEqual({ "other-book": 1, "book-bible": 1 });
 });
 
 test("shows a linked call on Calendar", async () => {

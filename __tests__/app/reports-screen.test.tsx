@@ -4,7 +4,6 @@ import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
-import { getDayFigures } from "@/utils/day-entries";
 
 async function renderReports(records = createRecordsFixture(), unit = "month") {
   const app = await renderApp({ records });
@@ -77,27 +76,27 @@ describe("inline edits", () => {
     expect(screen.getByTestId("report-edit-preview")).toHaveTextContent("Saves as 12:30 (+2:30)");
   });
 
-  test("a Day edit writes to the day entry without a question", async () => {
-    const { loadStoredRecords } = await renderReports(undefined, "day");
+  test("a Day edit writes to the day entry without a prompt", async () => {
+    const { loadStoredFigures } = await renderReports(undefined, "day");
     await submitFigure("report-return-visits", "3");
-    expect(getDayFigures(await loadStoredRecords(), TODAY).returnVisits).toBe(3);
+    expect((await loadStoredFigures()).returnVisits).toBe(3);
   });
 
   test("a Day placement edit asks only for the kind", async () => {
-    const { loadStoredRecords } = await renderReports(undefined, "day");
+    const { loadStoredFigures } = await renderReports(undefined, "day");
     await submitFigure("report-placements", "2");
     await pressElements("edit-kind-book");
-    expect(getDayFigures(await loadStoredRecords(), TODAY).placements).toEqual({ "other-book": 2 });
+    expect((await loadStoredFigures()).placements).toEqual({ "other-book": 2 });
   });
 
   test("a Year placement edit asks for the month, the kind and the day", async () => {
-    const { loadStoredRecords } = await renderReports(undefined, "year");
+    const { loadStoredFigures } = await renderReports(undefined, "year");
     await submitFigure("report-placements", "4");
     await pressElements("edit-month-2026-10", "edit-kind-tract", "edit-day-2026-10-07");
-    expect(getDayFigures(await loadStoredRecords(), "2026-10-07").placements).toEqual({ "other-tract": 4 });
+    expect((await loadStoredFigures("2026-10-07")).placements).toEqual({ "other-tract": 4 });
   });
 
-  test("a decrease enables only the days that can take it", async () => {
+  test("a decrease enables only the days that have enough time to subtract", async () => {
     await renderReports(
       createRecordsFixture({ days: { "2027-01-05": { minutes: 180 }, "2027-01-06": { minutes: 60 } } }),
     );
@@ -106,13 +105,13 @@ describe("inline edits", () => {
     expect(screen.getByTestId("edit-day-2027-01-06")).toBeDisabled();
   });
 
-  test("a Year decrease that no month can take says why", async () => {
+  test("a Year decrease larger than any month's total shows the cause", async () => {
     await renderReports(createPioneerRecords({ "2026-12": { minutes: 60 }, "2027-01": { minutes: 60 } }), "year");
     await submitFigure("report-hours", "0");
     expect(screen.getByText(/^No single month can take this change/)).toBeOnTheScreen();
   });
 
-  test("dismissing the day question keeps the typed text", async () => {
+  test("dismissing the day prompt keeps the typed text", async () => {
     await renderReports();
     await submitFigure("report-hours", "2.5");
     await pressElements("sheet-close");

@@ -2,8 +2,8 @@ import { screen, within } from "@testing-library/react-native";
 
 import { createCallFixture } from "@/__tests__/support/fixtures";
 import { createPinnedCall } from "@/__tests__/support/map-fixtures";
-import { emitDeviceEvent, pressElements, pressText } from "@/__tests__/support/render-app";
-import { renderMap } from "@/__tests__/support/render-map";
+import { emitDeviceEvent, fillField, pressElements, pressText } from "@/__tests__/support/render-app";
+import { listLabels, renderMap } from "@/__tests__/support/render-map";
 import { TODAY } from "@/__tests__/support/test-context";
 
 const CALLS = [
@@ -29,7 +29,7 @@ function listOpenedLegs({ linking }) {
   });
 }
 
-test("hands a long route over in legs, nearest stop first", async () => {
+test("opens a long route in legs, nearest stop first", async () => {
   const adapters = await openRoute();
   await pressElements("start-route-button", "start-route-button");
   expect(listOpenedLegs(adapters)).toEqual([["Eve", "Dan", "Cleo", "Ben"], ["Ana"]]);
@@ -44,7 +44,7 @@ test("keeps the order of a started route when the position changes", async () =>
   expect(listOpenedLegs(adapters)[1]).toEqual(["Ana"]);
 });
 
-test("skips no remaining stop when a finished one is dropped", async () => {
+test("skips no remaining stop when a finished one is removed", async () => {
   const adapters = await openRoute({ arrangeAdapters: (adapters) => (adapters.navigationApp = "appleSingleStop") });
   await pressElements("start-route-button", "start-route-button", "drop-stop-button", "start-route-button");
   expect(adapters.linking.openedUrls[2]).toContain(CALLS[2].lat.toFixed(6));
@@ -52,8 +52,8 @@ test("skips no remaining stop when a finished one is dropped", async () => {
 
 test.each([
   ["the due and overdue calls", ["route-scope-due"], ["Dan", "Ben"]],
-  ["the calls that remain after one is dropped", ["drop-stop-button"], ["Dan", "Cleo", "Ben", "Ana"]],
-])("routes %s", async (_, testIds, expectedNames) => {
+  ["the calls that remain after one is removed", ["drop-stop-button"], ["Dan", "Cleo", "Ben", "Ana"]],
+])("routes %s", async (_description, testIds, expectedNames) => {
   const adapters = await openRoute();
   await pressElements(...testIds, "start-route-button");
   expect(listOpenedLegs(adapters)).toEqual([expectedNames]);
@@ -78,10 +78,26 @@ test("routes one call from its page", async () => {
   expect(listOpenedLegs(adapters)).toEqual([["Eve"]]);
 });
 
-test("passes the travel mode, also in a build without a map", async () => {
-  const { linking } = await openRoute({ TileMap: null });
+test("routes a new call that has a description and a pin but no address", async () => {
+  const { adapters } = await renderMap();
+  await pressElements("tab-calls", "new-call-button");
+  await fillField("call-name-input", "Green gate past the well");
+  await pressElements("save-button", "tab-map");
+  expect(listLabels("map-pin")).toEqual(["Green gate past the well"]);
+  await pressElements("route-button", "start-route-button");
+  expect(adapters.linking.openedUrls).toEqual([expect.stringContaining("destination=40.870000,-119.070000")]);
+});
+
+test("passes the travel mode to the navigation app", async () => {
+  const { linking } = await openRoute();
   await pressElements("travel-mode-walking", "start-route-button");
   expect(linking.openedUrls).toEqual([expect.stringContaining("travelmode=walking")]);
+});
+
+test("starts a route in a build without a map", async () => {
+  const adapters = await openRoute({ TileMap: null });
+  await pressElements("start-route-button");
+  expect(listOpenedLegs(adapters)).toEqual([["Eve", "Dan", "Cleo", "Ben"]]);
 });
 
 test("stays on the leg when no navigation app opens", async () => {
@@ -91,7 +107,7 @@ test("stays on the leg when no navigation app opens", async () => {
   expect(screen.getByTestId("start-route-button")).toHaveTextContent("Navigate stops 1–4");
 });
 
-test("says so when no call has a location", async () => {
+test("shows the empty state when no call has a location", async () => {
   await openRoute({ calls: [createCallFixture()] });
   expect(within(screen.getByTestId("route-screen")).getByText("No calls with a location")).toBeOnTheScreen();
 });

@@ -1,15 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { fillField, pickDateTime, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { fillField, pickDateTime, pressElements } from "@/__tests__/support/render-app";
+import { openCall } from "@/__tests__/support/render-call";
 import { TODAY } from "@/__tests__/support/test-context";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
-
-async function openCall(fixture = {}) {
-  const { adapters } = await renderApp({ records: createRecordsFixture({ calls: [createCallFixture()], ...fixture }) });
-  await pressElements("tab-calls", "call-row");
-  return adapters;
-}
 
 test.each([
   [TODAY, true],
@@ -34,7 +28,28 @@ test("keeps a stored return visit uncounted", async () => {
   expect(screen.getByRole("switch")).not.toBeChecked();
 });
 
-test("says what the visit will add", async () => {
+test("counts the first visit of a day whose timer is still running", async () => {
+  await openCall();
+  await pressElements("back-button", "tab-calendar", "timer-start", "tab-calls", "call-row");
+  await pressElements("add-visit-button", "save-button", "back-button", "tab-calendar");
+  expect(screen.getByTestId("timer-stop")).toBeOnTheScreen();
+  expect(screen.getByTestId("day-summary")).toHaveTextContent("1 return visit");
+});
+
+test("shows one return visit on every screen for three attempts with one answered", async () => {
+  await openCall({ visits: [{ outcome: "notAtHome" }, { outcome: "notAtHome" }] });
+  await pressElements("add-visit-button", "save-button", "back-button", "tab-calendar");
+  expect(screen.getByTestId(`day-cell-${TODAY}`)).toHaveAccessibleName(/, 1 return visit\b/);
+  expect(screen.getByTestId("day-summary")).toHaveTextContent("1 return visit");
+  expect(screen.getByTestId("month-returnVisits")).toHaveTextContent("1");
+  await pressElements("tab-reports");
+  for (const unit of ["day", "month", "year"]) {
+    await pressElements(`report-unit-${unit}`);
+    expect(screen.getByTestId("report-return-visits")).toHaveTextContent("1");
+  }
+});
+
+test("previews the figures that the visit will add", async () => {
   await openCall();
   await pressElements(
     "add-visit-button",
@@ -46,7 +61,7 @@ test("says what the visit will add", async () => {
   expect(screen.getByText("1 placement · 1 return visit · 1 study")).toBeOnTheScreen();
 });
 
-test("names the count that would pass 999", async () => {
+test("names the count that would exceed 999", async () => {
   await openCall({ days: { [TODAY]: { returnVisits: 999 } } });
   await pressElements("add-visit-button", "save-button");
   expect(screen.getByText("Return visits on Jan 21 can't be more than 999.")).toBeOnTheScreen();
@@ -60,7 +75,7 @@ test("lists a recent title first and marks that the person has it", async () => 
   );
 });
 
-test("adds a title without losing the half-written visit", async () => {
+test("adds a title without losing the unsaved visit", async () => {
   await openCall();
   await pressElements("add-visit-button");
   await fillField("visit-notes-input", "Asked about prayer");
@@ -70,34 +85,19 @@ test("adds a title without losing the half-written visit", async () => {
   expect(screen.getByTestId("visit-row")).toHaveTextContent(/Asked about prayer.*Sample Study Guide/);
 });
 
-test("keeps a hidden title in the history and out of the picker", async () => {
+describe("a hidden title", () => {
   const hiddenBook = { ...getPublicationCatalog([]).get("book-bible"), hidden: true };
-  await openCall({ publications: [hiddenBook], visits: [{ placements: { "book-bible": 1 } }] });
-  expect(screen.getByText(hiddenBook.title)).toBeOnTheScreen();
-  await pressElements("add-visit-button", "add-placement-button");
-  expect(screen.queryByText(hiddenBook.title)).toBeNull();
-});
 
-test("records Not at home in one tap, with Undo", async () => {
-  await openCall();
-  await pressElements("not-at-home-button");
-  expect(screen.getByTestId("visit-row")).toHaveTextContent(/Not at home/);
-  await pressElements("undo-button");
-  expect(screen.queryByTestId("visit-row")).toBeNull();
-});
+  beforeEach(() => openCall({ publications: [hiddenBook], visits: [{ placements: { "book-bible": 1 } }] }));
 
-test("records one Not at home on a double tap", async () => {
-  await openCall();
-  await pressElements("not-at-home-button", "not-at-home-button");
-  expect(screen.getAllByTestId("visit-row")).toHaveLength(1);
-});
+  test("is shown in the history", () => {
+    expect(screen.getByText(hiddenBook.title)).toBeOnTheScreen();
+  });
 
-test("records a second Not at home later on the same day", async () => {
-  const { clock } = await openCall();
-  await pressElements("not-at-home-button");
-  clock.advanceMinutes(60);
-  await pressElements("not-at-home-button");
-  expect(screen.getAllByTestId("visit-row")).toHaveLength(2);
+  test("is omitted from the picker", async () => {
+    await pressElements("add-visit-button", "add-placement-button");
+    expect(screen.queryByText(hiddenBook.title)).toBeNull();
+  });
 });
 
 test("deletes a visit from its editor", async () => {

@@ -1,12 +1,12 @@
 import { readFileSync } from "node:fs";
 
+import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-files";
+import { createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { importCallFileContent, readCallFileContent } from "@/__tests__/support/import-call-file";
+import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
+import { createTestContext, restartContext } from "@/__tests__/support/test-context";
 import { MAX_CALL_FILE_BYTES } from "@/schemas/share-packet";
 import { listAllCallRecords } from "@/utils/call-records";
-
-import { CALL_FILE_TEXT, createCallFileText } from "../support/call-files";
-import { createPublicationFixture, createRecordsFixture } from "../support/fixtures";
-import { importCallFileContent, readCallFileContent } from "../support/import-call-file";
-import { createTestContext, restartContext } from "../support/test-context";
 
 let context;
 
@@ -58,7 +58,7 @@ describe("a valid file", () => {
   test("changes none of the recipient's days or months", async () => {
     context = await createTestContext({ records: createRecordsFixture({ days: { "2027-01-16": { minutes: 60 } } }) });
     const { years } = context.recordStore.getState();
-    await importCallFileContent(context, CALL_FILE_TEXT);
+    expect(await importCallFileContent(context, CALL_FILE_TEXT)).toMatchObject({ ok: true });
     expect(context.recordStore.getState().years).toBe(years);
   });
 
@@ -82,8 +82,7 @@ describe("a valid file", () => {
   test.each([0, 1, 2, 3, 4])("stores all or nothing when the process ends after %i writes", async (writeCount) => {
     context = await createTestContext({ platform: "ios" });
     const { storage } = context.adapters;
-    const firstFailedIndex = storage.writeCount + writeCount;
-    storage.shouldFailWrite = (writeIndex) => writeIndex >= firstFailedIndex;
+    rejectWritesAfter(storage, writeCount);
     await importCallFileContent(context, CALL_FILE_TEXT);
     storage.shouldFailWrite = () => false;
     const { callBuckets, publications } = (await restartContext(context)).recordStore.getState();
@@ -129,10 +128,8 @@ describe("publications", () => {
   });
 
   test("skips a publication that no visit references", async () => {
-    await importCallFileContent(
-      context,
-      createCallFileText(({ visits }) => visits.pop()),
-    );
+    const text = createCallFileText(({ visits }) => visits.pop());
+    expect(await importCallFileContent(context, text)).toMatchObject({ ok: true });
     expect(listStoredTitles()).toEqual([]);
   });
 
@@ -177,7 +174,7 @@ describe("a file saved by another program", () => {
   });
 });
 
-describe("a refused file", () => {
+describe("validation", () => {
   const DEEP_ARRAY = "[".repeat(200_000) + "]".repeat(200_000);
 
   test.each([
@@ -186,7 +183,7 @@ describe("a refused file", () => {
     ["unrelated JSON", '{ "name": "doorleaf" }'],
     ["null", "null"],
     ["Latin-1 bytes", Buffer.from(CALL_FILE_TEXT, "latin1")],
-  ])("is malformed with %s", async (_description, content) => {
+  ])("reports a file with %s as malformed", async (_description, content) => {
     expect(await readCallFileContent(context, content)).toEqual({ ok: false, reason: "malformed" });
   });
 
@@ -228,7 +225,7 @@ describe("a refused file", () => {
   });
 
   test("reports a failed read as unreadable", async () => {
-    context.adapters.files.readBytes = () => Promise.reject(new Error("permission revoked"));
+    jest.spyOn(context.adapters.files, "readBytes").mockRejectedValue(new Error("permission revoked"));
     expect(await readCallFileContent(context, CALL_FILE_TEXT)).toEqual({ ok: false, reason: "unreadable" });
   });
 
@@ -241,7 +238,7 @@ describe("a refused file", () => {
     expect(readBytes).not.toHaveBeenCalled();
   });
 
-  test("does not refuse a file at the limit", async () => {
+  test("accepts a file at the limit", async () => {
     expect((await readCallFileContent(context, padToSize(MAX_CALL_FILE_BYTES))).ok).toBe(true);
   });
 });
