@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 
 import type { LocationFailure, LocationResult } from "@/services/location";
 import type { Position } from "@/types/adapters/location";
@@ -20,7 +20,7 @@ export interface FocusedPosition {
 /** Refreshes the position, without a prompt, whenever the screen gains focus or returns to the foreground. */
 export function usePositionOnFocus(): FocusedPosition {
   const { position, refreshPosition } = useDevicePosition();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [failure, setFailure] = useState<LocationFailure>();
 
   const updatePosition = useCallback(
@@ -32,9 +32,9 @@ export function usePositionOnFocus(): FocusedPosition {
     [refreshPosition],
   );
   const updateIfFocused = useCallback(() => {
-    if (isFocused) void updatePosition(false);
-  }, [isFocused, updatePosition]);
-  useEffect(updateIfFocused, [updateIfFocused]);
+    if (navigation.isFocused()) void updatePosition(false);
+  }, [navigation, updatePosition]);
+  useFocusEffect(updateIfFocused);
   useForegroundEffect(updateIfFocused);
 
   const locateUser = (): Promise<LocationResult> => updatePosition(true);

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Fragment, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -10,6 +10,7 @@ import { sumPlacements } from "@/utils/placements";
 
 /** The number of digits that fit beside two icons in the narrowest cell. */
 const MAX_DIGITS_WITH_ICONS = 3;
+const HAIR_SPACE = "\u200A";
 
 interface CellMark {
   icon: IconName;
@@ -36,37 +37,37 @@ export function DayCellFigures({ figures, color }: { figures: DayFigures; color:
   const marks = listCellMarks(figures);
   const markTexts = marks.map((mark) => mark.text);
   const hasRoomForIcons = marks.length < 2 || markTexts.join("").length <= MAX_DIGITS_WITH_ICONS;
-  const textProps = { color, numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
+  const textProps = {
+    color,
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+  };
   return (
     <>
       {figures.minutes > 0 && (
-        <AppText {...textProps} weight="bold" adjustsFontSizeToFit style={styles.duration}>
+        <AppText {...textProps} weight="bold" style={styles.duration}>
           {formatDuration(figures.minutes)}
         </AppText>
       )}
-      <View style={styles.marks}>
-        {hasRoomForIcons ? (
-          marks.map(({ icon, text }) => (
-            <View key={icon} style={styles.mark}>
-              <Icon name={icon} size={10} color={color} />
-              <AppText {...textProps} weight="semibold" style={styles.markText}>
-                {text}
-              </AppText>
-            </View>
-          ))
-        ) : (
-          <AppText {...textProps} weight="semibold" adjustsFontSizeToFit style={styles.markText}>
-            {markTexts.join("·")}
-          </AppText>
-        )}
-      </View>
+      {marks.length > 0 && (
+        <AppText {...textProps} weight="semibold" style={styles.marks}>
+          {hasRoomForIcons
+            ? marks.map(({ icon, text }, index) => (
+                <Fragment key={icon}>
+                  {index > 0 && " "}
+                  <Icon name={icon} size={10} color={color} />
+                  {HAIR_SPACE + text}
+                </Fragment>
+              ))
+            : markTexts.join("·")}
+        </AppText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   duration: { fontSize: 13.5, lineHeight: 16, letterSpacing: -0.3 },
-  marks: { flex: 1, flexDirection: "row", alignItems: "center", gap: 2, paddingBottom: 2 },
-  mark: { flexDirection: "row", alignItems: "center" },
-  markText: { fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
+  marks: { marginVertical: "auto", fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
 });

@@ -19,6 +19,8 @@ import { getDayEntry, getMonthRecords } from "@/utils/month-records";
 
 import { DayCellFigures } from "./day-cell-figures";
 
+const CELL_MARGIN = 1.5;
+
 /** One day of the grid. It subscribes to its own entry and selection, so a change renders only the cells it affects. */
 export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): ReactElement {
   const styles = useStyles();
@@ -53,28 +55,34 @@ export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): Rea
       onAccessibilityAction={openEditor}
       onPress={handlePress}
       testID={`day-cell-${date}`}
-      style={styles.target}
+      hitSlop={CELL_MARGIN}
+      style={[styles.cell, entry && styles[`shade${getShadeLevel(entry.minutes)}`], isToday && styles.today]}
     >
-      <View style={[styles.cell, entry && styles[`shade${getShadeLevel(entry.minutes)}`], isToday && styles.today]}>
-        <AppText
-          weight={isInVisibleMonth ? "semibold" : "medium"}
-          color={textColor}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.dayNumber}
-        >
-          {getDayOfMonth(date)}
-        </AppText>
-        {entry && <DayCellFigures figures={entry} color={textColor} />}
-        {hasNote && <View testID="note-dot" style={[styles.noteDot, isToday && styles.todayNoteDot]} />}
-        {isSelected && !isToday && <View style={styles.selectionOutline} />}
-      </View>
+      <AppText
+        weight={isInVisibleMonth ? "semibold" : "medium"}
+        color={textColor}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.dayNumber}
+      >
+        {getDayOfMonth(date)}
+      </AppText>
+      {entry && <DayCellFigures figures={entry} color={textColor} />}
+      {hasNote && <View testID="note-dot" style={[styles.noteDot, isToday && styles.todayNoteDot]} />}
+      {isSelected && !isToday && <View style={styles.selectionOutline} />}
     </Touchable>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { alignSelf: "stretch", height: 53, padding: 1.5 },
-  cell: { flex: 1, alignItems: "center", paddingTop: 3, borderRadius: RADII.cell },
+  cell: {
+    alignSelf: "stretch",
+    height: 50,
+    margin: CELL_MARGIN,
+    alignItems: "center",
+    paddingTop: 3,
+    paddingBottom: 2,
+    borderRadius: RADII.cell,
+  },
   shade1: { backgroundColor: colors.accentTint1 },
   shade2: { backgroundColor: colors.accentTint2 },
   shade3: { backgroundColor: colors.accentTint3 },

@@ -23,7 +23,7 @@ function EmptyHeader(): null {
 
 /**
  * Six weeks of day cells. The library's `showSixWeeks` gives 5 or 7 rows in some months, so the rows are padded here.
- * `Calendar` applies a new `initialDate` one render late, so its `key` remounts it instead.
+ * `key` remounts `Calendar`, which would apply a new month one render late and announce it in English.
  */
 export function MonthGrid({ month }: { month: MonthKey }): ReactElement {
   const { firstWeekday } = useTranslator().locale;
@@ -31,7 +31,7 @@ export function MonthGrid({ month }: { month: MonthKey }): ReactElement {
     <View style={styles.grid}>
       <Calendar
         key={month}
-        initialDate={getFirstDateOfMonth(month)}
+        current={getFirstDateOfMonth(month)}
         firstDay={firstWeekday}
         disableMonthChange
         customHeader={EmptyHeader}

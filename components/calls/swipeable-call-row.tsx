@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement, type RefObject } from "react";
+import { useRecyclingState } from "@shopify/flash-list";
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type RefObject } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
-import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
+import { createRequiredContext } from "@/hooks/create-required-context";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useDevicePosition } from "@/hooks/use-position";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -21,14 +20,56 @@ import type { Translator } from "@/utils/translator";
 
 import { CallActionsSheet } from "./call-actions-sheet";
 import { CallRow, type CallRowDetail } from "./call-row";
-import { useCallActions, type CallAction } from "./use-call-actions";
+import { CallSwipeButtons } from "./call-swipe-buttons";
+import { useCallActions } from "./use-call-actions";
 
-const SWIPE_ACTION_WIDTH = 76;
+const ACTIONS_WIDTH = 228;
+/** The swipe distance after which a released row opens. */
+const OPEN_THRESHOLD = 38;
 
 function describeNextVisit(translator: Translator, { nextVisit }: Call, today: LocalDate): CallRowDetail | undefined {
   if (nextVisit === undefined) return undefined;
   const text = describeRelativeDate(translator, nextVisit, today);
   return nextVisit > today ? { text } : { text, color: nextVisit < today ? "error" : "accent", weight: "semibold" };
+}
+
+/** Passes a row's state around its `Swipeable`, which is costly to render. */
+const [RowContext, useRow] = createRequiredContext<{ call: Call; isRevealed: boolean }>("RowContext");
+
+function RowContent(): ReactElement {
+  const styles = useStyles();
+  const translator = useTranslator();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const today = useToday();
+  const { position } = useDevicePosition();
+  const { call, isRevealed } = useRow();
+  const actions = useCallActions(call.id);
+  return (
+    <CallRow
+      call={call}
+      subtitle={describeCallLocation(translator, call, getCallDistanceMeters(call, position))}
+      detail={describeNextVisit(translator, call, today)}
+      onPress={() => !isRevealed && navigation.navigate("CallDetail", { callId: call.id })}
+      onLongPress={() => !isRevealed && openSheet(<CallActionsSheet call={call} />)}
+      accessibilityActions={Object.entries(actions).map(([name, { title }]) => ({ name, label: title }))}
+      onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName as keyof typeof actions].onPress()}
+      testID="call-row"
+      style={styles.row}
+    />
+  );
+}
+
+/** `Swipeable` measures this view in advance, so it has its width before it has its buttons. */
+function RowActions({ onClose }: { onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { call, isRevealed } = useRow();
+  return (
+    <View style={[styles.actions, { width: ACTIONS_WIDTH * fontScale }]}>
+      {isRevealed && <CallSwipeButtons callId={call.id} onClose={onClose} />}
+    </View>
+  );
 }
 
 type SwipeableRef = RefObject<SwipeableMethods | null>;
@@ -54,103 +95,40 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
   onReveal,
 }: SwipeableCallRowProps): ReactElement {
   const styles = useStyles();
-  const translator = useTranslator();
-  const navigation = useNavigation();
-  const openSheet = useOpenSheet();
-  const today = useToday();
-  const { fontScale } = useWindowDimensions();
-  const { position } = useDevicePosition();
-  const actions = useCallActions(call.id);
-  const swipeActions = [actions.visit, actions.share, actions.delete];
-
-  // The list recycles this component for other calls, so the open state is tied to a call id.
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [revealedCallId, setRevealedCallId] = useState<string>();
-  const isRevealed = revealedCallId === call.id;
-  if (revealedCallId !== undefined && !isRevealed) setRevealedCallId(undefined);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [call.id]);
+
+  // Closes a row that the list recycles for another call.
   useEffect(() => {
     const swipeable = swipeableRef.current;
     return isRevealed ? () => swipeable?.reset() : undefined;
   }, [isRevealed]);
 
-  function revealActions(): void {
-    setRevealedCallId(call.id);
-    onReveal(swipeableRef);
-  }
-
-  function runSwipeAction(action: CallAction): void {
-    swipeableRef.current?.close();
-    action.onPress();
-  }
-
-  const renderSwipeActions = (): ReactElement => (
-    <View style={[styles.actions, { width: swipeActions.length * SWIPE_ACTION_WIDTH * fontScale }]}>
-      {isRevealed &&
-        swipeActions.map((action) => (
-          <Touchable
-            key={action.testID}
-            label={action.title}
-            onPress={() => runSwipeAction(action)}
-            testID={action.testID}
-            style={[
-              styles.action,
-              action === actions.share && styles.shareAction,
-              action.isDestructive && styles.destructiveAction,
-            ]}
-          >
-            <Icon name={action.icon} color="onAccent" />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color="onAccent"
-              align="center"
-              numberOfLines={2}
-              adjustsFontSizeToFit
-            >
-              {action.title}
-            </AppText>
-          </Touchable>
-        ))}
-    </View>
+  const swipeableElement = useMemo(
+    () => (
+      <Swipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        rightThreshold={OPEN_THRESHOLD}
+        renderRightActions={(_progress, _translation, { close }) => <RowActions onClose={close} />}
+        onSwipeableOpenStartDrag={() => {
+          setIsRevealed(true);
+          onReveal(swipeableRef);
+        }}
+        onSwipeableClose={() => setIsRevealed(false)}
+        childrenContainerStyle={styles.foreground}
+      >
+        <RowContent />
+      </Swipeable>
+    ),
+    [onReveal, setIsRevealed, styles],
   );
 
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      rightThreshold={SWIPE_ACTION_WIDTH / 2}
-      renderRightActions={renderSwipeActions}
-      onSwipeableOpenStartDrag={revealActions}
-      onSwipeableClose={() => setRevealedCallId(undefined)}
-      childrenContainerStyle={styles.foreground}
-    >
-      <CallRow
-        call={call}
-        subtitle={describeCallLocation(translator, call, getCallDistanceMeters(call, position))}
-        detail={describeNextVisit(translator, call, today)}
-        onPress={() => !isRevealed && navigation.navigate("CallDetail", { callId: call.id })}
-        onLongPress={() => !isRevealed && openSheet(<CallActionsSheet call={call} />)}
-        accessibilityActions={Object.entries(actions).map(([name, { title }]) => ({ name, label: title }))}
-        onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName as keyof typeof actions].onPress()}
-        testID="call-row"
-        style={styles.row}
-      />
-    </Swipeable>
-  );
+  return <RowContext value={{ call, isRevealed }}>{swipeableElement}</RowContext>;
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
   foreground: { backgroundColor: colors.surface },
   row: { paddingHorizontal: SPACING.lg },
   actions: { flexDirection: "row", maxWidth: "90%" },
-  action: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    paddingHorizontal: 2,
-    backgroundColor: colors.accent,
-  },
-  shareAction: { backgroundColor: colors.neutral },
-  destructiveAction: { backgroundColor: colors.error },
 }));

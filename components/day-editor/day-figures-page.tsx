@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { TimePresets } from "@/components/calendar/time-presets";
@@ -28,7 +28,14 @@ const ACTIVITY_ICONS: Record<ActivityFigure, IconName> = {
   studies: "school-outline",
 };
 
-export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm }): ReactElement {
+/** Each field subscribes to `form` itself, so a change of the form's state need not render the page. */
+export const DayFiguresPage = memo(function DayFiguresPage({
+  date,
+  form,
+}: {
+  date: LocalDate;
+  form: DayForm;
+}): ReactElement {
   const { t, formatDate } = useTranslator();
   const callBuckets = useRecords((records) => records.callBuckets);
   const visitFigures = useMemo(() => sumVisitContributions(callBuckets, date), [callBuckets, date]);
@@ -80,7 +87,7 @@ export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm 
       </Column>
     </RuledPage>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: 0 },

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
@@ -14,16 +14,20 @@ import { ClusterSheet } from "./cluster-sheet";
 import { createCallMarker, createClusterMarker, createPositionMarkers } from "./map-markers";
 import type { CallMap } from "./use-call-map";
 
+const NO_CALLS: readonly Call[] = [];
+
 /** Returns the markers in view: the user's position, the pins and clusters, and the selected pin. */
 export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewport: Viewport): MapMarker[] {
   const { camera, displayMode, location, selectedCall, selectCall, setCamera } = callMap;
   const translator = useTranslator();
   const { haptics } = useAdapters();
   const openSheet = useOpenSheet();
+  // Clustering is the main cost of opening the map, so it runs after the first render.
+  const clusteredCalls = useDeferredValue(calls, NO_CALLS);
   // `callMap.pinnedCalls` is sorted again for every new position, which must not rebuild the index.
   const pinIndex = useMemo(
-    () => createPinIndex(filterByDisplayMode(calls, displayMode).filter(isPinned)),
-    [calls, displayMode],
+    () => createPinIndex(filterByDisplayMode(clusteredCalls, displayMode).filter(isPinned)),
+    [clusteredCalls, displayMode],
   );
 
   function openCluster({ onlyCall, coordinates, listCalls, getExpansionZoom }: PinCluster): void {

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { FONT_FAMILY, FONT_WEIGHTS, TEXT_VARIANTS, type ColorName, type TextVariant } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
+import { mapValues } from "@/utils/map-values";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,8 +30,8 @@ export function AppText({
         styles.text,
         variantStyles[variant],
         colorStyles[color],
-        weight && { fontWeight: FONT_WEIGHTS[weight] },
-        align && { textAlign: align },
+        weight && weightStyles[weight],
+        align && styles[align],
         isTabular && styles.tabular,
         style,
       ]}
@@ -38,13 +39,14 @@ export function AppText({
   );
 }
 
-const useColorStyles = createThemedStyles(({ colors }) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
+const useColorStyles = createThemedStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
+const weightStyles = StyleSheet.create(mapValues(FONT_WEIGHTS, (fontWeight) => ({ fontWeight })));
 const styles = StyleSheet.create({
   text: { fontFamily: FONT_FAMILY, flexShrink: 1, maxWidth: "100%" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

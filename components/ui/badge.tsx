@@ -1,22 +1,35 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RADII, SPACING, TONES, type Tone } from "@/constants/theme";
-import { useTheme } from "@/hooks/use-theme";
+import { createThemedStyles } from "@/hooks/use-theme";
+import { mapValues } from "@/utils/map-values";
 
 import { AppText } from "./app-text";
 
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactElement {
-  const { colors } = useTheme();
+  const backgroundStyles = useBackgroundStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[TONES[tone].background] }]}>
-      <AppText variant="caption" weight="bold" color={TONES[tone].foreground}>
-        {label}
-      </AppText>
-    </View>
+    <AppText
+      variant="caption"
+      weight="bold"
+      color={TONES[tone].foreground}
+      style={[styles.badge, backgroundStyles[tone]]}
+    >
+      {label}
+    </AppText>
   );
 }
 
+const useBackgroundStyles = createThemedStyles(({ colors }) =>
+  mapValues(TONES, ({ background }) => ({ backgroundColor: colors[background] })),
+);
 const styles = StyleSheet.create({
-  badge: { maxWidth: "100%", paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADII.cell },
+  badge: {
+    flexShrink: 0,
+    overflow: "hidden",
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADII.cell,
+  },
 });

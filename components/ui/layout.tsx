@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { mapValues } from "@/utils/map-values";
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -17,23 +18,29 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, isFlexible, style, ...viewProps }: ColumnProps): ReactElement {
-  return (
-    <View {...viewProps} style={[styles.column, gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} />
-  );
+  return <View {...viewProps} style={[styles.column, gap && gapStyles[gap], isFlexible && styles.flexible, style]} />;
 }
 
-export function Row({ isWrapping, isJustified, style, ...columnProps }: RowProps): ReactElement {
+export function Row({ gap, isFlexible, isWrapping, isJustified, style, ...viewProps }: RowProps): ReactElement {
   return (
-    <Column
-      {...columnProps}
-      style={[styles.row, isWrapping && styles.wrapping, isJustified && styles.justified, style]}
+    <View
+      {...viewProps}
+      style={[
+        styles.row,
+        gap && gapStyles[gap],
+        isFlexible && styles.flexible,
+        isWrapping && styles.wrapping,
+        isJustified && styles.justified,
+        style,
+      ]}
     />
   );
 }
 
+const gapStyles = StyleSheet.create(mapValues(SPACING, (gap) => ({ gap })));
 const styles = StyleSheet.create({
   column: { maxWidth: "100%" },
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", maxWidth: "100%" },
   flexible: { flex: 1 },
   wrapping: { flexWrap: "wrap", alignContent: "center" },
   justified: { justifyContent: "space-between" },

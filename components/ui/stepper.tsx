@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from "react";
+import { memo, type ReactElement, type Ref } from "react";
 import { useWindowDimensions, View, type TextInput } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
@@ -81,7 +81,14 @@ interface StepperFieldProps extends Pick<StepperProps, "label" | "testID"> {
 }
 
 /** A stepper whose count can also be typed. The form's schema validates `text`. */
-export function StepperField({ label, text, onChangeText, hasError, testID, ref }: StepperFieldProps): ReactElement {
+export const StepperField = memo(function StepperField({
+  label,
+  text,
+  onChangeText,
+  hasError,
+  testID,
+  ref,
+}: StepperFieldProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { frameStyle, isFocused, focusHandlers } = useFieldFrame(hasError);
@@ -111,7 +118,7 @@ export function StepperField({ label, text, onChangeText, hasError, testID, ref 
       <StepButton {...buttonProps} direction="increment" />
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 4 },
