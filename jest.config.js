@@ -59,6 +59,8 @@ const nodeProject = {
 
 module.exports = {
   maxWorkers: "100%",
+  // A larger worker takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: "700MB",
   testTimeout: 60_000,
   projects: [
     {

@@ -40,7 +40,7 @@ export function TabNavigator(): ReactElement {
       tabBarLabel: ({ focused }) => (
         <AppText
           variant="caption"
-          weight={focused ? "semibold" : "medium"}
+          weight="medium"
           color={focused ? "accent" : "textSecondary"}
           numberOfLines={1}
           adjustsFontSizeToFit

@@ -111,6 +111,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADII = { note: 3, cell: 7, control: 10, card: 12, sheet: 20, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 
+export const DISABLED_OPACITY = 0.4;
+
 export const FONT_FAMILY = "Inter";
 export const FONT_WEIGHTS = { regular: "400", medium: "500", semibold: "600", bold: "700" } as const;
 

@@ -54,7 +54,7 @@ export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLo
 
   const formatDate: Formatter["formatDate"] = (date, style) => formatWallClock(date, "12:00", DATE_STYLES[style]);
   const formatTime: Formatter["formatTime"] = (time) =>
-    formatWallClock("2000-01-01", time, timeOptions).replace(/\s/g, "\u00A0");
+    preventLineBreaks(formatWallClock("2000-01-01", time, timeOptions));
 
   return {
     formatDate,
@@ -75,4 +75,8 @@ export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLo
 /** Spanish, French and Italian write month and weekday names in lower case, except at the start of a heading. */
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, "\u00A0");
 }

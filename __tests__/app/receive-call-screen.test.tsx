@@ -67,7 +67,7 @@ test("keeps an unsaved form when a file is opened", async () => {
 
 test.each([
   ["malformed", "Shopping list", /isn't a valid call.*damaged/],
-  ["invalidField", CALL_FILE_TEXT.replace("39.37412", '"north"'), /isn't a valid call.*call\.lat/],
+  ["invalidField", CALL_FILE_TEXT.replace("39.37412", '"north"'), /isn't a valid call.*A detail of the person/],
   ["tooLarge", " ".repeat(1_100_000), /isn't a valid call.*larger than 1 MB/],
   ["newerFormat", '{ "format": "call-share/2" }', /isn't a valid call.*newer version/],
 ])("names the cause %s", async (reason, content, expectedText) => {

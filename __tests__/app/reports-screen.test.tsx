@@ -108,7 +108,7 @@ describe("inline edits", () => {
   test("a Year decrease larger than any month's total shows the cause", async () => {
     await renderReports(createPioneerRecords({ "2026-12": { minutes: 60 }, "2027-01": { minutes: 60 } }), "year");
     await submitFigure("report-hours", "0");
-    expect(screen.getByText(/^No single month can take this change/)).toBeOnTheScreen();
+    expect(screen.getByText(/^That's too much for one month/)).toBeOnTheScreen();
   });
 
   test("dismissing the day prompt keeps the typed text", async () => {

@@ -20,6 +20,11 @@ describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
     expect(listBundledSources(platform)).toContain("/lib/native-adapters.ts");
   });
 
+  test("contains neither moment nor a whole icon set", () => {
+    const unneededPattern = /node_modules\/moment\/|\/glyphmaps\//;
+    expect(listBundledSources(platform).filter((source) => unneededPattern.test(source))).toEqual([]);
+  });
+
   test("contains no development or browser code", () => {
     const forbiddenPattern = /^\/(dev|server|scripts|__tests__)\/|node_modules\/(react-native-web|react-dom|leaflet)\//;
     expect(listBundledSources(platform).filter((source) => forbiddenPattern.test(source))).toEqual([]);

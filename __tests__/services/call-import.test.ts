@@ -188,15 +188,15 @@ describe("validation", () => {
   });
 
   test.each([
-    ["text as lat", "call.lat", createCallFileText(({ call }) => (call.lat = "north"))],
+    ["text as lat", "call", createCallFileText(({ call }) => (call.lat = "north"))],
     [
       "no name, address or coordinates",
       "call",
       createCallFileText(({ call }) => Object.assign(call, { name: " ", address: "", lat: null })),
     ],
-    ["a name of 121 characters", "call.name", createCallFileText(({ call }) => (call.name = "a".repeat(121)))],
-    ["30 February", "visits[0].date", createCallFileText(({ visits }) => (visits[0].date = "2026-02-30"))],
-    ["a negative count", "visits[0].placements", CALL_FILE_TEXT.replace('"tract-prayers": 2', '"tract-prayers": -1')],
+    ["a name of 121 characters", "call", createCallFileText(({ call }) => (call.name = "a".repeat(121)))],
+    ["30 February", "visits", createCallFileText(({ visits }) => (visits[0].date = "2026-02-30"))],
+    ["a negative count", "visits", CALL_FILE_TEXT.replace('"tract-prayers": 2', '"tract-prayers": -1')],
     ["an unlisted publication", "publications", createCallFileText(({ publications }) => publications.pop())],
     [
       "a repeated publication id",
@@ -205,14 +205,14 @@ describe("validation", () => {
     ],
     [
       "__proto__ as a publication id",
-      "publications[0].id",
+      "publications",
       createCallFileText(({ publications }) => (publications[0].id = "__proto__")),
     ],
-    ["__proto__ as a placement key", "visits[0].placements", CALL_FILE_TEXT.replace("tract-prayers", "__proto__")],
-    ["constructor as an id", "visits[0].placements", CALL_FILE_TEXT.replaceAll("tract-prayers", "constructor")],
-    ["deep nesting", "call.priority", CALL_FILE_TEXT.replace('"high"', DEEP_ARRAY)],
-  ])("reports %s as the invalid field %s", async (_description, field, content) => {
-    expect(await readCallFileContent(context, content)).toEqual({ ok: false, reason: "invalidField", field });
+    ["__proto__ as a placement key", "visits", CALL_FILE_TEXT.replace("tract-prayers", "__proto__")],
+    ["constructor as an id", "visits", CALL_FILE_TEXT.replaceAll("tract-prayers", "constructor")],
+    ["deep nesting", "call", CALL_FILE_TEXT.replace('"high"', DEEP_ARRAY)],
+  ])("reports %s as an invalid field in %s", async (_description, section, content) => {
+    expect(await readCallFileContent(context, content)).toEqual({ ok: false, reason: "invalidField", section });
   });
 
   test.each([

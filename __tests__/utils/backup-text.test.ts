@@ -1,16 +1,7 @@
 import { TODAY } from "@/__tests__/support/test-context";
 import { setTimeZone } from "@/__tests__/support/time-zones";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
-import { calculateBackupAgeDays, describeBackupAge, describeCreationTime, describeSize } from "@/utils/backup-text";
-
-test.each([
-  [1, "1\u00A0KB"],
-  [55_296, "54\u00A0KB"],
-  [1_048_576, "1\u00A0MB"],
-  [2_600_000, "2.5\u00A0MB"],
-])("describes %i bytes as %j", (sizeBytes, expectedText) => {
-  expect(describeSize(ENGLISH_TRANSLATOR, sizeBytes)).toBe(expectedText);
-});
+import { calculateBackupAgeDays, describeBackupAge, describeCreationTime } from "@/utils/backup-text";
 
 test.each([
   ["2027-01-23T12:00:00Z", "Backed up today"],

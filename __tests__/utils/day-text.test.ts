@@ -12,8 +12,8 @@ test.each([
 
 test.each([
   [{}, []],
-  [{ minutes: 105, placements: { "other-tract": 2 }, videos: 1 }, ["1:45", "2 placements", "1 video"]],
-  [{ creditMinutes: 60, returnVisits: 3, studies: 1 }, ["3 return visits", "1 study", "1:00 credit"]],
+  [{ minutes: 105, placements: { "other-tract": 2 }, videos: 1 }, ["1:45", "2\u00A0placements", "1\u00A0video"]],
+  [{ creditMinutes: 60, returnVisits: 3, studies: 1 }, ["3\u00A0return visits", "1\u00A0study", "1:00 credit"]],
 ])("describes only the figures above 0 of %j", (figures, expectedPhrases) => {
   expect(describeFigures(ENGLISH_TRANSLATOR, figures)).toEqual(expectedPhrases);
 });

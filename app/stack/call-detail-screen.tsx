@@ -16,6 +16,7 @@ import { SectionList } from "@/components/ui/section-list";
 import { VisitRow } from "@/components/visits/visit-row";
 import { SPACING } from "@/constants/theme";
 import { useCallRecord } from "@/hooks/use-calls";
+import { useDevicePosition } from "@/hooks/use-position";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackScreenProps } from "@/types/navigation";
 import { sortVisitsNewestFirst } from "@/utils/visit-dates";
@@ -26,6 +27,7 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
   const callRecord = useCallRecord(callId);
   const actions = useCallActions(callId);
 
+  const { position } = useDevicePosition();
   const isDeleted = callRecord?.call.deleted ?? true;
   const isFocused = useIsFocused();
   // `goBack` removes the top screen of the stack, so a covered page waits until it has focus.
@@ -61,7 +63,7 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
           )}
           ListHeaderComponent={
             <Column gap="md">
-              <CallSummaryPage call={callRecord.call}>
+              <CallSummaryPage call={callRecord.call} origin={position}>
                 <Row gap="sm" isWrapping>
                   <CallMapActions call={callRecord.call} />
                   <ActionTile

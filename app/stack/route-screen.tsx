@@ -20,12 +20,14 @@ import { useActiveCalls } from "@/hooks/use-calls";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { StackScreenProps } from "@/types/navigation";
 import { isPinned } from "@/utils/distance";
 import { selectMapCalls } from "@/utils/map-calls";
 
 export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): ReactElement {
   const { t } = useTranslator();
+  const { isNarrow } = useWidthClass();
   const { TileMap } = useNativeViews();
   const calls = useActiveCalls();
   const [displayMode] = useSetting("mapDisplayMode");
@@ -51,7 +53,7 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
             message={t("route.noPinsHint")}
             action={{
               label: t("route.backToMap"),
-              variant: "tonal",
+
               onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
             }}
           />
@@ -63,7 +65,7 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
   return (
     <Screen header={header} footer={<RouteFooter planner={planner} />} testID="route-screen">
       {TileMap && (
-        <View style={styles.map}>
+        <View style={isNarrow ? styles.shortMap : styles.map}>
           <MapFrame renderContent={(size) => <RouteMap planner={planner} size={size} />} />
         </View>
       )}
@@ -97,5 +99,6 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
 
 const styles = StyleSheet.create({
   map: { height: "34%" },
+  shortMap: { height: "23%" },
   listHeader: { paddingVertical: SPACING.md },
 });

@@ -95,7 +95,7 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
           <EmptyState
             illustration="search"
             message={t("calls.noMatch")}
-            action={{ label: t("calls.showAll"), variant: "tonal", onPress: showAllCalls }}
+            action={{ label: t("calls.showAll"), onPress: showAllCalls }}
           />
         }
         testID="call-list"

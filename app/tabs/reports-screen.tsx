@@ -13,6 +13,7 @@ import { TabHeader } from "@/components/ui/screen-headers";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { TabScreenProps } from "@/types/navigation";
 import type { ReportPeriod } from "@/types/report-period";
 import { isDateInPeriod } from "@/utils/report-period";
@@ -22,6 +23,7 @@ const PERIOD_UNITS = ["day", "month", "year"] as const;
 export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<"Reports">): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
+  const { isLargeText } = useWidthClass();
   const period: ReportPeriod = { unit: params?.unit ?? "month", date: params?.date ?? today };
   const deliverReport = useDeliverReport(period);
 
@@ -44,6 +46,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
         <Button
           label={t("reports.send")}
           icon="send-outline"
+          isLabelHidden={isLargeText}
           onPress={() => deliverReport("mail")}
           testID="report-send"
         />

@@ -55,7 +55,7 @@ export function ProgressSheet({ progressStore, onCancel }: ProgressSheetProps): 
         <ActivityIndicator aria-hidden color={colors.accent} />
         <AppText color="textSecondary">{t(`backup.stage.${stage}.message`)}</AppText>
       </Row>
-      <ProgressBar label={title} fraction={percent / 100} />
+      {percent > 0 && <ProgressBar label={title} fraction={percent / 100} />}
     </Sheet>
   );
 }

@@ -69,7 +69,13 @@ export function RestoreSheet({ meta, onConfirm, ...counts }: RestorePreview & { 
       footer={
         <>
           <Button label={t("common.cancel")} variant="tonal" isFlexible onPress={closeSheet} testID="restore-cancel" />
-          <Button label={t("backup.restore")} isFlexible onPress={onConfirm} testID="restore-confirm" />
+          <Button
+            label={t("backup.restore")}
+            variant={hasLocalRecords ? "destructive" : "filled"}
+            isFlexible
+            onPress={onConfirm}
+            testID="restore-confirm"
+          />
         </>
       }
     >

@@ -10,6 +10,7 @@ import { useCalendar } from "@/hooks/use-calendar";
 import { useDoubleTap } from "@/hooks/use-double-tap";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { capitalizeFirstLetter } from "@/utils/formatter";
 import { getMonthKey, getYearKey } from "@/utils/local-date";
 
@@ -18,6 +19,7 @@ import { TodayButton } from "./today-button";
 export function MonthHeader(): ReactElement {
   const { t, formatMonth } = useTranslator();
   const today = useToday();
+  const { isLargeText } = useWidthClass();
   const month = useCalendar((state) => state.visibleMonth);
   const showDate = useCalendar((state) => state.showDate);
   const shiftVisibleMonth = useCalendar((state) => state.shiftVisibleMonth);
@@ -32,7 +34,7 @@ export function MonthHeader(): ReactElement {
         onPress={() => shiftVisibleMonth(-1, today)}
         testID="previous-month"
       />
-      <Row isFlexible isWrapping style={styles.center}>
+      <Row isFlexible style={styles.center}>
         <Touchable
           role="heading"
           label={formatMonth(month, "monthYear")}
@@ -42,7 +44,7 @@ export function MonthHeader(): ReactElement {
           style={styles.label}
         >
           <AppText variant="heading" align="center">
-            {capitalizeFirstLetter(formatMonth(month, "month"))}{" "}
+            {capitalizeFirstLetter(formatMonth(month, isLargeText ? "shortMonth" : "month"))}{" "}
             <AppText variant="heading" weight="regular" color="textSecondary">
               {getYearKey(month)}
             </AppText>
@@ -62,6 +64,6 @@ export function MonthHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.xs, paddingTop: 6 },
-  center: { justifyContent: "center", columnGap: SPACING.sm },
-  label: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
+  center: { justifyContent: "center" },
+  label: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: "center" },
 });

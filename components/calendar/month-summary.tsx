@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
 import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
 import { formatDuration } from "@/utils/duration";
 import { getMonthRecords } from "@/utils/month-records";
@@ -14,7 +15,15 @@ const SUMMARY_FIGURES = ["minutes", "placements", "videos", "returnVisits", "stu
 
 export function MonthSummary({ month }: { month: MonthKey }): ReactElement {
   const { t } = useTranslator();
+  const { isNarrow, isLargeText } = useWidthClass();
   const totals = calculateMonthTotals(useRecords((records) => getMonthRecords(records, month)));
+
+  // On a small phone the strip stays on one line. With large text it wraps.
+  const getLabel = (name: (typeof SUMMARY_FIGURES)[number]): string =>
+    isNarrow && !isLargeText && (name === "placements" || name === "returnVisits")
+      ? t(`figures.shortName.${name}`)
+      : t(`figures.name.${name}`);
+
   return (
     <View testID="month-summary" style={styles.strip}>
       {SUMMARY_FIGURES.map((name) => (
@@ -23,7 +32,7 @@ export function MonthSummary({ month }: { month: MonthKey }): ReactElement {
             {name === "minutes" ? formatDuration(totals.minutes) : totals[name]}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {t(`figures.name.${name}`)}
+            {getLabel(name)}
           </AppText>
         </View>
       ))}
@@ -37,7 +46,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "space-around",
     gap: 6,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: 10,
   },
   figure: { alignItems: "center", gap: 2 },

@@ -5,6 +5,7 @@ import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { describeDuration } from "@/utils/day-text";
 import { splitMinutes } from "@/utils/duration";
 
@@ -20,6 +21,7 @@ interface TimePresetsProps {
 export function TimePresets({ presetMinutes = DAY_PRESET_MINUTES, onAdd, testID }: TimePresetsProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const { isLargeText } = useWidthClass();
 
   function formatPreset(totalMinutes: number): string {
     const parts = splitMinutes(totalMinutes);
@@ -35,6 +37,7 @@ export function TimePresets({ presetMinutes = DAY_PRESET_MINUTES, onAdd, testID 
           label={formatPreset(minutes)}
           accessibilityLabel={t("calendar.preset.add", { duration: describeDuration(translator, minutes) })}
           isFlexible
+          columnCount={isLargeText ? 3 : undefined}
           onPress={() => onAdd(minutes)}
           testID={`${testID}-${minutes}`}
         />

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
+import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 
 /** The window width at which the longest label fits on one line with the longest period name. */
@@ -15,6 +16,12 @@ export function TodayButton(props: { onPress: () => void; testID: string }): Rea
   return width / fontScale < MIN_WIDTH_FOR_LABEL ? (
     <IconButton {...props} label={t("common.today")} icon="calendar-today-outline" />
   ) : (
-    <Chip {...props} label={t("common.today")} />
+    <View style={styles.chip}>
+      <Chip {...props} label={t("common.today")} isOutlined />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { marginLeft: SPACING.sm },
+});

@@ -1,31 +1,25 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { listWeekDates } from "@/utils/local-date";
 
+import { WeekdayLabel } from "./weekday-label";
+
 /** The weekday names, each under a binder ring. Day cells read their own weekday, so screen readers skip this. */
 export const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
   const styles = useStyles();
-  const { formatDate, locale } = useTranslator();
+  const { locale } = useTranslator();
   const weekDates = listWeekDates(useToday(), locale.firstWeekday);
   return (
     <View aria-hidden testID="weekday-header" style={styles.row}>
       {weekDates.map((date) => (
         <View key={date} style={styles.column}>
           <View style={styles.ring} />
-          <AppText
-            variant="overline"
-            color="textTertiary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {formatDate(date, "shortWeekday").replace(".", "")}
-          </AppText>
+          <WeekdayLabel date={date} />
         </View>
       ))}
     </View>

@@ -8,10 +8,8 @@ import { Sheet } from "@/components/ui/sheet";
 import { SPACING } from "@/constants/theme";
 import { useSearchedCalls } from "@/hooks/use-calls";
 import { useCloseSheet } from "@/hooks/use-overlays";
-import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { groupCalls } from "@/utils/call-groups";
 import { sortCalls } from "@/utils/call-sort";
 import { describeCallLocation } from "@/utils/call-text";
 
@@ -26,14 +24,14 @@ export function CallPickerSheet({ excludedCallIds, onPick }: CallPickerSheetProp
   const translator = useTranslator();
   const { t } = translator;
   const closeSheet = useCloseSheet();
-  const today = useToday();
+
   const [query, setQuery] = useState("");
   const searchedCalls = useSearchedCalls(query);
 
   const sections = useMemo(() => {
     const calls = searchedCalls.filter(({ id }) => !excludedCallIds.includes(id));
-    return groupCalls(translator, sortCalls(calls, "name"), { sortOrder: "name", today, origin: undefined });
-  }, [excludedCallIds, searchedCalls, today, translator]);
+    return [{ key: "calls", title: "", items: sortCalls(calls, "name") }];
+  }, [excludedCallIds, searchedCalls]);
 
   function handlePick(call: Call): void {
     closeSheet();

@@ -8,6 +8,7 @@ import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
 import { getCallTitle } from "@/utils/call-text";
 
@@ -37,7 +38,10 @@ export function CallRow({
   const translator = useTranslator();
   const { t } = translator;
   const { colors } = useTheme();
+  const { isLargeText } = useWidthClass();
   const title = getCallTitle(translator, call);
+  const badge = <PriorityBadge priority={call.priority} />;
+  const maxLineCount = isLargeText ? 3 : 2;
   const labelParts = [
     title,
     subtitle,
@@ -52,18 +56,18 @@ export function CallRow({
       <Column isFlexible style={styles.lines}>
         <Row gap="sm">
           <Row isFlexible gap="xs">
-            <AppText variant="rowTitle" numberOfLines={2}>
+            <AppText variant="rowTitle" numberOfLines={maxLineCount}>
               {title}
             </AppText>
             {call.magazineRoute && (
               <Icon name="newspaper-variant-outline" size={17} color="accent" testID="route-icon" />
             )}
           </Row>
-          <PriorityBadge priority={call.priority} />
+          {!isLargeText && badge}
         </Row>
         {(subtitle !== "" || detail) && (
           <Row isWrapping isJustified style={styles.secondLine}>
-            <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
               {subtitle}
             </AppText>
             {detail && (
@@ -73,6 +77,7 @@ export function CallRow({
             )}
           </Row>
         )}
+        {isLargeText && <Row>{badge}</Row>}
       </Column>
     </Touchable>
   );

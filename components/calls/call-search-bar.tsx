@@ -8,6 +8,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { SPACING } from "@/constants/theme";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { CALL_SORT_ORDERS, type CallSortOrder } from "@/schemas/call-list-view";
 
 const SORT_ICONS = {
@@ -34,6 +35,7 @@ export function CallSearchBar({
   onSortOrderChange,
 }: CallSearchBarProps): ReactElement {
   const { t } = useTranslator();
+  const { isNarrow } = useWidthClass();
   const openSheet = useOpenSheet();
   const sortOptions = CALL_SORT_ORDERS.map((value) => ({
     value,
@@ -55,6 +57,7 @@ export function CallSearchBar({
         label={t(`calls.sort.${sortOrder}`)}
         accessibilityLabel={`${t("calls.sort.label")}, ${t(`calls.sort.${sortOrder}`)}`}
         icon="swap-vertical"
+        isLabelHidden={isNarrow}
         variant="text"
         onPress={() =>
           openSheet(

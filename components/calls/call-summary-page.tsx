@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/app-text";
 import { RuledPage } from "@/components/ui/card";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
-import { useDevicePosition } from "@/hooks/use-position";
 import { useTranslator } from "@/hooks/use-translator";
+import type { Coordinates } from "@/schemas/call";
 import type { CallInput } from "@/services/calls";
 import { describeCallLocation, getCallTitle } from "@/utils/call-text";
 import { formatCoordinates, getCallCoordinates, getCallDistanceMeters } from "@/utils/distance";
@@ -15,14 +15,18 @@ import { DetailLine } from "./detail-line";
 import { PhoneNoteLine } from "./phone-note-line";
 import { PriorityBadge } from "./priority";
 
-/** The person's details. `children` are rendered below them. */
-export function CallSummaryPage({ call, children }: PropsWithChildren<{ call: CallInput }>): ReactElement {
+/** The person's details, with the distance from any `origin`. `children` are rendered below them. */
+export function CallSummaryPage({
+  call,
+  origin,
+  children,
+}: PropsWithChildren<{ call: CallInput; origin?: Coordinates }>): ReactElement {
   const translator = useTranslator();
-  const { position } = useDevicePosition();
+
   const coordinates = getCallCoordinates(call);
   const location = [
     !call.address && coordinates && formatCoordinates(coordinates),
-    describeCallLocation(translator, call, getCallDistanceMeters(call, position)),
+    describeCallLocation(translator, call, getCallDistanceMeters(call, origin)),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -1,19 +1,12 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon, type IconName } from "@/components/ui/icon";
-import { Row } from "@/components/ui/layout";
+import type { IconName } from "@/components/ui/icon";
+import { IconText } from "@/components/ui/icon-text";
 
 export function DetailLine({ icon, children }: PropsWithChildren<{ icon: IconName }>): ReactElement {
   return (
-    <Row style={styles.line}>
-      <Icon name={icon} size={17} />
-      <AppText color="textSecondary">{children}</AppText>
-    </Row>
+    <IconText icon={icon} color="textSecondary">
+      {children}
+    </IconText>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { gap: 6 },
-});

@@ -39,6 +39,7 @@ export function PriorityPicker({
         }))}
         selectedValue={priority}
         onSelect={onChange}
+        columnCount={3}
         testID="priority-option"
       />
     </Column>

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { FieldError } from "@/components/ui/field-error";
@@ -12,6 +12,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { CounterName } from "@/utils/day-form";
 
 import type { DayForm } from "./use-day-editor";
+
+const MIN_NAME_WIDTH = 96;
 
 interface CounterRowProps {
   form: DayForm;
@@ -29,6 +31,7 @@ export function CounterRow({
   children,
 }: PropsWithChildren<CounterRowProps>): ReactElement {
   const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -37,7 +40,7 @@ export function CounterRow({
   return (
     <Column style={fieldState.invalid && styles.invalidRow}>
       <Row isWrapping isJustified style={styles.row}>
-        <Row gap="md">
+        <Row gap="md" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <Icon name={icon} />
           <Column style={styles.labels}>
             <AppText variant="rowLabel">{label}</AppText>
@@ -65,6 +68,7 @@ export function CounterRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 47 },
+  name: { flexGrow: 1, paddingVertical: SPACING.xs },
   invalidRow: { paddingBottom: SPACING.sm },
   labels: { flexShrink: 1 },
 });

@@ -12,10 +12,11 @@ interface GoalHoursFieldProps {
   text: string;
   onChangeText: (text: string) => void;
   error: string | undefined;
+  autoFocus: boolean;
 }
 
 /** The monthly goal of a role that leaves a choice. */
-export function GoalHoursField({ role, text, onChangeText, error }: GoalHoursFieldProps): ReactElement {
+export function GoalHoursField({ role, text, onChangeText, error, autoFocus }: GoalHoursFieldProps): ReactElement {
   const { t } = useTranslator();
   if (role === "personalGoal") {
     return (
@@ -26,6 +27,7 @@ export function GoalHoursField({ role, text, onChangeText, error }: GoalHoursFie
         error={error}
         inputMode="numeric"
         returnKeyType="done"
+        autoFocus={autoFocus}
         selectTextOnFocus
         testID="goal-hours-input"
       />

@@ -9,9 +9,11 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { Column } from "@/components/ui/layout";
 import { OptionList } from "@/components/ui/option-sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { SPACING } from "@/constants/theme";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
+import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import { ROLES, type Role } from "@/schemas/report-settings";
@@ -25,6 +27,7 @@ import { DEFAULT_GOAL_HOURS, getMonthRole, ROLE_SCOPES } from "@/utils/roles";
 import { GoalHoursField } from "./goal-hours-field";
 
 export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactElement {
+  const styles = useStyles();
   const translator = useTranslator();
   const { t, formatMonth } = translator;
   const [roleChanges] = useSetting("roleChanges");
@@ -70,6 +73,7 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
     <GoalHoursField
       role={role}
       text={goalHours}
+      autoFocus={role !== initialRole.role}
       onChangeText={setGoalHours}
       error={goalHoursController.fieldState.error?.message}
     />
@@ -89,13 +93,10 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
     />
   );
 
+  const roleField = goalField || backdateField;
+
   return (
-    <FormSheet
-      footerField={goalField || backdateField}
-      title={t("goals.roleSheetTitle")}
-      hasUnsavedChanges={formState.isDirty}
-      onSave={submitForm}
-    >
+    <FormSheet title={t("goals.roleSheetTitle")} hasUnsavedChanges={formState.isDirty} onSave={submitForm}>
       <Column>
         <PeriodStepper
           period={getMonthPeriod(month)}
@@ -122,7 +123,13 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
         }))}
         selectedValue={role}
         onSelect={selectRole}
-      />
+      >
+        {roleField && <Column style={styles.roleField}>{roleField}</Column>}
+      </OptionList>
     </FormSheet>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  roleField: { marginBottom: SPACING.md, paddingLeft: SPACING.md, borderLeftWidth: 3, borderColor: colors.accentTint3 },
+}));

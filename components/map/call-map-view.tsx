@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/ui/empty-state";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
 import type { Size } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
@@ -25,6 +26,7 @@ import { useIsMapDrawn } from "./use-is-map-drawn";
 const CHIP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 /** The fractions of the map's height that the resting list and the empty state cover. */
 const RESTING_SHEET_FRACTION = 0.36;
+const LARGE_TEXT_SHEET_FRACTION = 0.55;
 const EMPTY_PANEL_FRACTION = 0.43;
 
 interface CallMapViewProps {
@@ -36,10 +38,12 @@ interface CallMapViewProps {
 /** The content of the Map tab: the map, the display modes above it, and the list or the selected call below it. */
 export const CallMapView = memo(function CallMapView({ calls, size, routeParams }: CallMapViewProps): ReactElement {
   const { t } = useTranslator();
+  const { isLargeText } = useWidthClass();
   const navigation = useNavigation();
   const safeTop = useSafeAreaInsets().top;
   const hasCalls = calls.length > 0;
-  const bottomInset = Math.round(size.height * (hasCalls ? RESTING_SHEET_FRACTION : EMPTY_PANEL_FRACTION));
+  const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_FRACTION : RESTING_SHEET_FRACTION;
+  const bottomInset = Math.round(size.height * (hasCalls ? sheetFraction : EMPTY_PANEL_FRACTION));
   const viewport = useMemo(
     () => createViewport(size, { top: safeTop + CHIP_BAR_HEIGHT, bottom: bottomInset }),
     [bottomInset, safeTop, size],

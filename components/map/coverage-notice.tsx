@@ -39,6 +39,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     marginTop: SPACING.xs,
     marginHorizontal: SPACING.md,
     paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

@@ -26,11 +26,14 @@ export function MapPanel({
 export const usePanelStyles = createThemedStyles(({ colors, shadows }) => ({
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   controls: { flex: 1, pointerEvents: "box-none" },
-  panel: { maxHeight: "58%" },
+  panel: { maxHeight: "62%" },
   content: { justifyContent: "center" },
   surface: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    outlineWidth: 1,
+    outlineStyle: "solid",
+    outlineColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

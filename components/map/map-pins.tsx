@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { getPriorityColor } from "@/components/calls/priority";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
-import { RADII, type ColorName } from "@/constants/theme";
+import { RADII, THEMES, type ColorName } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import type { Call, Priority } from "@/schemas/call";
 import type { Size } from "@/types/adapters/map";
@@ -136,5 +136,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   cluster: { minWidth: 34, height: 34, paddingHorizontal: 2 },
   stop: { minWidth: 26, height: 26, margin: "auto", paddingHorizontal: 3 },
   outlinedStop: { borderColor: colors.accent, backgroundColor: colors.surface },
-  dot: { width: 18, height: 18, borderWidth: 3 },
+  dot: { width: 18, height: 18, borderWidth: 3, borderColor: THEMES.light.colors.surface },
 }));

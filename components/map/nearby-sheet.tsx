@@ -14,6 +14,7 @@ import { SheetHandle } from "@/components/ui/sheet-handle";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { Viewport } from "@/utils/map-camera";
 
 import { usePanelStyles } from "./map-panel";
@@ -42,6 +43,7 @@ interface NearbySheetProps {
 export function NearbySheet({ callMap, viewport: { height, insets }, controls }: NearbySheetProps): ReactElement {
   const panelStyles = usePanelStyles();
   const { t } = useTranslator();
+  const { isLargeText } = useWidthClass();
   const navigation = useNavigation();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
@@ -117,6 +119,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
               <Button
                 label={t("route.title")}
                 icon="directions"
+                isLabelHidden={isLargeText}
                 onPress={() => navigation.navigate("Route")}
                 testID="route-button"
               />
@@ -161,6 +164,6 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: SPACING.lg },
   header: { paddingVertical: SPACING.sm },
-  summary: { flexGrow: 1, flexBasis: "55%", justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
+  summary: { flexGrow: 1, flexBasis: "45%", justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
   banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

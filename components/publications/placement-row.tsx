@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ui/list-row";
 import { Stepper } from "@/components/ui/stepper";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { Placements } from "@/schemas/primitives";
 import type { Publication } from "@/schemas/publication";
 import { setPlacementCount } from "@/utils/placements";
@@ -20,12 +21,13 @@ interface PlacementRowProps {
 /** A publication with its count in `placements`. At 0, a tap anywhere on the row adds one. */
 export function PlacementRow({ publication, placements, subtitle, onChange }: PlacementRowProps): ReactElement {
   const title = getPublicationTitle(useTranslator(), publication);
+  const { isNarrow } = useWidthClass();
   const count = placements[publication.id] ?? 0;
   const setCount = (nextCount: number): void => onChange(setPlacementCount(placements, publication.id, nextCount));
   const rowProps = {
     title,
     subtitle,
-    icon: PUBLICATION_ICONS[publication.kind],
+    icon: isNarrow ? undefined : PUBLICATION_ICONS[publication.kind],
     testID: `placement-${publication.id}`,
   };
   return count === 0 ? (

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import type { ViewProps } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
-import { Column, Row } from "@/components/ui/layout";
+import { IconText } from "@/components/ui/icon-text";
+import { Column } from "@/components/ui/layout";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Placements } from "@/schemas/primitives";
 import type { PublicationCatalog } from "@/utils/publication-catalog";
@@ -23,12 +22,15 @@ export function PlacementTitles({ placements, catalog, style }: PlacementTitlesP
   return (
     <Column gap="xs" style={style}>
       {descriptions.map(({ publication, text }) => (
-        <Row key={publication.id} gap="xs">
-          <Icon name={PUBLICATION_ICONS[publication.kind]} size={15} color="accent" />
-          <AppText variant="secondary" weight="semibold" color="accent">
-            {text}
-          </AppText>
-        </Row>
+        <IconText
+          key={publication.id}
+          icon={PUBLICATION_ICONS[publication.kind]}
+          variant="secondary"
+          weight="semibold"
+          color="accent"
+        >
+          {text}
+        </IconText>
       ))}
     </Column>
   );

@@ -97,6 +97,7 @@ export function PublicationSheet({
               }))}
               selectedValue={field.value}
               onSelect={field.onChange}
+              columnCount={3}
               testID="kind-option"
             />
           )}

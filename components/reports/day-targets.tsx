@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
+import { WeekdayLabel } from "@/components/calendar/weekday-label";
 import { Touchable } from "@/components/ui/touchable";
-import { COMPACT_MAX_FONT_SCALE, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { FigureName } from "@/utils/day-figures";
@@ -25,22 +26,15 @@ function DayGrid({
   month: MonthKey;
   renderDay: (date: LocalDate) => ReactElement;
 }): ReactElement {
-  const { formatDate, locale } = useTranslator();
+  const { locale } = useTranslator();
+  const { isNarrow } = useWidthClass();
   const firstWeekDates = listWeekDates(getFirstDateOfMonth(month), locale.firstWeekday);
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isNarrow && styles.narrowGrid]}>
       {firstWeekDates.map((date) => (
-        <AppText
-          key={date}
-          aria-hidden
-          variant="overline"
-          color="textTertiary"
-          align="center"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={[styles.column, styles.weekday]}
-        >
-          {formatDate(date, "shortWeekday")}
-        </AppText>
+        <View key={date} aria-hidden style={[styles.column, styles.weekday]}>
+          <WeekdayLabel date={date} />
+        </View>
       ))}
       <View style={{ width: `${countLeadingCells(month, locale.firstWeekday) * COLUMN_WIDTH_PERCENT}%` }} />
       {listMonthDates(month).map((date) => (
@@ -111,8 +105,9 @@ export function DistributionPreview({
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
   // The negative margin keeps a column 44 points wide on a screen of 320.
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -11 },
+  narrowGrid: { marginHorizontal: -11 },
   column: { width: `${COLUMN_WIDTH_PERCENT}%` },
   weekday: { paddingBottom: SPACING.xs },
 });

@@ -11,7 +11,7 @@ import type { MonthKey } from "@/schemas/primitives";
 import type { PlacementKind } from "@/schemas/publication";
 import type { ReportPeriod } from "@/types/report-period";
 import { getMonthKey, listMonthDates } from "@/utils/local-date";
-import { canApplyFigureEdit, distributeEdit, type TotalEdit } from "@/utils/report-edit";
+import { canApplyFigureEdit, canApplyTotalEdit, distributeEdit, type TotalEdit } from "@/utils/report-edit";
 import { getMonthPeriod, listPeriodMonths } from "@/utils/report-period";
 import { describeDifference, describePeriod } from "@/utils/report-text";
 
@@ -56,10 +56,29 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
     />
   );
 
+  const renderRefusal = (message: string): ReactElement => (
+    <Sheet
+      title={t("reports.edit.refusedTitle")}
+      subtitle={subtitle}
+      footer={<Button label={t("common.close")} variant="tonal" isFlexible onPress={closeSheet} />}
+    >
+      <Banner tone="error" message={message} />
+    </Sheet>
+  );
+
   if (targetPeriod.unit === "year") {
+    const months = listPeriodMonths(period);
+    const availableMonths = months.filter((month) => canApplyTotalEdit(records, listMonthDates(month), edit));
+    if (availableMonths.length === 0) return renderRefusal(t("reports.edit.noMonthFits"));
     return (
       <Sheet title={t("reports.edit.whichMonth")} subtitle={subtitle}>
-        <MonthTargets records={records} months={listPeriodMonths(period)} edit={edit} onSelect={setSelectedMonth} />
+        <MonthTargets
+          records={records}
+          months={months}
+          availableMonths={availableMonths}
+          edit={edit}
+          onSelect={setSelectedMonth}
+        />
       </Sheet>
     );
   }
@@ -68,6 +87,7 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
   const dates = period.unit === "day" ? [period.date] : listMonthDates(month);
   const figure = totalName === "placements" ? selectedKind : totalName;
   if (!figure) {
+    if (!canApplyTotalEdit(records, dates, edit)) return renderRefusal(t("reports.edit.noKindFits"));
     const selectKind = (kind: PlacementKind): void =>
       period.unit === "day" ? saveDayEdits([{ date: period.date, figure: kind, difference }]) : setSelectedKind(kind);
     return (

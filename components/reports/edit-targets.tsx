@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { PUBLICATION_ICONS } from "@/components/publications/publication-icons";
-import { Banner } from "@/components/ui/banner";
 import { RuledList } from "@/components/ui/card";
 import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
@@ -12,14 +11,16 @@ import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import { capitalizeFirstLetter } from "@/utils/formatter";
-import { listMonthDates } from "@/utils/local-date";
 import { getMonthRecords } from "@/utils/month-records";
-import { canApplyFigureEdit, canApplyTotalEdit, getFigureValue, type TotalEdit } from "@/utils/report-edit";
+import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/report-edit";
 import { describeFigureValue, formatFigure } from "@/utils/report-text";
 import { sumValues } from "@/utils/sum-values";
 import { calculateMonthTotals } from "@/utils/totals";
 
 import { TargetCell } from "./target-cell";
+
+/** The largest font scale at which a month's name fits a quarter of the width. */
+const MAX_MONTH_FONT_SCALE = 1.6;
 
 interface TargetsProps<Target> {
   records: Records;
@@ -27,17 +28,17 @@ interface TargetsProps<Target> {
   onSelect: (target: Target) => void;
 }
 
-/** `months` with their totals. Those that cannot take `edit` are disabled. */
+/** `months` with their totals. Only `availableMonths` are enabled. */
 export function MonthTargets({
   records,
   months,
+  availableMonths,
   edit,
   onSelect,
-}: TargetsProps<MonthKey> & { months: readonly MonthKey[] }): ReactElement {
+}: TargetsProps<MonthKey> & { months: readonly MonthKey[]; availableMonths: readonly MonthKey[] }): ReactElement {
   const translator = useTranslator();
-  const { t, formatMonth } = translator;
-  const availableMonths = months.filter((month) => canApplyTotalEdit(records, listMonthDates(month), edit));
-  if (availableMonths.length === 0) return <Banner tone="error" message={t("reports.edit.noMonthFits")} />;
+  const { formatMonth } = translator;
+
   return (
     <Row isWrapping>
       {months.map((month) => {
@@ -56,6 +57,7 @@ export function MonthTargets({
               title={capitalizeFirstLetter(formatMonth(month, "shortMonth"))}
               value={total > 0 ? formatFigure(edit.totalName, total) : undefined}
               isHighlighted={isAvailable}
+              maxFontScale={MAX_MONTH_FONT_SCALE}
             />
           </Touchable>
         );
@@ -72,7 +74,7 @@ export function KindTargets({
   onSelect,
 }: TargetsProps<PlacementKind> & { dates: readonly LocalDate[] }): ReactElement {
   const { t } = useTranslator();
-  if (!canApplyTotalEdit(records, dates, edit)) return <Banner tone="error" message={t("reports.edit.noKindFits")} />;
+
   return (
     <RuledList>
       {PLACEMENT_KINDS.map((kind) => (

@@ -10,6 +10,7 @@ import { SPACING, type Tone } from "@/constants/theme";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useReportRecords } from "@/hooks/use-report-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
 import { buildHandInReport, type ReportStatus } from "@/utils/hand-in-report";
 import { listHandInLines, listHandInNotes } from "@/utils/hand-in-text";
@@ -22,6 +23,7 @@ const STATUS_TONES: Record<ReportStatus, Tone> = { notSent: "neutral", sent: "su
 export function HandInCard({ month }: { month: MonthKey }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const { isLargeText } = useWidthClass();
   const openSheet = useOpenSheet();
   const markReport = useMarkReport(month);
   const report = buildHandInReport(useReportRecords(), month);
@@ -38,7 +40,7 @@ export function HandInCard({ month }: { month: MonthKey }): ReactElement {
       </Row>
       <Row gap="md" isWrapping>
         {listHandInLines(translator, report.figures).map(({ name, text }) => (
-          <Column key={name} accessible style={styles.figure}>
+          <Column key={name} accessible style={[styles.figure, isLargeText && styles.largeFigure]}>
             <AppText variant="heading" testID={`hand-in-${name}`}>
               {text}
             </AppText>
@@ -83,4 +85,5 @@ export function HandInCard({ month }: { month: MonthKey }): ReactElement {
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, minWidth: SPACING.xxl },
+  largeFigure: { minWidth: "45%" },
 });

@@ -16,6 +16,8 @@ import type { ChartBar } from "@/utils/report-chart";
 const CHART_HEIGHT = 140;
 /** Keeps the axis ticks at whole hours. */
 const MIN_AXIS_HOURS = 2;
+/** A longer axis ends at a multiple of this. */
+const LARGE_AXIS_STEP_HOURS = 20;
 
 interface HoursChartProps {
   period: ReportPeriod;
@@ -31,7 +33,9 @@ export function HoursChart({ period, bars, onSelect }: HoursChartProps): ReactEl
   // BarChart keeps a tapped bar selected and dims the others. A new key clears that state.
   const [selectionCount, setSelectionCount] = useState(0);
 
-  const axisHours = Math.max(MIN_AXIS_HOURS, ...bars.map(({ minutes }) => Math.ceil(minutes / MINUTES_PER_HOUR)));
+  const maxHours = Math.max(MIN_AXIS_HOURS, ...bars.map(({ minutes }) => minutes / MINUTES_PER_HOUR));
+  const axisStep = maxHours > LARGE_AXIS_STEP_HOURS ? LARGE_AXIS_STEP_HOURS : 1;
+  const axisHours = Math.ceil(maxHours / axisStep) * axisStep;
   const rows = bars.map((bar, index) => {
     const hours = bar.minutes / MINUTES_PER_HOUR;
     const isInPeriod = period.unit !== "day" || bar.period.date === period.date;

@@ -4,11 +4,14 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/layout";
-import { SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
+import { preventLineBreaks } from "@/utils/formatter";
 import { shiftPeriod } from "@/utils/report-period";
 import { describePeriod } from "@/utils/report-text";
+
+const MONTH_YEAR_PATTERN = /\S+ \d{4}/g;
 
 interface PeriodStepperProps {
   period: ReportPeriod;
@@ -26,17 +29,18 @@ export function PeriodStepper({
 }: PropsWithChildren<PeriodStepperProps>): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const name = describePeriod(translator, period);
   return (
-    <Row>
+    <Row style={styles.stepper}>
       <IconButton
         label={t(`reports.previous.${period.unit}`)}
         icon="chevron-left"
         onPress={() => onChange(shiftPeriod(period, -1))}
         testID={`${testID}-previous`}
       />
-      <Row isFlexible isWrapping style={styles.center}>
+      <Row isFlexible style={styles.center}>
         <AppText role="heading" aria-live="polite" variant="rowTitle" align="center" testID={`${testID}-label`}>
-          {describePeriod(translator, period)}
+          {period.unit === "year" ? name.replace(MONTH_YEAR_PATTERN, preventLineBreaks) : name}
         </AppText>
         {children}
       </Row>
@@ -51,5 +55,7 @@ export function PeriodStepper({
 }
 
 const styles = StyleSheet.create({
-  center: { justifyContent: "center", columnGap: SPACING.sm },
+  // The arrows keep their position when the name wraps.
+  stepper: { alignItems: "flex-start" },
+  center: { justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
 });

@@ -50,7 +50,7 @@ const SmallMonth = memo(function SmallMonth({ month, onSelect }: SmallMonthProps
       testID={`small-month-${month}`}
       style={styles.month}
     >
-      <Row isJustified isWrapping>
+      <Row isWrapping style={styles.heading}>
         <AppText
           variant="caption"
           weight="bold"
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", gap: 0, padding: 10 },
   // Four columns, or three where a column would be narrower than its heading.
   month: { flexGrow: 1, width: "25%", minWidth: 78, gap: SPACING.xs, padding: 6 },
+  heading: { columnGap: SPACING.xs },
   drawing: { aspectRatio: SMALL_MONTH_WIDTH / SMALL_MONTH_HEIGHT },
 });

@@ -9,21 +9,28 @@ interface TargetCellProps {
   title: string;
   value: string | undefined;
   isHighlighted: boolean;
+  /** Defaults to the cap of the month grid. */
+  maxFontScale?: number;
 }
 
 /** A day or a month in a grid of edit targets. A highlighted cell that has a `value` is shaded more strongly. */
-export function TargetCell({ title, value, isHighlighted }: TargetCellProps): ReactElement {
+export function TargetCell({
+  title,
+  value,
+  isHighlighted,
+  maxFontScale = COMPACT_MAX_FONT_SCALE,
+}: TargetCellProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.cell, isHighlighted && (value ? styles.strongHighlight : styles.highlight)]}>
-      <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
         {title}
       </AppText>
       <AppText
         variant="caption"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.value}
       >
         {value}
@@ -33,7 +40,15 @@ export function TargetCell({ title, value, isHighlighted }: TargetCellProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { alignItems: "center", justifyContent: "center", height: 48, margin: 1.5, borderRadius: RADII.cell },
+  cell: {
+    alignItems: "center",
+    justifyContent: "center",
+    flexGrow: 1,
+    minHeight: 48,
+    paddingVertical: 2,
+    margin: 1.5,
+    borderRadius: RADII.cell,
+  },
   highlight: { backgroundColor: colors.accentTint1 },
   strongHighlight: { backgroundColor: colors.accentTint2 },
   value: { minHeight: 15 },

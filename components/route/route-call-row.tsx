@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { CallRow } from "@/components/calls/call-row";
-import { StopPin } from "@/components/map/map-pins";
+import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/layout";
-import { SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import { describeCallLocation, getCallTitle } from "@/utils/call-text";
@@ -29,17 +29,25 @@ export function RouteCallRow({
   item: RouteListItem;
   planner: RoutePlanner;
 }): ReactElement {
+  const styles = useStyles();
   const translator = useTranslator();
   const { t, formatDistance } = translator;
   const navigation = useNavigation();
   const name = getCallTitle(translator, call);
+  const isInLeg = stop !== undefined && planner.legStops.includes(stop);
 
   return (
     <Row testID={stop ? "route-stop" : "route-other-call"} style={styles.row}>
       {stop && (
-        <View style={styles.number}>
-          <StopPin stopNumber={stop.stopNumber} isInLeg={planner.legStops.includes(stop)} />
-        </View>
+        <AppText
+          variant="caption"
+          weight="bold"
+          color={isInLeg ? "onAccent" : "accent"}
+          align="center"
+          style={[styles.number, isInLeg && styles.legNumber]}
+        >
+          {stop.stopNumber}
+        </AppText>
       )}
       <CallRow
         call={call}
@@ -60,8 +68,19 @@ export function RouteCallRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: SPACING.xs, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  number: { marginRight: 6 },
+  number: {
+    flexShrink: 0,
+    overflow: "hidden",
+    minWidth: 25,
+    marginRight: 6,
+    paddingHorizontal: 4,
+    paddingVertical: 3,
+    borderWidth: 2,
+    borderRadius: RADII.full,
+    borderColor: colors.accent,
+  },
+  legNumber: { backgroundColor: colors.accent },
   call: { flex: 1 },
-});
+}));

@@ -7,6 +7,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 import type { RoutePlanner } from "./use-route-planner";
 
@@ -14,6 +15,7 @@ import type { RoutePlanner } from "./use-route-planner";
 export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslator();
+  const { isLargeText } = useWidthClass();
   const { legStops, legIndex, legCount, selectLeg, startLeg } = planner;
   const hasSeveralLegs = legCount > 1;
   const isLastLeg = legIndex === legCount - 1;
@@ -53,7 +55,7 @@ export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElemen
       </Row>
       {hasSeveralLegs && (
         <AppText variant="secondary" color="textSecondary" align="center">
-          {t(isLastLeg ? "route.lastLegHint" : "route.legHint", { legNumber: legIndex + 1, legCount })}
+          {t(isLastLeg || isLargeText ? "route.lastLegHint" : "route.legHint", { legNumber: legIndex + 1, legCount })}
         </AppText>
       )}
     </Column>

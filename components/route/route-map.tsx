@@ -11,8 +11,8 @@ import { getFallbackCamera } from "@/utils/map-regions";
 
 import type { RoutePlanner } from "./use-route-planner";
 
-/** More numbers than this would cover each other, so a longer route shows only its current leg. */
-const MAX_DRAWN_STOP_COUNT = 20;
+/** The area, in square points, that one stop needs. A route with more stops than fit shows only its current leg. */
+const MIN_AREA_PER_STOP = 5500;
 /** Keeps the stops above the data's credit and the platform's logo. */
 const FIT_INSETS = { top: 0, bottom: 20 };
 
@@ -26,7 +26,7 @@ export function RouteMap({
 }): ReactElement {
   const translator = useTranslator();
   const regions = useMapLibraryState("regions");
-  const drawnStops = stops.length <= MAX_DRAWN_STOP_COUNT ? stops : legStops;
+  const drawnStops = stops.length * MIN_AREA_PER_STOP <= size.width * size.height ? stops : legStops;
   const startsAtOrigin = drawnStops[0] === stops[0];
   const path = useMemo(
     () => [...(origin && startsAtOrigin ? [origin] : []), ...drawnStops.map(({ call }) => call)],

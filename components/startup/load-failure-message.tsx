@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { ListCard } from "@/components/ui/card";
+import { Card, ListCard } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { SPACING } from "@/constants/theme";
@@ -51,24 +51,26 @@ function DamageMessage({ failure, onRetry, onRecovered }: LoadFailureMessageProp
           ))}
         </ListCard>
         {status === "writeFailed" && <Banner tone="error" message={t("startup.damaged.writeFailed")} />}
-        <Button {...retryAction} isDisabled={isDisabled} />
-        <Button
-          label={t("startup.damaged.restore")}
-          variant="tonal"
-          isDisabled={isDisabled}
-          onPress={() => recoverRecords({ shouldRestore: true })}
-          testID="damage-restore"
-        />
-        <Button
-          label={t("startup.damaged.continue")}
-          variant="tonal"
-          isDisabled={isDisabled}
-          onPress={() => recoverRecords({ shouldRestore: false })}
-          testID="damage-continue"
-        />
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t("startup.damaged.hint")}
-        </AppText>
+        <Card>
+          <Button {...retryAction} isDisabled={isDisabled} />
+          <Button
+            label={t("startup.damaged.restore")}
+            variant="tonal"
+            isDisabled={isDisabled}
+            onPress={() => recoverRecords({ shouldRestore: true })}
+            testID="damage-restore"
+          />
+          <Button
+            label={t("startup.damaged.continue")}
+            variant="tonal"
+            isDisabled={isDisabled}
+            onPress={() => recoverRecords({ shouldRestore: false })}
+            testID="damage-continue"
+          />
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t("startup.damaged.hint")}
+          </AppText>
+        </Card>
       </Column>
     </FullScreenMessage>
   );

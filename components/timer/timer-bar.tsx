@@ -8,6 +8,7 @@ import { useOpenSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { startTimer, stopTimer } from "@/services/timer";
 import { describeTimerParts } from "@/utils/timer-text";
 
@@ -22,6 +23,7 @@ export function TimerBar(): ReactElement {
   const context = useServiceContext();
   const openSheet = useOpenSheet();
   const showSnackbar = useShowSnackbar();
+  const { isNarrow, isLargeText } = useWidthClass();
   const timer = useRecords((records) => records.timer);
 
   async function handleStart(): Promise<void> {
@@ -39,6 +41,7 @@ export function TimerBar(): ReactElement {
     }
   }
 
+  const toggleName = timer.running ? "stop" : "start";
   const toggleTimer = useDoubleTapGuard(timer.running ? handleStop : handleStart);
 
   return (
@@ -49,14 +52,18 @@ export function TimerBar(): ReactElement {
           label={t("timer.add")}
           accessibilityLabel={t("timer.addTitle")}
           variant="tonal"
+          icon={isNarrow ? "plus" : undefined}
+          isLabelHidden={isNarrow}
           onPress={() => openSheet(<AddTimeSheet />)}
           testID="timer-add"
         />
-        {timer.running ? (
-          <Button label={t("timer.stop")} icon="stop" onPress={toggleTimer} testID="timer-stop" />
-        ) : (
-          <Button label={t("timer.start")} icon="play" onPress={toggleTimer} testID="timer-start" />
-        )}
+        <Button
+          label={t(`timer.${toggleName}`)}
+          icon={timer.running ? "stop" : "play"}
+          isLabelHidden={isLargeText}
+          onPress={toggleTimer}
+          testID={`timer-${toggleName}`}
+        />
       </Row>
     </Row>
   );

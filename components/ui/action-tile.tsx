@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -7,6 +8,8 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
+const MIN_TILE_WIDTH = 78;
+
 interface ActionTileProps {
   label: string;
   icon: IconName;
@@ -14,11 +17,17 @@ interface ActionTileProps {
   testID?: string;
 }
 
-/** A tonal button with its icon above its label. Up to three tiles share a line of a wrapping `Row`. */
+/** A tonal button with its icon above its label. The tiles on one line of a wrapping `Row` are equally wide. */
 export function ActionTile({ label, icon, onPress, testID }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touchable label={label} onPress={() => onPress()} testID={testID} style={styles.tile}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      testID={testID}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
       <Icon name={icon} color="accent" />
       <AppText variant="secondary" weight="semibold" color="accent" align="center">
         {label}
@@ -34,9 +43,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    minWidth: "26%",
+
     maxWidth: "100%",
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: colors.accentTint1,

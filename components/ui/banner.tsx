@@ -74,5 +74,11 @@ const styles = StyleSheet.create({
   banner: { flexDirection: "row", gap: 10, padding: SPACING.md, borderRadius: RADII.control },
   content: { justifyContent: "center" },
   actions: { columnGap: SPACING.xl, marginBottom: -10 },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingVertical: 10,
+  },
 });

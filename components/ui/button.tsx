@@ -26,6 +26,8 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** Shows only `icon`, where the label has no room. */
+  isLabelHidden?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
   /** Shares the width of a wrapping `Row` with its siblings. */
@@ -39,6 +41,7 @@ export function Button({
   onPress,
   variant = "filled",
   icon,
+  isLabelHidden,
   isDisabled,
   isLoading,
   isFlexible,
@@ -57,6 +60,7 @@ export function Button({
         styles.button,
         background && [styles.contained, { backgroundColor: colors[background] }],
         isFlexible && styles.flexible,
+        isLabelHidden && styles.iconOnly,
       ]}
     >
       {isLoading && (
@@ -67,10 +71,12 @@ export function Button({
           style={!icon && StyleSheet.absoluteFill}
         />
       )}
-      {icon && !isLoading && <Icon name={icon} size={19} color={foreground} />}
-      <AppText weight="semibold" color={foreground} align="center" style={isLoading && !icon && styles.hiddenLabel}>
-        {label}
-      </AppText>
+      {icon && !isLoading && <Icon name={icon} size={isLabelHidden ? 24 : 19} color={foreground} />}
+      {!isLabelHidden && (
+        <AppText weight="semibold" color={foreground} align="center" style={isLoading && !icon && styles.loadingLabel}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -88,6 +94,7 @@ const styles = StyleSheet.create({
   },
   contained: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADII.control },
   // The label keeps its space under the spinner, so the button does not change its width.
-  hiddenLabel: { opacity: 0 },
+  loadingLabel: { opacity: 0 },
+  iconOnly: { paddingHorizontal: 0 },
   flexible: { flexGrow: 1, minWidth: "45%" },
 });

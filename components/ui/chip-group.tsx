@@ -6,11 +6,11 @@ import { SPACING } from "@/constants/theme";
 import { Chip, type ChipProps } from "./chip";
 import { Row } from "./layout";
 
-interface ChipGroupProps<Value> {
+interface ChipGroupProps<Value> extends Pick<ChipProps, "columnCount"> {
   /** Accessibility label. */
   label: string;
   options: readonly ({ value: Value } & Pick<ChipProps, "label" | "icon" | "dotColor" | "count">)[];
-  selectedValue: Value;
+  selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
   /** Each chip's test id is `<testID>-<value>`. */
   testID: string;
@@ -22,6 +22,7 @@ export function ChipGroup<Value extends string>({
   options,
   selectedValue,
   onSelect,
+  columnCount,
   testID,
 }: ChipGroupProps<Value>): ReactElement {
   return (
@@ -33,6 +34,7 @@ export function ChipGroup<Value extends string>({
           role="radio"
           isSelected={value === selectedValue}
           isFlexible
+          columnCount={columnCount}
           onPress={() => onSelect(value)}
           testID={`${testID}-${value}`}
         />

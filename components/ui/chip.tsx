@@ -21,6 +21,10 @@ export interface ChipProps {
   count?: number;
   /** Shares the width of a `Row` with its siblings. */
   isFlexible?: boolean;
+  /** Makes this many chips of equal width share a line, where their labels fit. */
+  columnCount?: 2 | 3;
+  /** Defaults to true for a toggle. A button needs it on the screen's background. */
+  isOutlined?: boolean;
   testID?: string;
 }
 
@@ -34,6 +38,8 @@ export function Chip({
   dotColor,
   count,
   isFlexible,
+  columnCount,
+  isOutlined = role !== "button",
   testID,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -55,12 +61,12 @@ export function Chip({
       aria-checked={isToggle ? isSelected : undefined}
       onPress={handlePress}
       testID={testID}
-      style={[styles.target, isFlexible && styles.flexibleTarget]}
+      style={[styles.target, isFlexible && styles.flexibleTarget, columnCount && styles[`columns${columnCount}`]]}
     >
       <View
         style={[
           styles.chip,
-          isToggle && styles.toggle,
+          isOutlined && styles.outlined,
           isSelected && styles.selected,
           isFlexible && styles.flexibleChip,
         ]}
@@ -89,6 +95,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 3,
   },
   flexibleTarget: { flexGrow: 1 },
+  columns2: { minWidth: "48%" },
+  columns3: { minWidth: "29%" },
   chip: {
     flexDirection: "row",
     alignItems: "center",
@@ -100,7 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accentTint1,
   },
   flexibleChip: { paddingHorizontal: 6 },
-  toggle: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   dot: { width: 8, height: 8, borderRadius: RADII.full },
 }));

@@ -109,5 +109,5 @@ export function TimeRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, columnGap: SPACING.sm, paddingVertical: SPACING.xs },
+  row: { gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

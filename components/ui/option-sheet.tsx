@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { Fragment, type PropsWithChildren, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useCloseSheet } from "@/hooks/use-overlays";
@@ -19,28 +19,31 @@ export interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** Radio rows. Each has the test id `option-<value>`. */
+/** Radio rows, each with the test id `option-<value>`. `children` are rendered below the selected one. */
 export function OptionList<Value extends string | number>({
   title,
   options,
   selectedValue,
   onSelect,
-}: OptionListProps<Value>): ReactElement {
+  children,
+}: PropsWithChildren<OptionListProps<Value>>): ReactElement {
   return (
     <View role="radiogroup" aria-label={title}>
       <RuledList>
         {options.map(({ value, ...rowProps }) => (
-          <ListRow
-            key={value}
-            {...rowProps}
-            role="radio"
-            aria-checked={value === selectedValue}
-            trailingIcon={null}
-            onPress={() => onSelect(value)}
-            testID={`option-${value}`}
-          >
-            {value === selectedValue && <Icon name="check" color="accent" />}
-          </ListRow>
+          <Fragment key={value}>
+            <ListRow
+              {...rowProps}
+              role="radio"
+              aria-checked={value === selectedValue}
+              trailingIcon={null}
+              onPress={() => onSelect(value)}
+              testID={`option-${value}`}
+            >
+              {value === selectedValue && <Icon name="check" color="accent" />}
+            </ListRow>
+            {value === selectedValue && children}
+          </Fragment>
         ))}
       </RuledList>
     </View>

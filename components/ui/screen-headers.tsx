@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { IconButton } from "./icon-button";
-import { Row } from "./layout";
+import { Column, Row } from "./layout";
 
 /** The large title of a tab. `children` are its actions. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
@@ -24,25 +25,11 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   );
 }
 
-function CenteredHeader({
-  leading,
-  title,
-  trailing,
-}: {
-  leading: ReactNode;
-  title?: string;
-  trailing: ReactNode;
-}): ReactElement {
+function HeaderTitle({ title }: { title: string }): ReactElement {
   return (
-    <Row isWrapping isJustified style={styles.header}>
-      <Row style={styles.side}>{leading}</Row>
-      {title !== undefined && (
-        <AppText role="heading" variant="rowTitle" align="center">
-          {title}
-        </AppText>
-      )}
-      <Row style={[styles.side, styles.trailingSide]}>{trailing}</Row>
-    </Row>
+    <AppText role="heading" variant="rowTitle" align="center">
+      {title}
+    </AppText>
   );
 }
 
@@ -50,15 +37,17 @@ function CenteredHeader({
 export function BackHeader({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
-  const backButton = (
-    <IconButton label={t("common.back")} icon="chevron-left" onPress={() => navigation.goBack()} testID="back-button" />
-  );
   return (
-    <CenteredHeader
-      leading={backButton}
-      title={title}
-      trailing={children ?? <View style={styles.backButtonSpacer} />}
-    />
+    <Row style={styles.header}>
+      <IconButton
+        label={t("common.back")}
+        icon="chevron-left"
+        onPress={() => navigation.goBack()}
+        testID="back-button"
+      />
+      <Column isFlexible>{title !== undefined && <HeaderTitle title={title} />}</Column>
+      <Row style={styles.backActions}>{children}</Row>
+    </Row>
   );
 }
 
@@ -66,6 +55,7 @@ export function BackHeader({ title, children }: PropsWithChildren<{ title?: stri
 export function EditorHeader({ title, onSave }: { title: string; onSave: () => void }): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
+  const { isLargeText } = useWidthClass();
 
   function handleSave(): void {
     // The screen stays mounted during its exit transition, when a second tap would save twice.
@@ -73,13 +63,28 @@ export function EditorHeader({ title, onSave }: { title: string; onSave: () => v
   }
 
   return (
-    <CenteredHeader
-      leading={
-        <Button label={t("common.cancel")} variant="text" onPress={() => navigation.goBack()} testID="cancel-button" />
-      }
-      title={title}
-      trailing={<Button label={t("common.save")} onPress={handleSave} testID="save-button" />}
-    />
+    <Row gap="xs" style={styles.header}>
+      <Row style={styles.side}>
+        <Button
+          label={t("common.cancel")}
+          variant="text"
+          icon={isLargeText ? "close" : undefined}
+          isLabelHidden={isLargeText}
+          onPress={() => navigation.goBack()}
+          testID="cancel-button"
+        />
+      </Row>
+      <HeaderTitle title={title} />
+      <Row style={[styles.side, styles.trailingSide]}>
+        <Button
+          label={t("common.save")}
+          icon={isLargeText ? "check" : undefined}
+          isLabelHidden={isLargeText}
+          onPress={handleSave}
+          testID="save-button"
+        />
+      </Row>
+    </Row>
   );
 }
 
@@ -87,7 +92,8 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: SPACING.md, paddingVertical: 6 },
   tabHeader: { paddingLeft: SPACING.lg },
   tabActions: { marginLeft: "auto" },
-  side: { flexGrow: 1, minWidth: 64 },
-  backButtonSpacer: { width: MIN_TOUCH_SIZE },
+  side: { flexGrow: 1 },
+
+  backActions: { minWidth: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: "flex-end" },
 });

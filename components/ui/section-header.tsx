@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: "100%",
+    marginLeft: "auto",
   },
 });

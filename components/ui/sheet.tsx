@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { BackHandler, Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
@@ -15,6 +15,7 @@ import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./layout";
 import { SheetHandle } from "./sheet-handle";
+import { SheetScrollView } from "./sheet-scroll-view";
 import { useSheetAnimation } from "./use-sheet-animation";
 
 export interface SheetProps {
@@ -96,7 +97,7 @@ export function Sheet({
             <View collapsable={false}>
               <SheetHandle />
               <Row style={styles.header}>
-                <Column isFlexible>
+                <Column isFlexible style={styles.titles}>
                   <AppText role="heading" variant="subheading">
                     {title}
                   </AppText>
@@ -119,13 +120,7 @@ export function Sheet({
           {hasOwnList ? (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
           )}
           {footer ? (
             // Yoga resolves a button's percentage `minWidth` against the row's parent, so the row has no padding.
@@ -152,6 +147,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   fullHeight: { flex: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  titles: { paddingVertical: 6 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 }));

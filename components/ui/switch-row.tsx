@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { RADII } from "@/constants/theme";
+import { DISABLED_OPACITY, RADII } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
 import { createThemedStyles } from "@/hooks/use-theme";
 
@@ -29,8 +29,15 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   }
 
   return (
-    <ListRow {...rowProps} role="switch" aria-checked={isOn} trailingIcon={null} onPress={handlePress}>
-      <View style={[styles.track, isOn && styles.activeTrack]}>
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      trailingIcon={null}
+      onPress={handlePress}
+      style={styles.row}
+    >
+      <View style={[styles.track, isOn && styles.activeTrack, rowProps.disabled && styles.disabledTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </ListRow>
@@ -38,6 +45,9 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  // The text of a disabled row says why it is disabled, so only its track is dimmed.
+  row: { opacity: 1 },
+  disabledTrack: { opacity: DISABLED_OPACITY },
   track: { width: 50, padding: 2, borderRadius: RADII.full, backgroundColor: colors.switchTrack },
   activeTrack: { backgroundColor: colors.accent },
   thumb: {

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
+import { DISABLED_OPACITY } from "@/constants/theme";
+
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   /** Accessibility label. */
   label: string;
@@ -14,12 +16,12 @@ export function Touchable({ label, role = "button", style, ...pressableProps }: 
       role={role}
       aria-label={label}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [pressableProps.disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { DateRow } from "@/components/ui/date-time-fields";
-import { Column, Row } from "@/components/ui/layout";
+import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { FieldLabel } from "@/components/ui/text-field";
 import { DAYS_PER_WEEK } from "@/constants/time";
@@ -26,36 +25,25 @@ export function NextVisitField({ baseDate, nextVisit, onChange }: NextVisitField
   const { t } = useTranslator();
   const today = useToday();
   const presets = [
-    { label: t("common.tomorrow"), date: shiftDate(today, 1), testID: "next-visit-tomorrow" },
+    { value: "tomorrow", label: t("common.tomorrow"), date: shiftDate(today, 1) },
     ...PRESET_WEEK_COUNTS.map((count) => ({
+      value: `weeks-${count}`,
       label: t("visits.weekCount", { count }),
       date: shiftDate(baseDate, count * DAYS_PER_WEEK),
-      testID: `next-visit-weeks-${count}`,
     })),
   ];
-  const chips = presets.map(({ date, ...chipProps }) => (
-    <Chip
-      key={chipProps.testID}
-      {...chipProps}
-      role="radio"
-      isFlexible
-      isSelected={date === nextVisit}
-      onPress={() => onChange(date)}
-    />
-  ));
 
   return (
     <Column>
       <FieldLabel label={t("visits.nextVisit")} />
-      <Row role="radiogroup" aria-label={t("visits.nextVisit")} isWrapping style={styles.presets}>
-        {/* The chips wrap in pairs, so that none is alone on its line. */}
-        <Row isWrapping style={styles.presetPair}>
-          {chips.slice(0, 2)}
-        </Row>
-        <Row isWrapping style={styles.presetPair}>
-          {chips.slice(2)}
-        </Row>
-      </Row>
+      <ChipGroup
+        label={t("visits.nextVisit")}
+        options={presets}
+        selectedValue={presets.find(({ date }) => date === nextVisit)?.value}
+        onSelect={(selectedValue) => onChange(presets.find(({ value }) => value === selectedValue)?.date ?? null)}
+        columnCount={2}
+        testID="next-visit"
+      />
       {nextVisit === null ? (
         <ListRow
           icon="calendar-blank-outline"
@@ -76,8 +64,3 @@ export function NextVisitField({ baseDate, nextVisit, onChange }: NextVisitField
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { columnGap: 6 },
-  presetPair: { flexGrow: 1, columnGap: 6 },
-});

@@ -7,9 +7,9 @@ import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card, Divider, RuledPage } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
 import { DateRow } from "@/components/ui/date-time-fields";
-import { Column, Row } from "@/components/ui/layout";
+import { Column } from "@/components/ui/layout";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { EditorHeader } from "@/components/ui/screen-headers";
 import { FormTextField } from "@/components/ui/text-field";
@@ -17,38 +17,13 @@ import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { CallRecord } from "@/schemas/records";
-import { VISIT_OUTCOMES, type Visit, type VisitOutcome } from "@/schemas/visit";
+import { VISIT_OUTCOMES, type Visit } from "@/schemas/visit";
 import { getCallTitle } from "@/utils/call-text";
 import { findLatestVisitNotes, isNewestVisit } from "@/utils/visit-dates";
 
 import { ContributionCard } from "./contribution-card";
 import { NextVisitField } from "./next-visit-field";
 import { useVisitEditor } from "./use-visit-editor";
-
-function OutcomePicker({
-  outcome,
-  onChange,
-}: {
-  outcome: VisitOutcome;
-  onChange: (outcome: VisitOutcome) => void;
-}): ReactElement {
-  const { t } = useTranslator();
-  return (
-    <Row role="radiogroup" aria-label={t("visits.outcome.label")} isWrapping style={styles.outcomes}>
-      {VISIT_OUTCOMES.map((option) => (
-        <Column key={option} style={styles.outcome}>
-          <Chip
-            role="radio"
-            label={t(`visits.outcome.${option}`)}
-            isSelected={option === outcome}
-            onPress={() => onChange(option)}
-            testID={`outcome-${option}`}
-          />
-        </Column>
-      ))}
-    </Row>
-  );
-}
 
 export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit: Visit | undefined }): ReactElement {
   const translator = useTranslator();
@@ -95,7 +70,16 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
             <Controller
               control={control}
               name="outcome"
-              render={({ field }) => <OutcomePicker outcome={field.value} onChange={field.onChange} />}
+              render={({ field }) => (
+                <ChipGroup
+                  label={t("visits.outcome.label")}
+                  options={VISIT_OUTCOMES.map((value) => ({ value, label: t(`visits.outcome.${value}`) }))}
+                  selectedValue={field.value}
+                  onSelect={field.onChange}
+                  columnCount={2}
+                  testID="outcome"
+                />
+              )}
             />
           </Column>
           <FormTextField
@@ -143,7 +127,5 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
 const styles = StyleSheet.create({
   page: { gap: SPACING.sm },
   error: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
-  outcomes: { columnGap: SPACING.sm },
-  outcome: { flexGrow: 1, minWidth: "48%" },
   nextVisit: { paddingBottom: SPACING.xs },
 });

@@ -46,6 +46,12 @@ export class AppPage {
     return this.getElement(testId).fill(text);
   }
 
+  /** Taps `testId` and answers the file picker that it opens. */
+  async chooseFile(testId: string, name: string, content: string | Uint8Array) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tapElements(testId)]);
+    await fileChooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  }
+
   async doubleTapElement(testId: string) {
     const { session, center } = await this.prepareTouch(testId);
     const timestamp = Date.now() / 1000;

@@ -56,9 +56,5 @@ export async function reinstallApp(app: AppPage, server: ApiServer) {
 }
 
 export async function restoreFromFile(app: AppPage, content: string) {
-  const fileChooser = app.page.waitForEvent("filechooser");
-  await app.tapElements("backup-file-restore-row");
-  await (
-    await fileChooser
-  ).setFiles({ name: "backup.json", mimeType: "application/json", buffer: Buffer.from(content) });
+  await app.chooseFile("backup-file-restore-row", "backup.json", content);
 }

@@ -16,9 +16,5 @@ export async function openMap(app: AppPage, parameters = {}, arrangeAdapters: ()
 }
 
 export async function addRegionFile(app: AppPage, content: Uint8Array) {
-  const fileChooser = app.page.waitForEvent("filechooser");
-  await app.tapElements("add-region-button");
-  await (
-    await fileChooser
-  ).setFiles({ name: "region.pmtiles", mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  await app.chooseFile("add-region-button", "region.pmtiles", content);
 }

@@ -15,7 +15,7 @@ function applyFontScale(fontScale: number) {
     return props;
   }
   const elements = [...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea")];
-  const unscaledElements = elements.filter((element) => !element.dataset.isScaled);
+  const unscaledElements = elements.filter((element) => element.dataset.scaledFontSize !== element.style.fontSize);
   const metrics = unscaledElements.map((element) => ({
     element,
     fontSize: getComputedStyle(element).fontSize,
@@ -24,8 +24,9 @@ function applyFontScale(fontScale: number) {
   for (const { element, fontSize, lineHeight } of metrics) {
     const { allowFontScaling = true, maxFontSizeMultiplier = fontScale } = getTextProps(element);
     const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
-    element.dataset.isScaled = "true";
+
     element.style.fontSize = `${Number.parseFloat(fontSize) * scale}px`;
+    element.dataset.scaledFontSize = element.style.fontSize;
     if (lineHeight !== "normal") element.style.lineHeight = `${Number.parseFloat(lineHeight) * scale}px`;
   }
 }
@@ -51,7 +52,7 @@ export async function captureScreen(app: AppPage, screenName: string, { height }
   const { page, fontScale } = app;
   const variant = test.info().project.name.replace("screenshots-", "");
   const viewport = page.viewportSize();
-  if (height) await page.setViewportSize({ ...viewport, height });
+  if (height) await page.setViewportSize({ ...viewport, height: height * fontScale });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   if (fontScale !== 1) {
     await page.evaluate(applyFontScale, fontScale);
