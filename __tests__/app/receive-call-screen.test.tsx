@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-files";
 import { openFileWithApp, setPickedFile } from "@/__tests__/support/device-files";
+import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { listAllCallRecords } from "@/utils/call-records";
 
@@ -39,6 +40,19 @@ test("imports once on a double tap", async () => {
   fireEvent.press(screen.getByTestId("receive-import"));
   await advanceTimers();
   expect(await loadCallRecords(app)).toMatchObject([{ call: { name: "Zoë Marchetti" } }]);
+});
+
+test("matches a shared title to the built-in publication that has it in the app's language", async () => {
+  const content = createCallFileText(({ publications }) =>
+    Object.assign(publications[2], { kind: "magazine", title: "La Atalaya" }),
+  );
+  const app = await renderApp({
+    records: createRecordsFixture({ settings: { language: "es" } }),
+    arrangeAdapters: (adapters) => openFileWithApp(adapters, content),
+  });
+  await pressElements("receive-import");
+  const [{ visits }] = await loadCallRecords(app);
+  expect(visits[2].placements).toEqual({ "magazine-watchtower": 1 });
 });
 
 test("warns before a repeat import", async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { CallRow } from "@/components/calls/call-row";
 import { AppText } from "@/components/ui/app-text";
@@ -13,6 +14,8 @@ import { describeCallLocation, getCallTitle } from "@/utils/call-text";
 import type { RouteStop } from "@/utils/route-plan";
 
 import type { RoutePlanner } from "./use-route-planner";
+
+const STOP_NUMBER_WIDTH = 25;
 
 export interface RouteListItem {
   id: string;
@@ -33,6 +36,7 @@ export function RouteCallRow({
   const translator = useTranslator();
   const { t, formatDistance } = translator;
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const name = getCallTitle(translator, call);
   const isInLeg = stop !== undefined && planner.legStops.includes(stop);
 
@@ -44,7 +48,7 @@ export function RouteCallRow({
           weight="bold"
           color={isInLeg ? "onAccent" : "accent"}
           align="center"
-          style={[styles.number, isInLeg && styles.legNumber]}
+          style={[styles.number, isInLeg && styles.legNumber, { minWidth: STOP_NUMBER_WIDTH * fontScale }]}
         >
           {stop.stopNumber}
         </AppText>
@@ -73,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   number: {
     flexShrink: 0,
     overflow: "hidden",
-    minWidth: 25,
+
     marginRight: 6,
     paddingHorizontal: 4,
     paddingVertical: 3,

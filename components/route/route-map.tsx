@@ -13,8 +13,8 @@ import type { RoutePlanner } from "./use-route-planner";
 
 /** The area, in square points, that one stop needs. A route with more stops than fit shows only its current leg. */
 const MIN_AREA_PER_STOP = 5500;
-/** Keeps the stops above the data's credit and the platform's logo. */
-const FIT_INSETS = { top: 0, bottom: 20 };
+/** Keeps the stops below the top edge, and above the data's credit and the platform's logo. */
+const FIT_INSETS = { top: 10, bottom: 20 };
 
 /** The numbered stops, joined by straight lines. A change to the route fits the camera again. */
 export function RouteMap({

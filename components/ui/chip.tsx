@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 3,
   },
   flexibleTarget: { flexGrow: 1 },
-  columns2: { minWidth: "48%" },
+  columns2: { minWidth: "46%" },
   columns3: { minWidth: "29%" },
   chip: {
     flexDirection: "row",
