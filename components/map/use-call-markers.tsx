@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
@@ -13,8 +13,7 @@ import { createPinIndex, listVisibleClusters, type PinCluster } from "@/utils/pi
 import { ClusterSheet } from "./cluster-sheet";
 import { createCallMarker, createClusterMarker, createPositionMarkers } from "./map-markers";
 import type { CallMap } from "./use-call-map";
-
-const NO_CALLS: readonly Call[] = [];
+import { useIsMapDrawn } from "./use-is-map-drawn";
 
 /** Returns the markers in view: the user's position, the pins and clusters, and the selected pin. */
 export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewport: Viewport): MapMarker[] {
@@ -22,12 +21,12 @@ export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewpor
   const translator = useTranslator();
   const { haptics } = useAdapters();
   const openSheet = useOpenSheet();
-  // Clustering is the main cost of opening the map, so it runs after the first render.
-  const clusteredCalls = useDeferredValue(calls, NO_CALLS);
+  // Clustering is the main cost of opening the tab, so it waits until the map can show the result.
+  const isMapDrawn = useIsMapDrawn();
   // `callMap.pinnedCalls` is sorted again for every new position, which must not rebuild the index.
   const pinIndex = useMemo(
-    () => createPinIndex(filterByDisplayMode(clusteredCalls, displayMode).filter(isPinned)),
-    [clusteredCalls, displayMode],
+    () => createPinIndex(isMapDrawn ? filterByDisplayMode(calls, displayMode).filter(isPinned) : []),
+    [calls, displayMode, isMapDrawn],
   );
 
   function openCluster({ onlyCall, coordinates, listCalls, getExpansionZoom }: PinCluster): void {
