@@ -105,3 +105,19 @@ test("releases the capacity of a client that disconnects during authentication",
   await waitForHooks();
   expect((await uploadSmallBackup()).statusCode).toBe(201);
 });
+
+test("keeps the capacity of a client that disconnects while its upload is being stored", async () => {
+  const { backups } = api.repositories;
+  const saveStarted = new Promise((resolve) => {
+    jest.spyOn(backups, "saveBackup").mockImplementationOnce(() => {
+      resolve(undefined);
+      return new Promise(() => {});
+    });
+  });
+  const chunkedUpload = startUpload(url, { ...headers, "transfer-encoding": "chunked" }).on("error", () => {});
+  chunkedUpload.end(JSON.stringify(createBackupFixture()));
+  const [[, serverResponse]] = await Promise.all([once(api.server.server, "request"), saveStarted]);
+  chunkedUpload.destroy();
+  await once(serverResponse, "close");
+  expect(getRefusal(await uploadSmallBackup())).toEqual([429, "tooManyRequests"]);
+});

@@ -8,7 +8,7 @@ import { ApiError, parseInput } from "../http/api-error";
 import { createRateLimiter, type RateLimit } from "../http/rate-limits";
 import type { ServerContext } from "../server-context";
 import { decodeBackup, encodeBackup } from "./backup-encoding";
-import { createUploadCapacityHook, MAX_UPLOAD_BYTES } from "./upload-limits";
+import { createUploadCapacity, MAX_UPLOAD_BYTES } from "./upload-limits";
 
 const TRANSFER_LIMIT: RateLimit = {
   name: "transfersPerAccount",
@@ -33,6 +33,16 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
   const { backupKey } = context.keys;
   const authenticateRequest = createAuthenticationHook(context);
   const transferHooks = [authenticateRequest, createRateLimiter(scope, [TRANSFER_LIMIT]).consumeQuota];
+  const { reserveCapacity, extendReservation } = createUploadCapacity();
+
+  async function storeUpload(accountId: string, body: Buffer): Promise<BackupMeta> {
+    const meta = parseUpload(body);
+    const content = await encodeBackup(backupKey, { accountId, backupId: meta.id }, body);
+    const storedMeta = await backups.saveBackup(accountId, meta, content);
+    // The account was deleted during the upload.
+    if (!storedMeta) throw new ApiError("unauthorized");
+    return storedMeta;
+  }
 
   async function sendBackup(reply: FastifyReply, accountId: string, backupId?: string): Promise<FastifyReply> {
     const backup = await backups.findBackup(accountId, backupId);
@@ -43,14 +53,12 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
 
   scope.post<{ Body: Buffer }>(
     "/backups",
-    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: [...transferHooks, createUploadCapacityHook()] },
-    async ({ accountId, body }, reply) => {
-      const meta = parseUpload(body);
-      const content = await encodeBackup(backupKey, { accountId, backupId: meta.id }, body);
-      const storedMeta = await backups.saveBackup(accountId, meta, content);
-      // The account was deleted during the upload.
-      if (!storedMeta) throw new ApiError("unauthorized");
-      return reply.code(201).send({ meta: storedMeta });
+    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: [...transferHooks, reserveCapacity] },
+    async (request, reply) => {
+      const processing = storeUpload(request.accountId, request.body);
+      extendReservation(request, processing);
+      const meta = await processing;
+      return reply.code(201).send({ meta });
     },
   );
 

@@ -1,6 +1,6 @@
 import { finished } from "node:stream";
 
-import type { onRequestHookHandler } from "fastify";
+import type { FastifyRequest, onRequestHookHandler } from "fastify";
 
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 
@@ -18,28 +18,48 @@ const RETRY_AFTER_SECONDS = 60;
 interface Upload {
   accountId: string;
   byteCount: number;
+  processing?: Promise<unknown>;
+}
+
+interface UploadCapacity {
+  /** An `onRequest` hook, which must follow authentication. The reservation ends with the response or the connection. */
+  reserveCapacity: onRequestHookHandler;
+  /** Keeps the reservation of `request` until `processing`, which holds its body, has settled. */
+  extendReservation: (request: FastifyRequest, processing: Promise<unknown>) => void;
 }
 
 function sumBytes(uploads: readonly Upload[]): number {
   return uploads.reduce((sum, { byteCount }) => sum + byteCount, 0);
 }
 
-/** Returns an `onRequest` hook that bounds the memory of concurrent uploads. It must follow authentication. */
-export function createUploadCapacityHook(): onRequestHookHandler {
-  const activeUploads = new Set<Upload>();
-  return ({ accountId, headers }, reply, done) => {
+/** Bounds the memory of concurrent uploads. */
+export function createUploadCapacity(): UploadCapacity {
+  const activeUploads = new Map<FastifyRequest, Upload>();
+
+  const reserveCapacity: onRequestHookHandler = (request, reply, done) => {
+    const { accountId, headers } = request;
     // A chunked body has no `Content-Length`, and Fastify reads no body past `MAX_UPLOAD_BYTES`.
-    const upload = { accountId, byteCount: Math.min(Number(headers["content-length"] ?? Infinity), MAX_UPLOAD_BYTES) };
-    const uploads = [...activeUploads, upload];
+    const upload: Upload = {
+      accountId,
+      byteCount: Math.min(Number(headers["content-length"] ?? Infinity), MAX_UPLOAD_BYTES),
+    };
+    const uploads = [...activeUploads.values(), upload];
     const accountUploads = uploads.filter((other) => other.accountId === accountId);
     if (sumBytes(uploads) > MAX_INSTANCE_BYTES || sumBytes(accountUploads) > MAX_ACCOUNT_BYTES) {
       done(new ApiError("tooManyRequests", { "retry-after": RETRY_AFTER_SECONDS }));
       return;
     }
 
-    activeUploads.add(upload);
+    activeUploads.set(request, upload);
     // Unlike a "close" listener, this also runs if the client disconnected during an earlier hook.
-    finished(reply.raw, () => activeUploads.delete(upload));
+    finished(reply.raw, () => void Promise.allSettled([upload.processing]).then(() => activeUploads.delete(request)));
     done();
   };
+
+  function extendReservation(request: FastifyRequest, processing: Promise<unknown>): void {
+    const upload = activeUploads.get(request);
+    if (upload) upload.processing = processing;
+  }
+
+  return { reserveCapacity, extendReservation };
 }
