@@ -1,10 +1,10 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/ui/app-text";
+import { CompactText } from "@/components/ui/compact-text";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { COMPACT_MAX_FONT_SCALE } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useTranslator } from "@/hooks/use-translator";
 import type { TabParamList } from "@/types/navigation";
@@ -38,16 +38,16 @@ export function TabNavigator(): ReactElement {
         <Icon name={focused ? focusedIcon : icon} size={25} color={focused ? "accent" : "textSecondary"} />
       ),
       tabBarLabel: ({ focused }) => (
-        <AppText
+        <CompactText
           variant="caption"
           weight="medium"
           color={focused ? "accent" : "textSecondary"}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.label}
         >
           {title}
-        </AppText>
+        </CompactText>
       ),
     };
   }
@@ -85,3 +85,8 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // In a view shorter than its line, `adjustsFontSizeToFit` reduces the text to its minimum size on Android.
+  label: { flexShrink: 0 },
+});

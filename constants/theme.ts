@@ -130,6 +130,3 @@ export const TEXT_VARIANTS = {
   overline: { fontSize: 11, lineHeight: 15, fontWeight: "600", letterSpacing: 0.8, textTransform: "uppercase" },
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
-
-/** The font scale cap of the month grid, the charts and the tab bar. */
-export const COMPACT_MAX_FONT_SCALE = 1.1;

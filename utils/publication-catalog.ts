@@ -22,15 +22,17 @@ export function getTitleKey({ kind, title }: Pick<Publication, "kind" | "title">
 /** Returns the title of a publication in the app's language. */
 export type GetDisplayedTitle = (publication: Publication) => string;
 
-/** Indexes `publications` by the `getTitleKey` of both their stored and their displayed title. */
+/** Indexes `publications` by the `getTitleKey` of their displayed and, with precedence, their stored title. */
 export function indexByTitleKey(
   publications: readonly Publication[],
   getDisplayedTitle: GetDisplayedTitle = ({ title }) => title,
 ): Map<string, Publication> {
-  const publicationsByTitleKey = new Map<string, Publication>();
-  for (const publication of publications) {
-    publicationsByTitleKey.set(getTitleKey(publication), publication);
-    publicationsByTitleKey.set(getTitleKey({ ...publication, title: getDisplayedTitle(publication) }), publication);
-  }
-  return publicationsByTitleKey;
+  const createEntry = (publication: Publication, title: string): [string, Publication] => [
+    getTitleKey({ kind: publication.kind, title }),
+    publication,
+  ];
+  return new Map([
+    ...publications.map((publication) => createEntry(publication, getDisplayedTitle(publication))),
+    ...publications.map((publication) => createEntry(publication, publication.title)),
+  ]);
 }

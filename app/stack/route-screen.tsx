@@ -53,7 +53,6 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
             message={t("route.noPinsHint")}
             action={{
               label: t("route.backToMap"),
-
               onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
             }}
           />

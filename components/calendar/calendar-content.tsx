@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -9,6 +9,7 @@ import { ScreenScrollView, useContentPadding } from "@/components/ui/screen";
 import { SPACING } from "@/constants/theme";
 import { useCalendarStore } from "@/hooks/use-calendar";
 import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
+import type { LocalDate } from "@/schemas/primitives";
 import type { TabParamList } from "@/types/navigation";
 
 import { MonthCard } from "./month-card";
@@ -57,11 +58,13 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
     [calendarStore, scrollToSummary],
   );
 
-  useEffect(() => {
-    if (!params) return;
-    calendarStore.getState().showDate(params.date);
+  const revealDate = useEffectEvent((date: LocalDate) => {
+    calendarStore.getState().showDate(date);
     scrollToSummary(snackbarClearance);
-  }, [calendarStore, params, scrollToSummary, snackbarClearance]);
+  });
+  useEffect(() => {
+    if (params) revealDate(params.date);
+  }, [params]);
 
   return (
     <ScreenScrollView

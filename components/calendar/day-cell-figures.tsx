@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
+import { CompactText } from "@/components/ui/compact-text";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { COMPACT_MAX_FONT_SCALE, type ColorName } from "@/constants/theme";
+import { type ColorName } from "@/constants/theme";
 import type { DayFigures } from "@/schemas/day-entry";
 import { formatDuration } from "@/utils/duration";
 import { sumPlacements } from "@/utils/placements";
@@ -37,21 +37,16 @@ export function DayCellFigures({ figures, color }: { figures: DayFigures; color:
   const marks = listCellMarks(figures);
   const markTexts = marks.map((mark) => mark.text);
   const hasRoomForIcons = marks.length < 2 || markTexts.join("").length <= MAX_DIGITS_WITH_ICONS;
-  const textProps = {
-    color,
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
-  };
+  const textProps = { color, numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <>
       {figures.minutes > 0 && (
-        <AppText {...textProps} weight="bold" style={styles.duration}>
+        <CompactText {...textProps} weight="bold" style={styles.duration}>
           {formatDuration(figures.minutes)}
-        </AppText>
+        </CompactText>
       )}
       {marks.length > 0 && (
-        <AppText {...textProps} weight="semibold" style={styles.marks}>
+        <CompactText {...textProps} weight="semibold" style={styles.marks}>
           {hasRoomForIcons
             ? marks.map(({ icon, text }, index) => (
                 <Fragment key={icon}>
@@ -61,7 +56,7 @@ export function DayCellFigures({ figures, color }: { figures: DayFigures; color:
                 </Fragment>
               ))
             : markTexts.join("·")}
-        </AppText>
+        </CompactText>
       )}
     </>
   );

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
+import { CompactText } from "@/components/ui/compact-text";
 import { Touchable } from "@/components/ui/touchable";
-import { COMPACT_MAX_FONT_SCALE, RADII, type ColorName } from "@/constants/theme";
+import { RADII, type ColorName } from "@/constants/theme";
 import { useCalendar } from "@/hooks/use-calendar";
 import { useDoubleTap } from "@/hooks/use-double-tap";
 import { useRecords } from "@/hooks/use-records";
@@ -58,14 +58,14 @@ export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): Rea
       hitSlop={CELL_MARGIN}
       style={[styles.cell, entry && styles[`shade${getShadeLevel(entry.minutes)}`], isToday && styles.today]}
     >
-      <AppText
+      <CompactText
         weight={isInVisibleMonth ? "semibold" : "medium"}
         color={textColor}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
         style={styles.dayNumber}
       >
         {getDayOfMonth(date)}
-      </AppText>
+      </CompactText>
       {entry && <DayCellFigures figures={entry} color={textColor} />}
       {hasNote && <View testID="note-dot" style={[styles.noteDot, isToday && styles.todayNoteDot]} />}
       {isSelected && !isToday && <View style={styles.selectionOutline} />}
@@ -76,11 +76,10 @@ export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): Rea
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     alignSelf: "stretch",
-    height: 50,
+    minHeight: 50,
     margin: CELL_MARGIN,
     alignItems: "center",
-    paddingTop: 3,
-    paddingBottom: 2,
+    paddingTop: 2.5,
     borderRadius: RADII.cell,
   },
   shade1: { backgroundColor: colors.accentTint1 },

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { AppText } from "@/components/ui/app-text";
-import { COMPACT_MAX_FONT_SCALE } from "@/constants/theme";
+import { CompactText } from "@/components/ui/compact-text";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 
@@ -9,14 +8,8 @@ import type { LocalDate } from "@/schemas/primitives";
 export function WeekdayLabel({ date }: { date: LocalDate }): ReactElement {
   const { formatDate } = useTranslator();
   return (
-    <AppText
-      variant="overline"
-      color="textTertiary"
-      align="center"
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-    >
+    <CompactText variant="overline" color="textTertiary" align="center" numberOfLines={1}>
       {formatDate(date, "shortWeekday").replace(".", "")}
-    </AppText>
+    </CompactText>
   );
 }

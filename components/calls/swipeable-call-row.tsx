@@ -33,7 +33,7 @@ function describeNextVisit(translator: Translator, { nextVisit }: Call, today: L
   return nextVisit > today ? { text } : { text, color: nextVisit < today ? "error" : "accent", weight: "semibold" };
 }
 
-/** Passes a row's state around its `Swipeable`, which is costly to render. */
+/** Provides a row's state without rendering its `Swipeable` again, which is the costly part. */
 const [RowContext, useRow] = createRequiredContext<{ call: Call; isRevealed: boolean }>("RowContext");
 
 function RowContent(): ReactElement {
@@ -101,7 +101,12 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
   // Closes a row that the list recycles for another call.
   useEffect(() => {
     const swipeable = swipeableRef.current;
-    return isRevealed ? () => swipeable?.reset() : undefined;
+    if (!isRevealed) return undefined;
+    return () => {
+      swipeable?.reset();
+      // `reset` leaves the tap gesture of an open row enabled, which would cancel presses.
+      swipeable?.close();
+    };
   }, [isRevealed]);
 
   const swipeableElement = useMemo(

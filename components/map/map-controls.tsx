@@ -1,11 +1,11 @@
 import { useTransition, type ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
 import { Divider } from "@/components/ui/card";
+import { CompactText } from "@/components/ui/compact-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { MAP_PALETTE } from "@/constants/map-palette";
-import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
@@ -26,15 +26,15 @@ export function MapAttribution({ camera, viewport }: MapViewProps): ReactElement
   const attributions = listAttributions(useMapLibraryState("regions"), camera, viewport);
   if (!useIsMapDrawn() || attributions.length === 0) return null;
   return (
-    <AppText
+    <CompactText
       variant="caption"
       color="textSecondary"
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+
       testID="map-attribution"
       style={styles.attribution}
     >
       {attributions.join(" · ")}
-    </AppText>
+    </CompactText>
   );
 }
 

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
-import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
+import { CompactText } from "@/components/ui/compact-text";
 import { Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/touchable";
-import { COMPACT_MAX_FONT_SCALE, SPACING, type ColorName } from "@/constants/theme";
+import { SPACING, type ColorName } from "@/constants/theme";
 import { useRecords } from "@/hooks/use-records";
 import { useTheme } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
@@ -51,18 +51,13 @@ const SmallMonth = memo(function SmallMonth({ month, onSelect }: SmallMonthProps
       style={styles.month}
     >
       <Row isWrapping style={styles.heading}>
-        <AppText
-          variant="caption"
-          weight="bold"
-          color={isCurrentMonth ? "accent" : "text"}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <CompactText variant="caption" weight="bold" color={isCurrentMonth ? "accent" : "text"}>
           {capitalizeFirstLetter(formatMonth(month, "shortMonth"))}
-        </AppText>
+        </CompactText>
         {minutes > 0 && (
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <CompactText variant="caption" color="textSecondary">
             {formatDuration(minutes)}
-          </AppText>
+          </CompactText>
         )}
       </Row>
       <View aria-hidden style={styles.drawing}>

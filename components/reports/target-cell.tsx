@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { COMPACT_MAX_FONT_SCALE, RADII } from "@/constants/theme";
+import { CompactText } from "@/components/ui/compact-text";
+import { RADII } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 
 interface TargetCellProps {
@@ -14,27 +14,22 @@ interface TargetCellProps {
 }
 
 /** A day or a month in a grid of edit targets. A highlighted cell that has a `value` is shaded more strongly. */
-export function TargetCell({
-  title,
-  value,
-  isHighlighted,
-  maxFontScale = COMPACT_MAX_FONT_SCALE,
-}: TargetCellProps): ReactElement {
+export function TargetCell({ title, value, isHighlighted, maxFontScale }: TargetCellProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.cell, isHighlighted && (value ? styles.strongHighlight : styles.highlight)]}>
-      <AppText weight="semibold" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
+      <CompactText weight="semibold" numberOfLines={1} maxFontScale={maxFontScale}>
         {title}
-      </AppText>
-      <AppText
+      </CompactText>
+      <CompactText
         variant="caption"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={maxFontScale}
+        maxFontScale={maxFontScale}
         style={styles.value}
       >
         {value}
-      </AppText>
+      </CompactText>
     </View>
   );
 }

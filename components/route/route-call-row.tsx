@@ -77,7 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   number: {
     flexShrink: 0,
     overflow: "hidden",
-
     marginRight: 6,
     paddingHorizontal: 4,
     paddingVertical: 3,

@@ -55,7 +55,7 @@ export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElemen
       </Row>
       {hasSeveralLegs && (
         <AppText variant="secondary" color="textSecondary" align="center">
-          {t(isLastLeg || isLargeText ? "route.lastLegHint" : "route.legHint", { legNumber: legIndex + 1, legCount })}
+          {t(isLastLeg || isLargeText ? "route.legPosition" : "route.legHint", { legNumber: legIndex + 1, legCount })}
         </AppText>
       )}
     </Column>

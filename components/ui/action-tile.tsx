@@ -43,7 +43,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-
     maxWidth: "100%",
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,

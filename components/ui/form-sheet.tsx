@@ -15,7 +15,6 @@ interface FormSheetProps extends Pick<SheetProps, "title" | "subtitle"> {
 export function FormSheet({
   hasUnsavedChanges,
   onSave,
-
   ...sheetProps
 }: PropsWithChildren<FormSheetProps>): ReactElement {
   const { t } = useTranslator();

@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
   tabHeader: { paddingLeft: SPACING.lg },
   tabActions: { marginLeft: "auto" },
   side: { flexGrow: 1 },
-
   backActions: { minWidth: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: "flex-end" },
 });

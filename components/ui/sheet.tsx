@@ -120,7 +120,7 @@ export function Sheet({
           {hasOwnList ? (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
+            <SheetScrollView style={styles.content}>{children}</SheetScrollView>
           )}
           {footer ? (
             // Yoga resolves a button's percentage `minWidth` against the row's parent, so the row has no padding.

@@ -45,7 +45,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  // The text of a disabled row says why it is disabled, so only its track is dimmed.
+  // Overrides the dimming of a disabled `Touchable`, because the subtitle says why the switch is disabled.
   row: { opacity: 1 },
   disabledTrack: { opacity: DISABLED_OPACITY },
   track: { width: 50, padding: 2, borderRadius: RADII.full, backgroundColor: colors.switchTrack },
