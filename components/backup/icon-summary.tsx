@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { MIN_TOUCH_SIZE, RADII, TONES, type Tone } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 export interface IconSummaryProps {
   icon: IconName;
@@ -23,12 +24,15 @@ export function IconSummary({
   children,
 }: PropsWithChildren<IconSummaryProps>): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useWidthClass();
   const { foreground, background } = TONES[tone];
   return (
     <Row gap="md">
-      <View style={[styles.disc, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={24} color={foreground} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.disc, { backgroundColor: colors[background] }]}>
+          <Icon name={icon} size={24} color={foreground} />
+        </View>
+      )}
       <Column isFlexible>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -23,10 +23,10 @@ function CountTable({ localCounts, backupCounts }: Omit<RestorePreview, "meta">)
   return (
     <RuledList>
       <Row aria-hidden gap="sm" style={[styles.row, styles.headerRow]}>
-        <AppText variant="overline" color="textSecondary" align="right" style={styles.header}>
+        <AppText variant="caption" weight="semibold" color="textSecondary" align="right" style={styles.header}>
           {t("backup.confirmation.thisPhone")}
         </AppText>
-        <AppText variant="overline" color="accent" align="right" style={styles.header}>
+        <AppText variant="caption" weight="semibold" color="accent" align="right" style={styles.header}>
           {t("backup.confirmation.backup")}
         </AppText>
       </Row>

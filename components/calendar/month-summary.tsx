@@ -25,7 +25,7 @@ export function MonthSummary({ month }: { month: MonthKey }): ReactElement {
       : t(`figures.name.${name}`);
 
   return (
-    <View testID="month-summary" style={styles.strip}>
+    <View testID="month-summary" style={[styles.strip, isLargeText && styles.wrappedStrip]}>
       {SUMMARY_FIGURES.map((name) => (
         <View key={name} accessible style={styles.figure}>
           <AppText variant="subheading" color={name === "minutes" ? "accent" : "text"} testID={`month-${name}`}>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 10,
   },
+  wrappedStrip: { columnGap: SPACING.md },
   figure: { alignItems: "center", gap: 2 },
 });

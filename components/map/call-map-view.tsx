@@ -38,7 +38,7 @@ interface CallMapViewProps {
 /** The content of the Map tab: the map, the display modes above it, and the list or the selected call below it. */
 export const CallMapView = memo(function CallMapView({ calls, size, routeParams }: CallMapViewProps): ReactElement {
   const { t } = useTranslator();
-  const { isLargeText } = useWidthClass();
+  const { isNarrow, isLargeText } = useWidthClass();
   const navigation = useNavigation();
   const safeTop = useSafeAreaInsets().top;
   const hasCalls = calls.length > 0;
@@ -51,6 +51,8 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
   const callMap = useCallMap(calls, viewport, routeParams);
   const markers = useCallMarkers(calls, callMap, viewport);
   const { camera, setCamera, selectedCall, clearSelection } = callMap;
+  // A tall card moves the map's controls up to the chips.
+  const hasRoomForChips = !(isNarrow && selectedCall);
   const controls = useIsMapDrawn() && (
     <MapControls camera={camera} viewport={viewport} onCameraChange={setCamera} onLocate={callMap.moveToUser} />
   );
@@ -65,7 +67,9 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
         onPress={clearSelection}
       />
       <View style={[styles.topBar, { top: safeTop + SPACING.sm }]}>
-        {hasCalls && <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />}
+        {hasCalls && hasRoomForChips && (
+          <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />
+        )}
         <CoverageNotice camera={camera} viewport={viewport} onPress={() => navigation.navigate("MapRegions")} />
       </View>
       {!hasCalls && (

@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { ListRow } from "@/components/ui/list-row";
-import { RADII, SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { isMissingStreets } from "@/utils/map-regions";
 
 import type { MapViewProps } from "./map-controls";
@@ -19,14 +20,15 @@ export function CoverageNotice({
 }: MapViewProps & { onPress?: () => void }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslator();
+  const { isLargeText } = useWidthClass();
   const regions = useMapLibraryState("regions");
   if (!useIsMapDrawn() || !isMissingStreets(regions, camera, viewport)) return null;
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View aria-live="polite" style={[styles.notice, isLargeText && styles.besideControls]}>
       <ListRow
-        icon="map-search-outline"
+        icon={isLargeText ? undefined : "map-search-outline"}
         title={t("map.noStreets")}
-        subtitle={t("map.noStreetsHint")}
+        subtitle={isLargeText ? undefined : t("map.noStreetsHint")}
         onPress={onPress}
         testID="coverage-notice"
       />
@@ -45,4 +47,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  besideControls: { marginRight: MIN_TOUCH_SIZE + SPACING.xl },
 }));

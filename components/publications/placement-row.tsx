@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
-import { Stepper } from "@/components/ui/stepper";
+import { StepperRow } from "@/components/ui/stepper-row";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Placements } from "@/schemas/primitives";
@@ -33,8 +33,6 @@ export function PlacementRow({ publication, placements, subtitle, onChange }: Pl
   return count === 0 ? (
     <ListRow {...rowProps} iconColor="textSecondary" trailingIcon="plus" onPress={() => setCount(1)} />
   ) : (
-    <ListRow {...rowProps}>
-      <Stepper label={title} count={count} onChange={setCount} testID={rowProps.testID} />
-    </ListRow>
+    <StepperRow {...rowProps} label={title} count={count} onChange={setCount} />
   );
 }

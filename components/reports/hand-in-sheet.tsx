@@ -5,8 +5,7 @@ import { z } from "zod";
 
 import { RuledList } from "@/components/ui/card";
 import { FormSheet } from "@/components/ui/form-sheet";
-import { ListRow } from "@/components/ui/list-row";
-import { Stepper } from "@/components/ui/stepper";
+import { StepperRow } from "@/components/ui/stepper-row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { FormTextField } from "@/components/ui/text-field";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
@@ -82,17 +81,14 @@ export function HandInSheet({
           control={control}
           name="bibleStudies"
           render={({ field }) => (
-            <ListRow
+            <StepperRow
               title={t("reports.handIn.studiesQuestion")}
               subtitle={t("reports.handIn.derived", { value: derivedAnswers.bibleStudies })}
-            >
-              <Stepper
-                label={t("reports.handIn.bibleStudies")}
-                count={field.value}
-                onChange={field.onChange}
-                testID="bible-studies"
-              />
-            </ListRow>
+              label={t("reports.handIn.bibleStudies")}
+              count={field.value}
+              onChange={field.onChange}
+              testID="bible-studies"
+            />
           )}
         />
       </RuledList>

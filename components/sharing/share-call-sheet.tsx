@@ -14,6 +14,7 @@ import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { CallRecord } from "@/schemas/records";
 import { MAX_CALL_FILE_MEGABYTES } from "@/schemas/share-packet";
 import {
@@ -34,6 +35,7 @@ export function ShareCallSheet({ callRecord }: { callRecord: CallRecord }): Reac
   const context = useServiceContext();
   const catalog = usePublicationCatalog();
   const closeSheet = useCloseSheet();
+  const { isLargeText } = useWidthClass();
   const [includesNotes, setIncludesNotes] = useState(true);
   const [failure, setFailure] = useState<ShareFailure>();
   const packet = useMemo(
@@ -62,7 +64,7 @@ export function ShareCallSheet({ callRecord }: { callRecord: CallRecord }): Reac
   return (
     <Sheet
       title={t("sharing.title")}
-      subtitle={t("sharing.subtitle")}
+      subtitle={isLargeText ? undefined : t("sharing.subtitle")}
       hasOwnList
       testID="share-call-sheet"
       footer={

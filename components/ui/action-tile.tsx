@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { RADII, SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -21,12 +22,13 @@ interface ActionTileProps {
 export function ActionTile({ label, icon, onPress, testID }: ActionTileProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const { isLargeText } = useWidthClass();
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       testID={testID}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[styles.tile, isLargeText ? styles.fullWidthTile : { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <Icon name={icon} color="accent" />
       <AppText variant="secondary" weight="semibold" color="accent" align="center">
@@ -48,5 +50,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: colors.accentTint1,
+  },
+  fullWidthTile: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
   },
 }));
