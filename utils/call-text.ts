@@ -1,6 +1,5 @@
 import type { Call } from "@/schemas/call";
 
-import { preventLineBreaks } from "./formatter";
 import type { Translator } from "./translator";
 
 /** Returns the call's name, else its address, else a fixed label for a call that has only coordinates. */
@@ -16,5 +15,5 @@ export function describeCallLocation(
 ): string {
   return [call.name && call.address, distanceMeters !== undefined && formatDistance(distanceMeters)]
     .filter(Boolean)
-    .join(preventLineBreaks(" · "));
+    .join("\u00A0· ");
 }

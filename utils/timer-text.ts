@@ -15,5 +15,5 @@ export function describeTimerParts({ t, formatDate }: Translator, parts: readonl
 }
 
 export function describeTimerPartDate({ formatDate }: Translator, { date }: TimerPart): string {
-  return capitalizeFirstLetter(formatDate(date, "weekdayDate"));
+  return capitalizeFirstLetter(formatDate(date, "shortWeekdayDate"));
 }

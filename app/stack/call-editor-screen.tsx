@@ -27,7 +27,9 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
 
   return (
     <Screen
-      header={<EditorHeader title={isNewCall ? t("calls.newCall") : t("callEditor.editTitle")} onSave={saveCall} />}
+      header={
+        <EditorHeader title={isNewCall ? t("callEditor.newTitle") : t("callEditor.editTitle")} onSave={saveCall} />
+      }
       testID="call-editor-screen"
     >
       <ScreenScrollView>

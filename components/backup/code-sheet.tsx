@@ -106,6 +106,6 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
 }
 
 const styles = StyleSheet.create({
-  actions: { minHeight: MIN_TOUCH_SIZE },
+  actions: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.xs, columnGap: SPACING.sm },
   input: { minHeight: 60, textAlign: "center", letterSpacing: SPACING.sm, fontVariant: ["tabular-nums"] },
 });

@@ -33,7 +33,7 @@ export function WelcomeCard(): ReactElement | null {
     <Card testID="welcome-card" style={styles.card}>
       <View style={styles.header}>
         <Logo size={26} />
-        <Column isFlexible>
+        <Column isFlexible style={styles.title}>
           <AppText role="heading" variant="rowTitle">
             {t("about.welcome.title")}
           </AppText>
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
     marginBottom: -SPACING.xs,
   },
+  title: { paddingVertical: SPACING.sm },
   actions: { paddingTop: SPACING.xs },
 });

@@ -42,6 +42,16 @@ export function CallRow({
   const title = getCallTitle(translator, call);
   const badge = <PriorityBadge priority={call.priority} />;
   const maxLineCount = isLargeText ? 3 : 2;
+  const subtitleText = subtitle !== "" && (
+    <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
+      {subtitle}
+    </AppText>
+  );
+  const detailText = detail && (
+    <AppText variant="secondary" color={detail.color ?? "textSecondary"} weight={detail.weight}>
+      {detail.text}
+    </AppText>
+  );
   const labelParts = [
     title,
     subtitle,
@@ -65,19 +75,20 @@ export function CallRow({
           </Row>
           {!isLargeText && badge}
         </Row>
-        {(subtitle !== "" || detail) && (
-          <Row isWrapping isJustified style={styles.secondLine}>
-            <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
-              {subtitle}
-            </AppText>
-            {detail && (
-              <AppText variant="secondary" color={detail.color ?? "textSecondary"} weight={detail.weight}>
-                {detail.text}
-              </AppText>
-            )}
+        {isLargeText ? (
+          <>
+            {subtitleText}
+            <Row isWrapping isJustified style={styles.lastLine}>
+              {badge}
+              {detailText}
+            </Row>
+          </>
+        ) : (
+          <Row isWrapping isJustified style={styles.lastLine}>
+            {subtitleText || <View />}
+            {detailText}
           </Row>
         )}
-        {isLargeText && <Row>{badge}</Row>}
       </Column>
     </Touchable>
   );
@@ -87,5 +98,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md },
   stripe: { width: 3, borderRadius: RADII.full },
   lines: { justifyContent: "center", gap: 2 },
-  secondLine: { columnGap: SPACING.sm },
+  lastLine: { columnGap: SPACING.sm },
 });

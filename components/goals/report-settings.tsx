@@ -4,6 +4,7 @@ import { SettingsSection } from "@/components/settings/settings-section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { MAX_NAME_LENGTH } from "@/schemas/limits";
 import { DEFAULT_CREDIT_CAP_HOURS } from "@/schemas/report-settings";
 import { createTextFieldSchema } from "@/utils/form-fields";
@@ -13,8 +14,11 @@ import { TextSettingRow } from "./text-setting-row";
 
 export function SenderSettings(): ReactElement {
   const { t } = useTranslator();
+  const { isLargeText } = useWidthClass();
   const [name] = useSetting("publisherName");
   const [recipient] = useSetting("reportRecipient");
+  // A zero-width space lets the address wrap after its "@" instead of inside a word.
+  const recipientText = isLargeText ? recipient.replace("@", "@\u200B") : recipient;
   return (
     <SettingsSection title={t("goals.section.report")}>
       <TextSettingRow
@@ -31,7 +35,7 @@ export function SenderSettings(): ReactElement {
         icon="email-outline"
         title={t("goals.recipient.title")}
         hint={t("goals.recipient.hint")}
-        value={recipient || t("goals.notSet")}
+        value={recipientText || t("goals.notSet")}
         initialText={recipient}
         schema={createRecipientSchema(t).transform((reportRecipient) => ({ reportRecipient }))}
         inputProps={{ label: t("goals.recipient.label"), inputMode: "email", autoCapitalize: "none" }}

@@ -85,5 +85,5 @@ export function HandInCard({ month }: { month: MonthKey }): ReactElement {
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, minWidth: SPACING.xxl },
-  largeFigure: { minWidth: "45%" },
+  largeFigure: { flexBasis: "45%" },
 });

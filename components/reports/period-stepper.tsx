@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
@@ -42,7 +42,7 @@ export function PeriodStepper({
         <AppText role="heading" aria-live="polite" variant="rowTitle" align="center" testID={`${testID}-label`}>
           {period.unit === "year" ? name.replace(MONTH_YEAR_PATTERN, preventLineBreaks) : name}
         </AppText>
-        {children}
+        <View style={styles.action}>{children}</View>
       </Row>
       <IconButton
         label={t(`reports.next.${period.unit}`)}
@@ -55,7 +55,8 @@ export function PeriodStepper({
 }
 
 const styles = StyleSheet.create({
-  // The arrows keep their position when the name wraps.
+  // The buttons keep their position when the name wraps.
   stepper: { alignItems: "flex-start" },
+  action: { alignSelf: "flex-start" },
   center: { justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "@/constants/theme";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 import { Chip, type ChipProps } from "./chip";
 import { Row } from "./layout";
@@ -16,7 +17,7 @@ interface ChipGroupProps<Value> extends Pick<ChipProps, "columnCount"> {
   testID: string;
 }
 
-/** Radio chips that share the width of their parent. */
+/** Radio chips that share the width of their parent. With large text, their labels set the columns. */
 export function ChipGroup<Value extends string>({
   label,
   options,
@@ -25,6 +26,7 @@ export function ChipGroup<Value extends string>({
   columnCount,
   testID,
 }: ChipGroupProps<Value>): ReactElement {
+  const { isLargeText } = useWidthClass();
   return (
     <Row role="radiogroup" aria-label={label} isWrapping style={styles.group}>
       {options.map(({ value, ...chipProps }) => (
@@ -34,7 +36,7 @@ export function ChipGroup<Value extends string>({
           role="radio"
           isSelected={value === selectedValue}
           isFlexible
-          columnCount={columnCount}
+          columnCount={isLargeText ? undefined : columnCount}
           onPress={() => onSelect(value)}
           testID={`${testID}-${value}`}
         />

@@ -21,7 +21,7 @@ export interface ChipProps {
   count?: number;
   /** Shares the width of a `Row` with its siblings. */
   isFlexible?: boolean;
-  /** Makes this many chips of equal width share a line, where their labels fit. */
+  /** Makes this many chips of equal width share a line. */
   columnCount?: 2 | 3;
   /** Defaults to true for a toggle. A button needs it on the screen's background. */
   isOutlined?: boolean;
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 3,
   },
   flexibleTarget: { flexGrow: 1 },
-  columns2: { minWidth: "46%" },
+  columns2: { flexBasis: "46%" },
   columns3: { minWidth: "29%" },
   chip: {
     flexDirection: "row",
