@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 
 import type { Call } from "@/schemas/call";
 import type { CallRecord } from "@/schemas/records";
@@ -20,7 +20,7 @@ export function useCallRecord(callId: string | undefined): CallRecord | undefine
   return useRecords((records) => (callId === undefined ? undefined : getCallRecord(records, callId)));
 }
 
-/** Returns the active calls that match `query`. The search is deferred, so it never delays a keystroke. */
+/** Returns the active calls that match `query`. Pass a deferred `query`, so that the search never delays a keystroke. */
 export function useSearchedCalls(query: string): readonly Call[] {
   const callRecords = useRecords((records) => listActiveCallRecords(records.callBuckets));
   useEffect(() => {
@@ -28,6 +28,5 @@ export function useSearchedCalls(query: string): readonly Call[] {
     return () => clearTimeout(timeout);
   }, [callRecords]);
 
-  const deferredQuery = useDeferredValue(query);
-  return useMemo(() => searchCalls(callRecords, deferredQuery).map(({ call }) => call), [callRecords, deferredQuery]);
+  return useMemo(() => searchCalls(callRecords, query).map(({ call }) => call), [callRecords, query]);
 }

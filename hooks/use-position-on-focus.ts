@@ -37,6 +37,6 @@ export function usePositionOnFocus(): FocusedPosition {
   useFocusEffect(updateIfFocused);
   useForegroundEffect(updateIfFocused);
 
-  const locateUser = (): Promise<LocationResult> => updatePosition(true);
-  return { position, failure, locateUser, requestPosition: () => void locateUser() };
+  const requestPosition = useCallback(() => void updatePosition(true), [updatePosition]);
+  return { position, failure, requestPosition, locateUser: () => updatePosition(true) };
 }

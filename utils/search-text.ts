@@ -14,10 +14,11 @@ export function normalizeSearchText(text: string): string {
 export function filterBySearchQuery<Item>(
   items: readonly Item[],
   query: string,
-  getNormalizedText: (item: Item) => string,
+  getNormalizedText: (item: Item, index: number) => string,
 ): readonly Item[] {
-  const words = normalizeSearchText(query).match(/\S+/g) ?? [];
-  let matches = items;
-  for (const word of words) matches = matches.filter((item) => getNormalizedText(item).includes(word));
-  return matches;
+  const words: string[] = normalizeSearchText(query).match(/\S+/g) ?? [];
+  return items.filter((item, index) => {
+    const text = getNormalizedText(item, index);
+    return words.every((word) => text.includes(word));
+  });
 }

@@ -1,29 +1,18 @@
-import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useDeferredValue, useState, type ReactElement } from "react";
 
-import { CallFilterBar } from "@/components/calls/call-filter-bar";
+import { CallList } from "@/components/calls/call-list";
 import { CallSearchBar } from "@/components/calls/call-search-bar";
-import { LocationBanner } from "@/components/calls/location-banner";
-import { SwipeableCallRow, useExclusiveReveal } from "@/components/calls/swipeable-call-row";
 import { ImportCallButton } from "@/components/sharing/import-call-controls";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
-import { SectionList } from "@/components/ui/section-list";
-import { SPACING } from "@/constants/theme";
-import { useActiveCalls, useSearchedCalls } from "@/hooks/use-calls";
+import { useActiveCalls } from "@/hooks/use-calls";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
-import { useServiceContext, useSetting } from "@/hooks/use-records";
-import { useToday } from "@/hooks/use-today";
+import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Call } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
-import { updateCallFilter } from "@/services/calls";
 import type { TabScreenProps } from "@/types/navigation";
-import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
-import { groupCalls } from "@/utils/call-groups";
-import { sortCalls } from "@/utils/call-sort";
 
 interface CallBrowserProps {
   callCount: number;
@@ -32,37 +21,13 @@ interface CallBrowserProps {
 }
 
 function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): ReactElement {
-  const translator = useTranslator();
-  const { t } = translator;
-  const context = useServiceContext();
-  const today = useToday();
   const { position, failure, requestPosition } = usePositionOnFocus();
   const [sortOrder, setSortOrder] = useSetting("callSortOrder");
-  const [filter] = useSetting("callFilter");
-
-  const searchedCalls = useSearchedCalls(query);
-  const counts = useMemo(() => countCalls(searchedCalls), [searchedCalls]);
-  const matchingCalls = useMemo(() => filterCalls(searchedCalls, filter), [searchedCalls, filter]);
-  const origin = sortOrder === "distance" ? position : undefined;
-  const sections = useMemo(
-    () => groupCalls(translator, sortCalls(matchingCalls, sortOrder, origin), { sortOrder, today, origin }),
-    [translator, matchingCalls, sortOrder, today, origin],
-  );
-
-  const handleReveal = useExclusiveReveal();
-  const renderCall = useCallback(
-    (call: Call) => <SwipeableCallRow call={call} onReveal={handleReveal} />,
-    [handleReveal],
-  );
+  const deferredQuery = useDeferredValue(query);
 
   function handleSortOrderChange(nextSortOrder: CallSortOrder): void {
     setSortOrder(nextSortOrder);
     if (nextSortOrder === "distance") requestPosition();
-  }
-
-  function showAllCalls(): void {
-    onQueryChange("");
-    void updateCallFilter(context, () => EMPTY_CALL_FILTER);
   }
 
   return (
@@ -74,31 +39,12 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
         sortOrder={sortOrder}
         onSortOrderChange={handleSortOrderChange}
       />
-      <CallFilterBar
-        filter={filter}
-        counts={counts}
-        matchCount={matchingCalls.length}
-        onChange={(update) => void updateCallFilter(context, update)}
-      />
-      <SectionList
-        sections={sections}
-        renderItem={renderCall}
-        scrollResetKey={JSON.stringify([query, sortOrder, filter])}
-        ListHeaderComponent={
-          sortOrder === "distance" && failure ? (
-            <View style={styles.banner}>
-              <LocationBanner failure={failure} onRetry={requestPosition} />
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            message={t("calls.noMatch")}
-            action={{ label: t("calls.showAll"), onPress: showAllCalls }}
-          />
-        }
-        testID="call-list"
+      <CallList
+        query={deferredQuery}
+        onQueryChange={onQueryChange}
+        position={position}
+        failure={failure}
+        requestPosition={requestPosition}
       />
     </>
   );
@@ -145,7 +91,3 @@ export function CallsScreen({ navigation }: TabScreenProps<"Calls">): ReactEleme
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingTop: SPACING.sm },
-});

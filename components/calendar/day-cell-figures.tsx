@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { CompactText } from "@/components/ui/compact-text";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { type ColorName } from "@/constants/theme";
+import type { ColorName } from "@/constants/theme";
 import type { DayFigures } from "@/schemas/day-entry";
 import { formatDuration } from "@/utils/duration";
 import { sumPlacements } from "@/utils/placements";

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -26,7 +26,7 @@ export function CallPickerSheet({ excludedCallIds, onPick }: CallPickerSheetProp
   const closeSheet = useCloseSheet();
 
   const [query, setQuery] = useState("");
-  const searchedCalls = useSearchedCalls(query);
+  const searchedCalls = useSearchedCalls(useDeferredValue(query));
 
   const sections = useMemo(() => {
     const calls = searchedCalls.filter(({ id }) => !excludedCallIds.includes(id));

@@ -1,0 +1,96 @@
+import { memo, useCallback, useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { SectionList } from "@/components/ui/section-list";
+import { SPACING } from "@/constants/theme";
+import { useSearchedCalls } from "@/hooks/use-calls";
+import type { FocusedPosition } from "@/hooks/use-position-on-focus";
+import { useServiceContext, useSetting } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
+import { useTranslator } from "@/hooks/use-translator";
+import type { Call } from "@/schemas/call";
+import { updateCallFilter } from "@/services/calls";
+import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
+import { groupCalls } from "@/utils/call-groups";
+import { sortCalls } from "@/utils/call-sort";
+
+import { CallFilterBar } from "./call-filter-bar";
+import { LocationBanner } from "./location-banner";
+import { SwipeableCallRow, useExclusiveReveal } from "./swipeable-call-row";
+
+interface CallListProps extends Omit<FocusedPosition, "locateUser"> {
+  query: string;
+  onQueryChange: (query: string) => void;
+}
+
+/** The filter chips and the calls that match them and `query`. */
+export const CallList = memo(function CallList({
+  query,
+  onQueryChange,
+  position,
+  failure,
+  requestPosition,
+}: CallListProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const context = useServiceContext();
+  const today = useToday();
+  const [sortOrder] = useSetting("callSortOrder");
+  const [filter] = useSetting("callFilter");
+
+  const searchedCalls = useSearchedCalls(query);
+  const counts = useMemo(() => countCalls(searchedCalls), [searchedCalls]);
+  const matchingCalls = useMemo(() => filterCalls(searchedCalls, filter), [searchedCalls, filter]);
+  const origin = sortOrder === "distance" ? position : undefined;
+  const sections = useMemo(
+    () => groupCalls(translator, sortCalls(matchingCalls, sortOrder, origin), { sortOrder, today, origin }),
+    [translator, matchingCalls, sortOrder, today, origin],
+  );
+
+  const handleReveal = useExclusiveReveal();
+  const renderCall = useCallback(
+    (call: Call) => <SwipeableCallRow call={call} onReveal={handleReveal} />,
+    [handleReveal],
+  );
+
+  function showAllCalls(): void {
+    onQueryChange("");
+    void updateCallFilter(context, () => EMPTY_CALL_FILTER);
+  }
+
+  return (
+    <>
+      <CallFilterBar
+        filter={filter}
+        counts={counts}
+        matchCount={matchingCalls.length}
+        onChange={(update) => void updateCallFilter(context, update)}
+      />
+      <SectionList
+        sections={sections}
+        renderItem={renderCall}
+        scrollResetKey={JSON.stringify([query, sortOrder, filter])}
+        ListHeaderComponent={
+          sortOrder === "distance" && failure ? (
+            <View style={styles.banner}>
+              <LocationBanner failure={failure} onRetry={requestPosition} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            message={t("calls.noMatch")}
+            action={{ label: t("calls.showAll"), onPress: showAllCalls }}
+          />
+        }
+        testID="call-list"
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  banner: { paddingTop: SPACING.sm },
+});
