@@ -47,11 +47,6 @@ export function CallRow({
       {subtitle}
     </AppText>
   );
-  const detailText = detail && (
-    <AppText variant="secondary" color={detail.color ?? "textSecondary"} weight={detail.weight}>
-      {detail.text}
-    </AppText>
-  );
   const labelParts = [
     title,
     subtitle,
@@ -75,20 +70,15 @@ export function CallRow({
           </Row>
           {!isLargeText && badge}
         </Row>
-        {isLargeText ? (
-          <>
-            {subtitleText}
-            <Row isWrapping isJustified style={styles.lastLine}>
-              {badge}
-              {detailText}
-            </Row>
-          </>
-        ) : (
-          <Row isWrapping isJustified style={styles.lastLine}>
-            {subtitleText || <View />}
-            {detailText}
-          </Row>
-        )}
+        {isLargeText && subtitleText}
+        <Row isWrapping isJustified style={styles.lastLine}>
+          {isLargeText ? badge : subtitleText || <View />}
+          {detail && (
+            <AppText variant="secondary" color={detail.color ?? "textSecondary"} weight={detail.weight}>
+              {detail.text}
+            </AppText>
+          )}
+        </Row>
       </Column>
     </Touchable>
   );

@@ -9,7 +9,11 @@ import { Icon, type IconName } from "./icon";
 const MAX_ICON_SCALE = 1.5;
 
 /** Text with an icon of the same colour beside its first line. */
-export function IconText({ icon, variant = "body", ...textProps }: AppTextProps & { icon: IconName }): ReactElement {
+export function IconText({
+  icon,
+  variant = "body",
+  ...textProps
+}: Omit<AppTextProps, "style"> & { icon: IconName }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (

@@ -10,7 +10,7 @@ import { Touchable, type TouchableProps } from "./touchable";
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  "role" | "aria-checked" | "aria-expanded" | "disabled" | "style" | "testID"
+  "role" | "aria-checked" | "aria-expanded" | "disabled" | "isDimmed" | "testID"
 > {
   title: string;
   subtitle?: string;
@@ -33,7 +33,6 @@ export function ListRow({
   isDestructive,
   onPress,
   trailingIcon = onPress ? "chevron-right" : null,
-  style,
   children,
   ...touchableProps
 }: PropsWithChildren<ListRowProps>): ReactElement {
@@ -63,12 +62,12 @@ export function ListRow({
       {...touchableProps}
       label={[title, subtitle, value].filter(Boolean).join(", ")}
       onPress={() => onPress()}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       {content}
     </Touchable>
   ) : (
-    <View testID={touchableProps.testID} style={[styles.row, style]}>
+    <View testID={touchableProps.testID} style={styles.row}>
       {content}
     </View>
   );

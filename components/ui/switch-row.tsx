@@ -35,7 +35,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       aria-checked={isOn}
       trailingIcon={null}
       onPress={handlePress}
-      style={styles.row}
+      // The subtitle says why the switch is disabled, so only the track is dimmed.
+      isDimmed={false}
     >
       <View style={[styles.track, isOn && styles.activeTrack, rowProps.disabled && styles.disabledTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
@@ -45,8 +46,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  // Overrides the dimming of a disabled `Touchable`, because the subtitle says why the switch is disabled.
-  row: { opacity: 1 },
   disabledTrack: { opacity: DISABLED_OPACITY },
   track: { width: 50, padding: 2, borderRadius: RADII.full, backgroundColor: colors.switchTrack },
   activeTrack: { backgroundColor: colors.accent },

@@ -7,21 +7,31 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
   /** Accessibility label. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. */
+  isDimmed?: boolean | null;
 }
 
 /** The base of every pressable control: a role, a label, and visible pressed and disabled states. */
-export function Touchable({ label, role = "button", style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  role = "button",
+  disabled,
+  isDimmed = disabled,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role={role}
       aria-label={label}
+      disabled={disabled}
       {...pressableProps}
-      style={({ pressed }) => [pressableProps.disabled && styles.disabled, style, pressed && styles.pressed]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
-  disabled: { opacity: DISABLED_OPACITY },
+  dimmed: { opacity: DISABLED_OPACITY },
 });
