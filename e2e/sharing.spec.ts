@@ -1,4 +1,4 @@
-import { CALL_FILE_PATH, CALL_FILE_TEXT } from "@/__tests__/support/call-files";
+import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
 
 import { AppPage, expect, test } from "./support/app-page";
 import { openFileWithApp } from "./support/call-files";
@@ -41,9 +41,8 @@ test("acceptance 10: a call shared from one device is imported on another with i
 
 test("imports a call file chosen in the document picker", async ({ app }) => {
   await app.openApp();
-  const fileChooser = app.page.waitForEvent("filechooser");
-  await app.tapElements("tab-settings", "import-call-link");
-  await (await fileChooser).setFiles(CALL_FILE_PATH);
+  await app.tapElements("tab-settings");
+  await app.chooseFile("import-call-link", "call-file.json", CALL_FILE_TEXT);
   await app.tapElements("receive-import");
   await expect(app.getElement("call-detail-screen")).toContainText("Zoë Marchetti");
 });

@@ -1,6 +1,7 @@
+import { backUpToServer } from "@/services/backup/upload";
 import { CancellationError } from "@/utils/task-progress";
 
-import { EMAIL, PASSWORD } from "./backup-server";
+import { createBackupServer, EMAIL, PASSWORD } from "./backup-server";
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "./fixtures";
 import { createTestContext, TODAY } from "./test-context";
 
@@ -36,6 +37,14 @@ export async function createBackupContext(server, contextOptions = {}) {
     confirmRestore: jest.fn(),
   };
   return { ...context, prompts, language: "en" };
+}
+
+/** Returns a new server, and a signed-in context that has backed up `RECORDS` to it. */
+export async function createBackedUpContext() {
+  const server = await createBackupServer();
+  const context = await createBackupContext(server, { records: RECORDS });
+  await backUpToServer(context);
+  return { server, context };
 }
 
 export function omitDeviceState({ device, ...records }) {

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-export const CALL_FILE_PATH = "__tests__/fixtures/v1/call-file.json";
+const CALL_FILE_PATH = "__tests__/fixtures/v1/call-file.json";
 export const CALL_FILE_TEXT = readFileSync(CALL_FILE_PATH, "utf8");
 
 /** Returns the text of the version 1 call file after `editPacket` has mutated its packet. */

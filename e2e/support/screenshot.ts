@@ -4,7 +4,7 @@ import { expect, test, type AppPage } from "./app-page";
 
 const LAYOUT_DELAY_MS = 200;
 
-/** Scales every text as a phone's font size setting does, honouring `allowFontScaling` and `maxFontSizeMultiplier`. */
+/** Scales every text as a phone's font size setting does, honouring `allowFontScaling`. */
 function applyFontScale(fontScale: number) {
   function getTextProps(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber"));
@@ -22,8 +22,8 @@ function applyFontScale(fontScale: number) {
     lineHeight: getComputedStyle(element).lineHeight,
   }));
   for (const { element, fontSize, lineHeight } of metrics) {
-    const { allowFontScaling = true, maxFontSizeMultiplier = fontScale } = getTextProps(element);
-    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const { allowFontScaling = true } = getTextProps(element);
+    const scale = allowFontScaling ? fontScale : 1;
 
     element.style.fontSize = `${Number.parseFloat(fontSize) * scale}px`;
     element.dataset.scaledFontSize = element.style.fontSize;

@@ -1,24 +1,21 @@
 import {
-  createBackupContext,
+  createBackedUpContext,
   getUserRecords,
   listServerBackups,
   omitDeviceState,
   RECORDS,
 } from "@/__tests__/support/backup-context";
-import { createBackupServer, replyWithCaptivePortal } from "@/__tests__/support/backup-server";
+import { replyWithCaptivePortal } from "@/__tests__/support/backup-server";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { deleteSecret } from "@/services/backup/secrets";
 import { deleteBackups } from "@/services/backup/session";
-import { backUpToServer } from "@/services/backup/upload";
 import { updateDeviceState } from "@/services/settings";
 
 let server;
 let context;
 
 beforeEach(async () => {
-  server = await createBackupServer();
-  context = await createBackupContext(server, { records: RECORDS });
-  await backUpToServer(context);
+  ({ server, context } = await createBackedUpContext());
 });
 
 test("deletes the server's backups and keeps the records", async () => {

@@ -1,5 +1,4 @@
-import { createBackupContext, readToken, RECORDS } from "@/__tests__/support/backup-context";
-import { createBackupServer } from "@/__tests__/support/backup-server";
+import { createBackedUpContext, createBackupContext, readToken } from "@/__tests__/support/backup-context";
 import { setBackupPassword } from "@/services/backup/password";
 import { signOut } from "@/services/backup/session";
 import { backUpToServer } from "@/services/backup/upload";
@@ -8,9 +7,7 @@ let server;
 let context;
 
 beforeEach(async () => {
-  server = await createBackupServer();
-  context = await createBackupContext(server, { records: RECORDS });
-  await backUpToServer(context);
+  ({ server, context } = await createBackedUpContext());
 });
 
 test("signs in once for several backups", async () => {
