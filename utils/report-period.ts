@@ -1,9 +1,9 @@
+import { MONTHS_PER_YEAR } from "@/constants/time";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { ReportPeriod } from "@/types/report-period";
 
 import { getFirstDateOfMonth, getMonthKey, getYearKey, shiftDate, shiftMonth } from "./local-date";
 
-const MONTHS_PER_YEAR = 12;
 /** The `MM` parts of a service year's months, in its first and its second calendar year. */
 const FIRST_YEAR_MONTHS = ["09", "10", "11", "12"];
 const SECOND_YEAR_MONTHS = ["01", "02", "03", "04", "05", "06", "07", "08"];

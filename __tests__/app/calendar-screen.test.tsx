@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -60,6 +61,29 @@ test("moves to the next month on a swipe to the left", async () => {
   expect(screen.getByTestId("month-label")).toHaveTextContent("February 2027");
 });
 
+test("reuses the day cells for the next month", async () => {
+  await renderApp({ records: createRecordsFixture({ settings: { weekStart: "monday" } }) });
+  const cells = screen.getAllByTestId(/^day-cell-/).slice(0, 28);
+  await pressElements("next-month");
+  expect(cells.map(({ props }) => props.testID)).toEqual(listDates("2027-02-01", 28).map((date) => `day-cell-${date}`));
+});
+
+test("announces a new month in the app's language", async () => {
+  await renderApp({ records: createRecordsFixture({ settings: { language: "es" } }) });
+  await pressElements("next-month");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("febrero 2027");
+});
+
+test("shows no figures for today in the grid of another month", async () => {
+  const now = "2027-02-01T12:00";
+  const days = { "2027-02-01": { minutes: 90 } };
+  await renderApp({ now, records: createRecordsFixture({ days, settings: { weekStart: "sunday" } }) });
+  // The calendar library reads the system time instead of the clock adapter.
+  jest.setSystemTime(new Date(now));
+  await pressElements("previous-month");
+  expect(screen.getByTestId("day-cell-2027-02-01")).toHaveTextContent("1");
+});
+
 test("offers no time presets on a future day", async () => {
   await renderApp();
   await pressElements("day-cell-2027-01-22");
@@ -70,6 +94,12 @@ test("adds a time preset once on a double tap", async () => {
   await renderApp();
   await pressElements("day-preset-60", "day-preset-60");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:00");
+});
+
+test("adds a time preset to each of two days within the double-tap timeout", async () => {
+  await renderApp();
+  await pressElements("day-preset-60", "day-cell-2027-01-05", "day-preset-60");
+  expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
 });
 
 test("stops offering Undo after 5 seconds", async () => {

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CompactText } from "@/components/ui/compact-text";
-import { Icon, type IconName } from "@/components/ui/icon";
+import { InlineIcon, type IconName } from "@/components/ui/icon";
 import type { ColorName } from "@/constants/theme";
 import type { DayFigures } from "@/schemas/day-entry";
 import { formatDuration } from "@/utils/duration";
@@ -51,7 +51,7 @@ export function DayCellFigures({ figures, color }: { figures: DayFigures; color:
             ? marks.map(({ icon, text }, index) => (
                 <Fragment key={icon}>
                   {index > 0 && " "}
-                  <Icon name={icon} size={10} color={color} />
+                  <InlineIcon name={icon} />
                   {HAIR_SPACE + text}
                 </Fragment>
               ))

@@ -21,8 +21,14 @@ import { DayCellFigures } from "./day-cell-figures";
 
 const CELL_MARGIN = 1.5;
 
+interface DayCellProps {
+  date: LocalDate;
+  /** False for a day of an adjacent month, which shows no figures. */
+  isInMonth: boolean;
+}
+
 /** One day of the grid. It subscribes to its own entry and selection, so a change renders only the cells it affects. */
-export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): ReactElement {
+export const DayCell = memo(function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
   const styles = useStyles();
   const translator = useTranslator();
   const { t, formatDate } = translator;
@@ -30,9 +36,8 @@ export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): Rea
   const month = getMonthKey(date);
   const isToday = useToday() === date;
   const isSelected = useCalendar((state) => state.selectedDate === date);
-  const isInVisibleMonth = useCalendar((state) => state.visibleMonth === month);
   const selectDate = useCalendar((state) => state.selectDate);
-  const entry = useRecords((records) => (isInVisibleMonth ? getDayEntry(records, date) : undefined));
+  const entry = useRecords((records) => (isInMonth ? getDayEntry(records, date) : undefined));
   const hasNote = useRecords((records) => getMonthRecords(records, month).notes.some((note) => note.date === date));
 
   const openEditor = (): void => navigation.navigate("DayEditor", { date });
@@ -44,7 +49,7 @@ export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): Rea
     ...(entry ? describeFigures(translator, entry, (minutes) => describeDuration(translator, minutes)) : []),
     hasNote && t("calendar.hasNote"),
   ];
-  const plainTextColor: ColorName = isInVisibleMonth ? "text" : "textTertiary";
+  const plainTextColor: ColorName = isInMonth ? "text" : "textTertiary";
   const textColor = isToday ? "onAccent" : plainTextColor;
 
   return (
@@ -58,12 +63,7 @@ export const DayCell = memo(function DayCell({ date }: { date: LocalDate }): Rea
       hitSlop={CELL_MARGIN}
       style={[styles.cell, entry && styles[`shade${getShadeLevel(entry.minutes)}`], isToday && styles.today]}
     >
-      <CompactText
-        weight={isInVisibleMonth ? "semibold" : "medium"}
-        color={textColor}
-
-        style={styles.dayNumber}
-      >
+      <CompactText weight={isInMonth ? "semibold" : "medium"} color={textColor} style={styles.dayNumber}>
         {getDayOfMonth(date)}
       </CompactText>
       {entry && <DayCellFigures figures={entry} color={textColor} />}

@@ -18,7 +18,7 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
   const context = useServiceContext();
   const showSnackbar = useShowSnackbar();
 
-  const addMinutes = useDoubleTapGuard(async (minutes: number) => {
+  async function addMinutes(minutes: number): Promise<void> {
     const result = await adjustDays(context, [{ date, delta: { minutes } }]);
     if (result.ok) {
       const message = t("calendar.timeAdded", {
@@ -30,7 +30,8 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
     } else if (result.reason === "dayLimit") {
       showSnackbar({ message: describeDayLimit(translator, result) });
     }
-  });
+  }
+  const handleAdd = useDoubleTapGuard(addMinutes, date);
 
-  return <TimePresets onAdd={addMinutes} testID="day-preset" />;
+  return <TimePresets onAdd={handleAdd} testID="day-preset" />;
 }

@@ -38,7 +38,6 @@ export function MonthHeader(): ReactElement {
         <Touchable
           role="heading"
           label={formatMonth(month, "monthYear")}
-          aria-live="polite"
           onPress={handleLabelPress}
           testID="month-label"
           style={styles.label}

@@ -29,7 +29,7 @@ export function SelectedDayPage({ onSummaryLayout, onTimeAdded }: SelectedDayPag
       <Column gap="xs" onLayout={onSummaryLayout}>
         <DaySummary date={date} />
         <Divider isAccent />
-        {date <= today && <DayPresets key={date} date={date} onTimeAdded={onTimeAdded} />}
+        {date <= today && <DayPresets date={date} onTimeAdded={onTimeAdded} />}
       </Column>
       <DayNotes date={date} />
       <DayCalls date={deferredDate} />
