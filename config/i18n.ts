@@ -1,6 +1,6 @@
 import "intl-pluralrules";
 
-import { createInstance, type i18n } from "i18next";
+import { createInstance, type TFunction } from "i18next";
 
 import { en } from "@/locales/en";
 import { es } from "@/locales/es";
@@ -16,8 +16,22 @@ declare module "i18next" {
 
 const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr, it };
 
-/** Returns an initialized i18next instance for `language`. */
-export function createI18n(language: Language): i18n {
+type Translate = (key: string, values?: { count?: number }) => string;
+
+/** Caches the texts that have no value except `count`. A screen looks up hundreds of them. */
+function memoizeTexts(translate: Translate): Translate {
+  const texts = new Map<string, string>();
+  return (key, values = {}) => {
+    if (Object.keys(values).some((name) => name !== "count")) return translate(key, values);
+    const cacheKey = `${key}:${values.count}`;
+    const text = texts.get(cacheKey) ?? translate(key, values);
+    texts.set(cacheKey, text);
+    return text;
+  };
+}
+
+/** Returns i18next's `t` for `language`. */
+export function createTranslateFunction(language: Language): TFunction {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -25,5 +39,5 @@ export function createI18n(language: Language): i18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return instance;
+  return memoizeTexts(instance.t as Translate) as TFunction;
 }

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { createI18n } from "@/config/i18n";
+import { createTranslateFunction } from "@/config/i18n";
 import { en } from "@/locales/en";
 import { LANGUAGES } from "@/schemas/settings";
 
@@ -70,7 +70,7 @@ test.each([
   ["fr", "0 heure"],
   ["it", "0 ore"],
 ])("a count of 0 in %s reads %j", (language, expectedText) => {
-  expect(createI18n(language).t("figures.hourCount", { count: 0 })).toBe(expectedText);
+  expect(createTranslateFunction(language)("figures.hourCount", { count: 0 })).toBe(expectedText);
 });
 
 test("French has no breaking space beside its punctuation", () => {

@@ -1,6 +1,6 @@
 import { createCallFixture, createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createTestContext, TODAY } from "@/__tests__/support/test-context";
-import { createI18n } from "@/config/i18n";
+import { createTranslateFunction } from "@/config/i18n";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
 import { deleteVisit } from "@/services/visits";
 import { getPublicationCatalog } from "@/utils/publication-catalog";
@@ -20,7 +20,7 @@ test.each(["sample  study guide", "ENJOY LIFE FOREVER!"])("refuses the duplicate
 test.each(["la atalaya", "The Watchtower", "Otra revista"])(
   "refuses the duplicate title %j in Spanish",
   async (title) => {
-    const { t } = createI18n("es");
+    const t = createTranslateFunction("es");
     const getDisplayedTitle = (candidate) => getPublicationTitle({ t }, candidate);
     const magazine = { ...publication, kind: "magazine", title };
     const result = await saveCustomPublication(await createTestContext(), magazine, getDisplayedTitle);

@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
-import { createI18n } from "@/config/i18n";
+import { createTranslateFunction } from "@/config/i18n";
 import { THEMES } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
@@ -30,7 +30,7 @@ export function PresentationProvider({ settings, children }: PropsWithChildren<{
   const { language, localeTag, firstWeekday, uses24HourClock, usesMiles } = resolveAppLocale(deviceLocale, settings);
   const translator = useMemo(() => {
     const locale = { language, localeTag, firstWeekday, uses24HourClock, usesMiles };
-    return { locale, t: createI18n(language).t, ...createFormatter(locale) };
+    return { locale, t: createTranslateFunction(language), ...createFormatter(locale) };
   }, [language, localeTag, firstWeekday, uses24HourClock, usesMiles]);
 
   return (
