@@ -1,9 +1,11 @@
 import { useEffect, useMemo } from "react";
 
-import type { Call } from "@/schemas/call";
+import type { Call, Coordinates } from "@/schemas/call";
+import type { CallSortOrder } from "@/schemas/call-list-view";
 import type { CallRecord } from "@/schemas/records";
 import { getCallRecord, listActiveCallRecords, listActiveCalls } from "@/utils/call-records";
 import { prepareCallSearch, searchCalls } from "@/utils/call-search";
+import { sortCalls } from "@/utils/call-sort";
 
 import { useRecords } from "./use-records";
 
@@ -20,13 +22,22 @@ export function useCallRecord(callId: string | undefined): CallRecord | undefine
   return useRecords((records) => (callId === undefined ? undefined : getCallRecord(records, callId)));
 }
 
-/** Returns the active calls that match `query`. Pass a deferred `query`, so that the search never delays a keystroke. */
-export function useSearchedCalls(query: string): readonly Call[] {
+/**
+ * Returns the active calls that match `query`, in `sortOrder`. A new `query` does not sort them again.
+ * Pass a deferred `query`, so that the search never delays a keystroke.
+ */
+export function useSearchedCalls(query: string, sortOrder: CallSortOrder, origin?: Coordinates): readonly Call[] {
+  const calls = useActiveCalls();
+  const sortedCalls = useMemo(() => sortCalls(calls, sortOrder, origin), [calls, sortOrder, origin]);
   const callRecords = useRecords((records) => listActiveCallRecords(records.callBuckets));
   useEffect(() => {
     const timeout = setTimeout(() => prepareCallSearch(callRecords), SEARCH_PREPARATION_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [callRecords]);
 
-  return useMemo(() => searchCalls(callRecords, query).map(({ call }) => call), [callRecords, query]);
+  return useMemo(() => {
+    if (query === "") return sortedCalls;
+    const matchingCalls = new Set(searchCalls(callRecords, query).map(({ call }) => call));
+    return sortedCalls.filter((call) => matchingCalls.has(call));
+  }, [callRecords, query, sortedCalls]);
 }

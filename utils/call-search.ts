@@ -14,7 +14,6 @@ const listSearchTexts = memoizeByReference((callRecords: readonly CallRecord[]) 
 
 /** Returns the calls whose name, address or notes contain every word of `query`, ignoring case and accents. */
 export function searchCalls(callRecords: readonly CallRecord[], query: string): readonly CallRecord[] {
-  if (query === "") return callRecords;
   const searchTexts = listSearchTexts(callRecords);
   return filterBySearchQuery(callRecords, query, (_callRecord, index) => searchTexts[index] ?? "");
 }

@@ -3,16 +3,16 @@ import type { CallSortOrder } from "@/schemas/call-list-view";
 
 import { compareValues } from "./compare-values";
 import { getCallDistanceMeters } from "./distance";
+import { groupByKey } from "./group-by-key";
 import { memoizeByReference } from "./memoize-by-reference";
 import { normalizeSearchText } from "./search-text";
+
+type SortKey = string | number | undefined;
 
 /** Compared by code unit, because each `Intl.Collator` comparison crosses into native code in Hermes. */
 export const getNameSortKey = memoizeByReference((call: Call) => normalizeSearchText(call.name));
 
-const SORT_KEY_GETTERS: Record<
-  CallSortOrder,
-  (call: Call, origin: Coordinates | undefined) => string | number | undefined
-> = {
+const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates | undefined) => SortKey> = {
   nextVisit: (call) => call.nextVisit,
   lastVisit: (call) => (call.lastVisit === undefined ? undefined : -Date.parse(call.lastVisit)),
   name: (call) => getNameSortKey(call) || undefined,
@@ -20,11 +20,18 @@ const SORT_KEY_GETTERS: Record<
   distance: getCallDistanceMeters,
 };
 
+/** A stable sort that compares only the distinct keys, because many calls share a date or a priority. */
+function sortByKey(calls: readonly Call[], getKey: (call: Call) => SortKey): Call[] {
+  const groups = groupByKey(calls, getKey);
+  return [...groups.keys()].sort(compareValues).flatMap((key) => groups.get(key) ?? []);
+}
+
+const sortByName = memoizeByReference((calls: readonly Call[]) =>
+  sortByKey(calls, (call) => getNameSortKey(call) || call.address),
+);
+
 /** Sorts soonest, most recent, A to Z, highest or nearest first. Missing values sort last, and ties by name. */
 export function sortCalls(calls: readonly Call[], sortOrder: CallSortOrder, origin?: Coordinates): Call[] {
   const getSortKey = SORT_KEY_GETTERS[sortOrder];
-  return calls
-    .map((call) => ({ call, sortKey: getSortKey(call, origin), nameKey: getNameSortKey(call) || call.address }))
-    .sort((left, right) => compareValues(left.sortKey, right.sortKey) || compareValues(left.nameKey, right.nameKey))
-    .map(({ call }) => call);
+  return sortByKey(sortByName(calls), (call) => getSortKey(call, origin));
 }

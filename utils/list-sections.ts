@@ -1,3 +1,5 @@
+import { groupByKey } from "./group-by-key";
+
 export interface ListSection<Item> {
   key: string;
   title: string;
@@ -14,14 +16,11 @@ export function groupItems<Item, Key extends string>(
   getKey: (item: Item) => Key,
   getTitle: (key: Key) => string,
 ): ListSection<Item>[] {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups].map(([key, groupedItems]) => ({ key, title: getTitle(key), items: groupedItems }));
+  return [...groupByKey(items, getKey)].map(([key, groupedItems]) => ({
+    key,
+    title: getTitle(key),
+    items: groupedItems,
+  }));
 }
 
 /** Returns the headers and items of the non-empty `sections` as one array, for a virtualized list. */

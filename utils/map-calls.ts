@@ -27,7 +27,7 @@ export function filterByDisplayMode(calls: readonly Call[], displayMode: MapDisp
 
 /** Returns the calls that `displayMode` shows. */
 export function selectMapCalls(calls: readonly Call[], displayMode: MapDisplayMode, origin?: Coordinates): MapCalls {
-  const sortedCalls = sortCalls(filterByDisplayMode(calls, displayMode), "distance", origin);
+  const sortedCalls = filterByDisplayMode(sortCalls(calls, "distance", origin), displayMode);
   return { pinnedCalls: sortedCalls.filter(isPinned), unpinnedCalls: sortedCalls.filter((call) => !isPinned(call)) };
 }
 

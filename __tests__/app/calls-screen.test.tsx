@@ -32,6 +32,15 @@ test("resets search and filter from the no-match state", async () => {
   expect(screen.getAllByTestId("call-row")).toHaveLength(2);
 });
 
+test("lists the matches of a search in the sort order", async () => {
+  const namedCalls = ["Zoe Park", "Tomas", "Ana Park"].map((name, index) =>
+    createCallFixture({ id: `call-${index}`, name }),
+  );
+  await openCalls(createRecordsFixture({ calls: namedCalls, settings: { callSortOrder: "name" } }));
+  await fillField("call-search-input", "park");
+  expect(screen.getAllByText(/Park|Tomas/).map(({ props }) => props.children)).toEqual(["Ana Park", "Zoe Park"]);
+});
+
 test("stores the sort order and the filter", async () => {
   const { loadStoredRecords } = await openCalls();
   await pressElements("priority-filter-high", "sort-button", "option-name");

@@ -42,7 +42,7 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
       <CallList
         query={deferredQuery}
         onQueryChange={onQueryChange}
-        position={position}
+        origin={sortOrder === "distance" ? position : undefined}
         failure={failure}
         requestPosition={requestPosition}
       />

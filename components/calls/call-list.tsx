@@ -9,17 +9,18 @@ import type { FocusedPosition } from "@/hooks/use-position-on-focus";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import type { Call } from "@/schemas/call";
+import type { Call, Coordinates } from "@/schemas/call";
 import { updateCallFilter } from "@/services/calls";
 import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
 import { groupCalls } from "@/utils/call-groups";
-import { sortCalls } from "@/utils/call-sort";
 
 import { CallFilterBar } from "./call-filter-bar";
 import { LocationBanner } from "./location-banner";
 import { SwipeableCallRow, useExclusiveReveal } from "./swipeable-call-row";
 
-interface CallListProps extends Omit<FocusedPosition, "locateUser"> {
+interface CallListProps extends Pick<FocusedPosition, "failure" | "requestPosition"> {
+  /** The position to sort by distance from. */
+  origin: Coordinates | undefined;
   query: string;
   onQueryChange: (query: string) => void;
 }
@@ -28,7 +29,7 @@ interface CallListProps extends Omit<FocusedPosition, "locateUser"> {
 export const CallList = memo(function CallList({
   query,
   onQueryChange,
-  position,
+  origin,
   failure,
   requestPosition,
 }: CallListProps): ReactElement {
@@ -39,12 +40,11 @@ export const CallList = memo(function CallList({
   const [sortOrder] = useSetting("callSortOrder");
   const [filter] = useSetting("callFilter");
 
-  const searchedCalls = useSearchedCalls(query);
+  const searchedCalls = useSearchedCalls(query, sortOrder, origin);
   const counts = useMemo(() => countCalls(searchedCalls), [searchedCalls]);
   const matchingCalls = useMemo(() => filterCalls(searchedCalls, filter), [searchedCalls, filter]);
-  const origin = sortOrder === "distance" ? position : undefined;
   const sections = useMemo(
-    () => groupCalls(translator, sortCalls(matchingCalls, sortOrder, origin), { sortOrder, today, origin }),
+    () => groupCalls(translator, matchingCalls, { sortOrder, today, origin }),
     [translator, matchingCalls, sortOrder, today, origin],
   );
 

@@ -10,7 +10,6 @@ import { useSearchedCalls } from "@/hooks/use-calls";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { sortCalls } from "@/utils/call-sort";
 import { describeCallLocation } from "@/utils/call-text";
 
 import { CallRow } from "./call-row";
@@ -26,11 +25,11 @@ export function CallPickerSheet({ excludedCallIds, onPick }: CallPickerSheetProp
   const closeSheet = useCloseSheet();
 
   const [query, setQuery] = useState("");
-  const searchedCalls = useSearchedCalls(useDeferredValue(query));
+  const searchedCalls = useSearchedCalls(useDeferredValue(query), "name");
 
   const sections = useMemo(() => {
     const calls = searchedCalls.filter(({ id }) => !excludedCallIds.includes(id));
-    return [{ key: "calls", title: "", items: sortCalls(calls, "name") }];
+    return [{ key: "calls", title: "", items: calls }];
   }, [excludedCallIds, searchedCalls]);
 
   function handlePick(call: Call): void {
