@@ -1,4 +1,4 @@
-import type { Dispatch, ReactElement, SetStateAction } from "react";
+import { memo, type Dispatch, type ReactElement, type SetStateAction } from "react";
 
 import { ListCard } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -19,7 +19,10 @@ interface LinkedCallsSectionProps {
 }
 
 /** The linked calls of the Day Editor's draft. */
-export function LinkedCallsSection({ callIds, setCallIds }: LinkedCallsSectionProps): ReactElement {
+export const LinkedCallsSection = memo(function LinkedCallsSection({
+  callIds,
+  setCallIds,
+}: LinkedCallsSectionProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const openSheet = useOpenSheet();
@@ -56,4 +59,4 @@ export function LinkedCallsSection({ callIds, setCallIds }: LinkedCallsSectionPr
       )}
     </Column>
   );
-}
+});

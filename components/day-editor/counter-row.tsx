@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { memo, type PropsWithChildren, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -23,6 +23,28 @@ interface CounterRowProps {
   visitCount: number;
 }
 
+const CounterLabel = memo(function CounterLabel({
+  label,
+  icon,
+  visitCount,
+}: Pick<CounterRowProps, "icon" | "visitCount"> & { label: string }): ReactElement {
+  const { t } = useTranslator();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row gap="md" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+      <Icon name={icon} />
+      <Column style={styles.labels}>
+        <AppText variant="rowLabel">{label}</AppText>
+        {visitCount > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {t("dayEditor.fromVisits", { count: visitCount })}
+          </AppText>
+        )}
+      </Column>
+    </Row>
+  );
+});
+
 export function CounterRow({
   form,
   name,
@@ -31,7 +53,6 @@ export function CounterRow({
   children,
 }: PropsWithChildren<CounterRowProps>): ReactElement {
   const { t } = useTranslator();
-  const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -40,17 +61,7 @@ export function CounterRow({
   return (
     <Column style={fieldState.invalid && styles.invalidRow}>
       <Row isWrapping isJustified style={styles.row}>
-        <Row gap="md" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
-          <Icon name={icon} />
-          <Column style={styles.labels}>
-            <AppText variant="rowLabel">{label}</AppText>
-            {visitCount > 0 && (
-              <AppText variant="caption" color="textSecondary">
-                {t("dayEditor.fromVisits", { count: visitCount })}
-              </AppText>
-            )}
-          </Column>
-        </Row>
+        <CounterLabel label={label} icon={icon} visitCount={visitCount} />
         <StepperField
           ref={ref}
           label={label}

@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -52,10 +52,14 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
 
   const expandedHeight = height - insets.top;
+  const restingHeight = Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE);
   const snapPoints = useMemo(
-    () => [headerHeight, Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE), expandedHeight],
-    [expandedHeight, headerHeight, insets],
+    () => [headerHeight, restingHeight, expandedHeight],
+    [expandedHeight, headerHeight, restingHeight],
   );
+  // The list renders every row that fits, and the sheet has no height until it has measured itself.
+  // The rows that are visible at rest come first.
+  const maxContentHeight = useDeferredValue(expandedHeight, restingHeight);
   const restingTop = height - insets.bottom;
   const sheetTop = useSharedValue(restingTop);
   const controlsStyle = useAnimatedStyle(() => ({
@@ -94,8 +98,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        {/* The sheet has no height until it has measured itself, and an unbounded list would render every row. */}
-        <View style={[styles.content, { maxHeight: expandedHeight }]}>
+        <View style={[styles.content, { maxHeight: maxContentHeight }]}>
           <View
             onLayout={({ nativeEvent }) => setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, nativeEvent.layout.height))}
           >

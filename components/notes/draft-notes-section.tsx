@@ -1,4 +1,4 @@
-import type { Dispatch, ReactElement, SetStateAction } from "react";
+import { memo, type Dispatch, type ReactElement, type SetStateAction } from "react";
 
 import { Column } from "@/components/ui/layout";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -20,7 +20,11 @@ interface DraftNotesSectionProps {
 }
 
 /** The notes of the Day Editor's draft. Nothing is stored or scheduled until the day is saved. */
-export function DraftNotesSection({ date, notes, setNotes }: DraftNotesSectionProps): ReactElement {
+export const DraftNotesSection = memo(function DraftNotesSection({
+  date,
+  notes,
+  setNotes,
+}: DraftNotesSectionProps): ReactElement {
   const { t } = useTranslator();
   const openSheet = useOpenSheet();
   const showDraftSnackbar = useDraftSnackbar();
@@ -55,4 +59,4 @@ export function DraftNotesSection({ date, notes, setNotes }: DraftNotesSectionPr
       <NoteList date={date} notes={sortNotes(notes)} onOpenNote={openNote} />
     </Column>
   );
-}
+});

@@ -12,6 +12,9 @@ import { SectionHeader } from "./section-header";
 /** Rendering rows is the main cost of opening, filtering and searching a list, so few are drawn off screen. */
 const DRAW_DISTANCE = 100;
 
+/** By default FlashList mounts two rows at a time and lays the list out after each pair. */
+const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
+
 /** With this default behaviour on, FlashList follows the first visible row when the rows are sorted again. */
 const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
@@ -65,6 +68,7 @@ export function SectionList<Item extends { id: string }>({
         ref={listRef}
         data={entries}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={INITIAL_DRAW_OPTIONS}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
