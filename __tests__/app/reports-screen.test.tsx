@@ -76,6 +76,12 @@ describe("inline edits", () => {
     expect(screen.getByTestId("report-edit-preview")).toHaveTextContent("Saves as 12:30 (+2:30)");
   });
 
+  test.each(["report-period-previous", "report-unit-year"])("%s closes the editor", async (testId) => {
+    await renderReports();
+    await pressElements("report-hours", testId);
+    expect(screen.queryByTestId("report-hours-input")).toBeNull();
+  });
+
   test("a Day edit writes to the day entry without a prompt", async () => {
     const { loadStoredFigures } = await renderReports(undefined, "day");
     await submitFigure("report-return-visits", "3");

@@ -1,5 +1,6 @@
-import { useCallback, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { TodayButton } from "@/components/calendar/today-button";
 import { PeriodReport } from "@/components/reports/period-report";
@@ -26,6 +27,10 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
   const { isLargeText } = useWidthClass();
   const period: ReportPeriod = { unit: params?.unit ?? "month", date: params?.date ?? today };
   const deliverReport = useDeliverReport(period);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [period.unit]);
 
   // The current period is stored without a date, so that it follows a date change.
   const showPeriod = useCallback(
@@ -64,7 +69,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
 
   return (
     <Screen header={header} testID="reports-screen">
-      <ScreenScrollView key={period.unit}>
+      <ScreenScrollView ref={scrollViewRef}>
         <View style={styles.stepper}>
           <PeriodStepper period={period} onChange={showPeriod} testID="report-period">
             {!isDateInPeriod(today, period) && (
@@ -72,7 +77,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
             )}
           </PeriodStepper>
         </View>
-        <PeriodReport key={period.date} period={period} onSelectPeriod={showPeriod} />
+        <PeriodReport period={period} onSelectPeriod={showPeriod} />
       </ScreenScrollView>
     </Screen>
   );

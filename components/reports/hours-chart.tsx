@@ -13,6 +13,8 @@ import { capitalizeFirstLetter } from "@/utils/formatter";
 import { getDayOfMonth } from "@/utils/local-date";
 import type { ChartBar } from "@/utils/report-chart";
 
+import { CHART_RENDERER } from "./chart-renderer";
+
 const CHART_HEIGHT = 140;
 /** Keeps the axis ticks at whole hours. */
 const MIN_AXIS_HOURS = 2;
@@ -84,6 +86,7 @@ export function HoursChart({ period, bars, onSelect }: HoursChartProps): ReactEl
             { yKey: "otherDayHours", color: colors.accentTint3 },
             { yKey: "padding", color: "transparent" },
           ]}
+          renderer={CHART_RENDERER}
           legend={false}
           barRadius={4}
           yDomain={[0, axisHours]}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { NameAndGoalRow } from "@/components/goals/name-and-goal-row";
 import { ListCard } from "@/components/ui/card";
+import { DeferredContent } from "@/components/ui/deferred-content";
 import { ListRow } from "@/components/ui/list-row";
 import { useReportRecords } from "@/hooks/use-report-records";
 import { useTranslator } from "@/hooks/use-translator";
@@ -45,11 +46,16 @@ interface PeriodReportProps {
   onSelectPeriod: (period: ReportPeriod) => void;
 }
 
-/** The cards of one period. At most one of its totals is being edited at a time. */
+/** The cards of one period. At most one of its totals is being edited at a time, and a new `period` ends the edit. */
 export function PeriodReport({ period, onSelectPeriod }: PeriodReportProps): ReactElement {
   const totals = calculatePeriodTotals(useReportRecords(), period);
   const month = getMonthKey(period.date);
   const [editedTotalName, setEditedTotalName] = useState<TotalName>();
+  const [shownPeriod, setShownPeriod] = useState(period);
+  if (period.unit !== shownPeriod.unit || period.date !== shownPeriod.date) {
+    setShownPeriod(period);
+    setEditedTotalName(undefined);
+  }
   const editor = editedTotalName && (
     <TotalEditor
       period={period}
@@ -72,12 +78,12 @@ export function PeriodReport({ period, onSelectPeriod }: PeriodReportProps): Rea
       <TotalsCard totals={totals} editedTotalName={editedTotalName} editor={editor} onEdit={setEditedTotalName} />
       {period.unit === "day" && <DayLinks date={period.date} />}
       {period.unit === "month" && (
-        <>
+        <DeferredContent>
           <HandInCard month={month} />
           <ListCard>
             <NameAndGoalRow testID="report-name-and-goal" />
           </ListCard>
-        </>
+        </DeferredContent>
       )}
     </>
   );
