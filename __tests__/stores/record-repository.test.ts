@@ -92,6 +92,17 @@ describe("generations", () => {
     expect((await loadRecords(storage)).settings.appearance).toBe("system");
   });
 
+  test("a change too large for the journal writes a new one that includes the unchanged shards", async () => {
+    const storage = await createSeededStorage();
+    const calls = Array.from({ length: 1000 }, (_, index) =>
+      createCallFixture({ id: `call-${index}`, notes: "a".repeat(2000) }),
+    );
+    const nextRecords = { ...records, callBuckets: createRecordsFixture({ calls }).callBuckets };
+    await (await openRepository(storage)).saveRecords(records, nextRecords);
+    expect(JSON.parse(storage.values.get(MANIFEST_KEY)).generation).toBe(2);
+    expect(await loadRecords(storage)).toEqual(nextRecords);
+  });
+
   test("the one with the most keys is loaded when the manifest is malformed", async () => {
     const entries = [
       [MANIFEST_KEY, "{"],

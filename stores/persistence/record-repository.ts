@@ -8,10 +8,10 @@ import { parseJson } from "@/utils/parse-json";
 import { NO_GENERATION, readCurrentGeneration, writeManifest } from "./manifest";
 import {
   assertShardsFit,
-  fitsInOneValue,
   quarantineValue,
   readGeneration,
   removeStaleGenerations,
+  serializeJournal,
   writeShards,
 } from "./shard-storage";
 import { diffShards, parseShards, type ShardChange } from "./shards";
@@ -81,9 +81,9 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     await checkpointJournal().catch(deferCleanup);
   }
 
-  async function commitNewGeneration(records: Records): Promise<void> {
+  async function commitNewGeneration(allShards: readonly ShardChange[]): Promise<void> {
     await removeStaleGenerations(storage, generation);
-    await writeShards(storage, generation + 1, diffShards(EMPTY_RECORDS, records));
+    await writeShards(storage, generation + 1, allShards);
     isManifestInDoubt = true;
     await writeManifest(storage, generation + 1); // Commit point.
     isManifestInDoubt = false;
@@ -97,18 +97,18 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     if (changes.length === 0) return;
     assertShardsFit(changes);
     await repairManifest();
-    const journal = JSON.stringify(changes);
-    if (generation !== NO_GENERATION && fitsInOneValue(journal)) {
+    const journal = serializeJournal(changes);
+    if (generation !== NO_GENERATION && journal !== undefined) {
       await commitThroughJournal(changes, journal);
     } else {
-      await commitNewGeneration(next);
+      await commitNewGeneration(diffShards(EMPTY_RECORDS, next, changes));
     }
   }
 
   async function quarantineShards(damagedNames: readonly string[], records: Records): Promise<void> {
     await repairManifest();
     for (const name of damagedNames) await quarantineValue(storage, getStorageKey(generation, name));
-    await commitNewGeneration(records);
+    await commitNewGeneration(diffShards(EMPTY_RECORDS, records));
   }
 
   return { loadRecords, saveRecords, quarantineShards };

@@ -1,4 +1,5 @@
 import type { KeyValueStorage, StorageEntry } from "@/types/adapters/storage";
+import { sumValues } from "@/utils/sum-values";
 
 import type { ShardChange } from "./shards";
 import { getQuarantineKey, getRetentionKey, getStorageKey, listStaleKeys } from "./storage-keys";
@@ -12,6 +13,13 @@ export function fitsInOneValue(value: string): boolean {
     value.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES ||
     (value.length <= MAX_VALUE_BYTES && new TextEncoder().encode(value).length <= MAX_VALUE_BYTES)
   );
+}
+
+/** Returns `changes` as one value, or undefined when that would be too large to store. */
+export function serializeJournal(changes: readonly ShardChange[]): string | undefined {
+  if (sumValues(changes.map(([, json]) => json?.length ?? 0)) > MAX_VALUE_BYTES) return undefined;
+  const journal = JSON.stringify(changes);
+  return fitsInOneValue(journal) ? journal : undefined;
 }
 
 export function assertShardsFit(changes: readonly ShardChange[]): void {

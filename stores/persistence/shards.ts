@@ -27,11 +27,12 @@ const singletonShardsSchema = z
   .partial();
 const SINGLETON_SHARD_NAMES = singletonShardsSchema.keyof().options;
 
-/** Returns the shards whose references differ between `previous` and `next`. */
-export function diffShards(previous: Records, next: Records): ShardChange[] {
+/** Returns the shards whose references differ between `previous` and `next`. It reuses the JSON of `knownChanges`. */
+export function diffShards(previous: Records, next: Records, knownChanges: readonly ShardChange[] = []): ShardChange[] {
+  const knownJson = new Map(knownChanges);
   const changes: ShardChange[] = [];
   const addChange = (name: string, value: object | undefined): void => {
-    changes.push([name, value === undefined ? null : JSON.stringify(value)]);
+    changes.push([name, value === undefined ? null : (knownJson.get(name) ?? JSON.stringify(value))]);
   };
 
   for (const year of listChangedKeys(previous.years, next.years)) {
