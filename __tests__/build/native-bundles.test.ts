@@ -20,10 +20,19 @@ describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
     expect(listBundledSources(platform)).toContain("/lib/native-adapters.ts");
   });
 
-  test("contains neither moment nor a whole icon set", () => {
-    const unneededPattern = /node_modules\/moment\/|\/glyphmaps\//;
-    expect(listBundledSources(platform).filter((source) => unneededPattern.test(source))).toEqual([]);
-  });
+  test.each(["/moment/", "/glyphmaps/", "/recyclerlistview/", "/lodash/lodash.js", "/charts/pie/"])(
+    "omits the unused %s",
+    (unusedPath) => {
+      expect(listBundledSources(platform).filter((source) => source.includes(unusedPath))).toEqual([]);
+    },
+  );
+
+  test.each(["/intl-pluralrules/polyfill", "/react-native-worklets/src/initializers/initializers.native"])(
+    "keeps %s, which is imported for its side effects",
+    (requiredPath) => {
+      expect(listBundledSources(platform)).toContainEqual(expect.stringContaining(requiredPath));
+    },
+  );
 
   test("contains no development or browser code", () => {
     const forbiddenPattern = /^\/(dev|server|scripts|__tests__)\/|node_modules\/(react-native-web|react-dom|leaflet)\//;
