@@ -85,6 +85,19 @@ for (const [deltaX, expectedLabel] of [
   });
 }
 
+test("the grid has 42 cells in every commit of a month change", async ({ app }) => {
+  await app.openApp();
+  const cellCounts = await app.getElement("month-grid").evaluateHandle((grid) => {
+    const counts = new Set();
+    const observer = new MutationObserver(() => counts.add(grid.querySelectorAll("[data-testid^=day-cell-]").length));
+    observer.observe(grid, { childList: true, subtree: true });
+    return counts;
+  });
+  await app.tapElements("next-month");
+  await expect(app.getElement("day-cell-2027-02-20")).toBeVisible();
+  expect(await cellCounts.evaluate((counts) => [...counts])).toEqual([42]);
+});
+
 test("a reminder fires and a tap on it opens its day", async ({ app }) => {
   await app.openApp();
   await app.tapElements("add-note-button");

@@ -8,7 +8,6 @@ import { useCalendar } from "@/hooks/use-calendar";
 import { useToday } from "@/hooks/use-today";
 
 import { MonthGrid } from "./month-grid";
-import { MonthPager } from "./month-pager";
 import { MonthSummary } from "./month-summary";
 import { WeekdayHeader } from "./weekday-header";
 
@@ -19,9 +18,7 @@ export function MonthCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <WeekdayHeader />
-      <MonthPager month={month} onSwipe={(monthCount) => shiftVisibleMonth(monthCount, today)}>
-        <MonthGrid month={month} />
-      </MonthPager>
+      <MonthGrid month={month} onSwipe={(monthCount) => shiftVisibleMonth(monthCount, today)} />
       <Divider />
       <MonthSummary month={month} />
       <MonthGoal month={month} />

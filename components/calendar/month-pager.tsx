@@ -13,7 +13,7 @@ const MAX_ROTATION_DEGREES = 55;
 const SWIPE_THRESHOLD = 0.2;
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 
-interface MonthPagerProps {
+export interface MonthPagerProps {
   month: MonthKey;
   onSwipe: (monthCount: 1 | -1) => void;
 }
