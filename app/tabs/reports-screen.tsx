@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { KeyboardController, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { TodayButton } from "@/components/calendar/today-button";
 import { PeriodReport } from "@/components/reports/period-report";
@@ -29,7 +29,8 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
   const deliverReport = useDeliverReport(period);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    // A closing keyboard restores the previous scroll offset, so it must close first.
+    void KeyboardController.dismiss().then(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false }));
   }, [period.unit]);
 
   // The current period is stored without a date, so that it follows a date change.
