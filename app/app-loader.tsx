@@ -24,7 +24,7 @@ export function AppLoader(): ReactElement | null {
       new Promise((resolve) => openSheet(<WriteFailureSheet onRetry={() => resolve(true)} />, () => resolve(false)));
 
     const loading = openRecordStore(adapters.storage, shouldRetryWrite);
-    // Each icon requests the font again, so its failure need not stop the launch.
+    // Each `Icon` requests the font again, so its failure need not stop the launch.
     await Promise.allSettled([loadIconFont()]);
     return loading;
   }, [adapters, openSheet]);

@@ -1,3 +1,4 @@
+// Tree shaking drops an import without names unless it is the first of its file.
 import "intl-pluralrules";
 
 import { createInstance, type TFunction } from "i18next";
@@ -18,7 +19,7 @@ const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr, it };
 
 type Translate = (key: string, values?: { count?: number }) => string;
 
-/** Caches the texts that have no value except `count`. A screen looks up hundreds of them. */
+/** Caches the texts that have no interpolation value except `count`. A screen looks up hundreds of them. */
 function memoizeTexts(translate: Translate): Translate {
   const texts = new Map<string, string>();
   return (key, values = {}) => {
@@ -30,7 +31,7 @@ function memoizeTexts(translate: Translate): Translate {
   };
 }
 
-/** Returns i18next's `t` for `language`. */
+/** Returns i18next's `t` for `language`. It takes a key and interpolation values, and no default text. */
 export function createTranslateFunction(language: Language): TFunction {
   const instance = createInstance();
   void instance.init({

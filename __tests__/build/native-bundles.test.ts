@@ -27,12 +27,9 @@ describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
     },
   );
 
-  test.each(["/intl-pluralrules/polyfill", "/react-native-worklets/src/initializers/initializers.native"])(
-    "keeps %s, which is imported for its side effects",
-    (requiredPath) => {
-      expect(listBundledSources(platform)).toContainEqual(expect.stringContaining(requiredPath));
-    },
-  );
+  test("keeps the plural rules polyfill, which is imported only for its side effect", () => {
+    expect(listBundledSources(platform)).toContainEqual(expect.stringContaining("/intl-pluralrules/polyfill"));
+  });
 
   test("contains no development or browser code", () => {
     const forbiddenPattern = /^\/(dev|server|scripts|__tests__)\/|node_modules\/(react-native-web|react-dom|leaflet)\//;

@@ -92,7 +92,7 @@ describe("generations", () => {
     expect((await loadRecords(storage)).settings.appearance).toBe("system");
   });
 
-  test("a change too large for the journal writes a new one that includes the unchanged shards", async () => {
+  test("a change too large for the journal writes a new generation with the unchanged shards", async () => {
     const storage = await createSeededStorage();
     const calls = Array.from({ length: 1000 }, (_, index) =>
       createCallFixture({ id: `call-${index}`, notes: "a".repeat(2000) }),

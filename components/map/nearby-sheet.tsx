@@ -58,7 +58,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
     [expandedHeight, headerHeight, restingHeight],
   );
   // The list renders every row that fits, and the sheet has no height until it has measured itself.
-  // The rows that are visible at rest come first.
+  // The first render mounts the rows that fit `restingHeight`, and a deferred render adds the others.
   const maxContentHeight = useDeferredValue(expandedHeight, restingHeight);
   const restingTop = height - insets.bottom;
   const sheetTop = useSharedValue(restingTop);

@@ -27,7 +27,10 @@ const singletonShardsSchema = z
   .partial();
 const SINGLETON_SHARD_NAMES = singletonShardsSchema.keyof().options;
 
-/** Returns the shards whose references differ between `previous` and `next`. It reuses the JSON of `knownChanges`. */
+/**
+ * Returns the shards whose references differ between `previous` and `next`.
+ * It reuses the JSON of `knownChanges`, which must be another diff to the same `next`.
+ */
 export function diffShards(previous: Records, next: Records, knownChanges: readonly ShardChange[] = []): ShardChange[] {
   const knownJson = new Map(knownChanges);
   const changes: ShardChange[] = [];
