@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { locateDevice, type LocationResult } from "@/services/location";
 import type { Position } from "@/types/adapters/location";
@@ -22,8 +22,7 @@ export function useDevicePositionState(): DevicePosition {
   const refreshPosition = useCallback<DevicePosition["refreshPosition"]>(
     async (options) => {
       const result = await locateDevice(location, options);
-      // Every row with a distance renders again, which must not delay the opening of a list.
-      startTransition(() => setPosition(result.ok ? result.position : undefined));
+      setPosition(result.ok ? result.position : undefined);
       return result;
     },
     [location],
