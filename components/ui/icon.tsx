@@ -26,10 +26,10 @@ export function Icon({ name, size = 22, color = "textSecondary", testID }: IconP
   return <IconSet aria-hidden name={name} size={size} color={colors[color]} testID={testID} />;
 }
 
-/** An icon inside a text, whose size and colour it inherits. It renders faster than `Icon`. */
+/** An icon inside a `CompactText`, whose size and colour it inherits. It renders faster than `Icon`. */
 export function InlineIcon({ name }: { name: IconName }): ReactElement {
   return (
-    <Text aria-hidden style={styles.inlineIcon}>
+    <Text aria-hidden allowFontScaling={false} style={styles.inlineIcon}>
       {String.fromCodePoint(glyphMap[name])}
     </Text>
   );
