@@ -3,7 +3,7 @@ import type { CallSortOrder } from "@/schemas/call-list-view";
 
 import { compareValues } from "./compare-values";
 import { getCallDistanceMeters } from "./distance";
-import { groupByKey } from "./group-by-key";
+import { groupBy } from "./group-by";
 import { memoizeByReference } from "./memoize-by-reference";
 import { normalizeSearchText } from "./search-text";
 
@@ -22,7 +22,7 @@ const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates |
 
 /** A stable sort that compares only the distinct keys, because many calls share a date or a priority. */
 function sortByKey(calls: readonly Call[], getKey: (call: Call) => SortKey): Call[] {
-  const groups = groupByKey(calls, getKey);
+  const groups = groupBy(calls, getKey);
   return [...groups.keys()].sort(compareValues).flatMap((key) => groups.get(key) ?? []);
 }
 

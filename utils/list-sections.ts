@@ -1,4 +1,4 @@
-import { groupByKey } from "./group-by-key";
+import { groupBy } from "./group-by";
 
 export interface ListSection<Item> {
   key: string;
@@ -16,7 +16,7 @@ export function groupItems<Item, Key extends string>(
   getKey: (item: Item) => Key,
   getTitle: (key: Key) => string,
 ): ListSection<Item>[] {
-  return [...groupByKey(items, getKey)].map(([key, groupedItems]) => ({
+  return [...groupBy(items, getKey)].map(([key, groupedItems]) => ({
     key,
     title: getTitle(key),
     items: groupedItems,

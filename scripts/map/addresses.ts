@@ -1,4 +1,5 @@
 import { type AddressRow, addressRowSchema } from "@/schemas/address-file";
+import { groupBy } from "@/utils/group-by";
 
 import {
   calculateDistance,
@@ -11,7 +12,6 @@ import {
   samplePath,
   unprojectPoint,
 } from "./geometry";
-import { groupBy } from "./group-by";
 import { mapLocalitySpellings } from "./locality-names";
 import { getRoadKind } from "./osm-tags";
 import { type Extract, getShapeCenter, type Shape } from "./read-extract";

@@ -1,6 +1,8 @@
 // Lays out all labels of one zoom together, so that a label that spans several tiles is the same in each.
 import polylabel from "polylabel";
 
+import { groupBy } from "@/utils/group-by";
+
 import { createCollisionIndex } from "./collision-index";
 import type { Feature } from "./features";
 import {
@@ -21,7 +23,6 @@ import {
   type Point,
   scaleBox,
 } from "./geometry";
-import { groupBy } from "./group-by";
 import { type LabelShape, measureGlyphs, shapeLineLabel, shapePointLabel, type TextRun } from "./label-shapes";
 import { joinPaths } from "./rings";
 import { isVisibleAtZoom, LABEL_STYLES, type LabelStyle } from "./style";

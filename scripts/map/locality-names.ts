@@ -1,6 +1,5 @@
+import { groupBy } from "@/utils/group-by";
 import { normalizeSearchText } from "@/utils/search-text";
-
-import { groupBy } from "./group-by";
 
 /** A name counts as a typo only of a name that is at least this many times as frequent. */
 const MIN_TYPO_FREQUENCY_RATIO = 10;

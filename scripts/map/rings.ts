@@ -1,6 +1,8 @@
 // Assembles ways into rings for the even-odd fill rule, under which holes and ring order need no bookkeeping.
 import { clipPolyline } from "lineclip";
 
+import { groupBy } from "@/utils/group-by";
+
 import {
   type Box,
   calculateBox,
@@ -15,7 +17,6 @@ import {
   type Path,
   type Point,
 } from "./geometry";
-import { groupBy } from "./group-by";
 
 const EDGE_COUNT = 4;
 /** An outline that ends further than this from the region's edge is broken, not cropped. */

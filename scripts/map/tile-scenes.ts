@@ -2,6 +2,7 @@
 import { clipPolygon } from "lineclip";
 
 import { TILE_SIZE_PIXELS, type TileCoordinates, type TilePackMetadata } from "@/schemas/tile-pack";
+import { groupBy } from "@/utils/group-by";
 
 import type { Feature } from "./features";
 import {
@@ -15,7 +16,6 @@ import {
   projectBounds,
   scaleBox,
 } from "./geometry";
-import { groupBy } from "./group-by";
 import { type Label, layOutLabels } from "./label-layout";
 import { createSpatialIndex, type SpatialIndex } from "./spatial-index";
 import { getLineWidth, isVisibleAtZoom, type LayerStyle, REGION_LAYERS, WORLD_LAYERS } from "./style";
