@@ -1,4 +1,4 @@
-import { useLayoutEffect } from "react";
+import { useEffect } from "react";
 import { LocaleConfig } from "react-native-calendars";
 
 import { MONTHS_PER_YEAR } from "@/constants/time";
@@ -11,7 +11,7 @@ const ENGLISH_LOCALE = LocaleConfig.locales[""];
 /** Translates the month that react-native-calendars announces to screen readers after each change. */
 export function useCalendarLocale(): void {
   const { formatMonth, locale } = useTranslator();
-  useLayoutEffect(() => {
+  useEffect(() => {
     const monthNames = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
       formatMonth(shiftMonth(ANY_JANUARY, index), "month"),
     );
