@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** What the app reads at run time from `expoConfig.extra`. */
 export interface EmbeddedSettings {

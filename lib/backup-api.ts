@@ -1,5 +1,5 @@
 import { HttpStatusCode, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import { z } from "zod";
+import * as z from "zod";
 
 import {
   apiErrorSchema,

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** The body of `GET` and `PUT /dev/mode`. */
 export const serverModeBodySchema = z.object({
