@@ -1,6 +1,20 @@
 import { applicationId } from "expo-application";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
-import * as ExpoNotifications from "expo-notifications";
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationResponse,
+} from "expo-notifications";
 import { Platform } from "react-native";
 
 import { localDateSchema } from "@/schemas/primitives";
@@ -16,20 +30,20 @@ async function openExactAlarmSettings(): Promise<void> {
 }
 
 const subscribeToTaps: Notifications["subscribeToTaps"] = (listener) => {
-  function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
+  function handleResponse(response: NotificationResponse | null): void {
     if (!response) return;
-    ExpoNotifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     const date = localDateSchema.safeParse(response.notification.request.content.data?.date);
     if (date.success) listener(date.data);
   }
-  handleResponse(ExpoNotifications.getLastNotificationResponse());
-  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  handleResponse(getLastNotificationResponse());
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 };
 
 /** Local notifications only: the app never requests a push token. */
 export function createNativeNotifications(): Notifications {
-  ExpoNotifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
   });
@@ -37,15 +51,15 @@ export function createNativeNotifications(): Notifications {
   return {
     setChannelName: async (name) => {
       if (Platform.OS !== "android") return;
-      await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
+      await setNotificationChannelAsync(CHANNEL_ID, {
         name,
-        importance: ExpoNotifications.AndroidImportance.HIGH,
+        importance: AndroidImportance.HIGH,
       });
     },
-    getPermission: () => ExpoNotifications.getPermissionsAsync().then(toPermissionStatus),
-    requestPermission: () => ExpoNotifications.requestPermissionsAsync().then(toPermissionStatus),
+    getPermission: () => getPermissionsAsync().then(toPermissionStatus),
+    requestPermission: () => requestPermissionsAsync().then(toPermissionStatus),
     listPending: async () => {
-      const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
+      const requests = await getAllScheduledNotificationsAsync();
       return requests.map(({ identifier, content }) => ({
         id: identifier,
         title: content.title ?? "",
@@ -53,13 +67,13 @@ export function createNativeNotifications(): Notifications {
       }));
     },
     scheduleNotification: async ({ id, title, body, date, fireAtMs }) => {
-      await ExpoNotifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: { date } },
-        trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: CHANNEL_ID },
+        trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: CHANNEL_ID },
       });
     },
-    cancelNotification: ExpoNotifications.cancelScheduledNotificationAsync,
+    cancelNotification: cancelScheduledNotificationAsync,
     subscribeToTaps,
     openExactAlarmSettings:
       Platform.OS === "android" && Platform.Version >= ANDROID_12_API_LEVEL ? openExactAlarmSettings : null,

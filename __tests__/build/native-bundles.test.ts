@@ -20,12 +20,18 @@ describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
     expect(listBundledSources(platform)).toContain("/lib/native-adapters.ts");
   });
 
-  test.each(["/moment/", "/glyphmaps/", "/recyclerlistview/", "/lodash/lodash.js", "/charts/pie/"])(
-    "omits the unused %s",
-    (unusedPath) => {
-      expect(listBundledSources(platform).filter((source) => source.includes(unusedPath))).toEqual([]);
-    },
-  );
+  test.each([
+    "/moment/",
+    "/glyphmaps/",
+    "/recyclerlistview/",
+    "/lodash/lodash.js",
+    "/charts/pie/",
+    "/zod/v4/locales/index.js",
+    "/zod/v4/core/compile.js",
+    "/getExpoPushTokenAsync.js",
+  ])("omits the unused %s", (unusedPath) => {
+    expect(listBundledSources(platform).filter((source) => source.includes(unusedPath))).toEqual([]);
+  });
 
   test("keeps the plural rules polyfill, which is imported only for its side effect", () => {
     expect(listBundledSources(platform)).toContainEqual(expect.stringContaining("/intl-pluralrules/polyfill"));
