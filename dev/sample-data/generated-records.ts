@@ -32,6 +32,7 @@ const FAMILY_NAMES =
   "Abara Bianchi Costa Dubois Evans Fischer García Hansen Ito Jović Kim López Müller Novák O'Neil Patel Rossi Silva".split(
     " ",
   );
+const INITIALS = [..."ABCDEFGHIJKLMNOPRSTW"].map((letter) => `${letter}.`);
 const STREETS = [
   "Alder Close",
   "Beech Avenue",
@@ -82,7 +83,8 @@ function drawCallRecord(
   });
   const call = {
     id: callId,
-    name: `${random.drawItem(GIVEN_NAMES)} ${random.drawItem(FAMILY_NAMES)}`,
+    // The initials make most names distinct at every size, which is the slowest case of sorting by name.
+    name: [GIVEN_NAMES, INITIALS, INITIALS, FAMILY_NAMES].map((parts) => random.drawItem(parts)).join(" "),
     address: `${random.drawInteger(1, 240)} ${random.drawItem(STREETS)}`,
     ...(random.drawInteger(0, 9) > 0 && random.drawTownCoordinates()),
     priority: random.drawItem(PRIORITIES),
