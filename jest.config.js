@@ -8,6 +8,9 @@ const sharedConfig = {
 /** Screens, components and native adapters, under the Jest preset of `platform`. */
 function createPlatformProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelPattern, [, babelOptions]] = Object.entries(preset.transform).find(
+    ([, value]) => value[0] === "babel-jest",
+  );
   return {
     ...preset,
     ...sharedConfig,
@@ -23,6 +26,10 @@ function createPlatformProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/react-native-setup.ts"],
+    transform: {
+      ...preset.transform,
+      [babelPattern]: ["babel-jest", { ...babelOptions, presets: ["babel-preset-expo"] }],
+    },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("|expo|", "|expo|@noble|supercluster|kdbush|"),
     ),

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 /** What the app reads at run time from `expoConfig.extra`. */
 export interface EmbeddedSettings {

@@ -1,5 +1,5 @@
 import { HttpStatusCode, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import * as z from "zod";
+import { z } from "zod";
 
 import {
   apiErrorSchema,

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { BYTES_PER_MEGABYTE, MAX_EMAIL_LENGTH } from "./limits";
 import { timestampSchema } from "./primitives";

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { MAX_NOTE_LENGTH } from "./limits";
 import { idSchema, localDateSchema, localTimeSchema } from "./primitives";

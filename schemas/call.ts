@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "./limits";
 import { idSchema, localDateSchema, timestampSchema } from "./primitives";

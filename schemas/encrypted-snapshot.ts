@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 export const ENCRYPTED_FORMAT = "doorleaf-encrypted";
 export const ENCRYPTED_FORMAT_VERSION = 1;

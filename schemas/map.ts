@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { idSchema, timestampSchema } from "./primitives";
 import { tilePackMetadataSchema } from "./tile-pack";

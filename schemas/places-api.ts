@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { coordinatesSchema } from "./call";
 import { MAX_ADDRESS_LENGTH } from "./limits";

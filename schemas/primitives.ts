@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { MAX_COUNT, MAX_MINUTES_PER_DAY } from "./limits";
 

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { MAX_PUBLICATION_TITLE_LENGTH } from "./limits";
 import { idSchema } from "./primitives";

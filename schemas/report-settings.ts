@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from "./limits";
 import { monthKeySchema } from "./monthly-report";

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { CALL_SORT_ORDERS, callFilterSchema } from "./call-list-view";
 import { MAP_DISPLAY_MODES, TRAVEL_MODES } from "./map";

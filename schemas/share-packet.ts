@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { callSchema, type Call, type Coordinates } from "./call";
 import { BYTES_PER_MEGABYTE } from "./limits";

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { dayFiguresSchema } from "./day-entry";
 import { MAX_VISIT_NOTES_LENGTH } from "./limits";

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import * as z from "zod";
+import { z } from "zod";
 
 import { emailSchema, SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
 

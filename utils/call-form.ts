@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import * as z from "zod";
+import { z } from "zod";
 
 import { coordinatesSchema, PRIORITIES, type Call, type Coordinates, type Priority } from "@/schemas/call";
 import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "@/schemas/limits";

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import * as z from "zod";
+import { z } from "zod";
 
 import type { DayFigures } from "@/schemas/day-entry";
 import { MAX_COUNT, MAX_MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/schemas/limits";

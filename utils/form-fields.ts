@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import * as z from "zod";
+import { z } from "zod";
 
 /** Returns a schema that trims typed text and rejects a negative number. */
 export function createUnsignedTextSchema(t: TFunction): z.ZodString {

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import * as z from "zod";
+import { z } from "zod";
 
 import { monthKeySchema } from "@/schemas/monthly-report";
 import { MAX_GOAL_HOURS, reportSettingsSchema, ROLES, type RoleChange } from "@/schemas/report-settings";

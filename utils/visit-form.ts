@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import * as z from "zod";
+import { z } from "zod";
 
 import { MAX_VISIT_NOTES_LENGTH } from "@/schemas/limits";
 import { localDateSchema, placementsSchema, type LocalDate } from "@/schemas/primitives";

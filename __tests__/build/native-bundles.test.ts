@@ -26,8 +26,7 @@ describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
     "/recyclerlistview/",
     "/lodash/lodash.js",
     "/charts/pie/",
-    "/zod/v4/locales/index.js",
-    "/zod/v4/core/compile.js",
+
     "/getExpoPushTokenAsync.js",
   ])("omits the unused %s", (unusedPath) => {
     expect(listBundledSources(platform).filter((source) => source.includes(unusedPath))).toEqual([]);

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import * as z from "zod";
+import { z } from "zod";
 
 import type { AppTextInputProps } from "@/components/ui/app-text-input";
 import { FormSheet } from "@/components/ui/form-sheet";

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
-import * as z from "zod";
+import { z } from "zod";
 
 import { RuledList } from "@/components/ui/card";
 import { FormSheet } from "@/components/ui/form-sheet";

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Platform, StyleSheet } from "react-native";
-import * as z from "zod";
+import { z } from "zod";
 
 import { AppText } from "@/components/ui/app-text";
 import { AppTextInput } from "@/components/ui/app-text-input";

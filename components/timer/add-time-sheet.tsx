@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
-import * as z from "zod";
+import { z } from "zod";
 
 import { TimePresets } from "@/components/calendar/time-presets";
 import { Button } from "@/components/ui/button";

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
-import * as z from "zod";
+import { z } from "zod";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 /** The body of `GET` and `PUT /dev/mode`. */
 export const serverModeBodySchema = z.object({

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import * as z from "zod";
+import { z } from "zod";
 
 import { type Bounds, boundsSchema, MAX_REGION_NAME_LENGTH, tilePackMetadataSchema } from "@/schemas/tile-pack";
 

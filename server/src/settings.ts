@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { KEY_BYTES } from "./keys";
 

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { backupSchema, MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { encryptedVersionSchema } from "@/schemas/encrypted-snapshot";

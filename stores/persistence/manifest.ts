@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { SCHEMA_VERSION } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";

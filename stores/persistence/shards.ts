@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import { deviceStateSchema } from "@/schemas/device-state";
 import { publicationSchema } from "@/schemas/publication";

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import type * as z from "zod";
+import type { z } from "zod";
 
 import type { ApiErrorCode } from "@/schemas/backup-api";
 

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import type * as z from "zod";
+import type { z } from "zod";
 
 import {
   addressFileHeaderSchema,
