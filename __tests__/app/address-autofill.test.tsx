@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { create } from "axios";
+import { Keyboard } from "react-native";
 
 import {
   advanceTimers,
@@ -71,6 +72,39 @@ test("keeps typed text when the reply arrives late", async () => {
   expect(getAddressInput()).toHaveDisplayValue("Behind the bakery");
 });
 
+test("does not fill the address while the field has the focus", async () => {
+  await openNewCall({ replyDelayMs: 3000 });
+  await pressElements("address-lookup-accept");
+  fireEvent(getAddressInput(), "focus");
+  await advanceTimers(3000);
+  expect(getAddressInput()).toHaveDisplayValue("");
+});
+
+test("keeps a rendered automatic address when the field gains the focus", async () => {
+  await openNewCall();
+  await pressElements("address-lookup-accept");
+  await advanceTimers();
+  fireEvent(getAddressInput(), "focus");
+  expect(getAddressInput()).toHaveDisplayValue(PLACE.label);
+});
+
+test("fills the address after the field has lost the focus", async () => {
+  await openNewCall({ replyDelayMs: 3000 });
+  await pressElements("address-lookup-accept");
+  fireEvent(getAddressInput(), "focus");
+  fireEvent(getAddressInput(), "blur");
+  await advanceTimers(3000);
+  expect(getAddressInput()).toHaveDisplayValue(PLACE.label);
+});
+
+test("dismisses the keyboard when the user requests the position", async () => {
+  await openNewCall();
+  await pressElements("remove-location-button");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+  await pressElements("use-location-button");
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
 test("replaces the address and the position with a chosen suggestion", async () => {
   await openNewCall();
   await pressElements("address-lookup-accept");
@@ -115,6 +149,16 @@ describe("after Save", () => {
   test("attaches the address of a late reply", async () => {
     const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
     await pressElements("address-lookup-accept", "save-button");
+    await advanceTimers(3000);
+    expect((await loadCall()).address).toBe(PLACE.label);
+  });
+
+  test("attaches the address that was withheld from the focused field", async () => {
+    const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
+    await pressElements("address-lookup-accept");
+    fireEvent(getAddressInput(), "focus");
+    await advanceTimers(3000);
+    await pressElements("save-button");
     await advanceTimers(3000);
     expect((await loadCall()).address).toBe(PLACE.label);
   });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import { useWatch, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 
 import { RuledList } from "@/components/ui/card";
@@ -34,6 +34,8 @@ export function AddressField({
   // Only typed text is a query. It outlives a blur, so the first tap on a suggestion reaches it.
   const [query, setQuery] = useState("");
   const suggestions = useAddressSuggestions(query.trim());
+  const renderedAddress = useWatch({ control: form.control, name: "address" });
+  const { handleFocus, handleBlur } = location.addressFocusHandlers;
 
   function selectSuggestion({ address, coordinates }: AddressSuggestion): void {
     setQuery("");
@@ -55,6 +57,8 @@ export function AddressField({
         autoComplete="off"
         returnKeyType="done"
         onChangeText={setQuery}
+        onFocus={() => handleFocus(renderedAddress)}
+        onBlur={handleBlur}
         onSubmitEditing={() => setQuery("")}
         testID="call-address-input"
       />

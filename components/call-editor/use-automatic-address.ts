@@ -6,7 +6,9 @@ import type { Coordinates } from "@/schemas/call";
 import { attachLateAddress } from "@/services/calls";
 import type { CallFormValues } from "@/utils/call-form";
 
-interface AutomaticAddress {
+export interface AutomaticAddress {
+  /** A focused field is not filled, because the user's next keystrokes would be appended to the address. */
+  focusHandlers: { handleFocus: (renderedAddress: string) => void; handleBlur: () => void };
   /** Empties the address field, unless the user has changed its automatic value. */
   clearAddress: () => void;
   /** Looks up the address of a call that was saved before the form received one. */
@@ -22,12 +24,13 @@ export function useAutomaticAddress(
   const { placesApi } = context.adapters;
   const [addressLookup] = useSetting("addressLookup");
   const filledAddress = useRef<string>(null);
+  const isAddressFocused = useRef(false);
 
   useEffect(() => {
     if (addressLookup !== "on" || !coordinates || getValues("address") !== "") return undefined;
     const controller = new AbortController();
     void placesApi.findNearestPlace(coordinates, controller.signal).then((nearestPlace) => {
-      if (!nearestPlace || controller.signal.aborted || getValues("address") !== "") return;
+      if (!nearestPlace || controller.signal.aborted || isAddressFocused.current || getValues("address") !== "") return;
       filledAddress.current = nearestPlace.label;
       setValue("address", nearestPlace.label);
     });
@@ -39,11 +42,21 @@ export function useAutomaticAddress(
     filledAddress.current = null;
   }
 
+  function handleFocus(renderedAddress: string): void {
+    isAddressFocused.current = true;
+    // An address may be set in the form and not rendered yet.
+    if (renderedAddress === "" && getValues("address") !== "") clearAddress();
+  }
+
+  function handleBlur(): void {
+    isAddressFocused.current = false;
+  }
+
   async function attachAddress(callId: string, callCoordinates: Coordinates): Promise<void> {
     if (addressLookup !== "on" || getValues("address") !== "" || filledAddress.current !== null) return;
     const nearestPlace = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
     if (nearestPlace) await attachLateAddress(context, callId, nearestPlace.label, callCoordinates);
   }
 
-  return { clearAddress, attachAddress };
+  return { focusHandlers: { handleFocus, handleBlur }, clearAddress, attachAddress };
 }

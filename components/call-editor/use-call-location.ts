@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { useDevicePosition } from "@/hooks/use-position";
@@ -11,13 +12,14 @@ import type { Position } from "@/types/adapters/location";
 import type { CallFormValues } from "@/utils/call-form";
 import { MAX_PRECISE_ACCURACY_METERS } from "@/utils/distance";
 
-import { useAutomaticAddress } from "./use-automatic-address";
+import { useAutomaticAddress, type AutomaticAddress } from "./use-automatic-address";
 
 export interface CallLocation {
   /** The state of the latest request for the device's position. */
   request: "idle" | "pending" | LocationResult;
   requestPosition: () => void;
   cancelRequest: () => void;
+  addressFocusHandlers: AutomaticAddress["focusHandlers"];
   /** Sets the form's coordinates and cancels a pending request. */
   setCoordinates: (coordinates: Coordinates | null) => void;
   /** Adds the position and the address that had not arrived yet to the saved call `callId`. */
@@ -59,6 +61,8 @@ export function useCallLocation(form: UseFormReturn<CallFormValues>, isNewCall: 
   }, [isNewCall]);
 
   function requestPosition(): void {
+    // The address field is filled only without the focus.
+    Keyboard.dismiss();
     setRequest("pending");
     startRequest({ shouldDirty: true });
   }
@@ -89,5 +93,6 @@ export function useCallLocation(form: UseFormReturn<CallFormValues>, isNewCall: 
     if (coordinates) await automaticAddress.attachAddress(callId, coordinates);
   }
 
-  return { request, requestPosition, cancelRequest, setCoordinates, attachLateResults };
+  const addressFocusHandlers = automaticAddress.focusHandlers;
+  return { request, requestPosition, cancelRequest, addressFocusHandlers, setCoordinates, attachLateResults };
 }
