@@ -26,7 +26,6 @@ describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
     "/recyclerlistview/",
     "/lodash/lodash.js",
     "/charts/pie/",
-
     "/getExpoPushTokenAsync.js",
   ])("omits the unused %s", (unusedPath) => {
     expect(listBundledSources(platform).filter((source) => source.includes(unusedPath))).toEqual([]);
