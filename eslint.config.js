@@ -19,7 +19,7 @@ const importZones = [
   createZone(["lib"], ["app", "components", "hooks", "services", "stores", "server"]),
   createZone(["server/src"], ["app", "components", "hooks", "services", "stores", ...SHARED_DIRECTORIES, "lib"]),
   // The app and the server must measure distances and fold accents identically.
-  { target: "./server/src", from: "./utils", except: ["./distance.ts", "./search-text.ts"] },
+  { target: "./server/src", from: "./utils", except: ["./common/distance.ts", "./common/search-text.ts"] },
   createZone(
     [...LAYERS, ...SHARED_DIRECTORIES, "lib", "plugins", "server/src", "index.tsx", "app.config.ts"],
     TOOLING_DIRECTORIES,

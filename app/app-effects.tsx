@@ -7,7 +7,7 @@ import { useReminderTaps } from "@/hooks/use-reminder-taps";
 import { purgeDeletedCalls } from "@/services/calls";
 
 export interface LaunchOptions {
-  /** True when the user chose to restore a backup after a damaged load. */
+  /** True when the user chose to restore a backup after a corrupt load. */
   shouldRestore?: boolean;
 }
 

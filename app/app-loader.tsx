@@ -8,7 +8,7 @@ import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { ServicesContext } from "@/hooks/use-records";
 import { openRecordStore, type LoadResult, type ShouldRetryWrite } from "@/stores/record-store";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 import type { LaunchOptions } from "./app-effects";
 import { LoadedApp } from "./loaded-app";
@@ -47,7 +47,7 @@ export function AppLoader(): ReactElement | null {
     );
   }
 
-  const retryLoad = loadResult.reason === "damaged" ? loadResult.retryLoad : loadApp;
+  const retryLoad = loadResult.reason === "corrupt" ? loadResult.retryLoad : loadApp;
   return (
     <PresentationProvider settings={EMPTY_RECORDS.settings}>
       <LoadFailureMessage

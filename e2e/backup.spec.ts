@@ -135,7 +135,7 @@ test("an upload that a captive portal answers does not count as a backup", async
   await expect(app.getElement("backup-card")).toContainText("Backed up 2 days ago");
 });
 
-test("an upload whose reply was lost is stored once when retried", async ({ app, productionServer }) => {
+test("an upload whose response was lost is stored once when retried", async ({ app, productionServer }) => {
   await app.openApp({ seed: "sample", api: productionServer.url });
   await app.tapElements("tab-settings", "backup-link", "backup-now-button", "backup-intro-continue");
   await signIn(app, productionServer);

@@ -47,7 +47,7 @@ test("imports a call file chosen in the document picker", async ({ app }) => {
   await expect(app.getElement("call-detail-screen")).toContainText("Zoë Marchetti");
 });
 
-test("refuses a truncated call file", async ({ app }) => {
+test("rejects a truncated call file", async ({ app }) => {
   await app.openApp();
   await openFileWithApp(app, CALL_FILE_TEXT.slice(0, 500));
   await expect(app.getText("This file isn't a valid call")).toBeVisible();

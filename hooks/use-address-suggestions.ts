@@ -1,7 +1,11 @@
 import { useEffect, useMemo, useState } from "react";
 
 import type { Place } from "@/schemas/places-api";
-import { isAddressQuery, listAddressSuggestions, type AddressSuggestion } from "@/utils/address-suggestions";
+import {
+  isAddressQuery,
+  listAddressSuggestions,
+  type AddressSuggestion,
+} from "@/utils/call-editor/address-suggestions";
 
 import { useAdapters } from "./use-adapters";
 import { useActiveCalls } from "./use-calls";
@@ -14,14 +18,14 @@ export function useAddressSuggestions(query: string): AddressSuggestion[] {
   const { placesApi } = useAdapters();
   const calls = useActiveCalls();
   const [addressLookup] = useSetting("addressLookup");
-  const [reply, setReply] = useState<{ query: string; places: Place[] }>({ query: "", places: [] });
+  const [response, setResponse] = useState<{ query: string; places: Place[] }>({ query: "", places: [] });
 
   useEffect(() => {
     if (addressLookup !== "on" || !isAddressQuery(query)) return undefined;
     const controller = new AbortController();
     const timeout = setTimeout(() => {
       void placesApi.suggestPlaces(query, controller.signal).then((places) => {
-        if (!controller.signal.aborted) setReply({ query, places });
+        if (!controller.signal.aborted) setResponse({ query, places });
       });
     }, DEBOUNCE_MS);
     return () => {
@@ -30,9 +34,9 @@ export function useAddressSuggestions(query: string): AddressSuggestion[] {
     };
   }, [addressLookup, placesApi, query]);
 
-  // The previous reply stays while the user extends its query, so the list does not flicker between keystrokes.
+  // The previous response stays while the user extends its query, so the list does not flicker between keystrokes.
   return useMemo(
-    () => listAddressSuggestions(query, calls, query.startsWith(reply.query) ? reply.places : []),
-    [calls, query, reply],
+    () => listAddressSuggestions(query, calls, query.startsWith(response.query) ? response.places : []),
+    [calls, query, response],
   );
 }

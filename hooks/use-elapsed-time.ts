@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from "react";
 
 import type { TimerState } from "@/schemas/timer-state";
-import { formatElapsedTime } from "@/utils/duration";
-import { calculateElapsedMs } from "@/utils/timer-split";
+import { formatElapsedTime } from "@/utils/common/duration";
+import { calculateElapsedMs } from "@/utils/timer/timer-split";
 
 import { useAdapters } from "./use-adapters";
 

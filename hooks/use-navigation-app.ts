@@ -1,5 +1,5 @@
 import type { Coordinates } from "@/schemas/call";
-import { buildNavigationUrl, MAX_STOPS_PER_URL } from "@/utils/navigation-url";
+import { buildNavigationUrl, MAX_STOPS_PER_URL } from "@/utils/route/navigation-url";
 
 import { useAdapters } from "./use-adapters";
 import { useShowSnackbar } from "./use-overlays";

@@ -4,7 +4,7 @@ import type { Records } from "@/schemas/records";
 import type { Settings } from "@/schemas/settings";
 import type { ServiceContext } from "@/services/service-context";
 import { updateSettings } from "@/services/settings";
-import { getPublicationCatalog, type PublicationCatalog } from "@/utils/publication-catalog";
+import { getPublicationCatalog, type PublicationCatalog } from "@/utils/publications/publication-catalog";
 
 import { createRequiredContext } from "./create-required-context";
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { createShakeDetector } from "@/utils/shake-detector";
+import { createShakeDetector } from "@/utils/day-editor/shake-detector";
 
 import { useAdapters } from "./use-adapters";
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import type { Theme } from "@/constants/theme";
-import { memoizeByReference } from "@/utils/memoize-by-reference";
+import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 
 import { createRequiredContext } from "./create-required-context";
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { MS_PER_SECOND } from "@/constants/time";
 import type { LocalDate } from "@/schemas/primitives";
-import { toLocalDate } from "@/utils/local-date";
+import { toLocalDate } from "@/utils/common/local-date";
 
 import { createRequiredContext } from "./create-required-context";
 import { useAdapters } from "./use-adapters";

@@ -1,5 +1,5 @@
-import type { AppLocale } from "@/utils/app-locale";
-import type { Translator } from "@/utils/translator";
+import type { AppLocale } from "@/utils/common/app-locale";
+import type { Translator } from "@/utils/common/translator";
 
 import { createRequiredContext } from "./create-required-context";
 

@@ -13,7 +13,7 @@ import MapView, {
 import type { Coordinates } from "@/schemas/call";
 import { LAND_TILE, TILE_SIZE_PIXELS, WORLD_MAX_ZOOM } from "@/schemas/tile-pack";
 import type { MapCamera, MapMarker, TileLayer, TileMapProps } from "@/types/adapters/map";
-import { isSameCamera, MAX_ZOOM, MIN_ZOOM, toLongitudeSpan, toZoom } from "@/utils/map-camera";
+import { isSameCamera, MAX_ZOOM, MIN_ZOOM, toLongitudeSpan, toZoom } from "@/utils/map/map-camera";
 
 const CAMERA_ANIMATION_MS = 350;
 /** Google Maps rejects a duration of 0. */

@@ -18,7 +18,7 @@ export const deviceStateSchema = z.object({
   backupProtection: z.enum(["password", "none"]).optional(),
   /** The server backup that this install last made or restored. */
   lastBackup: z.object({ id: z.uuid(), createdAt: timestampSchema, counts: recordCountsSchema }).optional(),
-  /** An upload whose reply has not arrived, with the digest of its content. */
+  /** An upload whose response has not arrived, with the digest of its content. */
   unconfirmedUpload: z.object({ id: z.uuid(), digest: z.string() }).optional(),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;

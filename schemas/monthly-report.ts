@@ -21,14 +21,14 @@ const totalsSchema = z.object({
 export type Totals = z.infer<typeof totalsSchema>;
 
 /** What the congregation receives for one month. Only a pioneer's figures have `hours` and `creditMinutes`. */
-const handInFiguresSchema = z.object({
+const submissionFiguresSchema = z.object({
   hasParticipated: z.boolean(),
   bibleStudies: sumSchema,
   hours: sumSchema.optional(),
   creditMinutes: sumSchema.optional(),
   comments: commentsSchema,
 });
-export type HandInFigures = z.infer<typeof handInFiguresSchema>;
+export type SubmissionFigures = z.infer<typeof submissionFiguresSchema>;
 
 /** The part of a month's report that cannot be derived from its day entries. */
 export const monthlyReportSchema = z.object({
@@ -39,6 +39,6 @@ export const monthlyReportSchema = z.object({
   bibleStudies: countSchema.optional(),
   comments: commentsSchema,
   /** When the user marked the report as sent, and its figures and totals at that time. */
-  submission: z.object({ sentAt: timestampSchema, figures: handInFiguresSchema, totals: totalsSchema }).optional(),
+  submission: z.object({ sentAt: timestampSchema, figures: submissionFiguresSchema, totals: totalsSchema }).optional(),
 });
 export type MonthlyReport = z.infer<typeof monthlyReportSchema>;

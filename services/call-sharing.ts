@@ -1,14 +1,14 @@
 import { MAX_CALL_FILE_BYTES, type SharePacket } from "@/schemas/share-packet";
 import type { Failure, Success } from "@/types/result";
-import { createCallFileStem, describeSharedCall } from "@/utils/share-text";
-import type { Translator } from "@/utils/translator";
+import { createCallFileStem, describeSharedCall } from "@/utils/sharing/share-text";
+import type { Translator } from "@/utils/common/translator";
 
 import type { ServiceContext } from "./service-context";
 
 export type ShareFailure = Failure<"tooLarge" | "fileNotWritten" | "shareSheetFailed" | "mailUnavailable">;
 export type ShareResult = Success | ShareFailure;
 
-/** Android's Bluetooth app refuses JSON files, so it gets the same content as `text`. */
+/** Android's Bluetooth app rejects JSON files, so it gets the same content as `text`. */
 const FILE_TYPES = {
   json: { extension: "json", mimeType: "application/json" },
   text: { extension: "json.txt", mimeType: "text/plain" },

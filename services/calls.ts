@@ -3,12 +3,18 @@ import type { CallFilter } from "@/schemas/call-list-view";
 import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
-import { removeLinksToCall } from "@/utils/call-links";
-import { getCallRecord, listAllCallRecords, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/call-records";
-import { toLocalDate } from "@/utils/local-date";
-import type { VisitInput } from "@/utils/visit-contribution";
-import { putVisit, type VisitFailure } from "@/utils/visits";
+import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
+import { removeLinksToCall } from "@/utils/records/call-links";
+import {
+  getCallRecord,
+  listAllCallRecords,
+  NOT_FOUND,
+  putCallRecord,
+  removeCallRecord,
+} from "@/utils/records/call-records";
+import { toLocalDate } from "@/utils/common/local-date";
+import type { VisitInput } from "@/utils/visits/visit-contribution";
+import { putVisit, type VisitFailure } from "@/utils/visits/visits";
 
 import type { ServiceContext } from "./service-context";
 
@@ -87,7 +93,7 @@ function hasCoordinates(call: Call, coordinates: Coordinates | null): boolean {
 }
 
 /** Stores a position that arrived after the call was saved with `savedCoordinates`, unless those have changed since. */
-export function attachLateCoordinates(
+export function applyDeferredPosition(
   context: ServiceContext,
   callId: string,
   { lat, lng }: Coordinates,
@@ -97,7 +103,7 @@ export function attachLateCoordinates(
 }
 
 /** Stores the `address` found for `coordinates` after the call was saved, if it is still there and has no address. */
-export function attachLateAddress(
+export function applyDeferredAddress(
   context: ServiceContext,
   callId: string,
   address: string,

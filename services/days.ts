@@ -1,8 +1,8 @@
 import type { LocalDate } from "@/schemas/primitives";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { clearDayFigures, restoreClearedDay } from "@/utils/day-clearing";
-import { applyDayDraft, type DayDraft } from "@/utils/day-draft";
-import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-entries";
+import { clearDayFigures, restoreClearedDay } from "@/utils/day-editor/day-clearing";
+import { applyDayDraft, type DayDraft } from "@/utils/day-editor/day-draft";
+import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 
 import type { ServiceContext } from "./service-context";
 

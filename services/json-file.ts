@@ -1,7 +1,7 @@
 import type { Files } from "@/types/adapters/files";
 import type { Failure, Success } from "@/types/result";
 
-/** Reads the UTF-8 JSON file at `uri`, ignoring a byte order mark. A file over `maxBytes` is refused unread. */
+/** Reads the UTF-8 JSON file at `uri`, ignoring a byte order mark. A file over `maxBytes` is rejected unread. */
 export async function readJsonFile(
   files: Files,
   uri: string,

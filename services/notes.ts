@@ -1,6 +1,6 @@
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { putNote, removeNote } from "@/utils/notes";
+import { putNote, removeNote } from "@/utils/notes/notes";
 
 import type { ServiceContext } from "./service-context";
 

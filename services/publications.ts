@@ -6,9 +6,9 @@ import {
   getTitleKey,
   indexByTitleKey,
   type GetDisplayedTitle,
-} from "@/utils/publication-catalog";
-import { listUsedPublicationIds } from "@/utils/publication-usage";
-import { upsertById } from "@/utils/upsert-by-id";
+} from "@/utils/publications/publication-catalog";
+import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
+import { upsertById } from "@/utils/common/upsert-by-id";
 
 import type { ServiceContext } from "./service-context";
 

@@ -2,9 +2,9 @@ import { THEMES, type Theme } from "@/constants/theme";
 import { mapRegionSchema, type MapRegion } from "@/schemas/map";
 import type { Adapters } from "@/types/adapters";
 import type { MapFiles, TileLayer } from "@/types/adapters/map";
-import { parseJson } from "@/utils/parse-json";
-import { yieldToEventLoop } from "@/utils/task-progress";
-import type { TilePack } from "@/utils/tile-pack";
+import { parseJson } from "@/utils/common/parse-json";
+import { yieldToEventLoop } from "@/utils/common/task-progress";
+import type { TilePack } from "@/utils/map-regions/tile-pack";
 
 /** File writes are synchronous, so the extraction yields to rendering and input after this many tiles. */
 const TILES_PER_BATCH = 24;

@@ -8,9 +8,9 @@ import {
   createSubmissionChanges,
   type ReportAnswers,
   type ReportChanges,
-} from "@/utils/hand-in-report";
-import { getMonthRecords } from "@/utils/month-records";
-import { toDatedDelta, type DayEdit } from "@/utils/report-edit";
+} from "@/utils/reports/submission-report";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { toDatedDelta, type DayEdit } from "@/utils/reports/report-edit";
 
 import { adjustDays, type DayChangeResult } from "./days";
 import type { ServiceContext } from "./service-context";

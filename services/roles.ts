@@ -1,6 +1,6 @@
 import type { RoleChange } from "@/schemas/report-settings";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { applyRoleChange, type RoleScope } from "@/utils/roles";
+import { applyRoleChange, type RoleScope } from "@/utils/goals/roles";
 
 import type { ServiceContext } from "./service-context";
 import { updateSettings } from "./settings";

@@ -1,7 +1,7 @@
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { toLocalDate } from "@/utils/local-date";
-import type { VisitInput } from "@/utils/visit-contribution";
-import { putVisit, removeVisit, restoreVisit, type VisitFailure, type VisitKey } from "@/utils/visits";
+import { toLocalDate } from "@/utils/common/local-date";
+import type { VisitInput } from "@/utils/visits/visit-contribution";
+import { putVisit, removeVisit, restoreVisit, type VisitFailure, type VisitKey } from "@/utils/visits/visits";
 
 import type { ServiceContext } from "./service-context";
 

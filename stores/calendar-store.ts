@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
-import { getFirstDateOfMonth, getMonthKey, shiftMonth } from "@/utils/local-date";
+import { getFirstDateOfMonth, getMonthKey, shiftMonth } from "@/utils/common/local-date";
 
 export interface CalendarState {
   visibleMonth: MonthKey;

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Records } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
 import type { Failure, Success, WriteFailure } from "@/types/result";
-import { repairReferences } from "@/utils/reference-repair";
-import { createSerialQueue } from "@/utils/serial-queue";
+import { repairReferences } from "@/utils/records/reference-repair";
+import { createSerialQueue } from "@/utils/common/serial-queue";
 
 import { NewerSchemaError } from "./persistence/manifest";
 import { createRecordRepository, type RecordRepository } from "./persistence/record-repository";
@@ -28,17 +28,17 @@ export type ShouldRetryWrite = (error: unknown) => Promise<boolean>;
 
 type OpenedStore = Success<{ recordStore: RecordStore }>;
 
-export type DamageFailure = Failure<
-  "damaged",
+export type CorruptionFailure = Failure<
+  "corrupt",
   {
-    damagedNames: string[];
+    corruptNames: string[];
     retryLoad: () => Promise<LoadResult>;
-    /** Moves the damaged values to quarantine and opens the remaining records. */
-    quarantineDamage: () => Promise<OpenedStore | WriteFailure>;
+    /** Moves the corrupt values to quarantine and opens the remaining records. */
+    quarantineCorruption: () => Promise<OpenedStore | WriteFailure>;
   }
 >;
 
-export type LoadFailure = Failure<"newerVersion"> | Failure<"unreadable"> | DamageFailure;
+export type LoadFailure = Failure<"newerVersion"> | Failure<"unreadable"> | CorruptionFailure;
 export type LoadResult = OpenedStore | LoadFailure;
 
 function createRecordStore(
@@ -80,20 +80,20 @@ async function loadRecordStore(repository: RecordRepository, shouldRetryWrite: S
   });
 
   try {
-    const { records, damagedNames } = await repository.loadRecords();
-    if (damagedNames.length === 0) return openStore(records);
+    const { records, corruptNames } = await repository.loadRecords();
+    if (corruptNames.length === 0) return openStore(records);
 
     const remainingRecords = { ...repairReferences(records), device: { ...records.device, hasQuarantinedData: true } };
-    const quarantineDamage: DamageFailure["quarantineDamage"] = () =>
-      repository.quarantineShards(damagedNames, remainingRecords).then(
+    const quarantineCorruption: CorruptionFailure["quarantineCorruption"] = () =>
+      repository.quarantineShards(corruptNames, remainingRecords).then(
         () => openStore(remainingRecords),
         () => ({ ok: false, reason: "writeFailed" }),
       );
     return {
       ok: false,
-      reason: "damaged",
-      damagedNames,
-      quarantineDamage,
+      reason: "corrupt",
+      corruptNames,
+      quarantineCorruption,
       retryLoad: () => loadRecordStore(repository, shouldRetryWrite),
     };
   } catch (error) {

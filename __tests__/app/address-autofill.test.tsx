@@ -13,9 +13,9 @@ import {
 
 const PLACE = { label: "7 Orchard Lane, Wrenfield", lat: 1, lng: 2, isExact: true };
 
-async function openNewCall({ replyDelayMs = 0, body = { place: PLACE, places: [PLACE] }, arrangeAdapters } = {}) {
+async function openNewCall({ responseDelayMs = 0, body = { place: PLACE, places: [PLACE] }, arrangeAdapters } = {}) {
   const adapter = (config) =>
-    new Promise((resolve) => setTimeout(() => resolve({ status: 200, data: body, config }), replyDelayMs));
+    new Promise((resolve) => setTimeout(() => resolve({ status: 200, data: body, config }), responseDelayMs));
   const { adapters, loadStoredCalls } = await renderApp({ httpClient: create({ adapter }), arrangeAdapters });
   await pressElements("tab-calls", "new-call-button");
   return { ...adapters, loadCall: async () => (await loadStoredCalls())[0] };
@@ -64,8 +64,8 @@ test.each([
   expect(screen.getByTestId("call-coordinates")).toBeOnTheScreen();
 });
 
-test("keeps typed text when the reply arrives late", async () => {
-  await openNewCall({ replyDelayMs: 3000 });
+test("keeps typed text when the response arrives late", async () => {
+  await openNewCall({ responseDelayMs: 3000 });
   await pressElements("address-lookup-accept");
   await fillField("call-address-input", "Behind the bakery");
   await advanceTimers(3000);
@@ -73,7 +73,7 @@ test("keeps typed text when the reply arrives late", async () => {
 });
 
 test("does not fill the address while the field has the focus", async () => {
-  await openNewCall({ replyDelayMs: 3000 });
+  await openNewCall({ responseDelayMs: 3000 });
   await pressElements("address-lookup-accept");
   fireEvent(getAddressInput(), "focus");
   await advanceTimers(3000);
@@ -89,7 +89,7 @@ test("keeps a rendered automatic address when the field gains the focus", async 
 });
 
 test("fills the address after the field has lost the focus", async () => {
-  await openNewCall({ replyDelayMs: 3000 });
+  await openNewCall({ responseDelayMs: 3000 });
   await pressElements("address-lookup-accept");
   fireEvent(getAddressInput(), "focus");
   fireEvent(getAddressInput(), "blur");
@@ -146,15 +146,15 @@ test("does not look up an approximate position after its retry is cancelled", as
 describe("after Save", () => {
   const clearPosition = ({ location }) => location.setPosition(null);
 
-  test("attaches the address of a late reply", async () => {
-    const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
+  test("attaches the address of a late response", async () => {
+    const { loadCall } = await openNewCall({ responseDelayMs: 3000 });
     await pressElements("address-lookup-accept", "save-button");
     await advanceTimers(3000);
     expect((await loadCall()).address).toBe(PLACE.label);
   });
 
   test("attaches the address that was withheld from the focused field", async () => {
-    const { loadCall } = await openNewCall({ replyDelayMs: 3000 });
+    const { loadCall } = await openNewCall({ responseDelayMs: 3000 });
     await pressElements("address-lookup-accept");
     fireEvent(getAddressInput(), "focus");
     await advanceTimers(3000);
@@ -174,8 +174,8 @@ describe("after Save", () => {
     expect(await loadCall()).toMatchObject({ lat: 1, lng: 2, address: expectedAddress });
   });
 
-  test("keeps an address that was typed before the late reply", async () => {
-    const { loadCall } = await openNewCall({ replyDelayMs: 9000 });
+  test("keeps an address that was typed before the late response", async () => {
+    const { loadCall } = await openNewCall({ responseDelayMs: 9000 });
     await pressElements("address-lookup-accept", "save-button", "call-row", "edit-call-button");
     await fillField("call-address-input", "Behind the bakery");
     await pressElements("save-button");

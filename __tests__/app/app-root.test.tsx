@@ -16,7 +16,7 @@ test("opens the records when a failed load is retried", async () => {
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:30");
 });
 
-test("names a damaged month and continues with the other records", async () => {
+test("names a corrupt month and continues with the other records", async () => {
   await renderApp({
     records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
     arrangeAdapters: ({ storage }) => storage.values.set(getStorageKey(1, "month/2026-11"), "{"),
@@ -44,7 +44,7 @@ test("applies the chosen appearance", async () => {
   expect(screen.getByTestId("settings-screen")).toHaveStyle({ backgroundColor: THEMES.dark.colors.background });
 });
 
-test("starts a restore when it is chosen after a damaged load", async () => {
+test("starts a restore when it is chosen after a corrupt load", async () => {
   await renderApp({
     records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
     arrangeAdapters: ({ storage }) => storage.values.set(getStorageKey(1, "month/2026-11"), "{"),

@@ -16,8 +16,8 @@ beforeEach(async () => {
 });
 
 async function waitForServer() {
-  while (server.pendingReplies.size > 0) {
-    await act(() => Promise.all(server.pendingReplies));
+  while (server.pendingResponses.size > 0) {
+    await act(() => Promise.all(server.pendingResponses));
     await advanceTimers();
   }
   await advanceTimers();
@@ -78,7 +78,7 @@ describe("the first backup", () => {
     expect(screen.getByText(EMAIL)).toBeOnTheScreen();
   });
 
-  test("refuses two different passwords", async () => {
+  test("rejects two different passwords", async () => {
     await openCodeSheet();
     await enterCode();
     await fillField("backup-password-input", "olive tree");
@@ -137,8 +137,8 @@ describe("the code sheet", () => {
     [86_000, "Try again in 24 hours."],
   ])("describes a Retry-After of %i s as %j", async (delaySeconds, expectedText) => {
     await openCodeSheet();
-    const refusal = { status: 429, headers: { "retry-after": delaySeconds }, data: { error: "tooManyRequests" } };
-    server.interceptOnce("POST /auth/sessions", async () => refusal);
+    const rejection = { status: 429, headers: { "retry-after": delaySeconds }, data: { error: "tooManyRequests" } };
+    server.interceptOnce("POST /auth/sessions", async () => rejection);
     await enterCode();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
-import { listDates } from "@/utils/local-date";
+import { listDates } from "@/utils/common/local-date";
 
 /** Returns a function that lists the test ids of the host elements rendered since this call. */
 function trackRenders(testIdPattern) {
@@ -171,7 +171,7 @@ describe("timer", () => {
     expect((await loadStoredRecords()).timer.running).toBe(false);
   });
 
-  test.each(["0", "601"])("refuses to add %s minutes", async (text) => {
+  test.each(["0", "601"])("rejects to add %s minutes", async (text) => {
     await renderApp();
     await pressElements("timer-add");
     await fillField("add-minutes-input", text);

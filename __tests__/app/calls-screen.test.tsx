@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, fillField, pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
-import { getCallBucketIndex, getCallRecord } from "@/utils/call-records";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { getCallBucketIndex, getCallRecord } from "@/utils/records/call-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 const calls = [createCallFixture({ priority: "high" }), createCallFixture({ id: "call-2", name: "Tomas" })];
 

@@ -24,7 +24,7 @@ test.each([
   ["1.5", "hours-input", "Use a whole number, in digits only."],
   ["-1", "minutes-input", "This can't be negative."],
   ["1000", "tract-input", "A count can't be more than 999."],
-])("refuses to save %j in %s of a day of 2:30, with the message %j", async (text, testId, expectedMessage) => {
+])("rejects to save %j in %s of a day of 2:30, with the message %j", async (text, testId, expectedMessage) => {
   const { loadStoredFigures } = await openEditor();
   const initialFigures = await loadStoredFigures();
   await fillField(testId, text);

@@ -150,7 +150,7 @@ describe("the pin sheet", () => {
     expect(await app.loadStoredCalls()).toMatchObject([DISTANT_CAMERA.center]);
   });
 
-  test("refuses a pin while zoomed out", async () => {
+  test("rejects a pin while zoomed out", async () => {
     await renderMap({ calls: [createCallFixture()] });
     await pressElements("unpinned-call-row");
     await layOutMaps();

@@ -4,7 +4,7 @@ import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-fil
 import { openFileWithApp, setPickedFile } from "@/__tests__/support/device-files";
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
-import { listAllCallRecords } from "@/utils/call-records";
+import { listAllCallRecords } from "@/utils/records/call-records";
 
 function launchWithFile(content = CALL_FILE_TEXT) {
   return renderApp({ arrangeAdapters: (adapters) => openFileWithApp(adapters, content) });

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { fillField, pickDateTime, pressElements } from "@/__tests__/support/render-app";
 import { openCall } from "@/__tests__/support/render-call";
 import { TODAY } from "@/__tests__/support/test-context";
-import { getPublicationCatalog } from "@/utils/publication-catalog";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 
 test.each([
   [TODAY, true],

@@ -51,7 +51,7 @@ test("describes only the iOS permissions whose APIs the app links", () => {
   expect(usageKeys.sort()).toEqual(["NSLocationWhenInUseUsageDescription", "NSMotionUsageDescription"]);
 });
 
-test("adopts the scene life cycle that iOS 27 requires", () => {
+test("stores the scene life cycle that iOS 27 requires", () => {
   expect(ios.infoPlist).toHaveProperty("UIApplicationSceneManifest");
 });
 

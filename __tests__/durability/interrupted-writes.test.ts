@@ -6,7 +6,7 @@ import {
 } from "@/__tests__/support/fixtures";
 import { createTestContext, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { createSeededRandom } from "@/dev/sample-data/random";
-import { createSnapshot } from "@/utils/snapshot";
+import { createSnapshot } from "@/utils/backup/snapshot";
 
 import { createArgumentSource, USE_CASES } from "./use-cases";
 

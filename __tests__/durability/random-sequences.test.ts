@@ -5,13 +5,13 @@ import { createTestContext, restartContext } from "@/__tests__/support/test-cont
 import { setTimeZone, TIME_ZONES } from "@/__tests__/support/time-zones";
 import { createSeededRandom } from "@/dev/sample-data/random";
 import { SCHEMA_VERSION } from "@/schemas/records";
-import { listAllCallRecords } from "@/utils/call-records";
-import { findExceededFigure } from "@/utils/day-figures";
-import { listMonthRecords } from "@/utils/month-records";
-import { getPublicationCatalog } from "@/utils/publication-catalog";
-import { createSnapshot } from "@/utils/snapshot";
-import { parseSnapshot } from "@/utils/snapshot-validation";
-import { getLastVisitDate } from "@/utils/visit-dates";
+import { listAllCallRecords } from "@/utils/records/call-records";
+import { findExceededFigure } from "@/utils/day-editor/day-figures";
+import { listMonthRecords } from "@/utils/records/month-records";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { createSnapshot } from "@/utils/backup/snapshot";
+import { parseSnapshot } from "@/utils/backup/snapshot-validation";
+import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
 import { createArgumentSource, USE_CASES } from "./use-cases";
 

@@ -7,8 +7,8 @@ import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { replaceRecords } from "@/services/backup/restore";
 import { importCall } from "@/services/call-import";
 import {
-  attachLateAddress,
-  attachLateCoordinates,
+  applyDeferredAddress,
+  applyDeferredPosition,
   createCall,
   deleteCall,
   purgeDeletedCalls,
@@ -24,13 +24,13 @@ import { changeRole } from "@/services/roles";
 import { updateDeviceState, updateSettings } from "@/services/settings";
 import { addTimerMinutes, startTimer, stopTimer, stopTimerWithParts } from "@/services/timer";
 import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/visits";
-import { listActiveCallRecords } from "@/utils/call-records";
-import { getDayDraft } from "@/utils/day-draft";
-import { getMonthKey, shiftDate, toLocalDate } from "@/utils/local-date";
-import { getPublicationCatalog } from "@/utils/publication-catalog";
-import { listNotesFrom } from "@/utils/reminder-plan";
-import { createSharePacket } from "@/utils/share-packet";
-import { convertSnapshotToRecords } from "@/utils/snapshot";
+import { listActiveCallRecords } from "@/utils/records/call-records";
+import { getDayDraft } from "@/utils/day-editor/day-draft";
+import { getMonthKey, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { listNotesFrom } from "@/utils/notes/reminder-plan";
+import { createSharePacket } from "@/utils/sharing/share-packet";
+import { convertSnapshotToRecords } from "@/utils/backup/snapshot";
 
 const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits: [] };
 
@@ -98,8 +98,9 @@ export const USE_CASES = {
   createCall: (context, { priority, placements }) =>
     createCall(context, { name: "Ana", address: "", priority, magazineRoute: false, notes: "" }, placements),
   updateCall: (context, { callId, priority }) => updateCall(context, callId, { priority }),
-  attachLateCoordinates: (context, { callId }) => attachLateCoordinates(context, callId, { lat: 1, lng: 2 }),
-  attachLateAddress: (context, { callId }) => attachLateAddress(context, callId, "9 Mill Road", { lat: 1, lng: 2 }),
+  applyDeferredPosition: (context, { callId }) => applyDeferredPosition(context, callId, { lat: 1, lng: 2 }),
+  applyDeferredAddress: (context, { callId }) =>
+    applyDeferredAddress(context, callId, "9 Mill Road", { lat: 1, lng: 2 }),
   updateCallFilter: (context, { flag }) => updateCallFilter(context, (filter) => ({ ...filter, hasCoordinates: flag })),
   deleteCall: (context, { callId }) => deleteCall(context, callId),
   purgeDeletedCalls: (context) => purgeDeletedCalls(context),

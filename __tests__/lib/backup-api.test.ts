@@ -40,7 +40,7 @@ test("continues past 15 s while the upload makes progress", async () => {
   expect(config.signal.aborted).toBe(false);
 });
 
-test("reports the upload's progress and not that of its reply", async () => {
+test("reports the upload's progress and not that of its response", async () => {
   const onProgress = jest.fn();
   const { config } = await startPendingUpload({ onProgress });
   config.onUploadProgress({ progress: 1 });

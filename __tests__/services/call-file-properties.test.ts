@@ -10,8 +10,8 @@ import { callSchema, PRIORITIES } from "@/schemas/call";
 import { PUBLICATION_KINDS, publicationSchema } from "@/schemas/publication";
 import { VISIT_OUTCOMES, visitSchema } from "@/schemas/visit";
 import { shareCallFile } from "@/services/call-sharing";
-import { getPublicationCatalog, getTitleKey } from "@/utils/publication-catalog";
-import { createSharePacket } from "@/utils/share-packet";
+import { getPublicationCatalog, getTitleKey } from "@/utils/publications/publication-catalog";
+import { createSharePacket } from "@/utils/sharing/share-packet";
 
 const SEED = 20270121;
 
@@ -132,7 +132,7 @@ describe("mutation", () => {
     truncatedFileArbitrary,
   );
 
-  test("a mutated file is refused without a write, or imports as valid records", () =>
+  test("a mutated file is rejected without a write, or imports as valid records", () =>
     fc.assert(
       fc.asyncProperty(mutatedFileArbitrary, async (content) => {
         const context = await createTestContext();

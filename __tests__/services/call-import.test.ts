@@ -6,7 +6,7 @@ import { importCallFileContent, readCallFileContent } from "@/__tests__/support/
 import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, restartContext } from "@/__tests__/support/test-context";
 import { MAX_CALL_FILE_BYTES } from "@/schemas/share-packet";
-import { listAllCallRecords } from "@/utils/call-records";
+import { listAllCallRecords } from "@/utils/records/call-records";
 
 let context;
 

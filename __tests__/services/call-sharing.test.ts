@@ -51,7 +51,7 @@ test("does not overwrite the file of an earlier share", async () => {
   expect((await shareFile()).uri).not.toBe((await shareFile()).uri);
 });
 
-test("refuses a packet that the recipient would refuse as too large", async () => {
+test("rejects a packet that the recipient would reject as too large", async () => {
   packet.visits = Array(300).fill({ ...packet.visits[0], notes: "é".repeat(2000) });
   expect(await shareCallFile(context, ENGLISH_TRANSLATOR, packet, "json")).toEqual({ ok: false, reason: "tooLarge" });
 });

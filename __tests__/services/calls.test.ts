@@ -1,8 +1,8 @@
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createTestContext, getStoredFigures, TODAY } from "@/__tests__/support/test-context";
-import { attachLateCoordinates, createCall, deleteCall, purgeDeletedCalls } from "@/services/calls";
-import { getCallRecord, listActiveCalls } from "@/utils/call-records";
-import { getMonthRecords } from "@/utils/month-records";
+import { applyDeferredPosition, createCall, deleteCall, purgeDeletedCalls } from "@/services/calls";
+import { getCallRecord, listActiveCalls } from "@/utils/records/call-records";
+import { getMonthRecords } from "@/utils/records/month-records";
 
 const records = createRecordsFixture({
   calls: [createCallFixture(), createCallFixture({ id: "call-2", lat: 1, lng: 2 })],
@@ -34,7 +34,7 @@ test.each([
   ["ignores a late position for a call that has coordinates", "call-2", { lat: 1, lng: 2 }],
 ])("%s", async (_title, callId, expectedCoordinates) => {
   const context = await createTestContext({ records });
-  await attachLateCoordinates(context, callId, { lat: 5, lng: 6 });
+  await applyDeferredPosition(context, callId, { lat: 5, lng: 6 });
   expect(getStoredCallRecord(context, callId).call).toMatchObject(expectedCoordinates);
 });
 

@@ -6,11 +6,11 @@ import { adjustDays, clearDay, saveDay } from "@/services/days";
 import { saveNote } from "@/services/notes";
 import { addTimerMinutes } from "@/services/timer";
 import { deleteVisit } from "@/services/visits";
-import { findCallLink } from "@/utils/call-links";
-import { getCallRecord } from "@/utils/call-records";
-import { getDayDraft } from "@/utils/day-draft";
-import { ZERO_FIGURES } from "@/utils/day-figures";
-import { getMonthRecords } from "@/utils/month-records";
+import { findCallLink } from "@/utils/records/call-links";
+import { getCallRecord } from "@/utils/records/call-records";
+import { getDayDraft } from "@/utils/day-editor/day-draft";
+import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { getMonthRecords } from "@/utils/records/month-records";
 
 const VISIT_KEY = { id: "visit-1", callId: CALL_ID };
 
@@ -46,7 +46,7 @@ describe("adjustDays", () => {
     [{ creditMinutes: 1441 }, "creditMinutes"],
     [{ studies: 1000 }, "studies"],
     [{ placements: { "other-tract": 999, "tract-prayers": 1 } }, "tract"],
-  ])("refuses %j", async (delta, figure) => {
+  ])("rejects %j", async (delta, figure) => {
     expect(await adjustToday(await createTestContext(), delta)).toEqual({
       ok: false,
       reason: "dayLimit",

@@ -107,7 +107,7 @@ describe("addRegion", () => {
     expect([...adapters.mapFiles.contentsByPath.keys()]).toEqual(expectedPaths);
   });
 
-  test("refuses a truncated pack", async () => {
+  test("rejects a truncated pack", async () => {
     const { addPack } = await loadLibrary(adapters);
     expect(await addPack((await createValleyPack()).slice(0, -10))).toEqual({ ok: false, reason: "invalidPack" });
   });

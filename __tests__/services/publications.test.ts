@@ -3,8 +3,8 @@ import { createTestContext, TODAY } from "@/__tests__/support/test-context";
 import { createTranslateFunction } from "@/config/i18n";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
 import { deleteVisit } from "@/services/visits";
-import { getPublicationCatalog } from "@/utils/publication-catalog";
-import { getPublicationTitle } from "@/utils/publication-text";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { getPublicationTitle } from "@/utils/publications/publication-text";
 
 const publication = createPublicationFixture();
 
@@ -12,13 +12,13 @@ const createLibraryContext = (fixture = {}) =>
   createTestContext({ records: createRecordsFixture({ publications: [publication], ...fixture }) });
 const listStoredPublications = (context) => context.recordStore.getState().publications;
 
-test.each(["sample  study guide", "ENJOY LIFE FOREVER!"])("refuses the duplicate title %j", async (title) => {
+test.each(["sample  study guide", "ENJOY LIFE FOREVER!"])("rejects the duplicate title %j", async (title) => {
   const result = await saveCustomPublication(await createLibraryContext(), { ...publication, id: "custom-2", title });
   expect(result).toMatchObject({ reason: "duplicateTitle" });
 });
 
 test.each(["la atalaya", "The Watchtower", "Otra revista"])(
-  "refuses the duplicate title %j in Spanish",
+  "rejects the duplicate title %j in Spanish",
   async (title) => {
     const t = createTranslateFunction("es");
     const getDisplayedTitle = (candidate) => getPublicationTitle({ t }, candidate);

@@ -7,8 +7,8 @@ import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { deleteNote, saveNote } from "@/services/notes";
 import { reconcileReminders } from "@/services/reminders";
 import { updateSettings } from "@/services/settings";
-import { listDates, shiftDate } from "@/utils/local-date";
-import { listNotesFrom, planReminders } from "@/utils/reminder-plan";
+import { listDates, shiftDate } from "@/utils/common/local-date";
+import { listNotesFrom, planReminders } from "@/utils/notes/reminder-plan";
 
 const note = createNoteFixture({ time: "16:00", remind: true });
 

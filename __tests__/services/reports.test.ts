@@ -3,12 +3,12 @@ import { createPioneerRecords } from "@/__tests__/support/report-fixtures";
 import { createTestContext, getStoredFigures, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { applyDayEdits, mailReport, saveReportAnswers, setReportSent } from "@/services/reports";
-import { buildHandInReport } from "@/utils/hand-in-report";
+import { buildSubmissionReport } from "@/utils/reports/submission-report";
 
 const MONTH = "2027-01";
 const MESSAGE = { subject: "Report", body: "Hours: 2" };
 
-const getReport = ({ recordStore }) => buildHandInReport(recordStore.getState(), MONTH);
+const getReport = ({ recordStore }) => buildSubmissionReport(recordStore.getState(), MONTH);
 const editDay = (context, figure, difference, date = TODAY) => applyDayEdits(context, [{ date, figure, difference }]);
 
 describe("day edits", () => {

@@ -6,11 +6,11 @@ import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { adjustDays } from "@/services/days";
 import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/visits";
-import { putCallLink } from "@/utils/call-links";
-import { getCallRecord } from "@/utils/call-records";
-import { ZERO_FIGURES } from "@/utils/day-figures";
-import { getMonthRecords } from "@/utils/month-records";
-import { calculateTotals } from "@/utils/totals";
+import { putCallLink } from "@/utils/records/call-links";
+import { getCallRecord } from "@/utils/records/call-records";
+import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { calculateTotals } from "@/utils/day-editor/totals";
 
 function createCallContext({ days = {}, ...callFields } = {}) {
   return createTestContext({ records: createRecordsFixture({ days, calls: [createCallFixture(callFields)] }) });
@@ -76,7 +76,7 @@ describe("day figures", () => {
     expect(context.recordStore.getState()).toBe(previousRecords);
   });
 
-  test("refuses a future date", async () => {
+  test("rejects a future date", async () => {
     expect(await addTestVisit(await createCallContext(), { date: "2027-01-22" })).toEqual({
       ok: false,
       reason: "futureDate",
@@ -150,15 +150,15 @@ describe("editing", () => {
 describe("missing records", () => {
   const NOT_FOUND = { ok: false, reason: "notFound" };
 
-  test("refuses to add a visit to a missing call", async () => {
+  test("rejects to add a visit to a missing call", async () => {
     expect(await addTestVisit(await createTestContext())).toEqual(NOT_FOUND);
   });
 
-  test.each([CALL_ID, "missing-call"])("refuses to delete a missing visit of %s", async (callId) => {
+  test.each([CALL_ID, "missing-call"])("rejects to delete a missing visit of %s", async (callId) => {
     expect(await deleteVisit(await createCallContext(), { id: "missing-visit", callId })).toEqual(NOT_FOUND);
   });
 
-  test("refuses to undo a deletion after the call was purged", async () => {
+  test("rejects to undo a deletion after the call was purged", async () => {
     const context = await createCallContext();
     const { undo } = await deleteVisit(context, (await addTestVisit(context)).key);
     await deleteCall(context, CALL_ID);

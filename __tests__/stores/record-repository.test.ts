@@ -5,8 +5,8 @@ import { createRecordRepository } from "@/stores/persistence/record-repository";
 import { fitsInOneValue } from "@/stores/persistence/shard-storage";
 import { diffShards } from "@/stores/persistence/shards";
 import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
-import { updateMonthRecords } from "@/utils/month-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { updateMonthRecords } from "@/utils/records/month-records";
 
 const records = createRecordsFixture({
   days: { "2026-12-01": { minutes: 30 }, "2027-01-21": { minutes: 60 }, "2027-02-01": { minutes: 90 } },
@@ -81,7 +81,7 @@ describe("removed months", () => {
     const storage = await createSeededStorage();
     rejectWritesAfter(storage, 1);
     await (await openRepository(storage)).saveRecords(records, januaryRecords);
-    expect(await createRecordRepository(storage).loadRecords()).toEqual({ records: januaryRecords, damagedNames: [] });
+    expect(await createRecordRepository(storage).loadRecords()).toEqual({ records: januaryRecords, corruptNames: [] });
   });
 });
 

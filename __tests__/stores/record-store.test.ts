@@ -71,7 +71,7 @@ test("stores a change larger than one journal value as a new generation", async 
   expect((await restartContext(context)).recordStore.getState()).toEqual(largeRecords);
 });
 
-test("refuses a shard that Android could not read back", async () => {
+test("rejects a shard that Android could not read back", async () => {
   const context = await createTestContext({ records });
   expect(await saveNote(context, createNoteFixture({ text: "語".repeat(700_000) }))).toEqual({
     ok: false,
@@ -87,7 +87,7 @@ test("reports a malformed shard without writing", async () => {
   expect(storage.values).toEqual(previousValues);
 });
 
-test("refuses storage written by a newer release", async () => {
+test("rejects storage written by a newer release", async () => {
   const { storage } = (await createTestContext({ records })).adapters;
   storage.values.set(MANIFEST_KEY, JSON.stringify({ schemaVersion: 2, generation: 1 }));
   expect(await openRecordStore(storage, async () => false)).toEqual({ ok: false, reason: "newerVersion" });

@@ -1,5 +1,5 @@
 import { backUpToServer } from "@/services/backup/upload";
-import { CancellationError } from "@/utils/task-progress";
+import { CancellationError } from "@/utils/common/task-progress";
 
 import { createBackupServer, EMAIL, PASSWORD } from "./backup-server";
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "./fixtures";

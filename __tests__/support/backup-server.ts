@@ -8,23 +8,25 @@ export const EMAIL = "ruth@example.com";
 /** Also the password of the version 1 backup file. */
 export const PASSWORD = "olive tree by the gate";
 
-export const replyWithCaptivePortal = async () => ({ status: 200, headers: {}, data: "<html>Wi-Fi</html>" });
+export const respondWithCaptivePortal = async () => ({ status: 200, headers: {}, data: "<html>Wi-Fi</html>" });
 
 /** Returns the server's real routes in memory. Its HTTP clients reach them without a socket. */
 export async function createBackupServer() {
   const clock = createFakeClock(NOW);
   const codes = [];
-  const pendingReplies = new Set();
+  const pendingResponses = new Set();
   const routes = await createDevServer({ clock, onMail: ({ text }) => codes.push(/\d{8}/.exec(text)[0]) });
   await routes.ready();
 
   async function injectRequest(config) {
     const { method, url, headers, data } = config;
-    const pendingReply = routes.inject({ method, url, headers: headers.toJSON(), body: data }).then((reply) => reply);
-    pendingReplies.add(pendingReply);
-    const reply = await pendingReply;
-    pendingReplies.delete(pendingReply);
-    return { status: reply.statusCode, headers: reply.headers, data: reply.body, config };
+    const pendingResponse = routes
+      .inject({ method, url, headers: headers.toJSON(), body: data })
+      .then((response) => response);
+    pendingResponses.add(pendingResponse);
+    const response = await pendingResponse;
+    pendingResponses.delete(pendingResponse);
+    return { status: response.statusCode, headers: response.headers, data: response.body, config };
   }
 
   const interceptors = new Map();
@@ -39,7 +41,7 @@ export async function createBackupServer() {
     clock,
     /** The mailed codes, oldest first. */
     codes,
-    pendingReplies,
+    pendingResponses,
     setMode: (mode) => routes.inject({ method: "PUT", url: "/dev/mode", body: { mode } }),
     /** Answers the next request to `route`, such as "POST /backups", with `interceptor(forwardRequest, config)`. */
     interceptOnce: (route, interceptor) => interceptors.set(route, interceptor),

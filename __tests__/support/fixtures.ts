@@ -1,8 +1,8 @@
-import { putCallRecord } from "@/utils/call-records";
-import { applyDayDeltas } from "@/utils/day-entries";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
-import { putNote } from "@/utils/notes";
-import { putVisit } from "@/utils/visits";
+import { putCallRecord } from "@/utils/records/call-records";
+import { applyDayDeltas } from "@/utils/day-editor/day-entries";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { putNote } from "@/utils/notes/notes";
+import { putVisit } from "@/utils/visits/visits";
 
 import { NOW, TODAY } from "./test-context";
 

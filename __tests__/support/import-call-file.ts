@@ -1,5 +1,5 @@
 import { importCall, readCallFile } from "@/services/call-import";
-import { getCallRecord } from "@/utils/call-records";
+import { getCallRecord } from "@/utils/records/call-records";
 
 export function readCallFileContent(context, content) {
   return readCallFile(context, context.adapters.files.addFile("attachment.bin", content).uri);

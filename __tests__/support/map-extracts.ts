@@ -7,7 +7,7 @@ import { decode } from "fast-png";
 import { createExtractBuilder } from "@/dev/sample-town/extract-builder";
 import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
 import { getPixelsPerUnit, projectCoordinates } from "@/scripts/map/geometry";
-import { openTilePack } from "@/utils/tile-pack";
+import { openTilePack } from "@/utils/map-regions/tile-pack";
 
 /** About 350 by 330 metres of Kansas. */
 export const TEST_BOUNDS = { west: -99.002, south: 38.999, east: -98.998, north: 39.002 };

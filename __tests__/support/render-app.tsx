@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
-import { listActiveCalls } from "@/utils/call-records";
+import { listActiveCalls } from "@/utils/records/call-records";
 
 import { createTestContext, getStoredFigures, restartContext } from "./test-context";
 

@@ -1,4 +1,4 @@
-import { calculateGoalProgress } from "@/utils/goal-progress";
+import { calculateGoalProgress } from "@/utils/goals/goal-progress";
 
 import { createRecordsFixture } from "./fixtures";
 import { TODAY } from "./test-context";

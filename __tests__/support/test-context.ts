@@ -3,8 +3,8 @@ import { createFakeClock } from "@/dev/fakes/fake-clock";
 import { createInMemoryStorage } from "@/dev/fakes/in-memory-storage";
 import { openServiceContext } from "@/dev/fakes/open-service-context";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
-import { getDayFigures } from "@/utils/day-entries";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { getDayFigures } from "@/utils/day-editor/day-entries";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 export const TODAY = "2027-01-21";
 export const NOW = `${TODAY}T09:41:00`;

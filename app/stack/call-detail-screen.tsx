@@ -19,7 +19,7 @@ import { useCallRecord } from "@/hooks/use-calls";
 import { useDevicePosition } from "@/hooks/use-position";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackScreenProps } from "@/types/navigation";
-import { sortVisitsNewestFirst } from "@/utils/visit-dates";
+import { sortVisitsNewestFirst } from "@/utils/visits/visit-dates";
 
 export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDetail">): ReactElement {
   const { t } = useTranslator();

@@ -7,7 +7,7 @@ import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { BackHeader } from "@/components/ui/screen-headers";
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { useTranslator } from "@/hooks/use-translator";
-import { groupItems } from "@/utils/list-sections";
+import { groupItems } from "@/utils/common/list-sections";
 
 export function MapRegionsScreen(): ReactElement {
   const { t } = useTranslator();

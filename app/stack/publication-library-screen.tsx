@@ -16,7 +16,12 @@ import { useOpenSheet } from "@/hooks/use-overlays";
 import { usePublicationCatalog } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { PUBLICATION_KINDS, type Publication, type PublicationKind } from "@/schemas/publication";
-import { getKindHeading, groupPublications, isOtherPublication, searchPublications } from "@/utils/publication-text";
+import {
+  getKindHeading,
+  groupPublications,
+  isOtherPublication,
+  searchPublications,
+} from "@/utils/publications/publication-text";
 
 const renderPublication = (publication: Publication): ReactElement => <LibraryRow publication={publication} />;
 

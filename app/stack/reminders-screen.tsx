@@ -18,8 +18,8 @@ import { useSetting } from "@/hooks/use-records";
 import { useUpcomingNotes } from "@/hooks/use-reminders";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeRelativeDate } from "@/utils/day-text";
-import { planReminders, type PlannedReminder } from "@/utils/reminder-plan";
+import { describeRelativeDate } from "@/utils/day-editor/day-text";
+import { planReminders, type PlannedReminder } from "@/utils/notes/reminder-plan";
 
 function ReminderItem({ note, fireAtMs }: PlannedReminder): ReactElement {
   const translator = useTranslator();

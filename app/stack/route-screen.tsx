@@ -22,8 +22,8 @@ import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { StackScreenProps } from "@/types/navigation";
-import { isPinned } from "@/utils/distance";
-import { selectMapCalls } from "@/utils/map-calls";
+import { isPinned } from "@/utils/common/distance";
+import { selectMapCalls } from "@/utils/map/map-calls";
 
 export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): ReactElement {
   const { t } = useTranslator();

@@ -7,7 +7,7 @@ import { VisitForm } from "@/components/visits/visit-form";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackScreenProps } from "@/types/navigation";
-import { getCallRecord } from "@/utils/call-records";
+import { getCallRecord } from "@/utils/records/call-records";
 
 export function VisitEditorScreen({ route }: StackScreenProps<"VisitEditor">): ReactElement {
   const { t } = useTranslator();

@@ -17,7 +17,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { TabScreenProps } from "@/types/navigation";
 import type { ReportPeriod } from "@/types/report-period";
-import { isDateInPeriod } from "@/utils/report-period";
+import { isDateInPeriod } from "@/utils/common/report-period";
 
 const PERIOD_UNITS = ["day", "month", "year"] as const;
 

@@ -11,7 +11,7 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { backUpToServer } from "@/services/backup/upload";
-import { calculateBackupAgeDays, describeBackupAge, describeCounts } from "@/utils/backup-text";
+import { calculateBackupAgeDays, describeBackupAge, describeCounts } from "@/utils/backup/backup-text";
 
 import { IconSummary, type IconSummaryProps } from "./icon-summary";
 import { useBackupFlow, type BackupFlowRunner } from "./use-backup-flow";

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupMeta } from "@/schemas/backup-api";
-import { describeCreationTime, describeOrigin } from "@/utils/backup-text";
+import { describeCreationTime, describeOrigin } from "@/utils/backup/backup-text";
 
 interface BackupListSheetProps {
   /** Most recent first. */

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { BackupPrompts, Session, SignInPurpose } from "@/services/backup/backup-context";
 import type { SheetStore } from "@/stores/sheet-store";
-import { CancellationError } from "@/utils/task-progress";
+import { CancellationError } from "@/utils/common/task-progress";
 
 import { BackupListSheet } from "./backup-list-sheet";
 import { CodeSheet } from "./code-sheet";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { IconName } from "@/components/ui/icon";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupMeta } from "@/schemas/backup-api";
-import { describeCreationTime, describeOrigin } from "@/utils/backup-text";
+import { describeCreationTime, describeOrigin } from "@/utils/backup/backup-text";
 
 import { IconSummary } from "./icon-summary";
 

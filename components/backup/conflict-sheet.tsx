@@ -6,8 +6,8 @@ import { Divider } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupConflict } from "@/services/backup/backup-context";
-import { describeCounts, describeCreationTime, describeOrigin } from "@/utils/backup-text";
-import { describeSize } from "@/utils/size-text";
+import { describeCounts, describeCreationTime, describeOrigin } from "@/utils/backup/backup-text";
+import { describeSize } from "@/utils/common/size-text";
 
 import { IconSummary } from "./icon-summary";
 

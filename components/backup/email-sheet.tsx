@@ -11,7 +11,7 @@ import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SignInPurpose } from "@/services/backup/backup-context";
 import type { ApiFailure } from "@/types/adapters/backup-api";
-import { createEmailFormSchema } from "@/utils/backup-forms";
+import { createEmailFormSchema } from "@/utils/backup/backup-forms";
 
 import { RequestFailureBanner } from "./request-failure-banner";
 

@@ -2,8 +2,8 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from "@/constants/time";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { BackupFailure } from "@/services/backup/backup-context";
-import { describeSize } from "@/utils/size-text";
-import type { Translator } from "@/utils/translator";
+import { describeSize } from "@/utils/common/size-text";
+import type { Translator } from "@/utils/common/translator";
 
 function describeRetryDelay({ t }: Translator, delaySeconds: number): string {
   const minutes = Math.ceil((delaySeconds * MS_PER_SECOND) / MS_PER_MINUTE);
@@ -19,7 +19,7 @@ export function describeFailure(
   email = "",
 ): { title: string; message: string } {
   const { t } = translator;
-  const textKey = isRefusal(failure.reason) ? "refused" : failure.reason;
+  const textKey = isRejection(failure.reason) ? "rejected" : failure.reason;
   const title = t(`backup.failure.${textKey}.title`);
 
   if (failure.reason === "corrupt" && failure.section) {
@@ -38,6 +38,6 @@ export function isCodeRejection(reason: BackupFailure["reason"]): reason is Code
   return reason === "wrongCode" || reason === "expiredCode" || reason === "tooManyAttempts";
 }
 
-function isRefusal(reason: BackupFailure["reason"]): reason is CodeRejection | "invalidRequest" | "unauthorized" {
+function isRejection(reason: BackupFailure["reason"]): reason is CodeRejection | "invalidRequest" | "unauthorized" {
   return reason === "invalidRequest" || reason === "unauthorized" || isCodeRejection(reason);
 }

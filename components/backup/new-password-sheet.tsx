@@ -9,7 +9,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
 import { useTranslator } from "@/hooks/use-translator";
 import type { PasswordPurpose } from "@/services/backup/backup-context";
-import { createNewPasswordFormSchema } from "@/utils/backup-forms";
+import { createNewPasswordFormSchema } from "@/utils/backup/backup-forms";
 
 import { usePasswordVisibility } from "./use-password-visibility";
 

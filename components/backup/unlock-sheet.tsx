@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupMeta } from "@/schemas/backup-api";
-import { createUnlockFormSchema } from "@/utils/backup-forms";
+import { createUnlockFormSchema } from "@/utils/backup/backup-forms";
 
 import { BackupSummary } from "./backup-summary";
 import { usePasswordVisibility } from "./use-password-visibility";

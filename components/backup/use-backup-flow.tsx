@@ -6,7 +6,7 @@ import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupContext, BackupFailure, BackupFlow, BackupResult } from "@/services/backup/backup-context";
 import { restoreLatestBackup } from "@/services/backup/restore";
-import { CancellationError } from "@/utils/task-progress";
+import { CancellationError } from "@/utils/common/task-progress";
 
 import { createBackupPrompts } from "./backup-prompts";
 import { FailureSheet } from "./failure-sheet";

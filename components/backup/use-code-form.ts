@@ -9,7 +9,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
 import type { Session } from "@/services/backup/backup-context";
 import type { ApiResult } from "@/types/adapters/backup-api";
-import { createCodeFormSchema, extractCode } from "@/utils/backup-forms";
+import { createCodeFormSchema, extractCode } from "@/utils/backup/backup-forms";
 
 import { isCodeRejection } from "./failure-text";
 

@@ -24,28 +24,28 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
   const calendarStore = useCalendarStore();
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
-  const snackbarClearance = useContentPadding().paddingBottom;
+  const snackbarInset = useContentPadding().paddingBottom;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const metrics = useRef({ scrollOffset: 0, viewportHeight: 0, upperCardsHeight: 0, summaryHeight: 0 });
   const scrollTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   useScrollToTop(scrollViewRef);
 
-  /** Does nothing when at least `minimumClearance` is visible below the summary. */
+  /** Does nothing when at least `minimumInset` is visible below the summary. */
   const scrollToSummary = useCallback(
-    (minimumClearance: number) => {
+    (minimumInset: number) => {
       clearTimeout(scrollTimeout.current);
       // The tapped control must stay in position for the second tap of a double tap.
       scrollTimeout.current = setTimeout(() => {
         const { scrollOffset, viewportHeight, upperCardsHeight, summaryHeight } = metrics.current;
-        const clearance = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
-        if (clearance >= minimumClearance || !navigation.isFocused()) return;
+        const inset = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
+        if (inset >= minimumInset || !navigation.isFocused()) return;
         scrollViewRef.current?.scrollTo({
-          y: scrollOffset + snackbarClearance - clearance,
+          y: scrollOffset + snackbarInset - inset,
           animated: !isMotionReduced,
         });
       }, DOUBLE_TAP_TIMEOUT_MS);
     },
-    [isMotionReduced, navigation, snackbarClearance],
+    [isMotionReduced, navigation, snackbarInset],
   );
 
   useEffect(
@@ -60,7 +60,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
 
   const revealDate = useEffectEvent((date: LocalDate) => {
     calendarStore.getState().showDate(date);
-    scrollToSummary(snackbarClearance);
+    scrollToSummary(snackbarInset);
   });
   useEffect(() => {
     if (params) revealDate(params.date);
@@ -79,7 +79,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
       </Column>
       <SelectedDayPage
         onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}
-        onTimeAdded={() => scrollToSummary(snackbarClearance)}
+        onTimeAdded={() => scrollToSummary(snackbarInset)}
       />
     </ScreenScrollView>
   );

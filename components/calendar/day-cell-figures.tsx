@@ -5,8 +5,8 @@ import { CompactText } from "@/components/ui/compact-text";
 import { InlineIcon, type IconName } from "@/components/ui/icon";
 import type { ColorName } from "@/constants/theme";
 import type { DayFigures } from "@/schemas/day-entry";
-import { formatDuration } from "@/utils/duration";
-import { sumPlacements } from "@/utils/placements";
+import { formatDuration } from "@/utils/common/duration";
+import { sumPlacements } from "@/utils/publications/placements";
 
 /** The number of digits that fit beside two icons in the narrowest cell. */
 const MAX_DIGITS_WITH_ICONS = 3;

@@ -11,8 +11,8 @@ import { useDoubleTap } from "@/hooks/use-double-tap";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
-import { capitalizeFirstLetter } from "@/utils/formatter";
-import { getMonthKey, getYearKey } from "@/utils/local-date";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { getMonthKey, getYearKey } from "@/utils/common/local-date";
 
 import { TodayButton } from "./today-button";
 

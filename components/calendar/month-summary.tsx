@@ -7,9 +7,9 @@ import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
-import { formatDuration } from "@/utils/duration";
-import { getMonthRecords } from "@/utils/month-records";
-import { calculateMonthTotals } from "@/utils/totals";
+import { formatDuration } from "@/utils/common/duration";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { calculateMonthTotals } from "@/utils/day-editor/totals";
 
 const SUMMARY_FIGURES = ["minutes", "placements", "videos", "returnVisits", "studies"] as const;
 

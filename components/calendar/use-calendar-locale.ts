@@ -3,7 +3,7 @@ import { LocaleConfig } from "react-native-calendars";
 
 import { MONTHS_PER_YEAR } from "@/constants/time";
 import { useTranslator } from "@/hooks/use-translator";
-import { shiftMonth } from "@/utils/local-date";
+import { shiftMonth } from "@/utils/common/local-date";
 
 const ANY_JANUARY = "2000-01";
 const ENGLISH_LOCALE = LocaleConfig.locales[""];

@@ -5,7 +5,7 @@ import { RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { listWeekDates } from "@/utils/local-date";
+import { listWeekDates } from "@/utils/common/local-date";
 
 import { WeekdayLabel } from "./weekday-label";
 

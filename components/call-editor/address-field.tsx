@@ -11,8 +11,8 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useAddressSuggestions } from "@/hooks/use-address-suggestions";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { AddressSuggestion } from "@/utils/address-suggestions";
-import type { CallFormValues } from "@/utils/call-form";
+import type { AddressSuggestion } from "@/utils/call-editor/address-suggestions";
+import type { CallFormValues } from "@/utils/call-editor/call-form";
 
 import type { CallLocation } from "./use-call-location";
 

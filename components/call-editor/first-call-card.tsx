@@ -8,7 +8,7 @@ import { Column } from "@/components/ui/layout";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { CallFormValues } from "@/utils/call-form";
+import type { CallFormValues } from "@/utils/call-editor/call-form";
 
 export function FirstCallCard({ control }: { control: Control<CallFormValues> }): ReactElement {
   const { t } = useTranslator();

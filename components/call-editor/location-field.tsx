@@ -12,8 +12,8 @@ import { Column, Row } from "@/components/ui/layout";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { CallFormValues } from "@/utils/call-form";
-import { formatCoordinates, MAX_PRECISE_ACCURACY_METERS } from "@/utils/distance";
+import type { CallFormValues } from "@/utils/call-editor/call-form";
+import { formatCoordinates, MAX_PRECISE_ACCURACY_METERS } from "@/utils/common/distance";
 
 import type { CallLocation } from "./use-call-location";
 

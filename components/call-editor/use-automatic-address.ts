@@ -3,8 +3,8 @@ import type { UseFormReturn } from "react-hook-form";
 
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import type { Coordinates } from "@/schemas/call";
-import { attachLateAddress } from "@/services/calls";
-import type { CallFormValues } from "@/utils/call-form";
+import { applyDeferredAddress } from "@/services/calls";
+import type { CallFormValues } from "@/utils/call-editor/call-form";
 
 export interface AutomaticAddress {
   /** A focused field is not filled, because the user's next keystrokes would be appended to the address. */
@@ -55,7 +55,7 @@ export function useAutomaticAddress(
   async function attachAddress(callId: string, callCoordinates: Coordinates): Promise<void> {
     if (addressLookup !== "on" || getValues("address") !== "" || filledAddress.current !== null) return;
     const nearestPlace = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
-    if (nearestPlace) await attachLateAddress(context, callId, nearestPlace.label, callCoordinates);
+    if (nearestPlace) await applyDeferredAddress(context, callId, nearestPlace.label, callCoordinates);
   }
 
   return { focusHandlers: { handleFocus, handleBlur }, clearAddress, attachAddress };

@@ -10,8 +10,8 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { createCall, updateCall, type CallInput } from "@/services/calls";
-import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-form";
-import { describeDayLimit } from "@/utils/day-text";
+import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-editor/call-form";
+import { describeDayLimit } from "@/utils/day-editor/day-text";
 
 import { useCallLocation, type CallLocation } from "./use-call-location";
 
@@ -81,7 +81,7 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   );
 
   function finishSave(savedCallId: string): void {
-    void location.attachLateResults(savedCallId);
+    void location.applyDeferredResults(savedCallId);
     context.adapters.haptics.playFeedback("success");
     showSnackbar({ message: t("callEditor.saved") });
     markSaved();

@@ -6,11 +6,11 @@ import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { useDevicePosition } from "@/hooks/use-position";
 import { useServiceContext } from "@/hooks/use-records";
 import type { Coordinates } from "@/schemas/call";
-import { attachLateCoordinates } from "@/services/calls";
+import { applyDeferredPosition } from "@/services/calls";
 import type { LocationResult } from "@/services/location";
 import type { Position } from "@/types/adapters/location";
-import type { CallFormValues } from "@/utils/call-form";
-import { MAX_PRECISE_ACCURACY_METERS } from "@/utils/distance";
+import type { CallFormValues } from "@/utils/call-editor/call-form";
+import { MAX_PRECISE_ACCURACY_METERS } from "@/utils/common/distance";
 
 import { useAutomaticAddress, type AutomaticAddress } from "./use-automatic-address";
 
@@ -23,7 +23,7 @@ export interface CallLocation {
   /** Sets the form's coordinates and cancels a pending request. */
   setCoordinates: (coordinates: Coordinates | null) => void;
   /** Adds the position and the address that had not arrived yet to the saved call `callId`. */
-  attachLateResults: (callId: string) => Promise<void>;
+  applyDeferredResults: (callId: string) => Promise<void>;
 }
 
 function getPreciseCoordinates(position: Position): Coordinates | null {
@@ -85,14 +85,14 @@ export function useCallLocation(form: UseFormReturn<CallFormValues>, isNewCall: 
     form.setValue("coordinates", coordinates, { shouldDirty: true });
   }
 
-  async function attachLateResults(callId: string): Promise<void> {
+  async function applyDeferredResults(callId: string): Promise<void> {
     const savedCoordinates = form.getValues("coordinates");
     const result = await pendingRequest.current;
-    if (result?.ok) await attachLateCoordinates(context, callId, result.position, savedCoordinates);
+    if (result?.ok) await applyDeferredPosition(context, callId, result.position, savedCoordinates);
     const coordinates = result?.ok ? getPreciseCoordinates(result.position) : lookupCoordinates;
     if (coordinates) await automaticAddress.attachAddress(callId, coordinates);
   }
 
   const addressFocusHandlers = automaticAddress.focusHandlers;
-  return { request, requestPosition, cancelRequest, addressFocusHandlers, setCoordinates, attachLateResults };
+  return { request, requestPosition, cancelRequest, addressFocusHandlers, setCoordinates, applyDeferredResults };
 }

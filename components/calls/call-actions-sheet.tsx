@@ -6,7 +6,7 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import { updateCall } from "@/services/calls";
-import { describeCallLocation, getCallTitle } from "@/utils/call-text";
+import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
 
 import { PriorityPicker } from "./priority";
 import { useCallActions } from "./use-call-actions";

@@ -16,7 +16,7 @@ import {
   toggleMagazineRoute,
   togglePriority,
   type CallCounts,
-} from "@/utils/call-filter";
+} from "@/utils/calls/call-filter";
 
 import { getPriorityColor } from "./priority";
 

@@ -11,8 +11,8 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call, Coordinates } from "@/schemas/call";
 import { updateCallFilter } from "@/services/calls";
-import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/call-filter";
-import { groupCalls } from "@/utils/call-groups";
+import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
+import { groupCalls } from "@/utils/calls/call-groups";
 
 import { CallFilterBar } from "./call-filter-bar";
 import { LocationBanner } from "./location-banner";

@@ -10,7 +10,7 @@ import { useSearchedCalls } from "@/hooks/use-calls";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { describeCallLocation } from "@/utils/call-text";
+import { describeCallLocation } from "@/utils/calls/call-text";
 
 import { CallRow } from "./call-row";
 

@@ -10,7 +10,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
-import { getCallTitle } from "@/utils/call-text";
+import { getCallTitle } from "@/utils/calls/call-text";
 
 import { getPriorityColor, PriorityBadge } from "./priority";
 

@@ -8,8 +8,8 @@ import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Coordinates } from "@/schemas/call";
 import type { CallInput } from "@/services/calls";
-import { describeCallLocation, getCallTitle } from "@/utils/call-text";
-import { formatCoordinates, getCallCoordinates, getCallDistanceMeters } from "@/utils/distance";
+import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
+import { formatCoordinates, getCallCoordinates, getCallDistanceMeters } from "@/utils/common/distance";
 
 import { DetailLine } from "./detail-line";
 import { PhoneNoteLine } from "./phone-note-line";

@@ -17,7 +17,7 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import { updateCall } from "@/services/calls";
-import { describeDateInSentence, describeRelativeDate } from "@/utils/day-text";
+import { describeDateInSentence, describeRelativeDate } from "@/utils/day-editor/day-text";
 
 import { useCallActions } from "./use-call-actions";
 

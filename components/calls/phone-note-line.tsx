@@ -8,7 +8,7 @@ import { SPACING } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
-import { splitPhoneNote } from "@/utils/phone-note";
+import { splitPhoneNote } from "@/utils/calls/phone-note";
 
 import { DetailLine } from "./detail-line";
 

@@ -9,7 +9,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { StepperField } from "@/components/ui/stepper";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { CounterName } from "@/utils/day-form";
+import type { CounterName } from "@/utils/day-editor/day-form";
 
 import type { DayForm } from "./use-day-editor";
 

@@ -14,9 +14,9 @@ import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Placements } from "@/schemas/primitives";
 import { PLACEMENT_KINDS } from "@/schemas/publication";
-import { createCountSchema } from "@/utils/day-form";
-import { countPlacementsOfKind, filterPlacementsByKind, setPlacementKindCount } from "@/utils/placements";
-import { getPublicationCatalog } from "@/utils/publication-catalog";
+import { createCountSchema } from "@/utils/day-editor/day-form";
+import { countPlacementsOfKind, filterPlacementsByKind, setPlacementKindCount } from "@/utils/publications/placements";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 
 import { CounterRow } from "./counter-row";
 import type { DayForm } from "./use-day-editor";

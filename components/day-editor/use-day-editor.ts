@@ -12,10 +12,10 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import { clearDay, saveDay } from "@/services/days";
-import { getDayDraft, type DayDraft } from "@/utils/day-draft";
-import { getDayFigures } from "@/utils/day-entries";
-import { createDayFormSchema, toDayFormValues, type DayFormValues } from "@/utils/day-form";
-import { describeDayLimit } from "@/utils/day-text";
+import { getDayDraft, type DayDraft } from "@/utils/day-editor/day-draft";
+import { getDayFigures } from "@/utils/day-editor/day-entries";
+import { createDayFormSchema, toDayFormValues, type DayFormValues } from "@/utils/day-editor/day-form";
+import { describeDayLimit } from "@/utils/day-editor/day-text";
 
 export type DayForm = UseFormReturn<DayFormValues, unknown, DayFigures>;
 

@@ -8,9 +8,9 @@ import { useOpenSheet } from "@/hooks/use-overlays";
 import { useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeMonthlyGoal } from "@/utils/goal-text";
-import { getMonthKey } from "@/utils/local-date";
-import { getMonthRole } from "@/utils/roles";
+import { describeMonthlyGoal } from "@/utils/goals/goal-text";
+import { getMonthKey } from "@/utils/common/local-date";
+import { getMonthRole } from "@/utils/goals/roles";
 
 import { RoleSheet } from "./role-sheet";
 

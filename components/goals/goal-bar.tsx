@@ -7,8 +7,8 @@ import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SPACING, TONES } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { GoalProgress } from "@/utils/goal-progress";
-import { describeGoalProgress, describePace } from "@/utils/goal-text";
+import type { GoalProgress } from "@/utils/goals/goal-progress";
+import { describeGoalProgress, describePace } from "@/utils/goals/goal-text";
 
 interface GoalBarProps {
   progress: GoalProgress;

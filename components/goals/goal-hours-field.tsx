@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { TextField } from "@/components/ui/text-field";
 import { useTranslator } from "@/hooks/use-translator";
-import { DEFAULT_GOAL_HOURS, REDUCED_AUXILIARY_GOAL_HOURS } from "@/utils/roles";
+import { DEFAULT_GOAL_HOURS, REDUCED_AUXILIARY_GOAL_HOURS } from "@/utils/goals/roles";
 
 const AUXILIARY_GOAL_HOURS = [DEFAULT_GOAL_HOURS.auxiliaryPioneer, REDUCED_AUXILIARY_GOAL_HOURS];
 

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
-import { formatDuration } from "@/utils/duration";
-import type { GoalProgress } from "@/utils/goal-progress";
-import { describeGoalProgress } from "@/utils/goal-text";
+import { formatDuration } from "@/utils/common/duration";
+import type { GoalProgress } from "@/utils/goals/goal-progress";
+import { describeGoalProgress } from "@/utils/goals/goal-text";
 
 interface GoalNotesProps {
   progress: GoalProgress;

@@ -6,8 +6,8 @@ import { useReportRecords } from "@/hooks/use-report-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
-import { calculateGoalProgress } from "@/utils/goal-progress";
-import { describeGoalProgress } from "@/utils/goal-text";
+import { calculateGoalProgress } from "@/utils/goals/goal-progress";
+import { describeGoalProgress } from "@/utils/goals/goal-text";
 
 import { GoalBar } from "./goal-bar";
 

@@ -5,8 +5,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { getMonthKey } from "@/utils/local-date";
-import { getMonthRole } from "@/utils/roles";
+import { getMonthKey } from "@/utils/common/local-date";
+import { getMonthRole } from "@/utils/goals/roles";
 
 /** Shows the current role and opens the Name and goal screen. */
 export function NameAndGoalRow({ testID }: { testID: string }): ReactElement {

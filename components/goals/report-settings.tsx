@@ -7,8 +7,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import { MAX_NAME_LENGTH } from "@/schemas/limits";
 import { DEFAULT_CREDIT_CAP_HOURS } from "@/schemas/report-settings";
-import { createTextFieldSchema } from "@/utils/form-fields";
-import { createCreditCapSchema, createRecipientSchema } from "@/utils/report-forms";
+import { createTextFieldSchema } from "@/utils/common/form-fields";
+import { createCreditCapSchema, createRecipientSchema } from "@/utils/reports/report-forms";
 
 import { TextSettingRow } from "./text-setting-row";
 

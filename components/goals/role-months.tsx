@@ -11,10 +11,10 @@ import { useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
-import { capitalizeFirstLetter } from "@/utils/formatter";
-import { listPeriodMonths } from "@/utils/report-period";
-import { getMonthRole } from "@/utils/roles";
-import { sumValues } from "@/utils/sum-values";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { listPeriodMonths } from "@/utils/common/report-period";
+import { getMonthRole } from "@/utils/goals/roles";
+import { sumValues } from "@/utils/common/sum-values";
 
 import { RoleSheet } from "./role-sheet";
 

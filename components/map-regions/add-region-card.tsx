@@ -10,7 +10,7 @@ import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { InstallFailure } from "@/services/map-library";
-import { getRegionName } from "@/utils/map-regions";
+import { getRegionName } from "@/utils/map-regions/map-regions";
 
 import { ExtractionProgress } from "./extraction-progress";
 

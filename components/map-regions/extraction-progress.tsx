@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
-import { getRegionName } from "@/utils/map-regions";
+import { getRegionName } from "@/utils/map-regions/map-regions";
 
 /** The progress of the running extraction, or a spinner while a pack is being opened. */
 export function ExtractionProgress(): ReactElement {

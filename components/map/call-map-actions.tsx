@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { ActionTile } from "@/components/ui/action-tile";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { isPinned } from "@/utils/distance";
+import { isPinned } from "@/utils/common/distance";
 
 import { useStoredPinEditor } from "./use-stored-pin-editor";
 

@@ -10,7 +10,7 @@ import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
 import type { Size } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
-import { createViewport } from "@/utils/map-camera";
+import { createViewport } from "@/utils/map/map-camera";
 
 import { CoverageNotice } from "./coverage-notice";
 import { DisplayModeChips } from "./display-mode-chips";
@@ -24,8 +24,8 @@ import { useCallMarkers } from "./use-call-markers";
 import { useIsMapDrawn } from "./use-is-map-drawn";
 
 const CHIP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
-/** The fractions of the map's height that the resting list and the empty state cover. */
-const RESTING_SHEET_FRACTION = 0.36;
+/** The fractions of the map's height that the default list and the empty state cover. */
+const DEFAULT_SNAP_FRACTION = 0.36;
 const LARGE_TEXT_SHEET_FRACTION = 0.55;
 const EMPTY_PANEL_FRACTION = 0.43;
 
@@ -42,7 +42,7 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
   const navigation = useNavigation();
   const safeTop = useSafeAreaInsets().top;
   const hasCalls = calls.length > 0;
-  const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_FRACTION : RESTING_SHEET_FRACTION;
+  const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_FRACTION : DEFAULT_SNAP_FRACTION;
   const bottomInset = Math.round(size.height * (hasCalls ? sheetFraction : EMPTY_PANEL_FRACTION));
   const viewport = useMemo(
     () => createViewport(size, { top: safeTop + CHIP_BAR_HEIGHT, bottom: bottomInset }),

@@ -6,8 +6,8 @@ import { Sheet } from "@/components/ui/sheet";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { sortCalls } from "@/utils/call-sort";
-import { describeCallLocation } from "@/utils/call-text";
+import { sortCalls } from "@/utils/calls/call-sort";
+import { describeCallLocation } from "@/utils/calls/call-text";
 
 /** Lists the calls at one position, such as those in a block of flats. */
 export function ClusterSheet({

@@ -7,7 +7,7 @@ import { useMapLibraryState } from "@/hooks/use-map-library";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
-import { isMissingStreets } from "@/utils/map-regions";
+import { isMissingStreets } from "@/utils/map-regions/map-regions";
 
 import type { MapViewProps } from "./map-controls";
 import { useIsMapDrawn } from "./use-is-map-drawn";

@@ -9,7 +9,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { getTileLayer } from "@/services/region-files";
 import type { MapCamera, TileMapProps } from "@/types/adapters/map";
-import { isSameCamera, type Viewport } from "@/utils/map-camera";
+import { isSameCamera, type Viewport } from "@/utils/map/map-camera";
 
 import { MapPlaceholder } from "./map-placeholder";
 

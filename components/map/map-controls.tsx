@@ -10,8 +10,8 @@ import { useMapLibraryState } from "@/hooks/use-map-library";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapCamera } from "@/types/adapters/map";
-import { MAX_ZOOM, MIN_ZOOM, zoomCamera, type Viewport } from "@/utils/map-camera";
-import { listAttributions } from "@/utils/map-regions";
+import { MAX_ZOOM, MIN_ZOOM, zoomCamera, type Viewport } from "@/utils/map/map-camera";
+import { listAttributions } from "@/utils/map-regions/map-regions";
 
 import { useIsMapDrawn } from "./use-is-map-drawn";
 

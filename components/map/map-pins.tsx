@@ -8,7 +8,7 @@ import { RADII, THEMES, type ColorName } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import type { Call, Priority } from "@/schemas/call";
 import type { Size } from "@/types/adapters/map";
-import { getInitials } from "@/utils/map-calls";
+import { getInitials } from "@/utils/map/map-calls";
 
 const PIN_DIAMETERS: Record<Priority, number> = { high: 36, medium: 32, low: 28 };
 const SELECTED_PIN_DIAMETER = 46;

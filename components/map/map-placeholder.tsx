@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Illustration, type IllustrationName } from "@/components/ui/illustration";
 import { Column } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
-import type { Viewport } from "@/utils/map-camera";
+import type { Viewport } from "@/utils/map/map-camera";
 
 const MIN_ILLUSTRATED_HEIGHT = 320;
 

@@ -5,9 +5,9 @@ import { PaddedRow, SectionList } from "@/components/ui/section-list";
 import { useDevicePosition } from "@/hooks/use-position";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call, Coordinates } from "@/schemas/call";
-import { describeCallLocation } from "@/utils/call-text";
-import { calculateDistanceMeters, isPinned, type PinnedCall } from "@/utils/distance";
-import type { Translator } from "@/utils/translator";
+import { describeCallLocation } from "@/utils/calls/call-text";
+import { calculateDistanceMeters, isPinned, type PinnedCall } from "@/utils/common/distance";
+import type { Translator } from "@/utils/common/translator";
 
 import { useStoredPinEditor } from "./use-stored-pin-editor";
 

@@ -15,7 +15,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
-import type { Viewport } from "@/utils/map-camera";
+import type { Viewport } from "@/utils/map/map-camera";
 
 import { usePanelStyles } from "./map-panel";
 import { NearbyCallList } from "./nearby-call-list";
@@ -23,7 +23,7 @@ import type { CallMap } from "./use-call-map";
 
 /** The height at the default text size. */
 const INITIAL_HEADER_HEIGHT = 72;
-const RESTING_INDEX = 1;
+const DEFAULT_SNAP_INDEX = 1;
 const EXPANDED_INDEX = 2;
 
 /** Replaces the library's background, which screen readers announce with an untranslated label. */
@@ -52,18 +52,18 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
 
   const expandedHeight = height - insets.top;
-  const restingHeight = Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE);
+  const defaultSnapHeight = Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE);
   const snapPoints = useMemo(
-    () => [headerHeight, restingHeight, expandedHeight],
-    [expandedHeight, headerHeight, restingHeight],
+    () => [headerHeight, defaultSnapHeight, expandedHeight],
+    [expandedHeight, headerHeight, defaultSnapHeight],
   );
   // The list renders every row that fits, and the sheet has no height until it has measured itself.
-  // The first render mounts the rows that fit `restingHeight`, and a deferred render adds the others.
-  const maxContentHeight = useDeferredValue(expandedHeight, restingHeight);
-  const restingTop = height - insets.bottom;
-  const sheetTop = useSharedValue(restingTop);
+  // The first render mounts the rows that fit `defaultSnapHeight`, and a deferred render adds the others.
+  const maxContentHeight = useDeferredValue(expandedHeight, defaultSnapHeight);
+  const defaultSnapTop = height - insets.bottom;
+  const sheetTop = useSharedValue(defaultSnapTop);
   const controlsStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(sheetTop.get(), restingTop) - height }],
+    transform: [{ translateY: Math.max(sheetTop.get(), defaultSnapTop) - height }],
   }));
 
   const sections = useMemo(
@@ -86,7 +86,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
-        index={RESTING_INDEX}
+        index={DEFAULT_SNAP_INDEX}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         animateOnMount={false}
@@ -107,7 +107,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
               <Touchable
                 label={[title, ...counts].join(", ")}
                 aria-expanded={isExpanded}
-                onPress={() => sheetRef.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
+                onPress={() => sheetRef.current?.snapToIndex(isExpanded ? DEFAULT_SNAP_INDEX : EXPANDED_INDEX)}
                 testID="nearby-header"
                 style={styles.summary}
               >

@@ -17,10 +17,10 @@ import { useNavigationApp } from "@/hooks/use-navigation-app";
 import { useDevicePosition } from "@/hooks/use-position";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeCallLocation, getCallTitle } from "@/utils/call-text";
-import { describeDateInSentence } from "@/utils/day-text";
-import { getCallDistanceMeters, type PinnedCall } from "@/utils/distance";
-import { findLatestVisitNotes } from "@/utils/visit-dates";
+import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
+import { describeDateInSentence } from "@/utils/day-editor/day-text";
+import { getCallDistanceMeters, type PinnedCall } from "@/utils/common/distance";
+import { findLatestVisitNotes } from "@/utils/visits/visit-dates";
 
 import { useStoredPinEditor } from "./use-stored-pin-editor";
 

@@ -12,9 +12,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Coordinates } from "@/schemas/call";
 import type { LocationFailure } from "@/services/location";
 import type { MapCamera, Size } from "@/types/adapters/map";
-import { getCallCoordinates } from "@/utils/distance";
-import { createViewport, STREET_ZOOM } from "@/utils/map-camera";
-import { getFallbackCamera } from "@/utils/map-regions";
+import { getCallCoordinates } from "@/utils/common/distance";
+import { createViewport, STREET_ZOOM } from "@/utils/map/map-camera";
+import { getFallbackCamera } from "@/utils/map-regions/map-regions";
 
 import { CoverageNotice } from "./coverage-notice";
 import { MapCanvas } from "./map-canvas";

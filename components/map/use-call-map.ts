@@ -9,10 +9,10 @@ import type { Call } from "@/schemas/call";
 import type { MapDisplayMode } from "@/schemas/map";
 import type { MapCamera } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
-import { isPinned, type PinnedCall } from "@/utils/distance";
-import { listOverviewPositions, selectMapCalls, type MapCalls } from "@/utils/map-calls";
-import { centerCamera, fitCamera, snapCameraZoom, STREET_ZOOM, type Viewport } from "@/utils/map-camera";
-import { getFallbackCamera } from "@/utils/map-regions";
+import { isPinned, type PinnedCall } from "@/utils/common/distance";
+import { listOverviewPositions, selectMapCalls, type MapCalls } from "@/utils/map/map-calls";
+import { centerCamera, fitCamera, snapCameraZoom, STREET_ZOOM, type Viewport } from "@/utils/map/map-camera";
+import { getFallbackCamera } from "@/utils/map-regions/map-regions";
 
 import { useValueWhileFocused } from "./use-value-while-focused";
 

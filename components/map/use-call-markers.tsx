@@ -5,10 +5,10 @@ import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { MapMarker } from "@/types/adapters/map";
-import { isPinned } from "@/utils/distance";
-import { filterByDisplayMode } from "@/utils/map-calls";
-import { centerCamera, fitCamera, MAX_ZOOM, type Viewport } from "@/utils/map-camera";
-import { createPinIndex, listVisibleClusters, type PinCluster } from "@/utils/pin-clusters";
+import { isPinned } from "@/utils/common/distance";
+import { filterByDisplayMode } from "@/utils/map/map-calls";
+import { centerCamera, fitCamera, MAX_ZOOM, type Viewport } from "@/utils/map/map-camera";
+import { createPinIndex, listVisibleClusters, type PinCluster } from "@/utils/map/pin-clusters";
 
 import { ClusterSheet } from "./cluster-sheet";
 import { createCallMarker, createClusterMarker, createPositionMarkers } from "./map-markers";

@@ -5,9 +5,9 @@ import { Column, Row } from "@/components/ui/layout";
 import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
-import { getMonthKey } from "@/utils/local-date";
-import { getMonthRecords } from "@/utils/month-records";
-import { listDayNotes } from "@/utils/notes";
+import { getMonthKey } from "@/utils/common/local-date";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { listDayNotes } from "@/utils/notes/notes";
 
 import { NoteList } from "./note-list";
 import { useStoredNoteEditor } from "./use-stored-note-editor";

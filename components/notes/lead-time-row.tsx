@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { OptionRow } from "@/components/ui/option-row";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeDuration } from "@/utils/day-text";
+import { describeDuration } from "@/utils/day-editor/day-text";
 
 const LEAD_MINUTES_OPTIONS = [0, 5, 10, 15, 30, 60, 120, 1440];
 

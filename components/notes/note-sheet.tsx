@@ -18,8 +18,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import { calendarNoteSchema, type CalendarNote } from "@/schemas/calendar-note";
 import { MAX_NOTE_LENGTH } from "@/schemas/limits";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
-import { createTextFieldSchema } from "@/utils/form-fields";
-import { toLocalTime } from "@/utils/local-date";
+import { createTextFieldSchema } from "@/utils/common/form-fields";
+import { toLocalTime } from "@/utils/common/local-date";
 
 import { ReminderStatusBanner } from "./reminder-status-banner";
 import { ReminderSwitch } from "./reminder-switch";

@@ -8,7 +8,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import { updateDeviceState } from "@/services/settings";
-import { calculateFireAtMs, isReminderDelivered } from "@/utils/reminder-plan";
+import { calculateFireAtMs, isReminderDelivered } from "@/utils/notes/reminder-plan";
 
 interface ReminderSwitchProps {
   date: LocalDate;

@@ -9,7 +9,7 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Publication } from "@/schemas/publication";
 import { deletePublication, setPublicationHidden } from "@/services/publications";
-import { getPublicationTitle } from "@/utils/publication-text";
+import { getPublicationTitle } from "@/utils/publications/publication-text";
 
 import { PUBLICATION_ICONS } from "./publication-icons";
 import { PublicationSheet } from "./publication-sheet";

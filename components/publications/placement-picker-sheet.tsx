@@ -13,9 +13,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Placements } from "@/schemas/primitives";
 import type { Publication, PublicationKind } from "@/schemas/publication";
 import type { Visit } from "@/schemas/visit";
-import { setPlacementCount } from "@/utils/placements";
-import { groupPublications, isOtherPublication, searchPublications } from "@/utils/publication-text";
-import { listUsedPublicationIds } from "@/utils/publication-usage";
+import { setPlacementCount } from "@/utils/publications/placements";
+import { groupPublications, isOtherPublication, searchPublications } from "@/utils/publications/publication-text";
+import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
 
 import { NoPublicationMatch } from "./no-publication-match";
 import { PlacementRow } from "./placement-row";

@@ -6,8 +6,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Placements } from "@/schemas/primitives";
 import type { Publication } from "@/schemas/publication";
-import { setPlacementCount } from "@/utils/placements";
-import { getPublicationTitle } from "@/utils/publication-text";
+import { setPlacementCount } from "@/utils/publications/placements";
+import { getPublicationTitle } from "@/utils/publications/publication-text";
 
 import { PUBLICATION_ICONS } from "./publication-icons";
 

@@ -5,8 +5,8 @@ import { IconText } from "@/components/ui/icon-text";
 import { Column } from "@/components/ui/layout";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Placements } from "@/schemas/primitives";
-import type { PublicationCatalog } from "@/utils/publication-catalog";
-import { describePlacements } from "@/utils/publication-text";
+import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
+import { describePlacements } from "@/utils/publications/publication-text";
 
 import { PUBLICATION_ICONS } from "./publication-icons";
 

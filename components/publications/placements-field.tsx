@@ -10,7 +10,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Placements } from "@/schemas/primitives";
 import { PUBLICATION_KINDS } from "@/schemas/publication";
 import type { Visit } from "@/schemas/visit";
-import { describePlacements } from "@/utils/publication-text";
+import { describePlacements } from "@/utils/publications/publication-text";
 
 import { PlacementPickerSheet } from "./placement-picker-sheet";
 import { PlacementRow } from "./placement-row";

@@ -12,8 +12,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import { MAX_PUBLICATION_TITLE_LENGTH } from "@/schemas/limits";
 import { PUBLICATION_KINDS, publicationSchema, type Publication, type PublicationKind } from "@/schemas/publication";
 import { saveCustomPublication } from "@/services/publications";
-import { createTextFieldSchema } from "@/utils/form-fields";
-import { getPublicationTitle } from "@/utils/publication-text";
+import { createTextFieldSchema } from "@/utils/common/form-fields";
+import { getPublicationTitle } from "@/utils/publications/publication-text";
 
 import { PUBLICATION_ICONS } from "./publication-icons";
 

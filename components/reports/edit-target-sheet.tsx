@@ -10,10 +10,10 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import type { PlacementKind } from "@/schemas/publication";
 import type { ReportPeriod } from "@/types/report-period";
-import { getMonthKey, listMonthDates } from "@/utils/local-date";
-import { canApplyFigureEdit, canApplyTotalEdit, distributeEdit, type TotalEdit } from "@/utils/report-edit";
-import { getMonthPeriod, listPeriodMonths } from "@/utils/report-period";
-import { describeDifference, describePeriod } from "@/utils/report-text";
+import { getMonthKey, listMonthDates } from "@/utils/common/local-date";
+import { canApplyFigureEdit, canApplyTotalEdit, distributeEdit, type TotalEdit } from "@/utils/reports/report-edit";
+import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
+import { describeDifference, describePeriod } from "@/utils/reports/report-text";
 
 import { DayTargets, DistributionPreview } from "./day-targets";
 import { KindTargets, MonthTargets } from "./edit-targets";
@@ -56,9 +56,9 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
     />
   );
 
-  const renderRefusal = (message: string): ReactElement => (
+  const renderRejection = (message: string): ReactElement => (
     <Sheet
-      title={t("reports.edit.refusedTitle")}
+      title={t("reports.edit.rejectedTitle")}
       subtitle={subtitle}
       footer={<Button label={t("common.close")} variant="tonal" isFlexible onPress={closeSheet} />}
     >
@@ -69,7 +69,7 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
   if (targetPeriod.unit === "year") {
     const months = listPeriodMonths(period);
     const availableMonths = months.filter((month) => canApplyTotalEdit(records, listMonthDates(month), edit));
-    if (availableMonths.length === 0) return renderRefusal(t("reports.edit.noMonthFits"));
+    if (availableMonths.length === 0) return renderRejection(t("reports.edit.noMonthFits"));
     return (
       <Sheet title={t("reports.edit.whichMonth")} subtitle={subtitle}>
         <MonthTargets
@@ -87,7 +87,7 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
   const dates = period.unit === "day" ? [period.date] : listMonthDates(month);
   const figure = totalName === "placements" ? selectedKind : totalName;
   if (!figure) {
-    if (!canApplyTotalEdit(records, dates, edit)) return renderRefusal(t("reports.edit.noKindFits"));
+    if (!canApplyTotalEdit(records, dates, edit)) return renderRejection(t("reports.edit.noKindFits"));
     const selectKind = (kind: PlacementKind): void =>
       period.unit === "day" ? saveDayEdits([{ date: period.date, figure: kind, difference }]) : setSelectedKind(kind);
     return (

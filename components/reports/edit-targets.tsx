@@ -10,12 +10,12 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
-import { capitalizeFirstLetter } from "@/utils/formatter";
-import { getMonthRecords } from "@/utils/month-records";
-import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/report-edit";
-import { describeFigureValue, formatFigure } from "@/utils/report-text";
-import { sumValues } from "@/utils/sum-values";
-import { calculateMonthTotals } from "@/utils/totals";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/reports/report-edit";
+import { describeFigureValue, formatFigure } from "@/utils/reports/report-text";
+import { sumValues } from "@/utils/common/sum-values";
+import { calculateMonthTotals } from "@/utils/day-editor/totals";
 
 import { TargetCell } from "./target-cell";
 

@@ -9,14 +9,14 @@ import { useReportRecords } from "@/hooks/use-report-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import type { ReportPeriod } from "@/types/report-period";
-import { getMonthKey } from "@/utils/local-date";
-import type { TotalName } from "@/utils/report-edit";
-import { listPeriodMonths } from "@/utils/report-period";
-import { calculatePeriodTotals } from "@/utils/totals";
+import { getMonthKey } from "@/utils/common/local-date";
+import type { TotalName } from "@/utils/reports/report-edit";
+import { listPeriodMonths } from "@/utils/common/report-period";
+import { calculatePeriodTotals } from "@/utils/day-editor/totals";
 
-import { HandInCard } from "./hand-in-card";
+import { SubmissionCard } from "./submission-card";
 import { HoursPage } from "./hours-page";
-import { SmallMonths } from "./small-months";
+import { MonthThumbnails } from "./month-thumbnails";
 import { TotalEditor } from "./total-editor";
 import { TotalsCard } from "./totals-card";
 
@@ -74,12 +74,12 @@ export function PeriodReport({ period, onSelectPeriod }: PeriodReportProps): Rea
         onEdit={() => setEditedTotalName("minutes")}
         onSelectPeriod={onSelectPeriod}
       />
-      {period.unit === "year" && <SmallMonths months={listPeriodMonths(period)} onSelect={onSelectPeriod} />}
+      {period.unit === "year" && <MonthThumbnails months={listPeriodMonths(period)} onSelect={onSelectPeriod} />}
       <TotalsCard totals={totals} editedTotalName={editedTotalName} editor={editor} onEdit={setEditedTotalName} />
       {period.unit === "day" && <DayLinks date={period.date} />}
       {period.unit === "month" && (
         <DeferredContent>
-          <HandInCard month={month} />
+          <SubmissionCard month={month} />
           <ListCard>
             <NameAndGoalRow testID="report-name-and-goal" />
           </ListCard>

@@ -7,9 +7,9 @@ import { Row } from "@/components/ui/layout";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
-import { preventLineBreaks } from "@/utils/formatter";
-import { shiftPeriod } from "@/utils/report-period";
-import { describePeriod } from "@/utils/report-text";
+import { preventLineBreaks } from "@/utils/common/formatter";
+import { shiftPeriod } from "@/utils/common/report-period";
+import { describePeriod } from "@/utils/reports/report-text";
 
 const MONTH_YEAR_PATTERN = /\S+ \d{4}/g;
 

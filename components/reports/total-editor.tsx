@@ -15,9 +15,9 @@ import { SPACING } from "@/constants/theme";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
-import { isDurationFigure, type TotalName } from "@/utils/report-edit";
-import { createTotalFieldSchema } from "@/utils/report-forms";
-import { formatDifference, formatFigure } from "@/utils/report-text";
+import { isDurationFigure, type TotalName } from "@/utils/reports/report-edit";
+import { createTotalFieldSchema } from "@/utils/reports/report-forms";
+import { formatDifference, formatFigure } from "@/utils/reports/report-text";
 
 import { EditTargetSheet } from "./edit-target-sheet";
 import { useSaveDayEdits } from "./use-save-day-edits";

@@ -9,9 +9,9 @@ import { SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Totals } from "@/schemas/monthly-report";
-import { formatDuration } from "@/utils/duration";
-import type { TotalName } from "@/utils/report-edit";
-import { describeFigureValue, formatFigure } from "@/utils/report-text";
+import { formatDuration } from "@/utils/common/duration";
+import type { TotalName } from "@/utils/reports/report-edit";
+import { describeFigureValue, formatFigure } from "@/utils/reports/report-text";
 
 import { EditableValue } from "./editable-value";
 import { TOTAL_TEST_IDS } from "./total-editor";

@@ -6,9 +6,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import { mailReport, setReportSent, shareReport } from "@/services/reports";
 import type { ReportPeriod } from "@/types/report-period";
-import { buildHandInReport } from "@/utils/hand-in-report";
-import { getMonthKey } from "@/utils/local-date";
-import { buildReportMessage } from "@/utils/report-message";
+import { buildSubmissionReport } from "@/utils/reports/submission-report";
+import { getMonthKey } from "@/utils/common/local-date";
+import { buildReportMessage } from "@/utils/reports/report-message";
 
 type DeliveryChannel = "mail" | "share";
 
@@ -19,7 +19,7 @@ export function useMarkReport(month: MonthKey): (isSent: boolean) => void {
   const showSnackbar = useShowSnackbar();
   return useSingleFlight(async (isSent: boolean) => {
     const result = await setReportSent(context, month, isSent);
-    const message = isSent ? t("reports.handIn.markedSent") : t("reports.handIn.markedNotSent");
+    const message = isSent ? t("reports.submission.markedSent") : t("reports.submission.markedNotSent");
     if (result.ok) showSnackbar({ message, undo: result.undo });
   });
 }
@@ -43,12 +43,12 @@ export function useDeliverReport(period: ReportPeriod): (channel: DeliveryChanne
     const result = await (channel === "mail" ? mailReport(context, message) : shareReport(context, message));
     if (!result.ok) {
       showSnackbar({ message: t("reports.shareFailed") });
-    } else if (period.unit === "month" && buildHandInReport(records, month).status !== "sent") {
+    } else if (period.unit === "month" && buildSubmissionReport(records, month).status !== "sent") {
       const isSent = await confirm({
-        title: t("reports.handIn.confirmTitle"),
-        message: t("reports.handIn.confirmMessage", { month: formatMonth(month, "monthYear") }),
-        confirmLabel: t("reports.handIn.markSent"),
-        cancelLabel: t("reports.handIn.confirmCancel"),
+        title: t("reports.submission.confirmTitle"),
+        message: t("reports.submission.confirmMessage", { month: formatMonth(month, "monthYear") }),
+        confirmLabel: t("reports.submission.markSent"),
+        cancelLabel: t("reports.submission.confirmCancel"),
       });
       if (isSent) markReport(true);
     }

@@ -3,9 +3,9 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { applyDayEdits } from "@/services/reports";
-import { describeDayLimit } from "@/utils/day-text";
-import type { DayEdit } from "@/utils/report-edit";
-import { describeDayEdits } from "@/utils/report-text";
+import { describeDayLimit } from "@/utils/day-editor/day-text";
+import type { DayEdit } from "@/utils/reports/report-edit";
+import { describeDayEdits } from "@/utils/reports/report-text";
 
 /** Returns a function that saves edits and shows the outcome. After a failed write it does not call `onDone`. */
 export function useSaveDayEdits(onDone: () => void): (edits: readonly DayEdit[]) => void {

@@ -10,8 +10,8 @@ import { RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { describeCallLocation, getCallTitle } from "@/utils/call-text";
-import type { RouteStop } from "@/utils/route-plan";
+import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
+import type { RouteStop } from "@/utils/route/route-plan";
 
 import type { RoutePlanner } from "./use-route-planner";
 

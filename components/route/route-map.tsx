@@ -6,8 +6,8 @@ import { createPositionMarkers, createStopMarker } from "@/components/map/map-ma
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapCamera, Size } from "@/types/adapters/map";
-import { createViewport, fitCamera } from "@/utils/map-camera";
-import { getFallbackCamera } from "@/utils/map-regions";
+import { createViewport, fitCamera } from "@/utils/map/map-camera";
+import { getFallbackCamera } from "@/utils/map-regions/map-regions";
 
 import type { RoutePlanner } from "./use-route-planner";
 

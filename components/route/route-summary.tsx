@@ -10,7 +10,7 @@ import { SPACING } from "@/constants/theme";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { TRAVEL_MODES, type TravelMode } from "@/schemas/map";
-import { calculateRouteMeters } from "@/utils/route-plan";
+import { calculateRouteMeters } from "@/utils/route/route-plan";
 
 import { ROUTE_SCOPES, type RoutePlanner } from "./use-route-planner";
 

@@ -4,9 +4,9 @@ import { useNavigationApp } from "@/hooks/use-navigation-app";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useToday } from "@/hooks/use-today";
 import type { Coordinates } from "@/schemas/call";
-import type { PinnedCall } from "@/utils/distance";
-import { listDueCalls } from "@/utils/due-calls";
-import { numberStops, planRoute, splitIntoLegs, type RouteStop } from "@/utils/route-plan";
+import type { PinnedCall } from "@/utils/common/distance";
+import { listDueCalls } from "@/utils/calls/due-calls";
+import { numberStops, planRoute, splitIntoLegs, type RouteStop } from "@/utils/route/route-plan";
 
 export const ROUTE_SCOPES = ["all", "due", "chosen"] as const;
 type RouteScope = (typeof ROUTE_SCOPES)[number];

@@ -15,9 +15,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { SharedCall } from "@/schemas/share-packet";
 import { importCall } from "@/services/call-import";
-import { getCallTitle } from "@/utils/call-text";
-import { findDuplicateCall } from "@/utils/duplicate-call";
-import { getPublicationTitle } from "@/utils/publication-text";
+import { getCallTitle } from "@/utils/calls/call-text";
+import { findDuplicateCall } from "@/utils/sharing/duplicate-call";
+import { getPublicationTitle } from "@/utils/publications/publication-text";
 
 import { SharedCallPreview } from "./shared-call-preview";
 

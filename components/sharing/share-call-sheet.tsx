@@ -24,7 +24,7 @@ import {
   type ShareFailure,
   type ShareResult,
 } from "@/services/call-sharing";
-import { createSharePacket, hasNotes } from "@/utils/share-packet";
+import { createSharePacket, hasNotes } from "@/utils/sharing/share-packet";
 
 import { SharedCallPreview } from "./shared-call-preview";
 

@@ -13,9 +13,9 @@ import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SharedCall } from "@/schemas/share-packet";
-import { describeDateInSentence } from "@/utils/day-text";
-import { getPublicationCatalog } from "@/utils/publication-catalog";
-import { sortVisitsNewestFirst } from "@/utils/visit-dates";
+import { describeDateInSentence } from "@/utils/day-editor/day-text";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { sortVisitsNewestFirst } from "@/utils/visits/visit-dates";
 
 interface SharedCallPreviewProps {
   sharedCall: SharedCall;

@@ -1,6 +1,6 @@
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { getCallRecord } from "@/utils/call-records";
+import { getCallRecord } from "@/utils/records/call-records";
 
 import { ShareCallSheet } from "./share-call-sheet";
 

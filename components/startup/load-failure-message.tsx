@@ -11,14 +11,14 @@ import { SPACING } from "@/constants/theme";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeShard } from "@/stores/persistence/shards";
-import type { DamageFailure, LoadFailure, RecordStore } from "@/stores/record-store";
+import type { CorruptionFailure, LoadFailure, RecordStore } from "@/stores/record-store";
 
 import { FullScreenMessage } from "./full-screen-message";
 
 interface LoadFailureMessageProps<Failure extends LoadFailure> {
   failure: Failure;
   onRetry: () => void;
-  /** Called after the damaged values were moved to quarantine. */
+  /** Called after the corrupt values were moved to quarantine. */
   onRecovered: (recordStore: RecordStore, options: { shouldRestore: boolean }) => void;
 }
 
@@ -27,48 +27,52 @@ function useRetryAction(onRetry: () => void): ButtonProps {
   return { label: t("common.retry"), icon: "refresh", onPress: onRetry, testID: "retry-button" };
 }
 
-function DamageMessage({ failure, onRetry, onRecovered }: LoadFailureMessageProps<DamageFailure>): ReactElement {
+function CorruptionMessage({
+  failure,
+  onRetry,
+  onRecovered,
+}: LoadFailureMessageProps<CorruptionFailure>): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const retryAction = useRetryAction(onRetry);
   const [status, setStatus] = useState<"idle" | "recovering" | "writeFailed">("idle");
-  const descriptions = new Set(failure.damagedNames.map((name) => describeShard(translator, name)));
+  const descriptions = new Set(failure.corruptNames.map((name) => describeShard(translator, name)));
   const isDisabled = status === "recovering";
 
   const recoverRecords = useSingleFlight(async (options: { shouldRestore: boolean }) => {
     setStatus("recovering");
-    const result = await failure.quarantineDamage();
+    const result = await failure.quarantineCorruption();
     if (result.ok) onRecovered(result.recordStore, options);
     else setStatus("writeFailed");
   });
 
   return (
-    <FullScreenMessage title={t("startup.damaged.title")} message={t("startup.damaged.message")} testID="load-failure">
+    <FullScreenMessage title={t("startup.corrupt.title")} message={t("startup.corrupt.message")} testID="load-failure">
       <Column gap="md" style={styles.recovery}>
         <ListCard>
           {[...descriptions].map((description) => (
             <ListRow key={description} icon="file-alert-outline" iconColor="warning" title={description} />
           ))}
         </ListCard>
-        {status === "writeFailed" && <Banner tone="error" message={t("startup.damaged.writeFailed")} />}
+        {status === "writeFailed" && <Banner tone="error" message={t("startup.corrupt.writeFailed")} />}
         <Card>
           <Button {...retryAction} isDisabled={isDisabled} />
           <Button
-            label={t("startup.damaged.restore")}
+            label={t("startup.corrupt.restore")}
             variant="tonal"
             isDisabled={isDisabled}
             onPress={() => recoverRecords({ shouldRestore: true })}
             testID="damage-restore"
           />
           <Button
-            label={t("startup.damaged.continue")}
+            label={t("startup.corrupt.continue")}
             variant="tonal"
             isDisabled={isDisabled}
             onPress={() => recoverRecords({ shouldRestore: false })}
             testID="damage-continue"
           />
           <AppText variant="secondary" color="textSecondary" align="center">
-            {t("startup.damaged.hint")}
+            {t("startup.corrupt.hint")}
           </AppText>
         </Card>
       </Column>
@@ -79,7 +83,7 @@ function DamageMessage({ failure, onRetry, onRecovered }: LoadFailureMessageProp
 export function LoadFailureMessage({ failure, ...handlers }: LoadFailureMessageProps<LoadFailure>): ReactElement {
   const { t } = useTranslator();
   const retryAction = useRetryAction(handlers.onRetry);
-  if (failure.reason === "damaged") return <DamageMessage failure={failure} {...handlers} />;
+  if (failure.reason === "corrupt") return <CorruptionMessage failure={failure} {...handlers} />;
   return (
     <FullScreenMessage
       title={t(`startup.${failure.reason}.title`)}

@@ -9,8 +9,8 @@ import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { ThemeContext } from "@/hooks/use-theme";
 import { TranslatorContext } from "@/hooks/use-translator";
 import type { Settings } from "@/schemas/settings";
-import { resolveAppLocale } from "@/utils/app-locale";
-import { createFormatter } from "@/utils/formatter";
+import { resolveAppLocale } from "@/utils/common/app-locale";
+import { createFormatter } from "@/utils/common/formatter";
 
 /** Provides the theme and the translator that `settings` and the phone's own settings select. */
 export function PresentationProvider({ settings, children }: PropsWithChildren<{ settings: Settings }>): ReactElement {

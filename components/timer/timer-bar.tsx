@@ -10,7 +10,7 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import { startTimer, stopTimer } from "@/services/timer";
-import { describeTimerParts } from "@/utils/timer-text";
+import { describeTimerParts } from "@/utils/timer/timer-text";
 
 import { AddTimeSheet } from "./add-time-sheet";
 import { TimerDisplay } from "./timer-display";

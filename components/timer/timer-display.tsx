@@ -9,7 +9,7 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { TimerState } from "@/schemas/timer-state";
-import { toLocalDate, toLocalTime } from "@/utils/local-date";
+import { toLocalDate, toLocalTime } from "@/utils/common/local-date";
 
 /** The only component that renders on a timer tick. */
 export function TimerDisplay({ timer }: { timer: TimerState }): ReactElement {

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { RuledList } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useTranslator } from "@/hooks/use-translator";
-import { formatDuration } from "@/utils/duration";
-import { sumTimerParts, type TimerPart } from "@/utils/timer-split";
-import { describeTimerPartDate } from "@/utils/timer-text";
+import { formatDuration } from "@/utils/common/duration";
+import { sumTimerParts, type TimerPart } from "@/utils/timer/timer-split";
+import { describeTimerPartDate } from "@/utils/timer/timer-text";
 
 /** The split of a run. The whole days between its first and last date share one row. */
 export function TimerPartList({ parts }: { parts: readonly TimerPart[] }): ReactElement {

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { RADII, SPACING, TONES, type Tone } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
-import { mapValues } from "@/utils/map-values";
+import { mapValues } from "@/utils/common/map-values";
 
 import { AppText } from "./app-text";
 

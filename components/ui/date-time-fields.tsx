@@ -7,7 +7,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import type { DateTimePickerProps } from "@/types/adapters/date-time-picker";
-import { parseLocalDate, toLocalDate, toLocalTime } from "@/utils/local-date";
+import { parseLocalDate, toLocalDate, toLocalTime } from "@/utils/common/local-date";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";

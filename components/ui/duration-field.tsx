@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type TextInput } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { DurationText } from "@/utils/day-form";
+import type { DurationText } from "@/utils/day-editor/day-form";
 
 import { AppText } from "./app-text";
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { mapValues } from "@/utils/map-values";
+import { mapValues } from "@/utils/common/map-values";
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { RADII } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
-import { clampValue } from "@/utils/clamp-value";
+import { clampValue } from "@/utils/common/clamp-value";
 
 interface ProgressBarProps {
   /** Accessibility label. */

@@ -11,14 +11,14 @@ import { Column } from "./layout";
 import { Snackbar } from "./snackbar";
 
 /** The height that a snackbar covers with one line of text at the default size. */
-const SNACKBAR_CLEARANCE = 64;
+const SNACKBAR_INSET = 64;
 
 /** The space kept between the focused field and the keyboard, for the field's error message. */
-const KEYBOARD_CLEARANCE = 72;
+const KEYBOARD_INSET = 72;
 
 /** Returns the padding of a screen's scrolling content. `paddingBottom` lets its end scroll above a snackbar. */
 export function useContentPadding(): { paddingHorizontal: number; paddingBottom: number } {
-  return { paddingHorizontal: SPACING.md, paddingBottom: SNACKBAR_CLEARANCE * useWindowDimensions().fontScale };
+  return { paddingHorizontal: SPACING.md, paddingBottom: SNACKBAR_INSET * useWindowDimensions().fontScale };
 }
 
 interface ScreenProps {
@@ -69,7 +69,7 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       {...scrollViewProps}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_INSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     >

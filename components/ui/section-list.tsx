@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, type PropsWithChildren, type R
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { flattenSections, type ListSection, type SectionListEntry } from "@/utils/list-sections";
+import { flattenSections, type ListSection, type SectionListEntry } from "@/utils/common/list-sections";
 
 import { CardSegment } from "./card";
 import { useContentPadding } from "./screen";

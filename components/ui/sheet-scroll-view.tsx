@@ -2,12 +2,12 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, TextInput, View, type ViewProps } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { clampValue } from "@/utils/clamp-value";
+import { clampValue } from "@/utils/common/clamp-value";
 
 import { Divider } from "./card";
 
 /** The space kept below the focused field, for its error message. */
-const FIELD_CLEARANCE = 48;
+const FIELD_INSET = 48;
 
 /**
  * The scrolling content of a sheet. When it overflows, a rule and the scroll indicator show that there is more.
@@ -29,7 +29,7 @@ export function SheetScrollView(contentProps: Pick<ViewProps, "children" | "styl
   useEffect(() => {
     if (!isKeyboardVisible || !isOverflowing || !contentRef.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      scrollViewRef.current?.scrollTo({ y: clampValue(top + height + FIELD_CLEARANCE - viewportHeight, 0, top) });
+      scrollViewRef.current?.scrollTo({ y: clampValue(top + height + FIELD_INSET - viewportHeight, 0, top) });
     });
   }, [contentHeight, isKeyboardVisible, isOverflowing, viewportHeight]);
 

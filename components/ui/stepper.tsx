@@ -6,7 +6,7 @@ import { useAdapters } from "@/hooks/use-adapters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_COUNT } from "@/schemas/limits";
-import { clampValue } from "@/utils/clamp-value";
+import { clampValue } from "@/utils/common/clamp-value";
 
 import { AppText } from "./app-text";
 import { AppTextInput } from "./app-text-input";

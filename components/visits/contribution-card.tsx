@@ -7,13 +7,13 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { usePublicationCatalog } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Visit } from "@/schemas/visit";
-import { describeFigures } from "@/utils/day-text";
+import { describeFigures } from "@/utils/day-editor/day-text";
 import {
   canCountAsReturnVisit,
   getContributionFields,
   isContributionChanged,
   type VisitInput,
-} from "@/utils/visit-contribution";
+} from "@/utils/visits/visit-contribution";
 
 import type { VisitEditor } from "./use-visit-editor";
 

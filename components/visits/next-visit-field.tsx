@@ -9,7 +9,7 @@ import { DAYS_PER_WEEK } from "@/constants/time";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
-import { shiftDate } from "@/utils/local-date";
+import { shiftDate } from "@/utils/common/local-date";
 
 /** Whole weeks keep the weekday on which the person was at home. */
 const PRESET_WEEK_COUNTS = [1, 2, 4];

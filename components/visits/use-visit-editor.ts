@@ -14,9 +14,14 @@ import type { CallRecord } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import { addVisit, deleteVisit, updateVisit } from "@/services/visits";
 import type { SnackbarOptions } from "@/stores/snackbar-store";
-import { describeDayLimit } from "@/utils/day-text";
-import { canCountAsReturnVisit, isCountedByDefault } from "@/utils/visit-contribution";
-import { createVisitFormSchema, toVisitFormValues, toVisitInput, type VisitFormValues } from "@/utils/visit-form";
+import { describeDayLimit } from "@/utils/day-editor/day-text";
+import { canCountAsReturnVisit, isCountedByDefault } from "@/utils/visits/visit-contribution";
+import {
+  createVisitFormSchema,
+  toVisitFormValues,
+  toVisitInput,
+  type VisitFormValues,
+} from "@/utils/visits/visit-form";
 
 export interface VisitEditor {
   form: UseFormReturn<VisitFormValues>;

@@ -18,8 +18,8 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { CallRecord } from "@/schemas/records";
 import { VISIT_OUTCOMES, type Visit } from "@/schemas/visit";
-import { getCallTitle } from "@/utils/call-text";
-import { findLatestVisitNotes, isNewestVisit } from "@/utils/visit-dates";
+import { getCallTitle } from "@/utils/calls/call-text";
+import { findLatestVisitNotes, isNewestVisit } from "@/utils/visits/visit-dates";
 
 import { ContributionCard } from "./contribution-card";
 import { NextVisitField } from "./next-visit-field";

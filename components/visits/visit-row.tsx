@@ -11,9 +11,9 @@ import { usePublicationCatalog } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Visit } from "@/schemas/visit";
-import { countDaysBetween, getDayOfMonth, getYearKey } from "@/utils/local-date";
-import type { PublicationCatalog } from "@/utils/publication-catalog";
-import { describePlacements } from "@/utils/publication-text";
+import { countDaysBetween, getDayOfMonth, getYearKey } from "@/utils/common/local-date";
+import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
+import { describePlacements } from "@/utils/publications/publication-text";
 
 /** Within this age, a month name identifies the year. */
 const MAX_DAYS_WITHOUT_YEAR = 300;

@@ -1,6 +1,6 @@
 import { createTranslateFunction } from "@/config/i18n";
-import { createFormatter } from "@/utils/formatter";
-import type { Translator } from "@/utils/translator";
+import { createFormatter } from "@/utils/common/formatter";
+import type { Translator } from "@/utils/common/translator";
 
 export const ENGLISH_TRANSLATOR: Translator = {
   t: createTranslateFunction("en"),

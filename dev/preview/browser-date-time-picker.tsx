@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from "react";
 
 import type { DateTimePickerProps } from "@/types/adapters/date-time-picker";
-import { parseLocalDate, toLocalDate, toLocalTime } from "@/utils/local-date";
+import { parseLocalDate, toLocalDate, toLocalTime } from "@/utils/common/local-date";
 
 /** Opens the browser's picker from the app's button. The hidden input has the test id `<testID>-input`. */
 export function BrowserDateTimePicker({

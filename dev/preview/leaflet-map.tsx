@@ -7,7 +7,7 @@ import { createPortal } from "react-dom";
 import { MAP_PALETTE } from "@/constants/map-palette";
 import type { FakeMapFiles } from "@/dev/fakes/fake-map-files";
 import type { MapCamera, MapMarker, TileMapProps } from "@/types/adapters/map";
-import { isSameCamera, MAX_ZOOM, MIN_ZOOM } from "@/utils/map-camera";
+import { isSameCamera, MAX_ZOOM, MIN_ZOOM } from "@/utils/map/map-camera";
 
 import { ExtractedTileLayer } from "./leaflet-tile-layer";
 

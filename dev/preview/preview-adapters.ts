@@ -8,7 +8,7 @@ import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
 import { createHttpClient } from "@/lib/http-client";
 import type { Records } from "@/schemas/records";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 import { pickBrowserFile } from "./browser-file-picker";
 import { getBrowserLocale } from "./browser-locale";

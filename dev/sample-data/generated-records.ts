@@ -5,12 +5,12 @@ import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { CallRecord, MonthRecords, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-import { getCallBucketIndex } from "@/utils/call-records";
-import { addFigures, ZERO_FIGURES } from "@/utils/day-figures";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
-import { getMonthKey, getYearKey, listDates, shiftDate, toLocalDate } from "@/utils/local-date";
-import { EMPTY_MONTH_RECORDS } from "@/utils/month-records";
-import { getLastVisitDate } from "@/utils/visit-dates";
+import { getCallBucketIndex } from "@/utils/records/call-records";
+import { addFigures, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { getMonthKey, getYearKey, listDates, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { EMPTY_MONTH_RECORDS } from "@/utils/records/month-records";
+import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
 import { createSeededRandom, type SeededRandom } from "./random";
 

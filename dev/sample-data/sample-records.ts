@@ -1,12 +1,12 @@
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { Records } from "@/schemas/records";
 import type { ChangeResult } from "@/stores/record-store";
-import { putCallRecord } from "@/utils/call-records";
-import { applyDayDeltas } from "@/utils/day-entries";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
-import { listDates, parseLocalDate, shiftDate, toLocalDate } from "@/utils/local-date";
-import { putNote } from "@/utils/notes";
-import { putVisit } from "@/utils/visits";
+import { putCallRecord } from "@/utils/records/call-records";
+import { applyDayDeltas } from "@/utils/day-editor/day-entries";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { listDates, parseLocalDate, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { putNote } from "@/utils/notes/notes";
+import { putVisit } from "@/utils/visits/visits";
 
 import { createSeededRandom, type SeededRandom } from "./random";
 import { SAMPLE_CALLS, type SampleCall } from "./sample-calls";

@@ -25,7 +25,7 @@ const VERTEX_SPACING_METERS = 12;
 const CORNER_RADIUS_METERS = { road: 50, line: 80, area: 24, river: 160 };
 const RIVER_HALF_WIDTH_METERS = 17;
 const OBSTACLE_SPACING_METERS = 4;
-const HOUSE_CLEARANCE_METERS = 11;
+const HOUSE_MARGIN_METERS = 11;
 const HOUSE_SETBACK_METERS = 17;
 /** Houses line a road only this far from the centre. */
 const BUILT_UP_RADIUS_METERS = { east: 1130, north: 960 };
@@ -134,7 +134,7 @@ export function generateTown(builder: ExtractBuilder, center: Coordinates, seed:
   function addObstacleWay(path: Path, tags: ElementTags): void {
     builder.addWay(path.map(convertToCoordinates), tags);
     for (const point of samplePath(path, OBSTACLE_SPACING_METERS)) {
-      obstacles.insertBox(createCenteredBox(point, 2 * HOUSE_CLEARANCE_METERS, 2 * HOUSE_CLEARANCE_METERS));
+      obstacles.insertBox(createCenteredBox(point, 2 * HOUSE_MARGIN_METERS, 2 * HOUSE_MARGIN_METERS));
     }
   }
 

@@ -27,7 +27,7 @@ async function captureFieldError(app, screenName) {
   await captureScreen(app, screenName);
 }
 
-function refusePosts(app, path, status, error) {
+function rejectPosts(app, path, status, error) {
   return app.page.route(`**${path}`, (route) =>
     route.request().method() === "POST" ? route.fulfill({ status, json: { error } }) : route.fallback(),
   );
@@ -102,19 +102,19 @@ test("backup server states", async ({ app, devServer }) => {
   await captureState(app, "backup-request-failure", "backup-code-limit");
 });
 
-test("refused codes and uploads", async ({ app, devServer }) => {
+test("rejected codes and uploads", async ({ app, devServer }) => {
   await app.openApp({ seed: "sample", api: devServer.url });
   await app.tapElements("tab-settings", "backup-now-button", "backup-intro-continue");
   await requestCode(app);
-  await refusePosts(app, "/auth/sessions", 400, "expiredCode");
+  await rejectPosts(app, "/auth/sessions", 400, "expiredCode");
   await app.fillField("backup-code-input", "12345678");
   await captureFieldError(app, "backup-code-expired");
-  await refusePosts(app, "/auth/sessions", 429, "tooManyAttempts");
+  await rejectPosts(app, "/auth/sessions", 429, "tooManyAttempts");
   await app.fillField("backup-code-input", "87654321");
   await captureFieldError(app, "backup-code-too-many-attempts");
 
   await app.page.unrouteAll();
-  await refusePosts(app, "/backups", 413, "tooLarge");
+  await rejectPosts(app, "/backups", 413, "tooLarge");
   await enterCode(app, devServer);
   await app.tapElements("backup-password-decline");
   await captureState(app, "backup-failure-tooLarge", "backup-too-large");

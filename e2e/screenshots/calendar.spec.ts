@@ -63,7 +63,7 @@ test("storage failures", async ({ app }) => {
   await captureScreen(app, "write-failure");
 });
 
-test("damaged shard", async ({ app }) => {
+test("corrupt shard", async ({ app }) => {
   await app.openApp({ seed: "sample", unreadableKey: "doorleaf/generation/1/month/2026-11" });
   await captureScreen(app, "load-damaged");
 });

@@ -1,5 +1,5 @@
 import { type AddressRow, addressRowSchema } from "@/schemas/address-file";
-import { groupBy } from "@/utils/group-by";
+import { groupBy } from "@/utils/common/group-by";
 
 import {
   calculateDistance,

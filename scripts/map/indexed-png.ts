@@ -4,7 +4,7 @@ import { encode } from "fast-png";
 import { MAP_PALETTE, type MapColorName } from "@/constants/map-palette";
 import type { Theme } from "@/constants/theme";
 import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
-import { PALETTE_CHUNK_OFFSET } from "@/utils/tile-pack";
+import { PALETTE_CHUNK_OFFSET } from "@/utils/map-regions/tile-pack";
 
 type Rgb = [red: number, green: number, blue: number];
 type PaletteEntry = Record<Theme["name"], Rgb>;

@@ -1,7 +1,7 @@
 // Lays out all labels of one zoom together, so that a label that spans several tiles is the same in each.
 import polylabel from "polylabel";
 
-import { groupBy } from "@/utils/group-by";
+import { groupBy } from "@/utils/common/group-by";
 
 import { createCollisionIndex } from "./collision-index";
 import type { Feature } from "./features";

@@ -1,5 +1,5 @@
-import { groupBy } from "@/utils/group-by";
-import { normalizeSearchText } from "@/utils/search-text";
+import { groupBy } from "@/utils/common/group-by";
+import { normalizeSearchText } from "@/utils/common/search-text";
 
 /** A name counts as a typo only of a name that is at least this many times as frequent. */
 const MIN_TYPO_FREQUENCY_RATIO = 10;

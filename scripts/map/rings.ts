@@ -1,7 +1,7 @@
 // Assembles ways into rings for the even-odd fill rule, under which holes and ring order need no bookkeeping.
 import { clipPolyline } from "lineclip";
 
-import { groupBy } from "@/utils/group-by";
+import { groupBy } from "@/utils/common/group-by";
 
 import {
   type Box,

@@ -2,7 +2,7 @@
 import { clipPolygon } from "lineclip";
 
 import { TILE_SIZE_PIXELS, type TileCoordinates, type TilePackMetadata } from "@/schemas/tile-pack";
-import { groupBy } from "@/utils/group-by";
+import { groupBy } from "@/utils/common/group-by";
 
 import type { Feature } from "./features";
 import {

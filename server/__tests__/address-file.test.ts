@@ -29,6 +29,6 @@ test.each([
   expect(() => parseText(text)).toThrow(expectedMessage);
 });
 
-test("refuses a file that is not UTF-8", () => {
+test("rejects a file that is not UTF-8", () => {
   expect(() => parseAddressFile(Buffer.from(TEXT, "latin1"))).toThrow("utf-8");
 });

@@ -1,5 +1,5 @@
 import { createBackupFixture } from "./support/api-client";
-import { describeContract, EMAIL, getRefusal, runConcurrently } from "./support/contract";
+import { describeContract, EMAIL, getRejection, runConcurrently } from "./support/contract";
 
 const MINUTES_PER_DAY = 1440;
 
@@ -21,9 +21,9 @@ describeContract((openApi) => {
     });
 
     test.each(["", "ruth", "a@example.org,b@example.org", "a@example.org\r\nBcc: b@example.org", null])(
-      "refuses the address %j",
+      "rejects the address %j",
       async (email) => {
-        expect(getRefusal(await api.requestCode(email))).toEqual([400, "invalidRequest"]);
+        expect(getRejection(await api.requestCode(email))).toEqual([400, "invalidRequest"]);
       },
     );
 
@@ -47,7 +47,7 @@ describeContract((openApi) => {
       await runConcurrently(5, () => api.requestCode());
       api.clock.advanceMinutes(20);
       const response = await api.requestCode();
-      expect(getRefusal(response)).toEqual([429, "tooManyRequests"]);
+      expect(getRejection(response)).toEqual([429, "tooManyRequests"]);
       expect(response.headers["retry-after"]).toBe("2400");
     });
 
@@ -87,20 +87,20 @@ describeContract((openApi) => {
       expect(await api.getJson("/backups/latest", await api.signIn(EMAIL))).toEqual(backup);
     });
 
-    test("refuses a wrong code", async () => {
+    test("rejects a wrong code", async () => {
       const code = await api.receiveCode();
-      expect(getRefusal(await api.submitCode(getWrongCode(code)))).toEqual([400, "wrongCode"]);
+      expect(getRejection(await api.submitCode(getWrongCode(code)))).toEqual([400, "wrongCode"]);
     });
 
-    test("refuses a code that was sent to another address", async () => {
+    test("rejects a code that was sent to another address", async () => {
       const code = await api.receiveCode("other@example.org");
-      expect(getRefusal(await api.submitCode(code, EMAIL))).toEqual([400, "expiredCode"]);
+      expect(getRejection(await api.submitCode(code, EMAIL))).toEqual([400, "expiredCode"]);
     });
 
-    test("refuses a used code", async () => {
+    test("rejects a used code", async () => {
       const code = await api.receiveCode();
       await api.submitCode(code);
-      expect(getRefusal(await api.submitCode(code))).toEqual([400, "expiredCode"]);
+      expect(getRejection(await api.submitCode(code))).toEqual([400, "expiredCode"]);
     });
 
     test("accepts a code once under concurrent requests", async () => {
@@ -108,10 +108,10 @@ describeContract((openApi) => {
       expect(countStatus(await runConcurrently(10, () => api.submitCode(code)), 201)).toBe(1);
     });
 
-    test("refuses a code that a newer one replaced", async () => {
+    test("rejects a code that a newer one replaced", async () => {
       const code = await api.receiveCode();
       await api.requestCode();
-      expect(getRefusal(await api.submitCode(code))).toEqual([400, "wrongCode"]);
+      expect(getRejection(await api.submitCode(code))).toEqual([400, "wrongCode"]);
     });
 
     test("accepts a code after 9 minutes", async () => {
@@ -120,10 +120,10 @@ describeContract((openApi) => {
       expect((await api.submitCode(code)).statusCode).toBe(201);
     });
 
-    test("refuses a code after 10 minutes", async () => {
+    test("rejects a code after 10 minutes", async () => {
       const code = await api.receiveCode();
       api.clock.advanceMinutes(10);
-      expect(getRefusal(await api.submitCode(code))).toEqual([400, "expiredCode"]);
+      expect(getRejection(await api.submitCode(code))).toEqual([400, "expiredCode"]);
     });
 
     test("accepts the code on the fifth attempt", async () => {
@@ -135,13 +135,13 @@ describeContract((openApi) => {
     test("reports the fifth wrong attempt as the last", async () => {
       const wrongCode = getWrongCode(await api.receiveCode());
       await runConcurrently(4, () => api.submitCode(wrongCode));
-      expect(getRefusal(await api.submitCode(wrongCode))).toEqual([429, "tooManyAttempts"]);
+      expect(getRejection(await api.submitCode(wrongCode))).toEqual([429, "tooManyAttempts"]);
     });
 
-    test("refuses the code after five wrong attempts", async () => {
+    test("rejects the code after five wrong attempts", async () => {
       const code = await api.receiveCode();
       await runConcurrently(5, () => api.submitCode(getWrongCode(code)));
-      expect(getRefusal(await api.submitCode(code))).toEqual([429, "tooManyAttempts"]);
+      expect(getRejection(await api.submitCode(code))).toEqual([429, "tooManyAttempts"]);
     });
 
     test("resets the attempt count for a new code", async () => {
@@ -150,14 +150,14 @@ describeContract((openApi) => {
       expect((await api.submitCode(await api.receiveCode())).statusCode).toBe(201);
     });
 
-    test("refuses an address after 20 failures, even with a new code", async () => {
+    test("rejects an address after 20 failures, even with a new code", async () => {
       await runConcurrently(20, (index) => api.submitCode("00000000", EMAIL, { remoteAddress: `192.0.2.${index}` }));
-      expect(getRefusal(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
+      expect(getRejection(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
     });
 
-    test("refuses an IP address after 60 failures", async () => {
+    test("rejects an IP address after 60 failures", async () => {
       await runConcurrently(60, (index) => api.submitCode("00000000", `user${index}@example.org`));
-      expect(getRefusal(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
+      expect(getRejection(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
     });
 
     test("does not count a successful sign-in as a failure", async () => {
@@ -176,17 +176,17 @@ describeContract((openApi) => {
       ["DELETE", "/auth/sessions/current"],
       ["DELETE", "/account"],
     ])("%s %s needs a token", async (method, url) => {
-      expect(getRefusal(await api.server.inject({ method, url }))).toEqual([401, "unauthorized"]);
+      expect(getRejection(await api.server.inject({ method, url }))).toEqual([401, "unauthorized"]);
     });
 
-    test("a refusal names the Bearer scheme", async () => {
+    test("a rejection names the Bearer scheme", async () => {
       expect((await api.server.inject({ url: "/backups" })).headers["www-authenticate"]).toBe("Bearer");
     });
 
     test.each([
       ["Not", ""],
       ["", " extra"],
-    ])("refuses a valid authorization header with the prefix %j and the suffix %j", async (prefix, suffix) => {
+    ])("rejects a valid authorization header with the prefix %j and the suffix %j", async (prefix, suffix) => {
       const { authorization } = await api.signIn();
       expect(await api.getJson("/backups", { authorization: prefix + authorization + suffix })).toEqual({
         error: "unauthorized",

@@ -1,7 +1,7 @@
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 
 import { createBackupFixture } from "./support/api-client";
-import { describeContract, getRefusal, runConcurrently } from "./support/contract";
+import { describeContract, getRejection, runConcurrently } from "./support/contract";
 
 describeContract((openApi) => {
   let api;
@@ -19,7 +19,7 @@ describeContract((openApi) => {
   });
 
   test("has no latest backup before the first upload", async () => {
-    expect(getRefusal(await api.server.inject({ url: "/backups/latest", headers }))).toEqual([404, "notFound"]);
+    expect(getRejection(await api.server.inject({ url: "/backups/latest", headers }))).toEqual([404, "notFound"]);
   });
 
   test("preserves NUL characters, lone surrogates and emoji", async () => {
@@ -102,9 +102,9 @@ describeContract((openApi) => {
     expect((await api.getJson("/backups", otherHeaders)).backups).toHaveLength(1);
   });
 
-  test("refuses an upload whose account was deleted after authentication", async () => {
+  test("rejects an upload whose account was deleted after authentication", async () => {
     jest.spyOn(api.repositories.auth, "findAccountId").mockResolvedValue("deleted-account");
-    expect(getRefusal(await api.uploadBackup(headers, createBackupFixture()))).toEqual([401, "unauthorized"]);
+    expect(getRejection(await api.uploadBackup(headers, createBackupFixture()))).toEqual([401, "unauthorized"]);
   });
 
   test.each([
@@ -114,13 +114,13 @@ describeContract((openApi) => {
     ["a snapshot that is not an object", JSON.stringify(createBackupFixture([]))],
     ["an id that is not a UUID", JSON.stringify(createBackupFixture({}, { id: "latest" }))],
     ["a size above the limit", JSON.stringify(createBackupFixture({}, { sizeBytes: MAX_SNAPSHOT_BYTES + 1 }))],
-  ])("refuses %s", async (_description, payload) => {
+  ])("rejects %s", async (_description, payload) => {
     const response = await api.uploadBackup({ ...headers, "content-type": "application/json" }, payload);
-    expect(getRefusal(response)).toEqual([400, "invalidRequest"]);
+    expect(getRejection(response)).toEqual([400, "invalidRequest"]);
   });
 
-  test("refuses an account's transfers after 120 in an hour", async () => {
+  test("rejects an account's transfers after 120 in an hour", async () => {
     await runConcurrently(120, () => api.getJson("/backups/latest", headers));
-    expect(getRefusal(await api.uploadBackup(headers, createBackupFixture()))).toEqual([429, "tooManyRequests"]);
+    expect(getRejection(await api.uploadBackup(headers, createBackupFixture()))).toEqual([429, "tooManyRequests"]);
   });
 });

@@ -2,7 +2,7 @@ import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
 import { createDevServer } from "@/dev/server/create-dev-server";
 
 import { createBearerHeaders } from "./support/api-client";
-import { EMAIL, getRefusal } from "./support/contract";
+import { EMAIL, getRejection } from "./support/contract";
 import { startServerProcess } from "./support/server-process";
 
 let server;
@@ -30,7 +30,7 @@ test("lists sent mail, newest first", async () => {
 
 test("answers 500 in fail mode", async () => {
   await setMode("fail");
-  expect(getRefusal(await server.inject("/health"))).toEqual([500, "serverError"]);
+  expect(getRejection(await server.inject("/health"))).toEqual([500, "serverError"]);
 });
 
 test("sends CORS headers with a failure", async () => {
@@ -39,7 +39,7 @@ test("sends CORS headers with a failure", async () => {
   expect(response.headers["access-control-allow-origin"]).toBe("*");
 });
 
-test("refuses a valid token only while in refuse mode", async () => {
+test("rejects a valid token only while in reject mode", async () => {
   const headers = await signIn();
   await setMode("refuse");
   expect((await server.inject({ url: "/backups", headers })).statusCode).toBe(401);
@@ -54,8 +54,8 @@ test("delays API routes but not its own in delay mode", async () => {
   expect((await responses[0]).statusCode).toBe(200);
 });
 
-test("refuses an unknown mode", async () => {
-  expect(getRefusal(await setMode("slow"))).toEqual([400, "invalidRequest"]);
+test("rejects an unknown mode", async () => {
+  expect(getRejection(await setMode("slow"))).toEqual([400, "invalidRequest"]);
 });
 
 test("the entry point serves the sample town's addresses without a database", async () => {

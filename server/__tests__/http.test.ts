@@ -1,7 +1,7 @@
 import { createInMemoryRepositories } from "@/dev/server/in-memory-repositories";
 
 import { createBackupFixture, createBearerHeaders } from "./support/api-client";
-import { createTestApi, EMAIL, getRefusal, runConcurrently } from "./support/contract";
+import { createTestApi, EMAIL, getRejection, runConcurrently } from "./support/contract";
 
 let api;
 
@@ -13,8 +13,8 @@ test.each([
   ["/unknown", [404, "notFound"]],
   ["/dev/mail", [404, "notFound"]],
   ["/backups/%zz", [400, "invalidRequest"]],
-])("answers %s in the API's error format", async (url, expectedRefusal) => {
-  expect(getRefusal(await api.server.inject({ url }))).toEqual(expectedRefusal);
+])("answers %s in the API's error format", async (url, expectedRejection) => {
+  expect(getRejection(await api.server.inject({ url }))).toEqual(expectedRejection);
 });
 
 test("forbids caching of responses", async () => {

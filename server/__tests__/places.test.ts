@@ -4,7 +4,7 @@ import { suggestResponseSchema } from "@/schemas/places-api";
 import { buildRegionIndex } from "@/server/src/places/region-index";
 
 import { ADDRESS_FILE_HEADER, createAddressRow } from "./support/address-fixtures";
-import { describeContract, getRefusal, runConcurrently } from "./support/contract";
+import { describeContract, getRejection, runConcurrently } from "./support/contract";
 
 const NUMBER_FIRST_ROWS = [
   createAddressRow("7", "Orchard Lane", { lat: 52.001 }),
@@ -221,12 +221,12 @@ describeContract((openApi) => {
     ["an empty latitude", "/places/reverse?lat=&lng=5"],
     ["a latitude out of range", "/places/reverse?lat=91&lng=5"],
     ["a longitude that is not a number", "/places/reverse?lat=52&lng=east"],
-  ])("refuses %s", async (_description, url) => {
-    expect(getRefusal(await api.server.inject(url))).toEqual([400, "invalidRequest"]);
+  ])("rejects %s", async (_description, url) => {
+    expect(getRejection(await api.server.inject(url))).toEqual([400, "invalidRequest"]);
   });
 
-  test("refuses an IP address after 300 look-ups in a minute", async () => {
+  test("rejects an IP address after 300 look-ups in a minute", async () => {
     await runConcurrently(300, () => getSuggestions(""));
-    expect(getRefusal(await api.server.inject("/places/reverse?lat=52&lng=5"))).toEqual([429, "tooManyRequests"]);
+    expect(getRejection(await api.server.inject("/places/reverse?lat=52&lng=5"))).toEqual([429, "tooManyRequests"]);
   });
 });

@@ -30,6 +30,6 @@ test.each([
   ["SECRET_KEY", Buffer.alloc(16).toString("base64")],
   ["PORT", "70000"],
   ["TRUSTED_PROXIES", "true"],
-])("refuses %s=%s", (name, value) => {
+])("rejects %s=%s", (name, value) => {
   expect(() => readWithOverrides({ [name]: value })).toThrow(`${name} is invalid: it must be`);
 });

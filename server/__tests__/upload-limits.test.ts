@@ -5,7 +5,7 @@ import { createInMemoryRepositories } from "@/dev/server/in-memory-repositories"
 import { MAX_UPLOAD_BYTES } from "@/server/src/backups/upload-limits";
 
 import { createBackupFixture, startUpload } from "./support/api-client";
-import { createTestApi, getRefusal } from "./support/contract";
+import { createTestApi, getRejection } from "./support/contract";
 
 const LARGEST_UPLOAD_HEADERS = { "content-length": MAX_UPLOAD_BYTES };
 
@@ -51,11 +51,11 @@ async function startLargestUploadsOfOtherAccounts(accountCount) {
   }
 }
 
-test("refuses an unauthenticated upload before its body is sent", async () => {
+test("rejects an unauthenticated upload before its body is sent", async () => {
   expect(await readStatus(startUpload(url, LARGEST_UPLOAD_HEADERS))).toBe(401);
 });
 
-test("refuses an oversized upload before its body is sent", async () => {
+test("rejects an oversized upload before its body is sent", async () => {
   expect(await readStatus(startUpload(url, { ...headers, "content-length": MAX_UPLOAD_BYTES + 1 }))).toBe(413);
 });
 
@@ -67,16 +67,16 @@ test("accepts an upload while two other accounts send the largest body", async (
 test("asks for a retry while three other accounts send the largest body", async () => {
   await startLargestUploadsOfOtherAccounts(3);
   const response = await uploadSmallBackup();
-  expect(getRefusal(response)).toEqual([429, "tooManyRequests"]);
+  expect(getRejection(response)).toEqual([429, "tooManyRequests"]);
   expect(response.headers["retry-after"]).toBe("60");
 });
 
 test.each([
   ["the largest body", LARGEST_UPLOAD_HEADERS],
   ["a body of unknown size", { "transfer-encoding": "chunked" }],
-])("refuses an upload while the same account sends %s", async (_description, sizeHeaders) => {
+])("rejects an upload while the same account sends %s", async (_description, sizeHeaders) => {
   await startStalledUpload({ ...headers, ...sizeHeaders });
-  expect(getRefusal(await uploadSmallBackup())).toEqual([429, "tooManyRequests"]);
+  expect(getRejection(await uploadSmallBackup())).toEqual([429, "tooManyRequests"]);
 });
 
 test("releases the capacity of a completed upload", async () => {
@@ -119,5 +119,5 @@ test("keeps the capacity of a client that disconnects while its upload is being 
   const [[, serverResponse]] = await Promise.all([once(api.server.server, "request"), saveStarted]);
   chunkedUpload.destroy();
   await once(serverResponse, "close");
-  expect(getRefusal(await uploadSmallBackup())).toEqual([429, "tooManyRequests"]);
+  expect(getRejection(await uploadSmallBackup())).toEqual([429, "tooManyRequests"]);
 });

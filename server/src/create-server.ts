@@ -39,8 +39,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   server.setNotFoundHandler(() => {
     throw new ApiError("notFound");
   });
-  server.addHook("onRequest", (_request, reply, done) => {
-    reply.header("cache-control", "no-store");
+  server.addHook("onRequest", (_request, response, done) => {
+    response.header("cache-control", "no-store");
     done();
   });
   server.decorateRequest("accountId", "");

@@ -17,7 +17,7 @@ export function runMain(main: () => Promise<unknown>): void {
 /** On SIGINT or SIGTERM, stops accepting connections and lets the requests in progress finish. */
 export function closeOnSignal(server: FastifyInstance): void {
   // `close` ends only the connections that are idle when it is called. The others would stay open for keep-alive.
-  server.addHook("onResponse", (_request, _reply, done) => {
+  server.addHook("onResponse", (_request, _response, done) => {
     if (!server.server.listening) server.server.closeIdleConnections();
     done();
   });

@@ -2,8 +2,8 @@ import { MAX_SNAPSHOT_BYTES, type Backup } from "@/schemas/backup-api";
 import { NONCE_BYTES, type BackupKey } from "@/schemas/encrypted-snapshot";
 import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
 import type { Failure, Success } from "@/types/result";
-import { countRecords, createSnapshot } from "@/utils/snapshot";
-import { encryptSnapshot } from "@/utils/snapshot-encryption";
+import { countRecords, createSnapshot } from "@/utils/backup/snapshot";
+import { encryptSnapshot } from "@/utils/backup/snapshot-encryption";
 
 import type { BackupContext } from "./backup-context";
 import { ensureInstallId } from "./secrets";

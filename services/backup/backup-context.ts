@@ -4,8 +4,8 @@ import type { ServiceContext } from "@/services/service-context";
 import type { ApiFailure } from "@/types/adapters/backup-api";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
-import type { ConflictCause } from "@/utils/backup-conflict";
-import type { SnapshotFailure } from "@/utils/snapshot-validation";
+import type { ConflictCause } from "@/utils/backup/backup-conflict";
+import type { SnapshotFailure } from "@/utils/backup/snapshot-validation";
 
 export type BackupStage =
   "connecting" | "derivingKey" | "encrypting" | "uploading" | "downloading" | "reading" | "restoring";

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { backupSchema, MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { encryptedVersionSchema } from "@/schemas/encrypted-snapshot";
 import { readJsonFile } from "@/services/json-file";
-import { toLocalDate } from "@/utils/local-date";
+import { toLocalDate } from "@/utils/common/local-date";
 
 import { collectBackupContent, createBackup } from "./backup-content";
 import type { BackupContext, BackupResult } from "./backup-context";

@@ -3,7 +3,7 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 import type { BackupMeta } from "@/schemas/backup-api";
 import { backupKeySchema, SALT_BYTES, type BackupKey, type EncryptedSnapshot } from "@/schemas/encrypted-snapshot";
 import { updateDeviceState } from "@/services/settings";
-import { deriveBackupKey } from "@/utils/snapshot-encryption";
+import { deriveBackupKey } from "@/utils/backup/snapshot-encryption";
 
 import type { BackupContext, BackupResult } from "./backup-context";
 import { deleteSecret, readSecret, writeSecret } from "./secrets";

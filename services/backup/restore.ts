@@ -10,10 +10,10 @@ import { SCHEMA_VERSION, type Records } from "@/schemas/records";
 import type { Snapshot } from "@/schemas/snapshot";
 import type { ServiceContext } from "@/services/service-context";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { convertSnapshotToRecords, countRecords, type BackedUpRecords } from "@/utils/snapshot";
-import { decryptSnapshot } from "@/utils/snapshot-encryption";
-import { mergeRecords } from "@/utils/snapshot-merge";
-import { parseSnapshot, type SnapshotFailure } from "@/utils/snapshot-validation";
+import { convertSnapshotToRecords, countRecords, type BackedUpRecords } from "@/utils/backup/snapshot";
+import { decryptSnapshot } from "@/utils/backup/snapshot-encryption";
+import { mergeRecords } from "@/utils/backup/snapshot-merge";
+import { parseSnapshot, type SnapshotFailure } from "@/utils/backup/snapshot-validation";
 
 import type { BackupContext, BackupFailure, BackupResult } from "./backup-context";
 import { readBackupKey, resolveDecryptionKey, storeBackupKey } from "./password";
@@ -69,7 +69,7 @@ async function openBackup(
 }
 
 /** Makes a new phone protect its backups with the password of the one that it restored. */
-async function adoptBackupKey(context: BackupContext, key: BackupKey): Promise<void> {
+async function storeRestoredBackupKey(context: BackupContext, key: BackupKey): Promise<void> {
   const isPasswordDeclined = context.recordStore.getState().device.backupProtection === "none";
   if (!isPasswordDeclined && !(await readBackupKey(context))) await storeBackupKey(context, key);
 }
@@ -89,7 +89,7 @@ export async function restoreBackup(
   await prompts.confirmRestore({ meta, backupCounts: counts, localCounts: countRecords(recordStore.getState()) });
 
   prompts.startStage("restoring");
-  if (source === "server" && opened.key) await adoptBackupKey(context, opened.key);
+  if (source === "server" && opened.key) await storeRestoredBackupKey(context, opened.key);
   const lastBackup =
     source === "server" ? { id: meta.id, createdAt: meta.createdAt, counts } : recordStore.getState().device.lastBackup;
   const result = await replaceRecords(context, records, { lastBackup, hasQuarantinedData: false });

@@ -1,6 +1,6 @@
 import type { ServiceContext } from "@/services/service-context";
 import { updateDeviceState } from "@/services/settings";
-import { CancellationError } from "@/utils/task-progress";
+import { CancellationError } from "@/utils/common/task-progress";
 
 const SECRET_KEYS = { token: "doorleaf.session-token", backupKey: "doorleaf.backup-key" };
 type SecretName = keyof typeof SECRET_KEYS;

@@ -1,7 +1,7 @@
 import type { BackupMeta } from "@/schemas/backup-api";
 import { updateDeviceState } from "@/services/settings";
 import type { ApiResult } from "@/types/adapters/backup-api";
-import { findConflictCause } from "@/utils/backup-conflict";
+import { findConflictCause } from "@/utils/backup/backup-conflict";
 
 import { collectBackupContent, createBackup, type BackupContent } from "./backup-content";
 import type { BackupContext, BackupResult } from "./backup-context";

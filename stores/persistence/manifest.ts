@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { SCHEMA_VERSION } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
-import { parseJson } from "@/utils/parse-json";
+import { parseJson } from "@/utils/common/parse-json";
 
 import { getKeyGeneration, MANIFEST_KEY } from "./storage-keys";
 

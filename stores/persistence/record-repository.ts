@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import type { Records } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
-import { EMPTY_RECORDS } from "@/utils/empty-records";
-import { parseJson } from "@/utils/parse-json";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { parseJson } from "@/utils/common/parse-json";
 
 import { NO_GENERATION, readCurrentGeneration, writeManifest } from "./manifest";
 import {
@@ -19,10 +19,10 @@ import { getStorageKey, JOURNAL_NAME } from "./storage-keys";
 
 /** Reads and atomically writes the records. Calls must not overlap, and `loadRecords` must succeed first. */
 export interface RecordRepository {
-  /** Never writes. `records` lacks the shards in `damagedNames`, which must be quarantined before any save. */
-  loadRecords: () => Promise<{ records: Records; damagedNames: string[] }>;
-  /** Preserves the values of `damagedNames` outside the generations, then stores `records` as a new generation. */
-  quarantineShards: (damagedNames: readonly string[], records: Records) => Promise<void>;
+  /** Never writes. `records` lacks the shards in `corruptNames`, which must be quarantined before any save. */
+  loadRecords: () => Promise<{ records: Records; corruptNames: string[] }>;
+  /** Preserves the values of `corruptNames` outside the generations, then stores `records` as a new generation. */
+  quarantineShards: (corruptNames: readonly string[], records: Records) => Promise<void>;
   /** Resolves once the change is durable. After a rejection, storage still holds `previous`. */
   saveRecords: (previous: Records, next: Records) => Promise<void>;
 }
@@ -58,7 +58,7 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     const { records, malformedNames } = parseShards(values);
     return {
       records,
-      damagedNames: [...unreadNames, ...malformedNames, ...(journal.success ? [] : [JOURNAL_NAME])],
+      corruptNames: [...unreadNames, ...malformedNames, ...(journal.success ? [] : [JOURNAL_NAME])],
     };
   };
 
@@ -105,9 +105,9 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
     }
   }
 
-  async function quarantineShards(damagedNames: readonly string[], records: Records): Promise<void> {
+  async function quarantineShards(corruptNames: readonly string[], records: Records): Promise<void> {
     await repairManifest();
-    for (const name of damagedNames) await quarantineValue(storage, getStorageKey(generation, name));
+    for (const name of corruptNames) await quarantineValue(storage, getStorageKey(generation, name));
     await commitNewGeneration(diffShards(EMPTY_RECORDS, records));
   }
 

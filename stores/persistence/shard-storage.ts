@@ -1,5 +1,5 @@
 import type { KeyValueStorage, StorageEntry } from "@/types/adapters/storage";
-import { sumValues } from "@/utils/sum-values";
+import { sumValues } from "@/utils/common/sum-values";
 
 import type { ShardChange } from "./shards";
 import { getQuarantineKey, getRetentionKey, getStorageKey, listStaleKeys } from "./storage-keys";

@@ -10,7 +10,7 @@ export function getStorageKey(generation: number, name: string): string {
   return `doorleaf/generation/${generation}/${name}`;
 }
 
-/** Returns the key that keeps a copy of the damaged value of `key`. */
+/** Returns the key that keeps a copy of the corrupt value of `key`. */
 export function getQuarantineKey(key: string): string {
   return `doorleaf/quarantine/${key}`;
 }

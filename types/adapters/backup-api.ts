@@ -2,7 +2,7 @@ import type { ApiErrorCode, Backup, BackupMeta } from "@/schemas/backup-api";
 import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
 
-/** `offline` covers no connection, a stalled or aborted transfer, a 5xx status, and a reply from another server. */
+/** `offline` covers no connection, a stalled or aborted transfer, a 5xx status, and a response from another server. */
 export type ApiFailure = Failure<"offline" | Exclude<ApiErrorCode, "serverError">, { retryAfterSeconds?: number }>;
 
 export type ApiResult<Value = unknown> = Success<Value> | ApiFailure;

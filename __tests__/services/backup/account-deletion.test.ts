@@ -5,7 +5,7 @@ import {
   omitDeviceState,
   RECORDS,
 } from "@/__tests__/support/backup-context";
-import { replyWithCaptivePortal } from "@/__tests__/support/backup-server";
+import { respondWithCaptivePortal } from "@/__tests__/support/backup-server";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { deleteSecret } from "@/services/backup/secrets";
 import { deleteBackups } from "@/services/backup/session";
@@ -25,7 +25,7 @@ test("deletes the server's backups and keeps the records", async () => {
 });
 
 test("fails as offline when a captive portal answers the deletion", async () => {
-  server.interceptOnce("DELETE /account", replyWithCaptivePortal);
+  server.interceptOnce("DELETE /account", respondWithCaptivePortal);
   expect(await deleteBackups(context)).toEqual({ ok: false, reason: "offline" });
 });
 

@@ -5,7 +5,7 @@ import { readFileText, setPickedFile } from "@/__tests__/support/device-files";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { restoreBackupFile, saveBackupFile } from "@/services/backup/backup-file";
 import { readBackupKey, setBackupPassword } from "@/services/backup/password";
-import { createSnapshot } from "@/utils/snapshot";
+import { createSnapshot } from "@/utils/backup/snapshot";
 
 const FILE_JSON = JSON.stringify(backupFile, null, 2);
 
@@ -59,6 +59,6 @@ test.each([
   ["invalid metadata", JSON.stringify({ ...backupFile, meta: {} }), "corrupt"],
   ["a modified ciphertext", FILE_JSON.replace('"ciphertext": "', '"ciphertext": "AAAA'), "corrupt"],
   ["a file over the limit", new Uint8Array(MAX_SNAPSHOT_BYTES + 1), "tooLarge"],
-])("refuses %s", async (_name, content, reason) => {
+])("rejects %s", async (_name, content, reason) => {
   expect((await restoreFile(content)).result).toEqual({ ok: false, reason });
 });

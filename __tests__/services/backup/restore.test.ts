@@ -16,7 +16,7 @@ import { backUpToServer } from "@/services/backup/upload";
 import { saveNote } from "@/services/notes";
 import { updateDeviceState } from "@/services/settings";
 import { startTimer } from "@/services/timer";
-import { CancellationError } from "@/utils/task-progress";
+import { CancellationError } from "@/utils/common/task-progress";
 
 const LOCAL_RECORDS = createRecordsFixture({
   days: { "2025-03-10": { minutes: 30 } },
@@ -95,7 +95,7 @@ test.each([
   ["metadata of version 2", { schemaVersion: 2 }, {}, "newerVersion"],
   ["an encrypted format of version 2", {}, { format: "doorleaf-encrypted", formatVersion: 2 }, "newerVersion"],
   ["an envelope without a ciphertext", {}, { format: "doorleaf-encrypted", formatVersion: 1 }, "corrupt"],
-])("refuses %s and changes nothing", async (_name, metaChanges, body, reason) => {
+])("rejects %s and changes nothing", async (_name, metaChanges, body, reason) => {
   const otherContext = await backUpFromOtherPhone();
   const meta = { ...(await downloadLatestBackup(otherContext)).meta, id: crypto.randomUUID(), ...metaChanges };
   await otherContext.adapters.backupApi.uploadBackup(await readToken(otherContext), { meta, body });

@@ -6,7 +6,7 @@ import {
   listServerBackups,
   RECORDS,
 } from "@/__tests__/support/backup-context";
-import { createBackupServer, EMAIL, replyWithCaptivePortal } from "@/__tests__/support/backup-server";
+import { createBackupServer, EMAIL, respondWithCaptivePortal } from "@/__tests__/support/backup-server";
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { NOW, restartContext } from "@/__tests__/support/test-context";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
@@ -15,8 +15,8 @@ import { backUpToServer } from "@/services/backup/upload";
 import { deleteCall } from "@/services/calls";
 import { saveNote } from "@/services/notes";
 import { updateDeviceState } from "@/services/settings";
-import { putNote } from "@/utils/notes";
-import { CancellationError } from "@/utils/task-progress";
+import { putNote } from "@/utils/notes/notes";
+import { CancellationError } from "@/utils/common/task-progress";
 
 const OFFLINE = { ok: false, reason: "offline" };
 
@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 const getDeviceState = () => context.recordStore.getState().device;
 
-async function backUpWithLostReply() {
+async function backUpWithLostResponse() {
   server.interceptOnce("POST /backups", (forwardRequest) =>
     forwardRequest().then(() => Promise.reject(new Error("ECONNRESET"))),
   );
@@ -59,7 +59,7 @@ test("measures sizeBytes in UTF-8", async () => {
   expect(meta.sizeBytes).toBe(Buffer.byteLength(JSON.stringify(body)));
 });
 
-test("refuses a snapshot over the limit before uploading", async () => {
+test("rejects a snapshot over the limit before uploading", async () => {
   const { getState } = context.recordStore;
   const note = createNoteFixture({ text: "x".repeat(MAX_SNAPSHOT_BYTES) });
   jest.spyOn(context.recordStore, "getState").mockImplementation(() => putNote(getState(), note));
@@ -82,29 +82,29 @@ describe("without a connection", () => {
     async (route) => {
       await backUpToServer(context);
       const { lastBackup } = getDeviceState();
-      server.interceptOnce(route, replyWithCaptivePortal);
+      server.interceptOnce(route, respondWithCaptivePortal);
       expect(await backUpToServer(context)).toEqual(OFFLINE);
       expect(getDeviceState().lastBackup).toBe(lastBackup);
     },
   );
 });
 
-describe("after a lost reply", () => {
+describe("after a lost response", () => {
   test("stores one backup when retried after a restart", async () => {
-    await backUpWithLostReply();
+    await backUpWithLostResponse();
     await backUpToServer({ ...context, ...(await restartContext(context)) });
     expect(await listServerBackups(context)).toHaveLength(1);
   });
 
   test("stores the changes made before the retry", async () => {
-    await backUpWithLostReply();
+    await backUpWithLostResponse();
     await saveNote(context, createNoteFixture({ text: "Study with Nadja" }));
     await backUpToServer(context);
     expect((await downloadLatestBackup(context)).body.notes[0].text).toBe("Study with Nadja");
   });
 
   test("becomes the latest backup although another phone backed up in between", async () => {
-    await backUpWithLostReply();
+    await backUpWithLostResponse();
     await backUpToServer(await createBackupContext(server));
     await backUpToServer(context);
     expect((await downloadLatestBackup(context)).meta.installId).toBe(getDeviceState().installId);
@@ -119,7 +119,7 @@ describe("after a 401", () => {
     expect(await listServerBackups(context)).toHaveLength(1);
   });
 
-  test("fails when the new token is refused too", async () => {
+  test("fails when the new token is rejected too", async () => {
     await server.setMode("refuse");
     expect(await backUpToServer(context)).toEqual({ ok: false, reason: "unauthorized" });
   });
@@ -177,7 +177,7 @@ describe("with quarantined data", () => {
   });
 
   test("warns only until a backup has completed", async () => {
-    await backUpWithLostReply();
+    await backUpWithLostResponse();
     await backUpToServer(context);
     await backUpToServer(context);
     expect(context.prompts.confirmIncompleteBackup).toHaveBeenCalledTimes(2);

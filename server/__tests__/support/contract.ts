@@ -76,8 +76,8 @@ export function describeContract(defineTests) {
   });
 }
 
-/** Returns the status and the error code of a refusal. */
-export function getRefusal(response) {
+/** Returns the status and the error code of a rejection. */
+export function getRejection(response) {
   return [response.statusCode, response.json().error];
 }
 

@@ -17,7 +17,7 @@ export interface SmtpReceiver {
   messages: ReceivedMail[];
   /** Returns the code in the newest message to `email`. */
   getSignInCode: (email: string) => string;
-  /** With false, refuses every connection. */
+  /** With false, rejects every connection. */
   setAvailable: (isAvailable: boolean) => void;
   stop: () => Promise<void>;
 }

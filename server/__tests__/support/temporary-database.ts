@@ -10,7 +10,7 @@ const LINUX_SOCKET_DIRECTORY = "/var/run/postgresql";
 
 export interface TemporaryDatabase {
   url: string;
-  /** With false, terminates every connection and refuses new ones, as a stopped PostgreSQL does. */
+  /** With false, terminates every connection and rejects new ones, as a stopped PostgreSQL does. */
   setAvailable: (isAvailable: boolean) => Promise<void>;
   drop: () => Promise<void>;
 }

@@ -30,7 +30,7 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
   const emailSendLimiter = createRateLimiter(server, [EMAIL_SEND_LIMIT]);
   const failureLimiter = createRateLimiter(server, FAILURE_LIMITS);
 
-  server.post("/auth/codes", async (request, reply) => {
+  server.post("/auth/codes", async (request, response) => {
     const { email, language } = parseInput(codeRequestSchema, request.body);
     await ipSendLimiter.consumeQuota(request);
     await emailSendLimiter.consumeQuota(request);
@@ -41,25 +41,25 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
       await emailSendLimiter.refundQuota(request);
       throw error;
     }
-    return reply.code(202).send({});
+    return response.code(202).send({});
   });
 
-  server.post("/auth/sessions", async (request, reply) => {
+  server.post("/auth/sessions", async (request, response) => {
     const { email, code } = parseInput(sessionRequestSchema, request.body);
     // Every attempt counts as a failure until it has succeeded.
     await failureLimiter.consumeQuota(request);
     const accountId = await redeemSignInCode(context, email, code);
     await failureLimiter.refundQuota(request);
-    return reply.code(201).send({ token: await startSession(context, accountId) });
+    return response.code(201).send({ token: await startSession(context, accountId) });
   });
 
-  server.delete("/auth/sessions/current", { onRequest: authenticateRequest }, async (request, reply) => {
+  server.delete("/auth/sessions/current", { onRequest: authenticateRequest }, async (request, response) => {
     await revokeSession(context, request);
-    return reply.code(204).send();
+    return response.code(204).send();
   });
 
-  server.delete("/account", { onRequest: authenticateRequest }, async (request, reply) => {
+  server.delete("/account", { onRequest: authenticateRequest }, async (request, response) => {
     await context.repositories.auth.deleteAccount(request.accountId);
-    return reply.code(204).send();
+    return response.code(204).send();
   });
 }

@@ -36,7 +36,7 @@ export function revokeSession(context: ServerContext, request: FastifyRequest): 
   return context.repositories.auth.deleteSession(hashBearerToken(context, request));
 }
 
-/** Returns an `onRequest` hook, which refuses a request before its body is read. */
+/** Returns an `onRequest` hook, which rejects a request before its body is read. */
 export function createAuthenticationHook(context: ServerContext): (request: FastifyRequest) => Promise<void> {
   const { repositories, clock } = context;
   return async (request) => {

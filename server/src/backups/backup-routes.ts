@@ -44,21 +44,21 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
     return storedMeta;
   }
 
-  async function sendBackup(reply: FastifyReply, accountId: string, backupId?: string): Promise<FastifyReply> {
+  async function sendBackup(response: FastifyReply, accountId: string, backupId?: string): Promise<FastifyReply> {
     const backup = await backups.findBackup(accountId, backupId);
     if (!backup) throw new ApiError("notFound");
     const json = await decodeBackup(backupKey, { accountId, backupId: backup.id }, backup.content);
-    return reply.type("application/json; charset=utf-8").send(json);
+    return response.type("application/json; charset=utf-8").send(json);
   }
 
   scope.post<{ Body: Buffer }>(
     "/backups",
     { bodyLimit: MAX_UPLOAD_BYTES, onRequest: [...transferHooks, reserveCapacity] },
-    async (request, reply) => {
+    async (request, response) => {
       const processing = storeUpload(request.accountId, request.body);
       extendReservation(request, processing);
       const meta = await processing;
-      return reply.code(201).send({ meta });
+      return response.code(201).send({ meta });
     },
   );
 
@@ -66,12 +66,12 @@ function addRoutes(scope: FastifyInstance, context: ServerContext): void {
     backups: await backups.listBackups(accountId),
   }));
 
-  scope.get("/backups/latest", { onRequest: transferHooks }, async ({ accountId }, reply) =>
-    sendBackup(reply, accountId),
+  scope.get("/backups/latest", { onRequest: transferHooks }, async ({ accountId }, response) =>
+    sendBackup(response, accountId),
   );
 
-  scope.get("/backups/:id", { onRequest: transferHooks }, async ({ accountId, params }, reply) =>
-    sendBackup(reply, accountId, parseInput(backupParamsSchema, params).id),
+  scope.get("/backups/:id", { onRequest: transferHooks }, async ({ accountId, params }, response) =>
+    sendBackup(response, accountId, parseInput(backupParamsSchema, params).id),
   );
 }
 

@@ -36,7 +36,7 @@ function sumBytes(uploads: readonly Upload[]): number {
 export function createUploadCapacity(): UploadCapacity {
   const activeUploads = new Map<FastifyRequest, Upload>();
 
-  const reserveCapacity: onRequestHookHandler = (request, reply, done) => {
+  const reserveCapacity: onRequestHookHandler = (request, response, done) => {
     const { accountId, headers } = request;
     // A chunked body has no `Content-Length`, and Fastify reads no body past `MAX_UPLOAD_BYTES`.
     const upload: Upload = {
@@ -52,7 +52,10 @@ export function createUploadCapacity(): UploadCapacity {
 
     activeUploads.set(request, upload);
     // Unlike a "close" listener, this also runs if the client disconnected during an earlier hook.
-    finished(reply.raw, () => void Promise.allSettled([upload.processing]).then(() => activeUploads.delete(request)));
+    finished(
+      response.raw,
+      () => void Promise.allSettled([upload.processing]).then(() => activeUploads.delete(request)),
+    );
     done();
   };
 

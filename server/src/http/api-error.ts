@@ -15,7 +15,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   serverError: 500,
 };
 
-/** An expected refusal. Its response is `{ error: code }`. */
+/** An expected rejection. Its response is `{ error: code }`. */
 export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
@@ -36,8 +36,8 @@ function convertError({ statusCode = 500 }: FastifyError): ApiError {
   return new ApiError(statusCode < 500 ? "invalidRequest" : "serverError");
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+export function handleError(error: FastifyError, request: FastifyRequest, response: FastifyReply): void {
   const { code, headers } = error instanceof ApiError ? error : convertError(error);
   if (code === "serverError") request.log.error({ err: error }, "request failed");
-  reply.code(STATUS_BY_CODE[code]).headers(headers).send({ error: code });
+  response.code(STATUS_BY_CODE[code]).headers(headers).send({ error: code });
 }

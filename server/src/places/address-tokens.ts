@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "@/utils/search-text";
+import { normalizeSearchText } from "@/utils/common/search-text";
 
 import { expandAbbreviation } from "./abbreviations";
 

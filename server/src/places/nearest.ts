@@ -1,5 +1,5 @@
 import type { Coordinates } from "@/schemas/call";
-import { calculateDistanceMeters } from "@/utils/distance";
+import { calculateDistanceMeters } from "@/utils/common/distance";
 
 /** Returns undefined when no point is within `maxDistanceMeters` of `origin`. */
 export function findNearest<Point extends Coordinates>(

@@ -1,0 +1,11 @@
+import { resolveAppLocale } from "@/utils/common/app-locale";
+
+test.each([
+  ["system", ["de", "it", "fr"], "it-CH"],
+  ["system", ["de"], "en-CH"],
+  ["fr", ["it"], "fr-CH"],
+])("the language setting %s on a Swiss phone with %j gives %s", (language, languageCodes, expectedTag) => {
+  expect(resolveAppLocale({ languageCodes, regionCode: "CH" }, { language, weekStart: "system" }).localeTag).toBe(
+    expectedTag,
+  );
+});

@@ -1,0 +1,29 @@
+import { formatElapsedTime, parseDuration } from "@/utils/common/duration";
+
+test.each([
+  ["12", 720],
+  ["12:30", 750],
+  ["12.5", 750],
+  ["12,5", 750],
+  ["12.30", 738],
+  ["1.33", 80],
+  [".5", 30],
+  [":45", 45],
+  ["600:05", 36_005],
+])("parses %s as %i minutes", (text, expectedMinutes) => {
+  expect(parseDuration(text)).toBe(expectedMinutes);
+});
+
+test.each(["", "12:60", "12:5", "12:305", "12h", "1:2:3", "1.5:30", "1e3", "-1", ".", "twelve"])(
+  "rejects %j",
+  (text) => {
+    expect(parseDuration(text)).toBeUndefined();
+  },
+);
+
+test.each([
+  [59_999, "0:00:59"],
+  [3_725_000, "1:02:05"],
+])("formats %i ms of elapsed time as %s", (elapsedMs, expectedText) => {
+  expect(formatElapsedTime(elapsedMs)).toBe(expectedText);
+});

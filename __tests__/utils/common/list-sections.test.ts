@@ -1,0 +1,13 @@
+import { flattenSections } from "@/utils/common/list-sections";
+
+test("marks the first and the last item after each header", () => {
+  expect(flattenSections([{ key: "book", title: "Books", items: [{ id: "a" }, { id: "b" }] }])).toEqual([
+    { type: "header", key: "book", title: "Books" },
+    { type: "item", key: "book/a", item: { id: "a" }, isFirst: true, isLast: false },
+    { type: "item", key: "book/b", item: { id: "b" }, isFirst: false, isLast: true },
+  ]);
+});
+
+test("omits the header of an empty section", () => {
+  expect(flattenSections([{ key: "book", title: "Books", items: [] }])).toEqual([]);
+});

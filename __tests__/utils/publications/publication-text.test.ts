@@ -1,0 +1,43 @@
+import { createPublicationFixture } from "@/__tests__/support/fixtures";
+import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import {
+  describePlacements,
+  getPublicationTitle,
+  groupPublications,
+  searchPublications,
+} from "@/utils/publications/publication-text";
+
+const catalog = getPublicationCatalog([createPublicationFixture()]);
+const publications = [...catalog.values()];
+
+test("shows the stored title of a built-in publication that has no translation", () => {
+  const publication = createPublicationFixture({ id: "book-of-later-release", builtIn: true });
+  expect(getPublicationTitle(ENGLISH_TRANSLATOR, publication)).toBe("Sample Study Guide");
+});
+
+test("describes neither a count of 0 nor an unknown publication", () => {
+  expect(describePlacements(ENGLISH_TRANSLATOR, { "custom-1": 0, missing: 1 }, catalog)).toEqual([]);
+});
+
+test("searches the displayed titles", () => {
+  expect(searchPublications(ENGLISH_TRANSLATOR, publications, "other tract")).toMatchObject([{ id: "other-tract" }]);
+});
+
+test("has one section for each kind", () => {
+  expect(groupPublications(ENGLISH_TRANSLATOR, []).map(({ title }) => title)).toEqual([
+    "Books",
+    "Brochures",
+    "Magazines",
+    "Tracts",
+    "Videos",
+  ]);
+});
+
+test("lists the user's own titles of a kind before its built-in ones", () => {
+  const [books] = groupPublications(
+    ENGLISH_TRANSLATOR,
+    ["book-bible", "other-tract", "custom-1"].map((id) => catalog.get(id)),
+  );
+  expect(books.items.map(({ id }) => id)).toEqual(["custom-1", "book-bible"]);
+});

@@ -1,0 +1,137 @@
+import * as fc from "fast-check";
+
+import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
+import {
+  applyReportChanges,
+  buildSubmissionReport,
+  createSubmissionChanges,
+  findDueReportMonth,
+} from "@/utils/reports/submission-report";
+import { listDates } from "@/utils/common/local-date";
+import { listServiceYearMonths } from "@/utils/common/report-period";
+import { sumValues } from "@/utils/common/sum-values";
+
+const buildJanuaryReport = (fixture) => buildSubmissionReport(createRecordsFixture(fixture), "2027-01");
+
+describe("participation", () => {
+  test("a publisher reports participation and no hours", () => {
+    const { figures } = buildJanuaryReport({
+      days: { "2027-01-05": { minutes: 200, placements: { "other-tract": 4 } } },
+    });
+    expect(figures).toStrictEqual({ hasParticipated: true, bibleStudies: 0, comments: "" });
+  });
+
+  test.each([{ minutes: 1 }, { placements: { "other-tract": 1 } }, { videos: 1 }, { returnVisits: 1 }, { studies: 1 }])(
+    "%j sets hasParticipated",
+    (figures) => {
+      expect(buildJanuaryReport({ days: { "2027-01-05": figures } }).figures.hasParticipated).toBe(true);
+    },
+  );
+
+  test("credit and carried minutes do not set hasParticipated", () => {
+    const records = createPioneerRecords({ "2026-12": { minutes: 40 }, "2027-01": { creditMinutes: 600 } });
+    expect(buildSubmissionReport(records, "2027-01").figures.hasParticipated).toBe(false);
+  });
+});
+
+describe("Bible studies", () => {
+  test("two students with four lessons each are 8 studies and 2 to hand in", () => {
+    const calls = [createCallFixture({ id: "call-0" }), createCallFixture({ id: "call-1" })];
+    const visits = listDates("2027-01-04", 8).map((date, index) => ({
+      date,
+      outcome: "study",
+      callId: `call-${index % 2}`,
+    }));
+    expect(buildJanuaryReport({ calls, visits })).toMatchObject({
+      totals: { studies: 8 },
+      figures: { bibleStudies: 2 },
+    });
+  });
+
+  test("without study visits, the highest count of one day applies", () => {
+    const days = { "2027-01-05": { studies: 2 }, "2027-01-12": { studies: 3 } };
+    expect(buildJanuaryReport({ days }).figures.bibleStudies).toBe(3);
+  });
+});
+
+describe("hours", () => {
+  test.each([
+    ["2026-12", { hours: 47, carriedMinutes: 0, remainderMinutes: 40 }],
+    ["2027-01", { hours: 50, carriedMinutes: 40, remainderMinutes: 10 }],
+  ])("47:40 followed by 49:30 gives %s %j", (month, expected) => {
+    const records = createPioneerRecords({
+      "2026-12": { minutes: 47 * 60 + 40 },
+      "2027-01": { minutes: 49 * 60 + 30 },
+    });
+    expect(buildSubmissionReport(records, month).reportedHours).toMatchObject(expected);
+  });
+
+  test("credit is reported separately", () => {
+    const records = createPioneerRecords({ "2027-01": { minutes: 30 * 60, creditMinutes: 40 * 60 } });
+    expect(buildSubmissionReport(records, "2027-01").figures).toMatchObject({ hours: 30, creditMinutes: 40 * 60 });
+  });
+
+  test("a personal goal reports no hours", () => {
+    const records = createPioneerRecords({}, { roleChanges: [createRoleChange("2026-09", "personalGoal", 10)] });
+    expect(buildSubmissionReport(records, "2027-01").figures).not.toHaveProperty("hours");
+  });
+
+  test("the remainder does not carry into September", () => {
+    const records = createPioneerRecords({ "2026-08": { minutes: 50 }, "2026-09": { minutes: 50 } });
+    expect(buildSubmissionReport(records, "2026-09").reportedHours).toMatchObject({ hours: 0, carriedMinutes: 0 });
+  });
+
+  test("the remainder skips a month that reports no hours", () => {
+    const roleChanges = [
+      createRoleChange("2026-11"),
+      createRoleChange("2026-12", "publisher", 0),
+      createRoleChange("2027-01"),
+    ];
+    const records = createPioneerRecords({ "2026-11": { minutes: 40 }, "2026-12": { minutes: 15 } }, { roleChanges });
+    expect(buildSubmissionReport(records, "2027-01").reportedHours).toMatchObject({
+      carriedMinutes: 40,
+      sourceMonth: "2026-11",
+    });
+  });
+
+  test("over a service year, the reported hours plus the last remainder equal the field time", () => {
+    const months = listServiceYearMonths("2027-01");
+    const property = fc.property(fc.array(fc.nat(6000), { minLength: 12, maxLength: 12 }), (monthMinutes) => {
+      const records = createPioneerRecords({
+        "2026-08": { minutes: 59 },
+        ...Object.fromEntries(months.map((month, index) => [month, { minutes: monthMinutes[index] }])),
+      });
+      const reports = months.map((month) => buildSubmissionReport(records, month));
+      const reportedMinutes = sumValues(reports.map(({ figures }) => figures.hours * 60));
+      expect(reportedMinutes + reports.at(-1).reportedHours.remainderMinutes).toBe(sumValues(monthMinutes));
+    });
+    fc.assert(property, { seed: 5, numRuns: 40 });
+  });
+});
+
+describe("the due report", () => {
+  const records = createPioneerRecords({ "2026-12": { minutes: 60 } });
+
+  test.each([
+    ["2027-01-03", "2026-12"],
+    ["2027-01-10", "2026-12"],
+    ["2027-01-11", undefined],
+  ])("on %s is %s", (today, expectedMonth) => {
+    expect(findDueReportMonth(records, today)).toBe(expectedMonth);
+  });
+
+  test("is not a month without activity", () => {
+    expect(findDueReportMonth(records, "2027-02-03")).toBeUndefined();
+  });
+
+  test("is a month without entries in which the user marked participation", () => {
+    const markedRecords = applyReportChanges(records, "2027-01", { hasParticipated: true }).records;
+    expect(findDueReportMonth(markedRecords, "2027-02-03")).toBe("2027-01");
+  });
+
+  test("is not a month that was sent", () => {
+    const changes = createSubmissionChanges(records, "2026-12", new Date("2027-01-02T12:00"));
+    expect(findDueReportMonth(applyReportChanges(records, "2026-12", changes).records, "2027-01-03")).toBeUndefined();
+  });
+});

@@ -1,0 +1,33 @@
+import type { BackupMeta } from "@/schemas/backup-api";
+import type { LocalDate } from "@/schemas/primitives";
+import type { RecordCounts } from "@/schemas/snapshot";
+
+import { countDaysBetween, toLocalDate, toLocalTime } from "@/utils/common/local-date";
+import { describeSize } from "@/utils/common/size-text";
+import type { Translator } from "@/utils/common/translator";
+
+/** Returns text such as "24 calls, 86 days". */
+export function describeCounts({ t }: Translator, { calls, days }: RecordCounts): string {
+  return `${t("backup.count.calls", { count: calls })}, ${t("backup.count.days", { count: days })}`;
+}
+
+/** Returns the local date, with its year, and the time at which a backup was made. */
+export function describeCreationTime({ formatDate, formatTime }: Translator, { createdAt }: BackupMeta): string {
+  const instant = new Date(createdAt);
+  return `${formatDate(toLocalDate(instant), "shortDateYear")}, ${formatTime(toLocalTime(instant))}`;
+}
+
+/** Returns text such as "Pixel 8 · 54 KB". */
+export function describeOrigin(translator: Translator, { deviceLabel, sizeBytes }: BackupMeta): string {
+  return `${deviceLabel} · ${describeSize(translator, sizeBytes)}`;
+}
+
+/** Returns the number of local dates from `createdAt` to `today`. It is 0 if the clock has been set back. */
+export function calculateBackupAgeDays(createdAt: string, today: LocalDate): number {
+  return Math.max(0, countDaysBetween(toLocalDate(new Date(createdAt)), today));
+}
+
+export function describeBackupAge({ t }: Translator, ageDays: number): string {
+  if (ageDays === 0) return t("backup.status.today");
+  return ageDays === 1 ? t("backup.status.yesterday") : t("backup.status.daysAgo", { count: ageDays });
+}

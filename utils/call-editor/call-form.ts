@@ -1,0 +1,59 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+
+import { coordinatesSchema, PRIORITIES, type Call, type Coordinates, type Priority } from "@/schemas/call";
+import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "@/schemas/limits";
+import { localDateSchema, placementsSchema, type LocalDate, type Placements } from "@/schemas/primitives";
+
+import { getCallCoordinates } from "@/utils/common/distance";
+import { createTextFieldSchema } from "@/utils/common/form-fields";
+
+export interface CallFormValues {
+  name: string;
+  address: string;
+  coordinates: Coordinates | null;
+  phoneNote: string;
+  priority: Priority;
+  magazineRoute: boolean;
+  notes: string;
+  nextVisit: LocalDate | null;
+  /** For a new call: whether to record a first call dated today, with `placements`. */
+  hasFirstCall: boolean;
+  placements: Placements;
+}
+
+/** Returns the values of `call`, or the defaults of a new call. */
+export function toCallFormValues(call: Call | undefined): CallFormValues {
+  return {
+    name: call?.name ?? "",
+    address: call?.address ?? "",
+    coordinates: (call && getCallCoordinates(call)) ?? null,
+    phoneNote: call?.phoneNote ?? "",
+    priority: call?.priority ?? "medium",
+    magazineRoute: call?.magazineRoute ?? false,
+    notes: call?.notes ?? "",
+    nextVisit: call?.nextVisit ?? null,
+    hasFirstCall: call === undefined,
+    placements: {},
+  };
+}
+
+export function createCallFormSchema(t: TFunction): z.ZodType<CallFormValues, CallFormValues> {
+  return z
+    .object({
+      name: createTextFieldSchema(t, MAX_NAME_LENGTH),
+      address: createTextFieldSchema(t, MAX_ADDRESS_LENGTH),
+      coordinates: coordinatesSchema.nullable(),
+      phoneNote: createTextFieldSchema(t, MAX_PHONE_NOTE_LENGTH),
+      priority: z.enum(PRIORITIES),
+      magazineRoute: z.boolean(),
+      notes: createTextFieldSchema(t, MAX_CALL_NOTES_LENGTH),
+      nextVisit: localDateSchema.nullable(),
+      hasFirstCall: z.boolean(),
+      placements: placementsSchema,
+    })
+    .refine(({ name, address, coordinates }) => name !== "" || address !== "" || coordinates !== null, {
+      path: ["name"],
+      error: t("callEditor.identityRequired"),
+    });
+}

@@ -1,0 +1,37 @@
+import { PRIORITIES, type Call, type Coordinates } from "@/schemas/call";
+import type { CallSortOrder } from "@/schemas/call-list-view";
+
+import { compareValues } from "@/utils/common/compare-values";
+import { getCallDistanceMeters } from "@/utils/common/distance";
+import { groupBy } from "@/utils/common/group-by";
+import { memoizeByReference } from "@/utils/common/memoize-by-reference";
+import { normalizeSearchText } from "@/utils/common/search-text";
+
+type SortKey = string | number | undefined;
+
+/** Compared by code unit, because each `Intl.Collator` comparison crosses into native code in Hermes. */
+export const getNameSortKey = memoizeByReference((call: Call) => normalizeSearchText(call.name));
+
+const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates | undefined) => SortKey> = {
+  nextVisit: (call) => call.nextVisit,
+  lastVisit: (call) => (call.lastVisit === undefined ? undefined : -Date.parse(call.lastVisit)),
+  name: (call) => getNameSortKey(call) || undefined,
+  priority: (call) => PRIORITIES.indexOf(call.priority),
+  distance: getCallDistanceMeters,
+};
+
+/** A stable sort that compares only the distinct keys, because many calls share a date or a priority. */
+function sortByKey(calls: readonly Call[], getKey: (call: Call) => SortKey): Call[] {
+  const groups = groupBy(calls, getKey);
+  return [...groups.keys()].sort(compareValues).flatMap((key) => groups.get(key) ?? []);
+}
+
+const sortByName = memoizeByReference((calls: readonly Call[]) =>
+  sortByKey(calls, (call) => getNameSortKey(call) || call.address),
+);
+
+/** Sorts soonest, most recent, A to Z, highest or nearest first. Missing values sort last, and ties by name. */
+export function sortCalls(calls: readonly Call[], sortOrder: CallSortOrder, origin?: Coordinates): Call[] {
+  const getSortKey = SORT_KEY_GETTERS[sortOrder];
+  return sortByKey(sortByName(calls), (call) => getSortKey(call, origin));
+}

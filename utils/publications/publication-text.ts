@@ -1,0 +1,67 @@
+import { OTHER_PUBLICATION_IDS } from "@/constants/built-in-publications";
+import type { Placements } from "@/schemas/primitives";
+import { PUBLICATION_KINDS, type Publication, type PublicationKind } from "@/schemas/publication";
+
+import type { ListSection } from "@/utils/common/list-sections";
+import type { PublicationCatalog } from "./publication-catalog";
+import { filterBySearchQuery, normalizeSearchText } from "@/utils/common/search-text";
+import type { Translator } from "@/utils/common/translator";
+
+export function isOtherPublication({ id, kind }: Publication): boolean {
+  return id === OTHER_PUBLICATION_IDS[kind];
+}
+
+/** Returns the displayed title: a built-in publication's in the app's language, a custom one's as stored. */
+export function getPublicationTitle({ t }: Translator, publication: Publication): string {
+  const { id, kind, title, builtIn } = publication;
+  if (isOtherPublication(publication)) return t(`publications.other.${kind}`);
+  return builtIn ? t(`publications.builtIn.${kind}.${id}`, { defaultValue: title }) : title;
+}
+
+export function getKindHeading({ t }: Translator, kind: PublicationKind): string {
+  return kind === "video" ? t("figures.name.videos") : t(`figures.name.${kind}`);
+}
+
+interface PlacementDescription {
+  publication: Publication;
+  count: number;
+  /** The title, followed by the count when it is above 1. */
+  text: string;
+}
+
+export function describePlacements(
+  translator: Translator,
+  placements: Placements,
+  catalog: PublicationCatalog,
+): PlacementDescription[] {
+  return Object.entries(placements).flatMap(([id, count]) => {
+    const publication = catalog.get(id);
+    if (!publication || count === 0) return [];
+    const title = getPublicationTitle(translator, publication);
+    return [{ publication, count, text: count > 1 ? `${title} ×\u00A0${count}` : title }];
+  });
+}
+
+export function searchPublications(
+  translator: Translator,
+  publications: readonly Publication[],
+  query: string,
+): readonly Publication[] {
+  return filterBySearchQuery(publications, query, (publication) =>
+    normalizeSearchText(getPublicationTitle(translator, publication)),
+  );
+}
+
+/** Returns one section for each kind, with the user's own titles before the built-in ones. */
+export function groupPublications(
+  translator: Translator,
+  publications: readonly Publication[],
+): ListSection<Publication>[] {
+  return PUBLICATION_KINDS.map((kind) => ({
+    key: kind,
+    title: getKindHeading(translator, kind),
+    items: publications
+      .filter((publication) => publication.kind === kind)
+      .sort((left, right) => Number(left.builtIn) - Number(right.builtIn)),
+  }));
+}

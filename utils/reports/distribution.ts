@@ -1,0 +1,29 @@
+import { sumValues } from "@/utils/common/sum-values";
+
+const DISTRIBUTION_STEP_MINUTES = 15;
+
+/**
+ * Splits `amount` into one share for each of `capacities`, round-robin in units of `stepSize`.
+ * Returns undefined when `amount` exceeds the total capacity.
+ */
+function distributeAmount(amount: number, capacities: readonly number[], stepSize: number): number[] | undefined {
+  if (amount > sumValues(capacities)) return undefined;
+  const slots = capacities.map((capacity) => ({ capacity, share: 0 }));
+  let remainingAmount = amount;
+  while (remainingAmount > 0) {
+    for (const slot of slots) {
+      const increment = Math.min(stepSize, remainingAmount, slot.capacity - slot.share);
+      slot.share += increment;
+      remainingAmount -= increment;
+    }
+  }
+  return slots.map(({ share }) => share);
+}
+
+export function distributeMinutes(minutes: number, capacities: readonly number[]): number[] | undefined {
+  return distributeAmount(minutes, capacities, DISTRIBUTION_STEP_MINUTES);
+}
+
+export function distributeCount(count: number, capacities: readonly number[]): number[] | undefined {
+  return distributeAmount(count, capacities, 1);
+}

@@ -1,0 +1,140 @@
+import { shallow } from "zustand/vanilla/shallow";
+
+import type { SubmissionFigures, MonthlyReport, Totals } from "@/schemas/monthly-report";
+import type { LocalDate, MonthKey } from "@/schemas/primitives";
+import type { MonthRecords, Records, ReportRecords } from "@/schemas/records";
+
+import { hasNonZeroFigure } from "@/utils/day-editor/day-figures";
+import { splitMinutes } from "@/utils/common/duration";
+import { getDayOfMonth, getMonthKey, shiftMonth } from "@/utils/common/local-date";
+import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
+import { listServiceYearMonths } from "@/utils/common/report-period";
+import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
+import { calculateMonthTotals, calculateTotals, listDayEntries } from "@/utils/day-editor/totals";
+
+/** The last day of a month on which the previous month's report is offered. */
+const LAST_DUE_DAY_OF_MONTH = 10;
+
+/** The figures of a report that the user can set. */
+export type ReportAnswers = Pick<SubmissionFigures, "hasParticipated" | "bibleStudies" | "comments">;
+
+export type ReportStatus = "notSent" | "sent" | "changed";
+
+/** A pioneer's whole hours, and the minutes carried between the months of one service year that report hours. */
+export interface ReportedHours {
+  hours: number;
+  carriedMinutes: number;
+  sourceMonth: MonthKey | undefined;
+  remainderMinutes: number;
+  targetMonth: MonthKey | undefined;
+}
+
+export interface SubmissionReport {
+  figures: SubmissionFigures;
+  totals: Totals;
+  reportedHours: ReportedHours | undefined;
+  status: ReportStatus;
+  submission: MonthlyReport["submission"];
+}
+
+function getMonthlyReport(records: Pick<Records, "years">, month: MonthKey): MonthlyReport {
+  return getMonthRecords(records, month).report ?? { month, comments: "" };
+}
+
+/** Returns the answers that apply when the user has overridden none. */
+export function deriveAnswers({ dayEntries, studiedCalls }: MonthRecords): Omit<ReportAnswers, "comments"> {
+  const entries = Object.values(dayEntries);
+  const studiedCallCount = new Set(studiedCalls.map(({ callId }) => callId)).size;
+  return {
+    hasParticipated: entries.some((entry) => hasNonZeroFigure({ ...entry, creditMinutes: 0 })),
+    bibleStudies: Math.max(studiedCallCount, ...entries.map(({ studies }) => studies)),
+  };
+}
+
+function calculateReportedHours(
+  records: ReportRecords,
+  month: MonthKey,
+  fieldMinutes: number,
+): ReportedHours | undefined {
+  const pioneerMonths = listServiceYearMonths(month).filter((yearMonth) =>
+    isPioneerRole(getMonthRole(records.settings.roleChanges, yearMonth).role),
+  );
+  const monthIndex = pioneerMonths.indexOf(month);
+  if (monthIndex === -1) return undefined;
+
+  const earlierMonths = pioneerMonths.slice(0, monthIndex);
+  const carriedMinutes = splitMinutes(calculateTotals(listDayEntries(records, earlierMonths)).minutes).minutes;
+  const { hours, minutes: remainderMinutes } = splitMinutes(carriedMinutes + fieldMinutes);
+  return {
+    hours,
+    carriedMinutes,
+    sourceMonth: earlierMonths.at(-1),
+    remainderMinutes,
+    targetMonth: pioneerMonths[monthIndex + 1],
+  };
+}
+
+function getReportStatus(
+  submission: MonthlyReport["submission"],
+  figures: SubmissionFigures,
+  totals: Totals,
+): ReportStatus {
+  if (!submission) return "notSent";
+  return shallow(submission.figures, figures) && shallow(submission.totals, totals) ? "sent" : "changed";
+}
+
+export function buildSubmissionReport(records: ReportRecords, month: MonthKey): SubmissionReport {
+  const monthRecords = getMonthRecords(records, month);
+  const { hasParticipated, bibleStudies, comments, submission } = getMonthlyReport(records, month);
+  const derivedAnswers = deriveAnswers(monthRecords);
+  const totals = calculateMonthTotals(monthRecords);
+  const reportedHours = calculateReportedHours(records, month, totals.minutes);
+  const figures: SubmissionFigures = {
+    hasParticipated: hasParticipated ?? derivedAnswers.hasParticipated,
+    bibleStudies: bibleStudies ?? derivedAnswers.bibleStudies,
+    ...(reportedHours && { hours: reportedHours.hours, creditMinutes: totals.creditMinutes }),
+    comments,
+  };
+  return { figures, totals, reportedHours, submission, status: getReportStatus(submission, figures, totals) };
+}
+
+export type ReportChanges = Partial<Omit<MonthlyReport, "month">>;
+
+/** Returns the changes that store `answers`. An answer equal to the derived one keeps following the day entries. */
+export function createAnswerChanges(monthRecords: MonthRecords, answers: ReportAnswers): ReportChanges {
+  const { hasParticipated, bibleStudies } = deriveAnswers(monthRecords);
+  return {
+    hasParticipated: answers.hasParticipated === hasParticipated ? undefined : answers.hasParticipated,
+    bibleStudies: answers.bibleStudies === bibleStudies ? undefined : answers.bibleStudies,
+    comments: answers.comments,
+  };
+}
+
+/** Returns the changes that mark the current figures of `month` as sent at `sentAt`. */
+export function createSubmissionChanges(records: ReportRecords, month: MonthKey, sentAt: Date): ReportChanges {
+  const { figures, totals } = buildSubmissionReport(records, month);
+  return { submission: { sentAt: sentAt.toISOString(), figures, totals } };
+}
+
+/** Merges `changes` into the report of `month`. `inverseChanges` restores the fields that `changes` names. */
+export function applyReportChanges(
+  records: Records,
+  month: MonthKey,
+  changes: ReportChanges,
+): { records: Records; inverseChanges: ReportChanges } {
+  const report = getMonthlyReport(records, month);
+  const fieldNames = Object.keys(changes) as (keyof ReportChanges)[];
+  return {
+    records: updateMonthRecords(records, month, () => ({ report: { ...report, ...changes } })),
+    inverseChanges: Object.fromEntries(fieldNames.map((name) => [name, report[name]])),
+  };
+}
+
+/** Returns the previous month during the first ten days of a month, if it has activity and its report is unsent. */
+export function findDueReportMonth(records: Pick<Records, "years">, today: LocalDate): MonthKey | undefined {
+  if (getDayOfMonth(today) > LAST_DUE_DAY_OF_MONTH) return undefined;
+  const month = shiftMonth(getMonthKey(today), -1);
+  const { dayEntries, report } = getMonthRecords(records, month);
+  const hasActivity = Object.keys(dayEntries).length > 0 || report?.hasParticipated === true;
+  return hasActivity && !report?.submission ? month : undefined;
+}
