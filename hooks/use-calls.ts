@@ -3,9 +3,9 @@ import { useEffect, useMemo } from "react";
 import type { Call, Coordinates } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
 import type { CallRecord } from "@/schemas/records";
-import { getCallRecord, listActiveCallRecords, listActiveCalls } from "@/utils/records/call-records";
 import { prepareCallSearch, searchCalls } from "@/utils/calls/call-search";
 import { sortCalls } from "@/utils/calls/call-sort";
+import { getCallRecord, listActiveCallRecords, listActiveCalls } from "@/utils/records/call-records";
 
 import { useRecords } from "./use-records";
 

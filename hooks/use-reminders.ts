@@ -4,8 +4,8 @@ import { useShallow } from "zustand/react/shallow";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import { reconcileReminders } from "@/services/reminders";
 import type { PermissionStatus } from "@/types/adapters/device";
-import { listNotesFrom } from "@/utils/notes/reminder-plan";
 import { createSerialQueue } from "@/utils/common/serial-queue";
+import { listNotesFrom } from "@/utils/notes/reminder-plan";
 
 import { createRequiredContext } from "./create-required-context";
 import { useForegroundEffect } from "./use-foreground-effect";

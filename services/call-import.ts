@@ -6,8 +6,8 @@ import {
   type SharedCall,
 } from "@/schemas/share-packet";
 import type { Failure, Success, WriteFailure } from "@/types/result";
-import { putSharedCall } from "@/utils/sharing/call-import";
 import type { GetDisplayedTitle } from "@/utils/publications/publication-catalog";
+import { putSharedCall } from "@/utils/sharing/call-import";
 
 import { readJsonFile } from "./json-file";
 import type { ServiceContext } from "./service-context";

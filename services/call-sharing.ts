@@ -1,7 +1,7 @@
 import { MAX_CALL_FILE_BYTES, type SharePacket } from "@/schemas/share-packet";
 import type { Failure, Success } from "@/types/result";
-import { createCallFileStem, describeSharedCall } from "@/utils/sharing/share-text";
 import type { Translator } from "@/utils/common/translator";
+import { createCallFileStem, describeSharedCall } from "@/utils/sharing/share-text";
 
 import type { ServiceContext } from "./service-context";
 

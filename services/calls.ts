@@ -4,6 +4,7 @@ import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Success, Undo, WriteFailure } from "@/types/result";
 import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
+import { toLocalDate } from "@/utils/common/local-date";
 import { removeLinksToCall } from "@/utils/records/call-links";
 import {
   getCallRecord,
@@ -12,7 +13,6 @@ import {
   putCallRecord,
   removeCallRecord,
 } from "@/utils/records/call-records";
-import { toLocalDate } from "@/utils/common/local-date";
 import type { VisitInput } from "@/utils/visits/visit-contribution";
 import { putVisit, type VisitFailure } from "@/utils/visits/visits";
 

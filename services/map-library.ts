@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { MapRegion } from "@/schemas/map";
 import type { Adapters } from "@/types/adapters";
 import type { Failure, Success } from "@/types/result";
-import { sortRegions } from "@/utils/map-regions/map-regions";
 import { createSerialQueue } from "@/utils/common/serial-queue";
+import { sortRegions } from "@/utils/map-regions/map-regions";
 import { openTilePack, type TilePack } from "@/utils/map-regions/tile-pack";
 
 import { deleteRegionDirectory, extractRegion, recoverRegions } from "./region-files";

@@ -1,6 +1,7 @@
 import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
+import { upsertById } from "@/utils/common/upsert-by-id";
 import {
   getPublicationCatalog,
   getTitleKey,
@@ -8,7 +9,6 @@ import {
   type GetDisplayedTitle,
 } from "@/utils/publications/publication-catalog";
 import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
-import { upsertById } from "@/utils/common/upsert-by-id";
 
 import type { ServiceContext } from "./service-context";
 

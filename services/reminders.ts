@@ -1,9 +1,9 @@
 import type { Records } from "@/schemas/records";
 import type { NotificationRequest, PendingNotification } from "@/types/adapters/notifications";
 import { toLocalDate } from "@/utils/common/local-date";
+import type { Translator } from "@/utils/common/translator";
 import { putNote } from "@/utils/notes/notes";
 import { isReminderDelivered, listNotesFrom, planReminders, type PlannedReminder } from "@/utils/notes/reminder-plan";
-import type { Translator } from "@/utils/common/translator";
 
 import type { ServiceContext } from "./service-context";
 

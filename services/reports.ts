@@ -2,6 +2,8 @@ import type { MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { SharedText } from "@/types/adapters/sharing";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { toDatedDelta, type DayEdit } from "@/utils/reports/report-edit";
 import {
   applyReportChanges,
   createAnswerChanges,
@@ -9,8 +11,6 @@ import {
   type ReportAnswers,
   type ReportChanges,
 } from "@/utils/reports/submission-report";
-import { getMonthRecords } from "@/utils/records/month-records";
-import { toDatedDelta, type DayEdit } from "@/utils/reports/report-edit";
 
 import { adjustDays, type DayChangeResult } from "./days";
 import type { ServiceContext } from "./service-context";

@@ -3,8 +3,8 @@ import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { Records } from "@/schemas/records";
 import { STOPPED_TIMER, type TimerState } from "@/schemas/timer-state";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
-import { applyDayDeltas, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { toLocalDate } from "@/utils/common/local-date";
+import { applyDayDeltas, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { splitTimerByDate, sumTimerParts, type TimerPart } from "@/utils/timer/timer-split";
 
 import { adjustDays } from "./days";

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Records } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
 import type { Failure, Success, WriteFailure } from "@/types/result";
-import { repairReferences } from "@/utils/records/reference-repair";
 import { createSerialQueue } from "@/utils/common/serial-queue";
+import { repairReferences } from "@/utils/records/reference-repair";
 
 import { NewerSchemaError } from "./persistence/manifest";
 import { createRecordRepository, type RecordRepository } from "./persistence/record-repository";

@@ -5,12 +5,12 @@ import { createTestContext, restartContext } from "@/__tests__/support/test-cont
 import { setTimeZone, TIME_ZONES } from "@/__tests__/support/time-zones";
 import { createSeededRandom } from "@/dev/sample-data/random";
 import { SCHEMA_VERSION } from "@/schemas/records";
-import { listAllCallRecords } from "@/utils/records/call-records";
-import { findExceededFigure } from "@/utils/day-editor/day-figures";
-import { listMonthRecords } from "@/utils/records/month-records";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { createSnapshot } from "@/utils/backup/snapshot";
 import { parseSnapshot } from "@/utils/backup/snapshot-validation";
+import { findExceededFigure } from "@/utils/day-editor/day-figures";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { listAllCallRecords } from "@/utils/records/call-records";
+import { listMonthRecords } from "@/utils/records/month-records";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
 import { createArgumentSource, USE_CASES } from "./use-cases";

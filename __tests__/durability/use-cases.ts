@@ -24,13 +24,13 @@ import { changeRole } from "@/services/roles";
 import { updateDeviceState, updateSettings } from "@/services/settings";
 import { addTimerMinutes, startTimer, stopTimer, stopTimerWithParts } from "@/services/timer";
 import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/visits";
-import { listActiveCallRecords } from "@/utils/records/call-records";
-import { getDayDraft } from "@/utils/day-editor/day-draft";
-import { getMonthKey, shiftDate, toLocalDate } from "@/utils/common/local-date";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { listNotesFrom } from "@/utils/notes/reminder-plan";
-import { createSharePacket } from "@/utils/sharing/share-packet";
 import { convertSnapshotToRecords } from "@/utils/backup/snapshot";
+import { getMonthKey, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { getDayDraft } from "@/utils/day-editor/day-draft";
+import { listNotesFrom } from "@/utils/notes/reminder-plan";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { listActiveCallRecords } from "@/utils/records/call-records";
+import { createSharePacket } from "@/utils/sharing/share-packet";
 
 const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits: [] };
 

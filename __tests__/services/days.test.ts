@@ -6,10 +6,10 @@ import { adjustDays, clearDay, saveDay } from "@/services/days";
 import { saveNote } from "@/services/notes";
 import { addTimerMinutes } from "@/services/timer";
 import { deleteVisit } from "@/services/visits";
-import { findCallLink } from "@/utils/records/call-links";
-import { getCallRecord } from "@/utils/records/call-records";
 import { getDayDraft } from "@/utils/day-editor/day-draft";
 import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { findCallLink } from "@/utils/records/call-links";
+import { getCallRecord } from "@/utils/records/call-records";
 import { getMonthRecords } from "@/utils/records/month-records";
 
 const VISIT_KEY = { id: "visit-1", callId: CALL_ID };

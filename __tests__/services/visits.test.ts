@@ -6,11 +6,11 @@ import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { adjustDays } from "@/services/days";
 import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/visits";
+import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { calculateTotals } from "@/utils/day-editor/totals";
 import { putCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
-import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 import { getMonthRecords } from "@/utils/records/month-records";
-import { calculateTotals } from "@/utils/day-editor/totals";
 
 function createCallContext({ days = {}, ...callFields } = {}) {
   return createTestContext({ records: createRecordsFixture({ days, calls: [createCallFixture(callFields)] }) });

@@ -2,8 +2,8 @@ import snapshot from "@/__tests__/fixtures/v1/snapshot.json";
 import storedValues from "@/__tests__/fixtures/v1/storage.json";
 import { createInMemoryStorage } from "@/dev/fakes/in-memory-storage";
 import { openRecordStore } from "@/stores/record-store";
-import { getCallRecord } from "@/utils/records/call-records";
 import { createSnapshot } from "@/utils/backup/snapshot";
+import { getCallRecord } from "@/utils/records/call-records";
 
 async function loadFixture() {
   const { recordStore } = await openRecordStore(

@@ -1,7 +1,7 @@
-import { putCallRecord } from "@/utils/records/call-records";
 import { applyDayDeltas } from "@/utils/day-editor/day-entries";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { putNote } from "@/utils/notes/notes";
+import { putCallRecord } from "@/utils/records/call-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { putVisit } from "@/utils/visits/visits";
 
 import { NOW, TODAY } from "./test-context";

@@ -12,9 +12,9 @@ import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
-import { describeDuration, describeFigures } from "@/utils/day-editor/day-text";
-import { getDayOfMonth, getMonthKey } from "@/utils/common/local-date";
 import { getShadeLevel } from "@/utils/calendar/month-grid";
+import { getDayOfMonth, getMonthKey } from "@/utils/common/local-date";
+import { describeDuration, describeFigures } from "@/utils/day-editor/day-text";
 import { getDayEntry, getMonthRecords } from "@/utils/records/month-records";
 
 import { DayCellFigures } from "./day-cell-figures";

@@ -6,8 +6,8 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import { adjustDays } from "@/services/days";
-import { describeDayLimit } from "@/utils/day-editor/day-text";
 import { formatDuration } from "@/utils/common/duration";
+import { describeDayLimit } from "@/utils/day-editor/day-text";
 
 import { TimePresets } from "./time-presets";
 

@@ -10,9 +10,9 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { LocalDate } from "@/schemas/primitives";
-import { describeFigures } from "@/utils/day-editor/day-text";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getDayOfMonth } from "@/utils/common/local-date";
+import { describeFigures } from "@/utils/day-editor/day-text";
 import { getDayEntry } from "@/utils/records/month-records";
 
 /** The heading of the selected day's page: its date, its figures and Edit. */

@@ -7,8 +7,8 @@ import { SPACING } from "@/constants/theme";
 import { createRequiredContext } from "@/hooks/create-required-context";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
-import { getFirstDateOfMonth, getMonthKey } from "@/utils/common/local-date";
 import { listPaddingWeeks } from "@/utils/calendar/month-grid";
+import { getFirstDateOfMonth, getMonthKey } from "@/utils/common/local-date";
 
 import { DayCell } from "./day-cell";
 import { MonthPager, type MonthPagerProps } from "./month-pager";

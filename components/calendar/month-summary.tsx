@@ -8,8 +8,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
 import { formatDuration } from "@/utils/common/duration";
-import { getMonthRecords } from "@/utils/records/month-records";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
+import { getMonthRecords } from "@/utils/records/month-records";
 
 const SUMMARY_FIGURES = ["minutes", "placements", "videos", "returnVisits", "studies"] as const;
 

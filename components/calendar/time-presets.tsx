@@ -6,8 +6,8 @@ import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
-import { describeDuration } from "@/utils/day-editor/day-text";
 import { splitMinutes } from "@/utils/common/duration";
+import { describeDuration } from "@/utils/day-editor/day-text";
 
 const DAY_PRESET_MINUTES = [30, 60, 90, 120, 180];
 

@@ -16,12 +16,12 @@ import type { Call } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
 import { updateSettings } from "@/services/settings";
 import { EMPTY_CALL_FILTER } from "@/utils/calls/call-filter";
-import { listLinkedCallIds } from "@/utils/records/call-links";
-import { findActiveCalls } from "@/utils/records/call-records";
 import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
-import { describeRelativeDate } from "@/utils/day-editor/day-text";
 import { listDueCalls } from "@/utils/calls/due-calls";
 import { getMonthKey } from "@/utils/common/local-date";
+import { describeRelativeDate } from "@/utils/day-editor/day-text";
+import { listLinkedCallIds } from "@/utils/records/call-links";
+import { findActiveCalls } from "@/utils/records/call-records";
 import { getMonthRecords } from "@/utils/records/month-records";
 
 import { CallActionsSheet } from "./call-actions-sheet";

@@ -7,8 +7,8 @@ import { SectionHeader } from "@/components/ui/section-header";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
-import { findActiveCalls } from "@/utils/records/call-records";
 import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
+import { findActiveCalls } from "@/utils/records/call-records";
 
 import { CallPickerSheet } from "./call-picker-sheet";
 import { CallRow } from "./call-row";

@@ -14,9 +14,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
 import { describeCallLocation } from "@/utils/calls/call-text";
-import { describeRelativeDate } from "@/utils/day-editor/day-text";
 import { getCallDistanceMeters } from "@/utils/common/distance";
 import type { Translator } from "@/utils/common/translator";
+import { describeRelativeDate } from "@/utils/day-editor/day-text";
 
 import { CallActionsSheet } from "./call-actions-sheet";
 import { CallRow, type CallRowDetail } from "./call-row";

@@ -11,11 +11,11 @@ import { SPACING } from "@/constants/theme";
 import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { getDayOfMonth } from "@/utils/common/local-date";
 import { sumVisitContributions } from "@/utils/day-editor/day-contributions";
 import { ACTIVITY_FIGURES, type ActivityFigure } from "@/utils/day-editor/day-figures";
 import { createDurationSchema, toDurationText } from "@/utils/day-editor/day-form";
-import { capitalizeFirstLetter } from "@/utils/common/formatter";
-import { getDayOfMonth } from "@/utils/common/local-date";
 
 import { CounterRow } from "./counter-row";
 import { CreditRow, DayDurationField } from "./duration-fields";

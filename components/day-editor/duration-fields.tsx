@@ -8,8 +8,8 @@ import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import { createDurationSchema } from "@/utils/day-editor/day-form";
 import { formatDuration } from "@/utils/common/duration";
+import { createDurationSchema } from "@/utils/day-editor/day-form";
 
 import type { DayForm } from "./use-day-editor";
 

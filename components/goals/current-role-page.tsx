@@ -8,8 +8,8 @@ import { useOpenSheet } from "@/hooks/use-overlays";
 import { useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeMonthlyGoal } from "@/utils/goals/goal-text";
 import { getMonthKey } from "@/utils/common/local-date";
+import { describeMonthlyGoal } from "@/utils/goals/goal-text";
 import { getMonthRole } from "@/utils/goals/roles";
 
 import { RoleSheet } from "./role-sheet";

@@ -13,8 +13,8 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { listPeriodMonths } from "@/utils/common/report-period";
-import { getMonthRole } from "@/utils/goals/roles";
 import { sumValues } from "@/utils/common/sum-values";
+import { getMonthRole } from "@/utils/goals/roles";
 
 import { RoleSheet } from "./role-sheet";
 

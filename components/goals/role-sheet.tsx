@@ -18,11 +18,11 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import { ROLES, type Role } from "@/schemas/report-settings";
 import { changeRole } from "@/services/roles";
-import { describeRoleGoal } from "@/utils/goals/goal-text";
 import { getMonthKey } from "@/utils/common/local-date";
-import { createRoleFormSchema } from "@/utils/reports/report-forms";
 import { getMonthPeriod, getServiceYearBounds } from "@/utils/common/report-period";
+import { describeRoleGoal } from "@/utils/goals/goal-text";
 import { DEFAULT_GOAL_HOURS, getMonthRole, ROLE_SCOPES } from "@/utils/goals/roles";
+import { createRoleFormSchema } from "@/utils/reports/report-forms";
 
 import { GoalHoursField } from "./goal-hours-field";
 

@@ -8,8 +8,8 @@ import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapRegion } from "@/schemas/map";
-import { getRegionName, hasStreets } from "@/utils/map-regions/map-regions";
 import { describeSize } from "@/utils/common/size-text";
+import { getRegionName, hasStreets } from "@/utils/map-regions/map-regions";
 
 export function RegionRow({ region }: { region: MapRegion }): ReactElement {
   const translator = useTranslator();

@@ -3,9 +3,9 @@ import type { Coordinates } from "@/schemas/call";
 import type { MapMarker } from "@/types/adapters/map";
 import { getCallTitle } from "@/utils/calls/call-text";
 import type { PinnedCall } from "@/utils/common/distance";
+import type { Translator } from "@/utils/common/translator";
 import type { PinCluster } from "@/utils/map/pin-clusters";
 import type { RouteStop } from "@/utils/route/route-plan";
-import type { Translator } from "@/utils/common/translator";
 
 import { CallPin, ClusterPin, PIN_SIZE, PositionDot, SELECTED_PIN_SIZE, StopPin } from "./map-pins";
 

@@ -18,8 +18,8 @@ import { useDevicePosition } from "@/hooks/use-position";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
-import { describeDateInSentence } from "@/utils/day-editor/day-text";
 import { getCallDistanceMeters, type PinnedCall } from "@/utils/common/distance";
+import { describeDateInSentence } from "@/utils/day-editor/day-text";
 import { findLatestVisitNotes } from "@/utils/visits/visit-dates";
 
 import { useStoredPinEditor } from "./use-stored-pin-editor";

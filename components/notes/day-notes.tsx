@@ -6,8 +6,8 @@ import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import { getMonthKey } from "@/utils/common/local-date";
-import { getMonthRecords } from "@/utils/records/month-records";
 import { listDayNotes } from "@/utils/notes/notes";
+import { getMonthRecords } from "@/utils/records/month-records";
 
 import { NoteList } from "./note-list";
 import { useStoredNoteEditor } from "./use-stored-note-editor";

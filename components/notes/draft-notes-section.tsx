@@ -7,8 +7,8 @@ import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate } from "@/schemas/primitives";
-import { sortNotes } from "@/utils/notes/notes";
 import { upsertById } from "@/utils/common/upsert-by-id";
+import { sortNotes } from "@/utils/notes/notes";
 
 import { NoteList } from "./note-list";
 import { NoteSheet } from "./note-sheet";

@@ -8,9 +8,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
-import type { FigureName } from "@/utils/day-editor/day-figures";
-import { getDayOfMonth, getFirstDateOfMonth, listMonthDates, listWeekDates } from "@/utils/common/local-date";
 import { countLeadingCells } from "@/utils/calendar/month-grid";
+import { getDayOfMonth, getFirstDateOfMonth, listMonthDates, listWeekDates } from "@/utils/common/local-date";
+import type { FigureName } from "@/utils/day-editor/day-figures";
 import { getFigureValue, type DayEdit } from "@/utils/reports/report-edit";
 import { describeFigureValue, formatDifference, formatFigure } from "@/utils/reports/report-text";
 

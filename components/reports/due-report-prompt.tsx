@@ -6,8 +6,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { findDueReportMonth } from "@/utils/reports/submission-report";
 import { getMonthPeriod } from "@/utils/common/report-period";
+import { findDueReportMonth } from "@/utils/reports/submission-report";
 
 /** Links to last month's report while it is due, and otherwise renders nothing. */
 export function DueReportPrompt(): ReactElement | null {

@@ -11,8 +11,8 @@ import type { MonthKey } from "@/schemas/primitives";
 import type { PlacementKind } from "@/schemas/publication";
 import type { ReportPeriod } from "@/types/report-period";
 import { getMonthKey, listMonthDates } from "@/utils/common/local-date";
-import { canApplyFigureEdit, canApplyTotalEdit, distributeEdit, type TotalEdit } from "@/utils/reports/report-edit";
 import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
+import { canApplyFigureEdit, canApplyTotalEdit, distributeEdit, type TotalEdit } from "@/utils/reports/report-edit";
 import { describeDifference, describePeriod } from "@/utils/reports/report-text";
 
 import { DayTargets, DistributionPreview } from "./day-targets";

@@ -11,11 +11,11 @@ import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { sumValues } from "@/utils/common/sum-values";
+import { calculateMonthTotals } from "@/utils/day-editor/totals";
 import { getMonthRecords } from "@/utils/records/month-records";
 import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/reports/report-edit";
 import { describeFigureValue, formatFigure } from "@/utils/reports/report-text";
-import { sumValues } from "@/utils/common/sum-values";
-import { calculateMonthTotals } from "@/utils/day-editor/totals";
 
 import { TargetCell } from "./target-cell";
 

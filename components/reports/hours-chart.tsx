@@ -8,9 +8,9 @@ import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { ReportPeriod } from "@/types/report-period";
-import { describeDuration } from "@/utils/day-editor/day-text";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getDayOfMonth } from "@/utils/common/local-date";
+import { describeDuration } from "@/utils/day-editor/day-text";
 import type { ChartBar } from "@/utils/reports/report-chart";
 
 import { CHART_RENDERER } from "./chart-renderer";

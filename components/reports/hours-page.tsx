@@ -16,14 +16,14 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { ReportPeriod } from "@/types/report-period";
-import { describeDuration } from "@/utils/day-editor/day-text";
 import { formatDuration } from "@/utils/common/duration";
+import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
+import { sumValues } from "@/utils/common/sum-values";
+import { describeDuration } from "@/utils/day-editor/day-text";
+import { listDayEntries } from "@/utils/day-editor/totals";
 import { calculateGoalProgress, findEmptyGoalMonth } from "@/utils/goals/goal-progress";
 import { describeRemainingTime } from "@/utils/goals/goal-text";
 import { listChartBars } from "@/utils/reports/report-chart";
-import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
-import { sumValues } from "@/utils/common/sum-values";
-import { listDayEntries } from "@/utils/day-editor/totals";
 
 import { EditableValue } from "./editable-value";
 import { HoursChart } from "./hours-chart";

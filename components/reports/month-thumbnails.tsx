@@ -13,12 +13,13 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import type { ReportPeriod } from "@/types/report-period";
-import { describeDuration } from "@/utils/day-editor/day-text";
 import { formatDuration } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getMonthKey } from "@/utils/common/local-date";
-import { getMonthRecords } from "@/utils/records/month-records";
 import { getMonthPeriod } from "@/utils/common/report-period";
+import { describeDuration } from "@/utils/day-editor/day-text";
+import { calculateMonthTotals } from "@/utils/day-editor/totals";
+import { getMonthRecords } from "@/utils/records/month-records";
 import {
   buildMonthThumbnailPaths,
   CELL_STROKE_WIDTH,
@@ -26,7 +27,6 @@ import {
   MONTH_THUMBNAIL_WIDTH,
   type CellShade,
 } from "@/utils/reports/month-thumbnail";
-import { calculateMonthTotals } from "@/utils/day-editor/totals";
 
 const SHADE_COLORS: Record<CellShade, ColorName> = { 0: "background", 1: "accentTint2", 2: "accentTint3", 3: "accent" };
 

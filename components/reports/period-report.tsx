@@ -10,13 +10,13 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import type { ReportPeriod } from "@/types/report-period";
 import { getMonthKey } from "@/utils/common/local-date";
-import type { TotalName } from "@/utils/reports/report-edit";
 import { listPeriodMonths } from "@/utils/common/report-period";
 import { calculatePeriodTotals } from "@/utils/day-editor/totals";
+import type { TotalName } from "@/utils/reports/report-edit";
 
-import { SubmissionCard } from "./submission-card";
 import { HoursPage } from "./hours-page";
 import { MonthThumbnails } from "./month-thumbnails";
+import { SubmissionCard } from "./submission-card";
 import { TotalEditor } from "./total-editor";
 import { TotalsCard } from "./totals-card";
 

@@ -16,11 +16,11 @@ import { MAX_REPORT_COMMENTS_LENGTH } from "@/schemas/monthly-report";
 import type { MonthKey } from "@/schemas/primitives";
 import { saveReportAnswers } from "@/services/reports";
 import { createTextFieldSchema } from "@/utils/common/form-fields";
+import { getMonthPeriod } from "@/utils/common/report-period";
+import { getMonthRecords } from "@/utils/records/month-records";
+import { describePeriod } from "@/utils/reports/report-text";
 import { deriveAnswers, type ReportAnswers } from "@/utils/reports/submission-report";
 import { formatYesNo } from "@/utils/reports/submission-text";
-import { getMonthRecords } from "@/utils/records/month-records";
-import { getMonthPeriod } from "@/utils/common/report-period";
-import { describePeriod } from "@/utils/reports/report-text";
 
 /** Overrides the derived answers of a month's report, and edits its comments. */
 export function SubmissionSheet({

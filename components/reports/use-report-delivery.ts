@@ -6,9 +6,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import { mailReport, setReportSent, shareReport } from "@/services/reports";
 import type { ReportPeriod } from "@/types/report-period";
-import { buildSubmissionReport } from "@/utils/reports/submission-report";
 import { getMonthKey } from "@/utils/common/local-date";
 import { buildReportMessage } from "@/utils/reports/report-message";
+import { buildSubmissionReport } from "@/utils/reports/submission-report";
 
 type DeliveryChannel = "mail" | "share";
 

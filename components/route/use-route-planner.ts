@@ -4,8 +4,8 @@ import { useNavigationApp } from "@/hooks/use-navigation-app";
 import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useToday } from "@/hooks/use-today";
 import type { Coordinates } from "@/schemas/call";
-import type { PinnedCall } from "@/utils/common/distance";
 import { listDueCalls } from "@/utils/calls/due-calls";
+import type { PinnedCall } from "@/utils/common/distance";
 import { numberStops, planRoute, splitIntoLegs, type RouteStop } from "@/utils/route/route-plan";
 
 export const ROUTE_SCOPES = ["all", "due", "chosen"] as const;

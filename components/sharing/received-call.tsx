@@ -16,8 +16,8 @@ import type { Call } from "@/schemas/call";
 import type { SharedCall } from "@/schemas/share-packet";
 import { importCall } from "@/services/call-import";
 import { getCallTitle } from "@/utils/calls/call-text";
-import { findDuplicateCall } from "@/utils/sharing/duplicate-call";
 import { getPublicationTitle } from "@/utils/publications/publication-text";
+import { findDuplicateCall } from "@/utils/sharing/duplicate-call";
 
 import { SharedCallPreview } from "./shared-call-preview";
 

@@ -16,8 +16,8 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_TIMER_ADD_MINUTES } from "@/schemas/limits";
 import { addTimerMinutes } from "@/services/timer";
-import { describeDayLimit } from "@/utils/day-editor/day-text";
 import { createIntegerFieldSchema } from "@/utils/common/form-fields";
+import { describeDayLimit } from "@/utils/day-editor/day-text";
 import { describeTimerParts } from "@/utils/timer/timer-text";
 
 const PRESET_MINUTES = [5, 10, 15, 30, 60];

@@ -16,10 +16,10 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_MINUTES_PER_DAY } from "@/schemas/limits";
 import { stopTimerWithParts } from "@/services/timer";
+import { formatDuration } from "@/utils/common/duration";
 import { getDayFigures } from "@/utils/day-editor/day-entries";
 import { createDurationSchema, toDurationText } from "@/utils/day-editor/day-form";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
-import { formatDuration } from "@/utils/common/duration";
 import { sumTimerParts, type TimerPart } from "@/utils/timer/timer-split";
 import { describeTimerPartDate, describeTimerParts } from "@/utils/timer/timer-text";
 

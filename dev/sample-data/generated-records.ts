@@ -5,10 +5,10 @@ import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { CallRecord, MonthRecords, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-import { getCallBucketIndex } from "@/utils/records/call-records";
-import { addFigures, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { getMonthKey, getYearKey, listDates, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { addFigures, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { getCallBucketIndex } from "@/utils/records/call-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { EMPTY_MONTH_RECORDS } from "@/utils/records/month-records";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
 

@@ -1,11 +1,11 @@
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { Records } from "@/schemas/records";
 import type { ChangeResult } from "@/stores/record-store";
-import { putCallRecord } from "@/utils/records/call-records";
-import { applyDayDeltas } from "@/utils/day-editor/day-entries";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { listDates, parseLocalDate, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { applyDayDeltas } from "@/utils/day-editor/day-entries";
 import { putNote } from "@/utils/notes/notes";
+import { putCallRecord } from "@/utils/records/call-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { putVisit } from "@/utils/visits/visits";
 
 import { createSeededRandom, type SeededRandom } from "./random";

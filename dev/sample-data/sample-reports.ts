@@ -1,8 +1,8 @@
 import type { Records } from "@/schemas/records";
-import { applyReportChanges, createSubmissionChanges, findDueReportMonth } from "@/utils/reports/submission-report";
 import { getFirstDateOfMonth, getMonthKey, parseLocalDate, shiftMonth, toLocalDate } from "@/utils/common/local-date";
-import { listMonthRecords } from "@/utils/records/month-records";
 import { DEFAULT_GOAL_HOURS } from "@/utils/goals/roles";
+import { listMonthRecords } from "@/utils/records/month-records";
+import { applyReportChanges, createSubmissionChanges, findDueReportMonth } from "@/utils/reports/submission-report";
 
 /** Makes the publisher a regular pioneer who has sent every earlier report, except one that is still due. */
 export function addSampleReports(records: Records, now: Date): Records {

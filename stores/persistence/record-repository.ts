@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import type { Records } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { parseJson } from "@/utils/common/parse-json";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 import { NO_GENERATION, readCurrentGeneration, writeManifest } from "./manifest";
 import {

@@ -5,10 +5,10 @@ import { publicationSchema } from "@/schemas/publication";
 import type { CallBucket, MonthRecords, Records } from "@/schemas/records";
 import { settingsSchema } from "@/schemas/settings";
 import { timerStateSchema } from "@/schemas/timer-state";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { getYearKey } from "@/utils/common/local-date";
 import { parseJson } from "@/utils/common/parse-json";
 import type { Translator } from "@/utils/common/translator";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 /** A shard is a part of `Records` that is stored under one key. This writes one, or removes it when `json` is null. */
 export type ShardChange = readonly [name: string, json: string | null];

@@ -2,7 +2,6 @@ import { concatBytes } from "@noble/hashes/utils.js";
 import { Gunzip, Gzip } from "fflate";
 
 import type { TaskOptions } from "@/types/task";
-
 import { reportProgress, yieldToEventLoop } from "@/utils/common/task-progress";
 
 const COMPRESSION_CHUNK_BYTES = 128 * 1024;

@@ -14,9 +14,9 @@ import {
 } from "@/schemas/encrypted-snapshot";
 import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
+import { CancellationError, reportProgress } from "@/utils/common/task-progress";
 
 import { compressBytes, decompressBytes } from "./gzip";
-import { CancellationError, reportProgress } from "@/utils/common/task-progress";
 
 /** Part of format version 1. It takes about 5 s without a JIT compiler. */
 const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 1 };

@@ -1,13 +1,13 @@
 import type { Records } from "@/schemas/records";
 import type { Snapshot } from "@/schemas/snapshot";
 import type { Success } from "@/types/result";
-
-import { listActiveCallRecords, putCallRecord } from "@/utils/records/call-records";
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { diffFigures } from "@/utils/day-editor/day-figures";
 import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
-import { convertSnapshotToRecords, createSnapshot } from "./snapshot";
+import { listActiveCallRecords, putCallRecord } from "@/utils/records/call-records";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
+
+import { convertSnapshotToRecords, createSnapshot } from "./snapshot";
 
 /** The inputs of a three-way merge, which applies the changes from `base` to `edited` onto `target`. */
 interface MergeInputs<Value> {

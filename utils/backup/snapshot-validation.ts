@@ -1,7 +1,6 @@
 import { SCHEMA_VERSION } from "@/schemas/records";
 import { snapshotSchema, snapshotVersionSchema, type Snapshot, type SnapshotSection } from "@/schemas/snapshot";
 import type { Failure, Success } from "@/types/result";
-
 import { hasUnknownPublication } from "@/utils/publications/placements";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 

@@ -2,13 +2,12 @@ import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { SCHEMA_VERSION, type MonthRecords, type Records } from "@/schemas/records";
 import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
-
-import { getCallBucketIndex, listActiveCallRecords } from "@/utils/records/call-records";
 import { compareValues } from "@/utils/common/compare-values";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { getMonthKey, getYearKey } from "@/utils/common/local-date";
-import { listMonthRecords } from "@/utils/records/month-records";
 import { sumValues } from "@/utils/common/sum-values";
+import { getCallBucketIndex, listActiveCallRecords } from "@/utils/records/call-records";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { listMonthRecords } from "@/utils/records/month-records";
 
 /** The part of `Records` that a backup holds and a restore replaces. */
 export type BackedUpRecords = Omit<Records, "timer" | "device">;

@@ -3,7 +3,6 @@ import { getWeeksInMonth } from "date-fns/getWeeksInMonth";
 import { DAYS_PER_WEEK } from "@/constants/time";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { Weekday } from "@/types/adapters/device";
-
 import {
   getFirstDateOfMonth,
   getFirstDateOfWeek,

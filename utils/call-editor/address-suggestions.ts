@@ -1,7 +1,6 @@
 import type { Call, Coordinates } from "@/schemas/call";
 import { MAX_ADDRESS_LENGTH } from "@/schemas/limits";
 import { MIN_QUERY_LETTER_COUNT, type Place } from "@/schemas/places-api";
-
 import { getCallCoordinates } from "@/utils/common/distance";
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { filterBySearchQuery, normalizeSearchText } from "@/utils/common/search-text";

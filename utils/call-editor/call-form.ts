@@ -4,7 +4,6 @@ import { z } from "zod";
 import { coordinatesSchema, PRIORITIES, type Call, type Coordinates, type Priority } from "@/schemas/call";
 import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "@/schemas/limits";
 import { localDateSchema, placementsSchema, type LocalDate, type Placements } from "@/schemas/primitives";
-
 import { getCallCoordinates } from "@/utils/common/distance";
 import { createTextFieldSchema } from "@/utils/common/form-fields";
 

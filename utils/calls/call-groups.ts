@@ -2,12 +2,12 @@ import { DAYS_PER_WEEK } from "@/constants/time";
 import type { Call, Coordinates } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
 import type { LocalDate } from "@/schemas/primitives";
-
-import { getNameSortKey } from "./call-sort";
 import { getCallDistanceMeters } from "@/utils/common/distance";
 import { groupItems, type ListSection } from "@/utils/common/list-sections";
 import { shiftDate } from "@/utils/common/local-date";
 import type { Translator } from "@/utils/common/translator";
+
+import { getNameSortKey } from "./call-sort";
 
 const RECENT_DAY_COUNT = 30;
 const WALKING_DISTANCE_METERS = 1000;

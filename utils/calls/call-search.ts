@@ -1,5 +1,4 @@
 import type { CallRecord } from "@/schemas/records";
-
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { filterBySearchQuery, normalizeSearchText } from "@/utils/common/search-text";
 

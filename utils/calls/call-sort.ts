@@ -1,6 +1,5 @@
 import { PRIORITIES, type Call, type Coordinates } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
-
 import { compareValues } from "@/utils/common/compare-values";
 import { getCallDistanceMeters } from "@/utils/common/distance";
 import { groupBy } from "@/utils/common/group-by";

@@ -1,5 +1,4 @@
 import type { Call } from "@/schemas/call";
-
 import type { Translator } from "@/utils/common/translator";
 
 /** Returns the call's name, else its address, else a fixed label for a call that has only coordinates. */

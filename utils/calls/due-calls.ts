@@ -1,6 +1,5 @@
 import type { Call } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
-
 import { compareValues } from "@/utils/common/compare-values";
 
 /** Returns the calls planned for `date`. Today also has the overdue ones, most recently due first. */

@@ -3,13 +3,13 @@ import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { StudiedCall, Visit } from "@/schemas/visit";
 import type { Success } from "@/types/result";
-
+import { getMonthKey } from "@/utils/common/local-date";
 import { getCallRecord, putCallRecord } from "@/utils/records/call-records";
+import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
+
 import { listContributingVisits } from "./day-contributions";
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "./day-entries";
 import { addFigures, negateDelta } from "./day-figures";
-import { getMonthKey } from "@/utils/common/local-date";
-import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
 
 /** Everything that clearing a day removed. */
 interface ClearedDay {

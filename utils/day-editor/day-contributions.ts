@@ -2,8 +2,8 @@ import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-
 import { listAllCallRecords } from "@/utils/records/call-records";
+
 import { addFigures, ZERO_FIGURES } from "./day-figures";
 
 /** Returns the visits whose stored contribution is part of the entry of `date`. */

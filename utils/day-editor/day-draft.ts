@@ -3,14 +3,14 @@ import type { DayDelta, DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Success } from "@/types/result";
-
+import { getMonthKey } from "@/utils/common/local-date";
+import { listDayNotes, putNote, removeNote } from "@/utils/notes/notes";
 import { listLinkedCallIds, putCallLink, removeCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
+import { getMonthRecords } from "@/utils/records/month-records";
+
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "./day-entries";
 import { diffFigures, maskDelta } from "./day-figures";
-import { getMonthKey } from "@/utils/common/local-date";
-import { getMonthRecords } from "@/utils/records/month-records";
-import { listDayNotes, putNote, removeNote } from "@/utils/notes/notes";
 
 /** Everything that the Day Editor edits. */
 export interface DayDraft {

@@ -2,6 +2,10 @@ import type { DayDelta, DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Failure, Success } from "@/types/result";
+import { getMonthKey } from "@/utils/common/local-date";
+import { filterPlacements } from "@/utils/publications/placements";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { getDayEntry, updateMonthRecords } from "@/utils/records/month-records";
 
 import {
   addFigures,
@@ -11,10 +15,6 @@ import {
   ZERO_FIGURES,
   type FigureName,
 } from "./day-figures";
-import { getMonthKey } from "@/utils/common/local-date";
-import { getDayEntry, updateMonthRecords } from "@/utils/records/month-records";
-import { filterPlacements } from "@/utils/publications/placements";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 
 export interface DatedDelta {
   date: LocalDate;

@@ -1,7 +1,6 @@
 import type { DayDelta, DayFigures } from "@/schemas/day-entry";
 import { MAX_COUNT, MAX_MINUTES_PER_DAY } from "@/schemas/limits";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
-
 import { combinePlacements, countPlacementsOfKind } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
 

@@ -5,12 +5,12 @@ import type { DayFigures } from "@/schemas/day-entry";
 import { MAX_COUNT, MAX_MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { Placements } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
-
-import { ACTIVITY_FIGURES, type ActivityFigure } from "./day-figures";
 import { splitMinutes } from "@/utils/common/duration";
 import { createIntegerFieldSchema } from "@/utils/common/form-fields";
 import { countPlacementsOfKind, setPlacementKindCount } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
+
+import { ACTIVITY_FIGURES, type ActivityFigure } from "./day-figures";
 
 /** The typed text of an hours field and a minutes field. */
 export interface DurationText {

@@ -1,14 +1,14 @@
 import type { DayDelta } from "@/schemas/day-entry";
 import { MAX_COUNT } from "@/schemas/limits";
 import type { LocalDate } from "@/schemas/primitives";
-
-import type { DayLimitFailure } from "./day-entries";
-import { ZERO_FIGURES } from "./day-figures";
 import { formatDuration, splitMinutes } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { countDaysBetween, getYearKey } from "@/utils/common/local-date";
-import { calculateTotals } from "./totals";
 import type { Translator } from "@/utils/common/translator";
+
+import type { DayLimitFailure } from "./day-entries";
+import { ZERO_FIGURES } from "./day-figures";
+import { calculateTotals } from "./totals";
 
 const COUNT_NAMES = ["placements", "videos", "returnVisits", "studies"] as const;
 /** An older date is shown as a date instead of "N days ago". */

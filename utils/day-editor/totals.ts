@@ -3,12 +3,12 @@ import type { Totals } from "@/schemas/monthly-report";
 import type { MonthKey } from "@/schemas/primitives";
 import type { MonthRecords, Records } from "@/schemas/records";
 import type { ReportPeriod } from "@/types/report-period";
+import { getMonthKey } from "@/utils/common/local-date";
+import { listServiceYearMonths } from "@/utils/common/report-period";
+import { sumPlacements } from "@/utils/publications/placements";
+import { getMonthRecords } from "@/utils/records/month-records";
 
 import { getDayFigures } from "./day-entries";
-import { getMonthKey } from "@/utils/common/local-date";
-import { getMonthRecords } from "@/utils/records/month-records";
-import { sumPlacements } from "@/utils/publications/placements";
-import { listServiceYearMonths } from "@/utils/common/report-period";
 
 export function calculateTotals(days: readonly DayFigures[]): Totals {
   const totals: Totals = { minutes: 0, creditMinutes: 0, placements: 0, videos: 0, returnVisits: 0, studies: 0 };

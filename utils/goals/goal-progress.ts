@@ -1,11 +1,11 @@
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { ReportRecords } from "@/schemas/records";
-
 import { getDayOfMonth, getMonthKey, listMonthDates } from "@/utils/common/local-date";
-import { getMonthRecords } from "@/utils/records/month-records";
-import { getMonthRole } from "./roles";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
+import { getMonthRecords } from "@/utils/records/month-records";
+
+import { getMonthRole } from "./roles";
 
 /** Sums over the months that have a goal. */
 export interface GoalProgress {

@@ -1,11 +1,11 @@
 import type { Tone } from "@/constants/theme";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { Role } from "@/schemas/report-settings";
-
 import { formatDuration } from "@/utils/common/duration";
+import type { Translator } from "@/utils/common/translator";
+
 import type { GoalProgress } from "./goal-progress";
 import { DEFAULT_GOAL_HOURS, REDUCED_AUXILIARY_GOAL_HOURS } from "./roles";
-import type { Translator } from "@/utils/common/translator";
 
 /** Returns a phrase such as "35:45 of 50 hours". */
 export function describeGoalProgress({ t }: Translator, { countedMinutes, goalMinutes }: GoalProgress): string {

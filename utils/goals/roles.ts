@@ -1,6 +1,5 @@
 import type { MonthKey } from "@/schemas/primitives";
 import type { Role, RoleChange } from "@/schemas/report-settings";
-
 import { shiftMonth } from "@/utils/common/local-date";
 
 export const ROLE_SCOPES = ["onward", "singleMonth"] as const;

@@ -2,10 +2,9 @@ import type { Coordinates } from "@/schemas/call";
 import type { MapRegion } from "@/schemas/map";
 import { REGION_MIN_ZOOM, WORLD_MAX_ZOOM, type Bounds } from "@/schemas/tile-pack";
 import type { MapCamera } from "@/types/adapters/map";
-
 import { compareValues } from "@/utils/common/compare-values";
-import { getCameraBounds, getVisibleCenter, MIN_ZOOM, type Viewport } from "@/utils/map/map-camera";
 import type { Translator } from "@/utils/common/translator";
+import { getCameraBounds, getVisibleCenter, MIN_ZOOM, type Viewport } from "@/utils/map/map-camera";
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: MIN_ZOOM };
 const TOWN_ZOOM = 16;

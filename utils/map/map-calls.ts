@@ -1,7 +1,6 @@
 import type { Call, Coordinates } from "@/schemas/call";
 import type { CallFilter } from "@/schemas/call-list-view";
 import type { MapDisplayMode } from "@/schemas/map";
-
 import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
 import { sortCalls } from "@/utils/calls/call-sort";
 import { calculateDistanceMeters, isPinned, type PinnedCall } from "@/utils/common/distance";

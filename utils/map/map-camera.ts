@@ -1,7 +1,6 @@
 import type { Coordinates } from "@/schemas/call";
 import { REGION_MAX_ZOOM, type Bounds } from "@/schemas/tile-pack";
 import type { MapCamera, Size } from "@/types/adapters/map";
-
 import { clampValue } from "@/utils/common/clamp-value";
 import { RADIANS_PER_DEGREE } from "@/utils/common/distance";
 

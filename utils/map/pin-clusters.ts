@@ -2,8 +2,8 @@ import Supercluster from "supercluster";
 
 import type { Coordinates } from "@/schemas/call";
 import type { MapCamera, Size } from "@/types/adapters/map";
-
 import type { PinnedCall } from "@/utils/common/distance";
+
 import { getCameraBounds, MAX_ZOOM } from "./map-camera";
 
 /** Each marker is a native view. With the position and the selected pin, the map mounts at most 150. */

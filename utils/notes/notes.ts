@@ -1,11 +1,10 @@
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
-
 import { compareValues } from "@/utils/common/compare-values";
 import { getMonthKey } from "@/utils/common/local-date";
-import { updateMonthRecords } from "@/utils/records/month-records";
 import { upsertById } from "@/utils/common/upsert-by-id";
+import { updateMonthRecords } from "@/utils/records/month-records";
 
 /** Returns timed notes first, by time, then the others in their given order. */
 export function sortNotes(notes: readonly CalendarNote[]): CalendarNote[] {

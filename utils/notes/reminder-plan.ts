@@ -2,7 +2,6 @@ import { MS_PER_MINUTE } from "@/constants/time";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
-
 import { compareValues } from "@/utils/common/compare-values";
 import { getMonthKey, parseLocalDate } from "@/utils/common/local-date";
 import { listMonthRecords } from "@/utils/records/month-records";

@@ -1,9 +1,9 @@
 import { OTHER_PUBLICATION_IDS } from "@/constants/built-in-publications";
 import type { Placements } from "@/schemas/primitives";
 import type { PlacementKind, Publication, PublicationKind } from "@/schemas/publication";
+import { sumValues } from "@/utils/common/sum-values";
 
 import type { PublicationCatalog } from "./publication-catalog";
-import { sumValues } from "@/utils/common/sum-values";
 
 export function sumPlacements(placements: Placements): number {
   return sumValues(Object.values(placements));

@@ -1,7 +1,6 @@
 import { BUILT_IN_PUBLICATIONS } from "@/constants/built-in-publications";
 import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
-
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { normalizeSearchText } from "@/utils/common/search-text";
 

@@ -1,11 +1,11 @@
 import { OTHER_PUBLICATION_IDS } from "@/constants/built-in-publications";
 import type { Placements } from "@/schemas/primitives";
 import { PUBLICATION_KINDS, type Publication, type PublicationKind } from "@/schemas/publication";
-
 import type { ListSection } from "@/utils/common/list-sections";
-import type { PublicationCatalog } from "./publication-catalog";
 import { filterBySearchQuery, normalizeSearchText } from "@/utils/common/search-text";
 import type { Translator } from "@/utils/common/translator";
+
+import type { PublicationCatalog } from "./publication-catalog";
 
 export function isOtherPublication({ id, kind }: Publication): boolean {
   return id === OTHER_PUBLICATION_IDS[kind];

@@ -1,8 +1,7 @@
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
-
-import { listAllCallRecords } from "@/utils/records/call-records";
 import { compareValues } from "@/utils/common/compare-values";
+import { listAllCallRecords } from "@/utils/records/call-records";
 import { listMonthRecords } from "@/utils/records/month-records";
 
 /** Returns the ids of the publications that a day or a visit references, most recently used first. */

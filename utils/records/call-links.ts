@@ -1,8 +1,8 @@
 import type { CallLink } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
-
 import { getMonthKey } from "@/utils/common/local-date";
+
 import { getMonthRecords, listMonthRecords, updateMonthRecords } from "./month-records";
 
 type CallLinkKey = Pick<CallLink, "date" | "callId">;

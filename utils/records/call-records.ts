@@ -1,7 +1,6 @@
 import type { Call } from "@/schemas/call";
 import type { CallBucket, CallRecord, Records } from "@/schemas/records";
 import type { Failure } from "@/types/result";
-
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 
 export const CALL_BUCKET_COUNT = 256;

@@ -1,7 +1,6 @@
 import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { MonthRecords, Records } from "@/schemas/records";
-
 import { getMonthKey, getYearKey } from "@/utils/common/local-date";
 
 export const EMPTY_MONTH_RECORDS: MonthRecords = { dayEntries: {}, notes: [], callLinks: [], studiedCalls: [] };

@@ -1,11 +1,11 @@
 import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
 
 import { removeCallLink } from "./call-links";
 import { getCallRecord } from "./call-records";
 import { listMonthRecords } from "./month-records";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
 
 /**
  * Makes `records` consistent after a shard was lost. Links to missing calls are removed. Each missing publication

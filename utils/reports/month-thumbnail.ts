@@ -2,9 +2,8 @@ import { DAYS_PER_WEEK } from "@/constants/time";
 import type { MonthKey } from "@/schemas/primitives";
 import type { MonthRecords } from "@/schemas/records";
 import type { Weekday } from "@/types/adapters/device";
-
-import { listMonthDates } from "@/utils/common/local-date";
 import { countLeadingCells, getShadeLevel, GRID_WEEK_COUNT } from "@/utils/calendar/month-grid";
+import { listMonthDates } from "@/utils/common/local-date";
 
 const CELL_PITCH = 12;
 /** A square is drawn with a stroke of `CELL_STROKE_WIDTH` around it, which rounds its corners. */

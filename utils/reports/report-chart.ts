@@ -1,7 +1,6 @@
 import type { Records } from "@/schemas/records";
 import type { Weekday } from "@/types/adapters/device";
 import type { ReportPeriod } from "@/types/report-period";
-
 import { getMonthKey, listMonthDates, listWeekDates } from "@/utils/common/local-date";
 import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
 import { calculatePeriodTotals } from "@/utils/day-editor/totals";

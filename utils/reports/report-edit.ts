@@ -3,13 +3,13 @@ import type { Totals } from "@/schemas/monthly-report";
 import type { LocalDate } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
-
+import { sumValues } from "@/utils/common/sum-values";
 import { getDayFigures, type DatedDelta } from "@/utils/day-editor/day-entries";
 import { diffFigures, type FigureName } from "@/utils/day-editor/day-figures";
-import { distributeCount, distributeMinutes } from "./distribution";
 import { countPlacementsOfKind, setPlacementKindCount } from "@/utils/publications/placements";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { sumValues } from "@/utils/common/sum-values";
+
+import { distributeCount, distributeMinutes } from "./distribution";
 
 export type TotalName = keyof Totals;
 

@@ -4,14 +4,14 @@ import { z } from "zod";
 import { monthKeySchema } from "@/schemas/monthly-report";
 import { MAX_GOAL_HOURS, reportSettingsSchema, ROLES, type RoleChange } from "@/schemas/report-settings";
 import type { ReportPeriod } from "@/types/report-period";
-
 import { parseDuration } from "@/utils/common/duration";
 import { createIntegerFieldSchema, createUnsignedTextSchema } from "@/utils/common/form-fields";
 import { listMonthDates } from "@/utils/common/local-date";
-import { getDailyLimit, isDurationFigure, type TotalName } from "./report-edit";
 import { listPeriodMonths } from "@/utils/common/report-period";
-import { formatFigure } from "./report-text";
 import { ROLE_SCOPES, type RoleScope } from "@/utils/goals/roles";
+
+import { getDailyLimit, isDurationFigure, type TotalName } from "./report-edit";
+import { formatFigure } from "./report-text";
 
 /** Returns a schema that parses typed hours as minutes in `[0, max]`. Empty text is 0. */
 function createHoursFieldSchema(

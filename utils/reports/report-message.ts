@@ -3,16 +3,16 @@ import type { MonthKey } from "@/schemas/primitives";
 import type { ReportRecords } from "@/schemas/records";
 import type { SharedText } from "@/types/adapters/sharing";
 import type { ReportPeriod } from "@/types/report-period";
-
 import { formatDuration } from "@/utils/common/duration";
-import { buildSubmissionReport } from "./submission-report";
-import { listSubmissionLines } from "./submission-text";
 import { getMonthKey } from "@/utils/common/local-date";
+import type { Translator } from "@/utils/common/translator";
+import { calculatePeriodTotals } from "@/utils/day-editor/totals";
+import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
+
 import type { TotalName } from "./report-edit";
 import { describePeriod, formatFigure } from "./report-text";
-import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
-import { calculatePeriodTotals } from "@/utils/day-editor/totals";
-import type { Translator } from "@/utils/common/translator";
+import { buildSubmissionReport } from "./submission-report";
+import { listSubmissionLines } from "./submission-text";
 
 function buildSubmissionSection(translator: Translator, records: ReportRecords, month: MonthKey): string[] {
   const { t } = translator;

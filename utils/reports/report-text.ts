@@ -1,14 +1,14 @@
 import type { ReportPeriod } from "@/types/report-period";
-
-import type { FigureName } from "@/utils/day-editor/day-figures";
-import { describeDuration } from "@/utils/day-editor/day-text";
 import { formatDuration } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getMonthKey } from "@/utils/common/local-date";
-import { isDurationFigure, type DayEdit, type TotalName } from "./report-edit";
 import { getServiceYearBounds } from "@/utils/common/report-period";
 import { sumValues } from "@/utils/common/sum-values";
 import type { Translator } from "@/utils/common/translator";
+import type { FigureName } from "@/utils/day-editor/day-figures";
+import { describeDuration } from "@/utils/day-editor/day-text";
+
+import { isDurationFigure, type DayEdit, type TotalName } from "./report-edit";
 
 export function formatFigure(name: TotalName | FigureName, value: number): string {
   return isDurationFigure(name) ? formatDuration(value) : String(value);

@@ -3,14 +3,13 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { SubmissionFigures, MonthlyReport, Totals } from "@/schemas/monthly-report";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { MonthRecords, Records, ReportRecords } from "@/schemas/records";
-
-import { hasNonZeroFigure } from "@/utils/day-editor/day-figures";
 import { splitMinutes } from "@/utils/common/duration";
 import { getDayOfMonth, getMonthKey, shiftMonth } from "@/utils/common/local-date";
-import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
 import { listServiceYearMonths } from "@/utils/common/report-period";
-import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
+import { hasNonZeroFigure } from "@/utils/day-editor/day-figures";
 import { calculateMonthTotals, calculateTotals, listDayEntries } from "@/utils/day-editor/totals";
+import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
+import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
 
 /** The last day of a month on which the previous month's report is offered. */
 const LAST_DUE_DAY_OF_MONTH = 10;

@@ -1,11 +1,11 @@
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { SubmissionFigures } from "@/schemas/monthly-report";
 import type { MonthKey } from "@/schemas/primitives";
-
 import { formatDuration } from "@/utils/common/duration";
-import type { SubmissionReport, ReportedHours } from "./submission-report";
 import { getServiceYearBounds } from "@/utils/common/report-period";
 import type { Translator } from "@/utils/common/translator";
+
+import type { SubmissionReport, ReportedHours } from "./submission-report";
 
 export function formatYesNo({ t }: Translator, value: boolean): string {
   return value ? t("reports.submission.yes") : t("reports.submission.no");

@@ -1,5 +1,4 @@
 import type { Coordinates } from "@/schemas/call";
-
 import { RADIANS_PER_DEGREE } from "@/utils/common/distance";
 
 /** A point on the unit sphere. The chord between two points grows with their great-circle distance. */

@@ -1,8 +1,8 @@
 import type { Coordinates } from "@/schemas/call";
-
 import { calculateDistanceMeters, type PinnedCall } from "@/utils/common/distance";
-import { orderRoute } from "./route-order";
 import { sumValues } from "@/utils/common/sum-values";
+
+import { orderRoute } from "./route-order";
 
 export interface RouteStop {
   call: PinnedCall;

@@ -5,8 +5,6 @@ import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import type { SharedCall } from "@/schemas/share-packet";
 import type { Visit } from "@/schemas/visit";
-
-import { putCallRecord } from "@/utils/records/call-records";
 import {
   getPublicationCatalog,
   getTitleKey,
@@ -14,8 +12,10 @@ import {
   type GetDisplayedTitle,
   type PublicationCatalog,
 } from "@/utils/publications/publication-catalog";
-import { collectPublicationIds } from "./share-packet";
+import { putCallRecord } from "@/utils/records/call-records";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
+
+import { collectPublicationIds } from "./share-packet";
 
 interface ImportOptions {
   generateId: () => string;

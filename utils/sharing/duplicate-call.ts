@@ -1,5 +1,4 @@
 import type { Call } from "@/schemas/call";
-
 import { normalizeSearchText } from "@/utils/common/search-text";
 
 type CallIdentity = Pick<Call, "name" | "address" | "lat" | "lng">;

@@ -1,7 +1,6 @@
 import type { CallRecord } from "@/schemas/records";
 import { SHARE_FORMAT, type SharePacket } from "@/schemas/share-packet";
 import type { Visit } from "@/schemas/visit";
-
 import { filterPlacements } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
 

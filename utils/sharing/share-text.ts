@@ -1,12 +1,11 @@
 import type { SharedCall } from "@/schemas/share-packet";
 import type { SharedText } from "@/types/adapters/sharing";
-
 import { getCallTitle } from "@/utils/calls/call-text";
 import { formatCoordinates, getCallCoordinates } from "@/utils/common/distance";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { describePlacements } from "@/utils/publications/publication-text";
 import { normalizeSearchText } from "@/utils/common/search-text";
 import type { Translator } from "@/utils/common/translator";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { describePlacements } from "@/utils/publications/publication-text";
 import { sortVisitsNewestFirst } from "@/utils/visits/visit-dates";
 
 const MAX_SLUG_LENGTH = 40;

@@ -1,7 +1,6 @@
 import { MS_PER_MINUTE } from "@/constants/time";
 import type { LocalDate } from "@/schemas/primitives";
 import type { RunningTimer } from "@/schemas/timer-state";
-
 import { parseLocalDate, shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { sumValues } from "@/utils/common/sum-values";
 

@@ -1,7 +1,8 @@
 import { formatDuration } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
-import { sumTimerParts, type TimerPart } from "./timer-split";
 import type { Translator } from "@/utils/common/translator";
+
+import { sumTimerParts, type TimerPart } from "./timer-split";
 
 /** Returns the message that confirms what a stopped timer stored. */
 export function describeTimerParts({ t, formatDate }: Translator, parts: readonly TimerPart[]): string {

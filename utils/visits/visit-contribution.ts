@@ -1,11 +1,10 @@
 import type { LocalDate, Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Visit, VisitContribution, VisitOutcome } from "@/schemas/visit";
-
 import { diffFigures, hasNonZeroFigure } from "@/utils/day-editor/day-figures";
-import { getDayEntry } from "@/utils/records/month-records";
 import { countPlacementsOfKind, filterPlacements } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
+import { getDayEntry } from "@/utils/records/month-records";
 
 /** What the user enters for a visit. */
 export interface VisitInput {

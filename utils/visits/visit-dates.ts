@@ -1,8 +1,8 @@
 import type { LocalDate } from "@/schemas/primitives";
 import type { CallRecord } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-
 import { compareValues } from "@/utils/common/compare-values";
+
 import type { VisitInput } from "./visit-contribution";
 
 /** Returns `visits` by descending date. Within a date, the one added last is first. */

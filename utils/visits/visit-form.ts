@@ -5,8 +5,8 @@ import { MAX_VISIT_NOTES_LENGTH } from "@/schemas/limits";
 import { localDateSchema, placementsSchema, type LocalDate } from "@/schemas/primitives";
 import type { CallRecord } from "@/schemas/records";
 import { VISIT_OUTCOMES, type Visit } from "@/schemas/visit";
-
 import { createTextFieldSchema } from "@/utils/common/form-fields";
+
 import { isCountedAsReturnVisit, type VisitInput } from "./visit-contribution";
 
 export type VisitFormValues = Required<VisitInput>;

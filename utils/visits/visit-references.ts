@@ -1,10 +1,10 @@
 import type { Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-
+import { getMonthKey } from "@/utils/common/local-date";
 import { findCallLink, putCallLink, removeCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
-import { getMonthKey } from "@/utils/common/local-date";
 import { updateMonthRecords } from "@/utils/records/month-records";
+
 import { isCountedAsReturnVisit } from "./visit-contribution";
 
 /** Adds the call link and the studied call that the month of `visit` keeps for it. */

@@ -1,14 +1,14 @@
 import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import type { Failure, Success } from "@/types/result";
-
-import { getCallRecord, NOT_FOUND, putCallRecord } from "@/utils/records/call-records";
+import { toLocalDate } from "@/utils/common/local-date";
+import { upsertById } from "@/utils/common/upsert-by-id";
 import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { negateDelta } from "@/utils/day-editor/day-figures";
-import { toLocalDate } from "@/utils/common/local-date";
 import { filterPlacements, hasUnknownPublication } from "@/utils/publications/placements";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { upsertById } from "@/utils/common/upsert-by-id";
+import { getCallRecord, NOT_FOUND, putCallRecord } from "@/utils/records/call-records";
+
 import { getContributionFields, isContributionChanged, type VisitInput } from "./visit-contribution";
 import { getLastVisitDate, resolveNextVisit } from "./visit-dates";
 import { addVisitReferences, removeVisitReferences } from "./visit-references";

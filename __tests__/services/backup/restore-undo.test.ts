@@ -15,9 +15,9 @@ import { setReportSent } from "@/services/reports";
 import { updateSettings } from "@/services/settings";
 import { startTimer, stopTimer } from "@/services/timer";
 import { addVisit } from "@/services/visits";
+import { createSnapshot } from "@/utils/backup/snapshot";
 import { getMonthKey } from "@/utils/common/local-date";
 import { updateMonthRecords } from "@/utils/records/month-records";
-import { createSnapshot } from "@/utils/backup/snapshot";
 
 /** Restores `backupRecords` over `localRecords`, runs `changeRecords`, undoes the restore and returns a snapshot. */
 async function undoAfterChange(

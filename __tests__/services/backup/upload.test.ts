@@ -15,8 +15,8 @@ import { backUpToServer } from "@/services/backup/upload";
 import { deleteCall } from "@/services/calls";
 import { saveNote } from "@/services/notes";
 import { updateDeviceState } from "@/services/settings";
-import { putNote } from "@/utils/notes/notes";
 import { CancellationError } from "@/utils/common/task-progress";
+import { putNote } from "@/utils/notes/notes";
 
 const OFFLINE = { ok: false, reason: "offline" };
 

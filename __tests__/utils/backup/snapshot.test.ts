@@ -8,11 +8,11 @@ import {
 } from "@/__tests__/support/fixtures";
 import { NOW } from "@/__tests__/support/test-context";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
+import { convertSnapshotToRecords, createSnapshot } from "@/utils/backup/snapshot";
+import { parseSnapshot } from "@/utils/backup/snapshot-validation";
 import { getCallRecord, putCallRecord } from "@/utils/records/call-records";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { repairReferences } from "@/utils/records/reference-repair";
-import { convertSnapshotToRecords, createSnapshot } from "@/utils/backup/snapshot";
-import { parseSnapshot } from "@/utils/backup/snapshot-validation";
 
 const records = createRecordsFixture({
   notes: [createNoteFixture({ notificationId: "notification-1" })],

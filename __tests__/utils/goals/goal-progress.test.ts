@@ -1,8 +1,8 @@
 import { calculateJanuaryProgress, createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
+import { listServiceYearMonths } from "@/utils/common/report-period";
 import { calculateGoalProgress, findEmptyGoalMonth } from "@/utils/goals/goal-progress";
 import { applyReportChanges, createSubmissionChanges } from "@/utils/reports/submission-report";
-import { listServiceYearMonths } from "@/utils/common/report-period";
 
 const SERVICE_YEAR_MONTHS = listServiceYearMonths("2027-01");
 

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
-import { distributeMinutes } from "@/utils/reports/distribution";
 import { sumValues } from "@/utils/common/sum-values";
+import { distributeMinutes } from "@/utils/reports/distribution";
 
 test("distributed shares add up and stay within their capacities", () => {
   const property = fc.property(fc.array(fc.nat(1440), { maxLength: 31 }), fc.nat(), (capacities, randomValue) => {

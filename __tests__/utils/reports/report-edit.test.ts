@@ -1,7 +1,7 @@
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { listMonthDates } from "@/utils/common/local-date";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { canApplyTotalEdit, distributeEdit } from "@/utils/reports/report-edit";
 
 const JANUARY_DATES = listMonthDates("2027-01");

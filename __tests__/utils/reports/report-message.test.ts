@@ -2,8 +2,8 @@ import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createRoleChange } from "@/__tests__/support/report-fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
-import { applyReportChanges } from "@/utils/reports/submission-report";
 import { buildReportMessage } from "@/utils/reports/report-message";
+import { applyReportChanges } from "@/utils/reports/submission-report";
 
 const days = {
   [TODAY]: {

@@ -2,15 +2,15 @@ import * as fc from "fast-check";
 
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
+import { listDates } from "@/utils/common/local-date";
+import { listServiceYearMonths } from "@/utils/common/report-period";
+import { sumValues } from "@/utils/common/sum-values";
 import {
   applyReportChanges,
   buildSubmissionReport,
   createSubmissionChanges,
   findDueReportMonth,
 } from "@/utils/reports/submission-report";
-import { listDates } from "@/utils/common/local-date";
-import { listServiceYearMonths } from "@/utils/common/report-period";
-import { sumValues } from "@/utils/common/sum-values";
 
 const buildJanuaryReport = (fixture) => buildSubmissionReport(createRecordsFixture(fixture), "2027-01");
 

@@ -4,8 +4,8 @@ import {
   createPublicationFixture,
   createRecordsFixture,
 } from "@/__tests__/support/fixtures";
-import { getCallRecord } from "@/utils/records/call-records";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { getCallRecord } from "@/utils/records/call-records";
 import { createSharePacket, hasNotes } from "@/utils/sharing/share-packet";
 
 const records = createRecordsFixture({

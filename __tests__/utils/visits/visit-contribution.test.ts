@@ -1,7 +1,7 @@
 import { CALL_ID, createCallFixture, createRecordsFixture, createVisitInput } from "@/__tests__/support/fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
-import { getCallRecord } from "@/utils/records/call-records";
 import { sumVisitContributions } from "@/utils/day-editor/day-contributions";
+import { getCallRecord } from "@/utils/records/call-records";
 import { isContributionChanged, isCountedByDefault } from "@/utils/visits/visit-contribution";
 
 const placements = { "tract-prayers": 2 };
