@@ -43,6 +43,9 @@ function createAuthRepository(backupsByAccountId: BackupsByAccountId): AuthRepos
     async deleteSession(tokenHash) {
       sessions.delete(tokenHash);
     },
+    async deleteOtherSessions(accountId, keptTokenHash) {
+      deleteWhere(sessions, (session) => session.accountId === accountId && session.tokenHash !== keptTokenHash);
+    },
     async deleteAccount(accountId) {
       backupsByAccountId.delete(accountId);
       deleteWhere(sessions, (session) => session.accountId === accountId);

@@ -24,6 +24,8 @@ export interface AuthRepository {
   /** Returns the account of an unexpired session. */
   findAccountId: (tokenHash: string, now: Date) => Promise<string | undefined>;
   deleteSession: (tokenHash: string) => Promise<void>;
+  /** Deletes every session of the account except the one with `keptTokenHash`. */
+  deleteOtherSessions: (accountId: string, keptTokenHash: string) => Promise<void>;
   /** Also deletes the account's sessions and backups. */
   deleteAccount: (accountId: string) => Promise<void>;
   /** Deletes expired codes and sessions. */

@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS } from "../durations";
 import { parseInput } from "../http/api-error";
 import { createRateLimiter, getClientIp, type RateLimit } from "../http/rate-limits";
 import type { ServerContext } from "../server-context";
-import { createAuthenticationHook, revokeSession, startSession } from "./sessions";
+import { createAuthenticationHook, revokeOtherSessions, revokeSession, startSession } from "./sessions";
 import { redeemSignInCode, sendSignInCode } from "./sign-in-codes";
 
 const emailBodySchema = codeRequestSchema.pick({ email: true });
@@ -55,6 +55,11 @@ export function registerAuthRoutes(server: FastifyInstance, context: ServerConte
 
   server.delete("/auth/sessions/current", { onRequest: authenticateRequest }, async (request, response) => {
     await revokeSession(context, request);
+    return response.code(204).send();
+  });
+
+  server.delete("/auth/sessions/others", { onRequest: authenticateRequest }, async (request, response) => {
+    await revokeOtherSessions(context, request);
     return response.code(204).send();
   });
 

@@ -36,6 +36,10 @@ export function revokeSession(context: ServerContext, request: FastifyRequest): 
   return context.repositories.auth.deleteSession(hashBearerToken(context, request));
 }
 
+export function revokeOtherSessions(context: ServerContext, request: FastifyRequest): Promise<void> {
+  return context.repositories.auth.deleteOtherSessions(request.accountId, hashBearerToken(context, request));
+}
+
 /** Returns an `onRequest` hook, which rejects a request before its body is read. */
 export function createAuthenticationHook(context: ServerContext): (request: FastifyRequest) => Promise<void> {
   const { repositories, clock } = context;

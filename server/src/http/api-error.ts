@@ -10,6 +10,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   unauthorized: 401,
   notFound: 404,
   tooLarge: 413,
+  quotaExceeded: 413,
   tooManyAttempts: 429,
   tooManyRequests: 429,
   serverError: 500,

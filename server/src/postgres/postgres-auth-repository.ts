@@ -57,6 +57,14 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
       await database.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
     },
 
+    async deleteOtherSessions(accountId, keptTokenHash) {
+      await database
+        .deleteFrom("sessions")
+        .where("accountId", "=", accountId)
+        .where("tokenHash", "!=", keptTokenHash)
+        .execute();
+    },
+
     async deleteAccount(accountId) {
       await database.deleteFrom("accounts").where("id", "=", accountId).execute();
     },
