@@ -24,8 +24,8 @@ export function useAddressSuggestions(query: string): AddressSuggestion[] {
     if (addressLookup !== "on" || !isAddressQuery(query)) return undefined;
     const controller = new AbortController();
     const timeout = setTimeout(() => {
-      void placesApi.suggestPlaces(query, controller.signal).then((places) => {
-        if (!controller.signal.aborted) setResponse({ query, places });
+      void placesApi.suggestPlaces(query, controller.signal).then((result) => {
+        if (!controller.signal.aborted) setResponse({ query, places: result.ok ? result.places : [] });
       });
     }, DEBOUNCE_MS);
     return () => {

@@ -17,17 +17,18 @@ export function createHttpClient(apiUrl: string): AxiosInstance {
 
 /**
  * Sends a request, and aborts it once no byte has been transferred for `STALL_TIMEOUT_MS`.
+ * The first byte can take `processingTimeMs` longer.
  * The `timeout` option would fail a slow upload, because Android applies it to the whole transfer.
  */
 export async function requestWithStallTimeout(
   httpClient: AxiosInstance,
   config: AxiosRequestConfig,
-  { signal, onProgress }: TaskOptions = {},
+  { signal, onProgress, processingTimeMs = 0 }: TaskOptions & { processingTimeMs?: number } = {},
 ): Promise<AxiosResponse<unknown>> {
   const isUpload = config.data !== undefined;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let stallTimeout = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+  let stallTimeout = setTimeout(abortRequest, STALL_TIMEOUT_MS + processingTimeMs);
 
   function restartStallTimeout(): void {
     clearTimeout(stallTimeout);

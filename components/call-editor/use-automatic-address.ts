@@ -29,7 +29,8 @@ export function useAutomaticAddress(
   useEffect(() => {
     if (addressLookup !== "on" || !coordinates || getValues("address") !== "") return undefined;
     const controller = new AbortController();
-    void placesApi.findNearestPlace(coordinates, controller.signal).then((nearestPlace) => {
+    void placesApi.findNearestPlace(coordinates, controller.signal).then((result) => {
+      const nearestPlace = result.ok && result.place;
       if (!nearestPlace || controller.signal.aborted || isAddressFocused.current || getValues("address") !== "") return;
       filledAddress.current = nearestPlace.label;
       setValue("address", nearestPlace.label);
@@ -54,8 +55,8 @@ export function useAutomaticAddress(
 
   async function attachAddress(callId: string, callCoordinates: Coordinates): Promise<void> {
     if (addressLookup !== "on" || getValues("address") !== "" || filledAddress.current !== null) return;
-    const nearestPlace = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
-    if (nearestPlace) await applyDeferredAddress(context, callId, nearestPlace.label, callCoordinates);
+    const result = await placesApi.findNearestPlace(callCoordinates, new AbortController().signal);
+    if (result.ok && result.place) await applyDeferredAddress(context, callId, result.place.label, callCoordinates);
   }
 
   return { focusHandlers: { handleFocus, handleBlur }, clearAddress, attachAddress };

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from "fastify";
 
-import { reverseQuerySchema, suggestQuerySchema } from "@/schemas/places-api";
+import { positionQuerySchema, searchQuerySchema } from "@/schemas/places-api";
 
 import { MINUTE_MS } from "../durations";
 import { parseInput } from "../http/api-error";
@@ -15,10 +15,10 @@ export function registerPlaceRoutes(server: FastifyInstance, { repositories }: S
   const { consumeQuota } = createRateLimiter(server, [LOOKUP_LIMIT]);
 
   server.get("/places/suggest", { onRequest: consumeQuota }, async ({ query }) => ({
-    places: await suggestPlaces(repositories.places, parseInput(suggestQuerySchema, query).q),
+    places: await suggestPlaces(repositories.places, parseInput(searchQuerySchema, query).q),
   }));
 
   server.get("/places/reverse", { onRequest: consumeQuota }, async ({ query }) => ({
-    place: await reverseGeocode(repositories.places, parseInput(reverseQuerySchema, query)),
+    place: await reverseGeocode(repositories.places, parseInput(positionQuerySchema, query)),
   }));
 }
