@@ -1,13 +1,15 @@
 import { z } from "zod";
 
-import { countSchema, timestampSchema } from "./primitives";
+import { countSchema, idSchema, localDateSchema, timestampSchema } from "./primitives";
 
 export const MAX_REPORT_COMMENTS_LENGTH = 500;
+export const MAX_CREDIT_LABEL_LENGTH = 80;
 
 export const monthKeySchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
 const commentsSchema = z.string().max(MAX_REPORT_COMMENTS_LENGTH);
 const sumSchema = z.int().min(0);
+const creditLabelSchema = z.string().min(1).max(MAX_CREDIT_LABEL_LENGTH);
 
 /** The summed figures of a day, month or service year. */
 const totalsSchema = z.object({
@@ -20,12 +22,20 @@ const totalsSchema = z.object({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
-/** What the congregation receives for one month. Only a pioneer's figures have `hours` and `creditMinutes`. */
+/** The figures of a day entry, without its daily limits. `placements` holds only the built-in "Other" titles. */
+const undatedFiguresSchema = totalsSchema.extend({ placements: z.record(idSchema, sumSchema) });
+
+const labelledCreditSchema = z.object({ label: creditLabelSchema, minutes: sumSchema });
+export type LabelledCredit = z.infer<typeof labelledCreditSchema>;
+
+/** What the congregation receives for one month. Only a pioneer's figures have hours and credit. */
 const submissionFiguresSchema = z.object({
   hasParticipated: z.boolean(),
   bibleStudies: sumSchema,
   hours: sumSchema.optional(),
   creditMinutes: sumSchema.optional(),
+  /** The parts of `creditMinutes` that have a label. Absent when there is none. */
+  labelledCredits: z.array(labelledCreditSchema).optional(),
   comments: commentsSchema,
 });
 export type SubmissionFigures = z.infer<typeof submissionFiguresSchema>;
@@ -38,7 +48,17 @@ export const monthlyReportSchema = z.object({
   /** Overrides the derived value. */
   bibleStudies: countSchema.optional(),
   comments: commentsSchema,
-  /** When the user marked the report as sent, and its figures and totals at that time. */
-  submission: z.object({ sentAt: timestampSchema, figures: submissionFiguresSchema, totals: totalsSchema }).optional(),
+  /** Figures that belong to no particular day. The month's totals are its day entries plus these. */
+  undatedFigures: undatedFiguresSchema.optional(),
+  /** The label of each date's credit. It is ignored while its day has no credit, so an undo restores both. */
+  creditLabels: z.record(localDateSchema, creditLabelSchema).optional(),
+  /** True after the user closed the month's card on Calendar, until the report is marked as sent. */
+  isDismissed: z.boolean().optional(),
+  /** True for a month brought in from another app. It is never offered for sending. */
+  isImported: z.boolean().optional(),
+  /** When the report was marked as sent, and its figures at that time. Only version 1.0 wrote `totals`. */
+  submission: z
+    .object({ sentAt: timestampSchema, figures: submissionFiguresSchema, totals: totalsSchema.optional() })
+    .optional(),
 });
 export type MonthlyReport = z.infer<typeof monthlyReportSchema>;

@@ -9,6 +9,7 @@ import { sumPlacements } from "@/utils/publications/placements";
 import { getMonthRecords } from "@/utils/records/month-records";
 
 import { getDayFigures } from "./day-entries";
+import { ZERO_FIGURES } from "./day-figures";
 
 export function calculateTotals(days: readonly DayFigures[]): Totals {
   const totals: Totals = { minutes: 0, creditMinutes: 0, placements: 0, videos: 0, returnVisits: 0, studies: 0 };
@@ -23,8 +24,13 @@ export function calculateTotals(days: readonly DayFigures[]): Totals {
   return totals;
 }
 
+/** Returns a month's day entries and its undated figures. */
+function listMonthFigures({ dayEntries, report }: MonthRecords): DayFigures[] {
+  return [...Object.values(dayEntries), report?.undatedFigures ?? ZERO_FIGURES];
+}
+
 export function calculateMonthTotals(monthRecords: MonthRecords): Totals {
-  return calculateTotals(Object.values(monthRecords.dayEntries));
+  return calculateTotals(listMonthFigures(monthRecords));
 }
 
 export function listDayEntries(records: Pick<Records, "years">, months: readonly MonthKey[]): DayFigures[] {
@@ -33,7 +39,9 @@ export function listDayEntries(records: Pick<Records, "years">, months: readonly
 
 /** Returns the totals of the service year that contains `month`. */
 export function calculateYearTotals(records: Pick<Records, "years">, month: MonthKey): Totals {
-  return calculateTotals(listDayEntries(records, listServiceYearMonths(month)));
+  return calculateTotals(
+    listServiceYearMonths(month).flatMap((yearMonth) => listMonthFigures(getMonthRecords(records, yearMonth))),
+  );
 }
 
 export function calculatePeriodTotals(records: Pick<Records, "years">, { unit, date }: ReportPeriod): Totals {

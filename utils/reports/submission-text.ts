@@ -12,7 +12,7 @@ export function formatYesNo({ t }: Translator, value: boolean): string {
 }
 
 interface SubmissionLine {
-  name: Exclude<keyof SubmissionFigures, "comments">;
+  name: Exclude<keyof SubmissionFigures, "comments" | "labelledCredits">;
   text: string;
 }
 
