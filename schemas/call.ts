@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { scheduleSchema } from "./appointment";
 import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "./limits";
 import { idSchema, localDateSchema, timestampSchema } from "./primitives";
+import { studySchema } from "./study";
 
 export const PRIORITIES = ["high", "medium", "low"] as const;
 export type Priority = (typeof PRIORITIES)[number];
@@ -21,7 +23,10 @@ export const callSchema = z.object({
   priority: z.enum(PRIORITIES),
   magazineRoute: z.boolean(),
   notes: z.string().max(MAX_CALL_NOTES_LENGTH),
-  nextVisit: localDateSchema.optional(),
+  ...scheduleSchema.shape,
+  study: studySchema.optional(),
+  /** An archived call keeps its history, and only a search lists it. */
+  isArchived: z.boolean().optional(),
   lastVisit: localDateSchema.optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -9,6 +9,7 @@ export const MAX_ADDRESS_LENGTH = 300;
 export const MAX_PHONE_NOTE_LENGTH = 200;
 export const MAX_CALL_NOTES_LENGTH = 5000;
 export const MAX_VISIT_NOTES_LENGTH = 2000;
+export const MAX_TOPIC_LENGTH = 200;
 export const MAX_PUBLICATION_TITLE_LENGTH = 80;
 export const MAX_EMAIL_LENGTH = 254;
 

@@ -8,7 +8,7 @@ import { TONES, type ColorName, type Tone } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { PRIORITIES, type Priority } from "@/schemas/call";
 
-const PRIORITY_TONES: Record<Priority, Tone> = { high: "error", medium: "warning", low: "neutral" };
+export const PRIORITY_TONES: Record<Priority, Tone> = { high: "error", medium: "warning", low: "neutral" };
 
 export function getPriorityColor(priority: Priority): ColorName {
   return TONES[PRIORITY_TONES[priority]].foreground;

@@ -47,8 +47,14 @@ export const listActiveCallRecords = memoizeByReference((callBuckets: Records["c
   listAllCallRecords(callBuckets).filter(({ call }) => !call.deleted),
 );
 
-export const listActiveCalls = memoizeByReference((callBuckets: Records["callBuckets"]): readonly Call[] =>
+/** Returns the calls that are not marked deleted, archived ones included. */
+export const listRetainedCalls = memoizeByReference((callBuckets: Records["callBuckets"]): readonly Call[] =>
   listActiveCallRecords(callBuckets).map(({ call }) => call),
+);
+
+/** Returns the calls of the list, the map, routes and reminders: those that are neither deleted nor archived. */
+export const listActiveCalls = memoizeByReference((callBuckets: Records["callBuckets"]): readonly Call[] =>
+  listRetainedCalls(callBuckets).filter(({ isArchived }) => !isArchived),
 );
 
 /** Returns the calls of `callIds` that exist and are not marked deleted. */

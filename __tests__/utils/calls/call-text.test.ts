@@ -1,5 +1,5 @@
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
-import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
+import { describeCallLocation, getCallTitle, getInitials } from "@/utils/calls/call-text";
 
 test("gives a call with only coordinates a fixed title", () => {
   expect(getCallTitle(ENGLISH_TRANSLATOR, { name: "", address: "" })).toBe("Pinned location");
@@ -13,4 +13,14 @@ test.each([
   expect(describeCallLocation(ENGLISH_TRANSLATOR, { name, address: "2 Quarry Hill" }, distanceMeters)).toBe(
     expectedText,
   );
+});
+
+test.each([
+  ["Nadia Haddad", "NH"],
+  ["inés", "I"],
+  ["Man with the beagle", "MB"],
+  ["Ana (upstairs) 2", "A"],
+  ["", ""],
+])("the initials of %j are %j", (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
 });

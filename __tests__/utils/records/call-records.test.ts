@@ -20,3 +20,10 @@ test("finds neither a deleted nor a missing call", () => {
   });
   expect(findActiveCalls(records, ["deleted", "active", "missing"])).toMatchObject([{ id: "active" }]);
 });
+
+test("omits an archived call from the active calls", () => {
+  const records = createRecordsFixture({
+    calls: [{ id: "active" }, { id: "archived", isArchived: true }].map(createCallFixture),
+  });
+  expect(listActiveCalls(records.callBuckets)).toMatchObject([{ id: "active" }]);
+});

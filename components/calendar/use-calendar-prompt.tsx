@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+
+import { DueReportPrompt } from "@/components/reports/due-report-prompt";
+import { useRecords } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
+import { findDueReportMonth } from "@/utils/reports/submission-report";
+
+import { WelcomeCard } from "./welcome-card";
+
+interface CalendarPrompt {
+  isDue: boolean;
+  position: "aboveMonth" | "belowSelectedDay";
+  element: ReactElement;
+}
+
+/** Returns the one prompt that Calendar shows: the first that is due. */
+export function useCalendarPrompt(): CalendarPrompt | undefined {
+  const today = useToday();
+  const isReportDue = useRecords((records) => findDueReportMonth(records, today) !== undefined);
+  const isWelcomeDue = useRecords((records) => !records.device.isWelcomeDismissed);
+
+  const prompts: CalendarPrompt[] = [
+    { isDue: isReportDue, position: "aboveMonth", element: <DueReportPrompt /> },
+    { isDue: isWelcomeDue, position: "belowSelectedDay", element: <WelcomeCard /> },
+  ];
+  return prompts.find(({ isDue }) => isDue);
+}
