@@ -20,7 +20,7 @@ import { getNavigationApp } from "./navigation-app";
 import { createNativeNotifications } from "./notifications";
 import { createPlacesApi } from "./places-api";
 import { nativeCryptography, nativeSecureStorage } from "./security";
-import { nativeMail, nativeSharing } from "./sharing";
+import { nativeMail, nativeSharing, nativeTextMessages } from "./sharing";
 import { createNativeSystemUi } from "./system-ui";
 
 /** Call this once, before the first render: it keeps the splash screen up and installs the notification handler. */
@@ -49,5 +49,6 @@ export function createNativeAdapters({ apiUrl }: EmbeddedSettings): Adapters {
     incomingFiles: nativeIncomingFiles,
     sharing: nativeSharing,
     mail: nativeMail,
+    textMessages: nativeTextMessages,
   };
 }

@@ -1,11 +1,13 @@
 import { composeAsync } from "expo-mail-composer";
 import { shareAsync } from "expo-sharing";
+import { sendSMSAsync } from "expo-sms";
 import { Share } from "react-native";
 
-import { nativeMail, nativeSharing } from "@/lib/sharing";
+import { nativeMail, nativeSharing, nativeTextMessages } from "@/lib/sharing";
 
 jest.mock("expo-mail-composer", () => ({ composeAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-sms", () => ({ sendSMSAsync: jest.fn() }));
 
 const URI = "file:///cache/call.json";
 const TEXT = { subject: "Subject", body: "Body" };
@@ -31,4 +33,9 @@ test("rejects without a mail account", async () => {
   await expect(nativeMail.composeMail({ ...TEXT, recipients: [], attachmentUris: [] })).rejects.toThrow(
     "not available",
   );
+});
+
+test("returns the outcome of a text message", async () => {
+  sendSMSAsync.mockResolvedValueOnce({ result: "cancelled" });
+  expect(await nativeTextMessages.composeTextMessage({ recipients: ["5550142"], body: "Body" })).toBe("cancelled");
 });

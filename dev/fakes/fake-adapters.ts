@@ -19,7 +19,14 @@ import { createFakeMapFiles, type FakeMapFiles } from "./fake-map-files";
 import { createDisconnectedHttpClient, createFakeNetwork, type FakeNetwork } from "./fake-network";
 import { createFakeNotifications, type FakeNotifications } from "./fake-notifications";
 import { createFakeSecureStorage, fakeCryptography } from "./fake-security";
-import { createFakeMail, createFakeSharing, type FakeMail, type FakeSharing } from "./fake-sharing";
+import {
+  createFakeMail,
+  createFakeSharing,
+  createFakeTextMessages,
+  type FakeMail,
+  type FakeSharing,
+  type FakeTextMessages,
+} from "./fake-sharing";
 import type { InMemoryStorage } from "./in-memory-storage";
 
 /** The adapters of the preview, the tests and the benchmarks, with their controls. */
@@ -37,6 +44,7 @@ export interface FakeAdapters extends Adapters {
   incomingFiles: FakeIncomingFiles;
   sharing: FakeSharing;
   mail: FakeMail;
+  textMessages: FakeTextMessages;
 }
 
 interface FakeAdapterOptions extends Pick<FakeAdapters, "clock" | "storage"> {
@@ -73,5 +81,6 @@ export function createFakeAdapters({
     incomingFiles: createFakeIncomingFiles(),
     sharing: createFakeSharing(),
     mail: createFakeMail(),
+    textMessages: createFakeTextMessages(),
   };
 }

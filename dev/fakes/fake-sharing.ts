@@ -1,4 +1,13 @@
-import type { Mail, MailDraft, SharedFile, SharedText, Sharing } from "@/types/adapters/sharing";
+import type {
+  Mail,
+  MailDraft,
+  SharedFile,
+  SharedText,
+  Sharing,
+  TextMessageDraft,
+  TextMessageOutcome,
+  TextMessages,
+} from "@/types/adapters/sharing";
 
 export interface FakeSharing extends Sharing {
   readonly sharedFiles: SharedFile[];
@@ -35,4 +44,25 @@ export function createFakeMail(): FakeMail {
     },
   };
   return mail;
+}
+
+export interface FakeTextMessages extends TextMessages {
+  readonly drafts: TextMessageDraft[];
+  isAvailable: boolean;
+  /** Android's outcome is always `unknown`, and that of iOS never is. */
+  outcome: TextMessageOutcome;
+}
+
+export function createFakeTextMessages(): FakeTextMessages {
+  const textMessages: FakeTextMessages = {
+    drafts: [],
+    isAvailable: true,
+    outcome: "unknown",
+    composeTextMessage: async (draft) => {
+      if (!textMessages.isAvailable) throw new Error("SMS service is not available");
+      textMessages.drafts.push(draft);
+      return textMessages.outcome;
+    },
+  };
+  return textMessages;
 }

@@ -9,7 +9,7 @@ import type { MapFiles, NavigationApp, TileMapProps } from "./map";
 import type { Notifications } from "./notifications";
 import type { PlacesApi } from "./places-api";
 import type { Cryptography, SecureStorage } from "./security";
-import type { Mail, Sharing } from "./sharing";
+import type { Mail, Sharing, TextMessages } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
 /** Every effect of the app. An entry point creates these and passes them to `AppRoot`. */
@@ -37,6 +37,7 @@ export interface Adapters {
   incomingFiles: IncomingFiles;
   sharing: Sharing;
   mail: Mail;
+  textMessages: TextMessages;
 }
 
 /** The native views, passed to `AppRoot` beside the adapters. */

@@ -27,3 +27,16 @@ export interface Mail {
   /** Rejects when the phone has no mail account or app. Resolving does not mean that the message was sent. */
   composeMail: (draft: MailDraft) => Promise<void>;
 }
+
+export interface TextMessageDraft {
+  recipients: string[];
+  body: string;
+}
+
+/** Only iOS tells whether the message was sent or cancelled. */
+export type TextMessageOutcome = "sent" | "cancelled" | "unknown";
+
+export interface TextMessages {
+  /** Resolves when the user leaves the messaging app. Rejects when the device cannot send text messages. */
+  composeTextMessage: (draft: TextMessageDraft) => Promise<TextMessageOutcome>;
+}

@@ -11,6 +11,7 @@ const DATE_STYLES = {
   narrowMonth: { month: "narrow" },
   monthYear: { month: "long", year: "numeric" },
   shortMonthYear: { month: "short", year: "numeric" },
+  monthDate: { month: "long", day: "numeric" },
   shortDate: { month: "short", day: "numeric" },
   shortDateYear: { month: "short", day: "numeric", year: "numeric" },
   shortWeekdayDate: { weekday: "short", month: "short", day: "numeric" },

@@ -22,19 +22,26 @@ function DownloadLink({ files, uri }: { files: FakeFiles; uri: string }): ReactE
   );
 }
 
-export function SharingControls({ adapters: { files, incomingFiles, mail, sharing } }: ControlProps): ReactElement {
+export function SharingControls({
+  adapters: { files, incomingFiles, mail, sharing, textMessages },
+}: ControlProps): ReactElement {
   async function openFileWithApp(): Promise<void> {
     const file = await pickBrowserFile(files);
     if (file) incomingFiles.openFile(file.uri);
   }
 
-  const isEmpty = mail.drafts.length + sharing.sharedFiles.length + sharing.sharedTexts.length === 0;
+  const isEmpty = [mail.drafts, textMessages.drafts, sharing.sharedFiles, sharing.sharedTexts].flat().length === 0;
   return (
     <ControlGroup title="Mail and sharing">
       <CheckboxControl
         label="Has a mail account"
         isChecked={mail.hasAccount}
         onChange={(isChecked) => (mail.hasAccount = isChecked)}
+      />
+      <CheckboxControl
+        label="Can send text messages"
+        isChecked={textMessages.isAvailable}
+        onChange={(isChecked) => (textMessages.isAvailable = isChecked)}
       />
       <CheckboxControl
         label="Has Android's Bluetooth sharing"
@@ -50,6 +57,12 @@ export function SharingControls({ adapters: { files, incomingFiles, mail, sharin
           {attachmentUris.map((uri) => (
             <DownloadLink key={uri} files={files} uri={uri} />
           ))}
+          <div>{body}</div>
+        </pre>
+      ))}
+      {textMessages.drafts.map(({ recipients, body }, index) => (
+        <pre key={index}>
+          <b>Text message: {recipients.join(", ")}</b>
           <div>{body}</div>
         </pre>
       ))}
