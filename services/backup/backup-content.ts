@@ -1,5 +1,5 @@
 import { MAX_SNAPSHOT_BYTES, type Backup } from "@/schemas/backup-api";
-import { NONCE_BYTES, type BackupKey } from "@/schemas/encrypted-snapshot";
+import { type BackupKey } from "@/schemas/encrypted-snapshot";
 import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
 import type { Failure, Success } from "@/types/result";
 import { countRecords, createSnapshot } from "@/utils/backup/snapshot";
@@ -46,6 +46,5 @@ export async function createBackup(
     schemaVersion: snapshot.schemaVersion,
   };
   if (!key) return { meta, body: snapshot };
-  const nonce = cryptography.generateRandomBytes(NONCE_BYTES);
-  return { meta, body: await encryptSnapshot(jsonBytes, key, nonce, context.prompts.startStage("encrypting")) };
+  return { meta, body: await encryptSnapshot(cryptography, jsonBytes, key, context.prompts.startStage("encrypting")) };
 }

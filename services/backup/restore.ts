@@ -62,7 +62,12 @@ async function openBackup(
   if (!envelope.success) return { ok: false, reason: "corrupt" };
 
   const key = await resolveDecryptionKey(context, meta, envelope.data);
-  const decryption = await decryptSnapshot(envelope.data, key, context.prompts.startStage("reading"));
+  const decryption = await decryptSnapshot(
+    context.adapters.cryptography,
+    envelope.data,
+    key,
+    context.prompts.startStage("reading"),
+  );
   if (!decryption.ok) return decryption;
   const result = parseSnapshot(decryption.value);
   return result.ok ? { ...result, key } : result;

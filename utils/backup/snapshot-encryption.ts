@@ -1,24 +1,24 @@
-import { gcm } from "@noble/ciphers/aes.js";
 import { scryptAsync } from "@noble/hashes/scrypt.js";
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
-import { fromByteArray, toByteArray } from "base64-js";
 
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import {
   ENCRYPTED_FORMAT,
   ENCRYPTED_FORMAT_VERSION,
   KEY_ID_BYTES,
+  NONCE_BYTES,
   SECRET_BYTES,
   type BackupKey,
   type EncryptedSnapshot,
 } from "@/schemas/encrypted-snapshot";
+import type { Cryptography } from "@/types/adapters/security";
 import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
 import { CancellationError, reportProgress } from "@/utils/common/task-progress";
 
-import { compressBytes, decompressBytes } from "./gzip";
+import { compressSnappy, decompressGzip, decompressSnappy } from "./compression";
 
-/** Part of format version 1. It takes about 5 s without a JIT compiler. */
+/** Part of the format. It takes about 5 s without a JIT compiler. */
 const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 1 };
 
 /** `salt` is hexadecimal. `password` is normalized, because keyboards differ in how they compose accents. */
@@ -36,32 +36,35 @@ export async function deriveBackupKey(password: string, salt: string, options: T
   };
 }
 
-/** `jsonBytes` is the snapshot's JSON in UTF-8. `nonce` must be random and used once. */
+/** `jsonBytes` is the snapshot's JSON in UTF-8. */
 export async function encryptSnapshot(
+  cryptography: Cryptography,
   jsonBytes: Uint8Array,
   { salt, keyId, secret }: BackupKey,
-  nonce: Uint8Array,
   options: TaskOptions = {},
 ): Promise<EncryptedSnapshot> {
-  const ciphertext = gcm(hexToBytes(secret), nonce).encrypt(await compressBytes(jsonBytes, options));
+  const nonce = cryptography.generateRandomBytes(NONCE_BYTES);
+  const compressedBytes = await compressSnappy(jsonBytes, options);
   return {
     format: ENCRYPTED_FORMAT,
     formatVersion: ENCRYPTED_FORMAT_VERSION,
     salt,
     keyId,
     nonce: bytesToHex(nonce),
-    ciphertext: fromByteArray(ciphertext),
+    ciphertext: await cryptography.encryptBytes(compressedBytes, hexToBytes(secret), nonce),
   };
 }
 
 /** Returns the decrypted JSON value, which is not validated yet. */
 export async function decryptSnapshot(
-  { nonce, ciphertext }: EncryptedSnapshot,
+  cryptography: Cryptography,
+  { formatVersion, nonce, ciphertext }: EncryptedSnapshot,
   { secret }: BackupKey,
   options: TaskOptions = {},
 ): Promise<Success<{ value: unknown }> | Failure<"corrupt">> {
+  const decompressBytes = formatVersion === 1 ? decompressGzip : decompressSnappy;
   try {
-    const compressedBytes = gcm(hexToBytes(secret), hexToBytes(nonce)).decrypt(toByteArray(ciphertext));
+    const compressedBytes = await cryptography.decryptBytes(ciphertext, hexToBytes(secret), hexToBytes(nonce));
     const jsonBytes = await decompressBytes(compressedBytes, MAX_SNAPSHOT_BYTES, options);
     return { ok: true, value: JSON.parse(new TextDecoder().decode(jsonBytes)) };
   } catch (error) {

@@ -1,27 +1,25 @@
 import { createDecipheriv, scryptSync } from "node:crypto";
-import { gunzipSync } from "node:zlib";
+
+import { uncompress } from "snappyjs";
 
 import { createAbortingOptions } from "@/__tests__/support/task-options";
+import { fakeCryptography } from "@/dev/fakes/fake-security";
 import { decryptSnapshot, deriveBackupKey, encryptSnapshot } from "@/utils/backup/snapshot-encryption";
 import { CancellationError } from "@/utils/common/task-progress";
 
 const SALT = "00".repeat(16);
 
-test("writes an envelope that Node's scrypt, AES-256-GCM and gzip open", async () => {
+test("writes an envelope that Node's scrypt and AES-256-GCM, and Snappy, open", async () => {
   const json = '{"name":"Zoë"}';
-  const nonce = new Uint8Array(12).fill(7);
-  const envelope = await encryptSnapshot(
-    new TextEncoder().encode(json),
-    await deriveBackupKey("password", SALT),
-    nonce,
-  );
+  const key = await deriveBackupKey("password", SALT);
+  const envelope = await encryptSnapshot(fakeCryptography, new TextEncoder().encode(json), key);
 
   const secret = scryptSync("password", Buffer.from(envelope.salt, "hex"), 32, { N: 16384, r: 8, p: 1 });
   const ciphertext = Buffer.from(envelope.ciphertext, "base64");
   const decipher = createDecipheriv("aes-256-gcm", secret, Buffer.from(envelope.nonce, "hex"));
   decipher.setAuthTag(ciphertext.subarray(-16));
   const compressedBytes = Buffer.concat([decipher.update(ciphertext.subarray(0, -16)), decipher.final()]);
-  expect(gunzipSync(compressedBytes).toString()).toBe(json);
+  expect(uncompress(compressedBytes.subarray(4)).toString()).toBe(json);
 });
 
 test("derives one key from composed and decomposed accents", async () => {
@@ -34,6 +32,8 @@ test("stops deriving a key when aborted", async () => {
 
 test("does not report a cancelled decryption as a corrupt backup", async () => {
   const key = { salt: SALT, keyId: "01".repeat(16), secret: "02".repeat(32) };
-  const envelope = await encryptSnapshot(new TextEncoder().encode("{}"), key, new Uint8Array(12));
-  await expect(decryptSnapshot(envelope, key, { signal: AbortSignal.abort() })).rejects.toThrow(CancellationError);
+  const envelope = await encryptSnapshot(fakeCryptography, new TextEncoder().encode("{}"), key);
+  await expect(decryptSnapshot(fakeCryptography, envelope, key, { signal: AbortSignal.abort() })).rejects.toThrow(
+    CancellationError,
+  );
 });
