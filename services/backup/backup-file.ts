@@ -37,7 +37,17 @@ export async function restoreBackupFile(context: BackupContext): Promise<BackupR
   context.prompts.startStage("reading");
   const file = await readJsonFile(files, pickedFile.uri, MAX_SNAPSHOT_BYTES);
   if (!file.ok) return { ok: false, reason: READ_FAILURE_REASONS[file.reason] };
-  const backup = backupSchema.safeParse(file.value);
+  return restoreFileContent(context, file.value);
+}
+
+/** Returns whether `value`, the parsed JSON of a file, is a backup, valid or not. */
+export function isBackupFile(value: unknown): boolean {
+  return fileSignatureSchema.safeParse(value).success || backupSchema.safeParse(value).success;
+}
+
+/** Restores `value`, the parsed JSON of a file. */
+export async function restoreFileContent(context: BackupContext, value: unknown): Promise<BackupResult> {
+  const backup = backupSchema.safeParse(value);
   if (backup.success) return restoreBackup(context, backup.data, "file");
-  return { ok: false, reason: fileSignatureSchema.safeParse(file.value).success ? "corrupt" : "notBackup" };
+  return { ok: false, reason: isBackupFile(value) ? "corrupt" : "notBackup" };
 }
