@@ -6,7 +6,6 @@ import { readCallFile, type CallFileResult } from "@/services/call-import";
 import { useAdapters } from "./use-adapters";
 import { useShowSnackbar } from "./use-overlays";
 import { useServiceContext } from "./use-records";
-import { useSingleFlight } from "./use-single-flight";
 import { useTranslator } from "./use-translator";
 
 interface FileRequest {
@@ -37,10 +36,9 @@ export function usePickCallFile(): () => void {
   const { files } = useAdapters();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
-  return useSingleFlight(() =>
-    files.pickFile().then(
+  return () =>
+    void files.pickFile().then(
       (file) => file && navigation.navigate("ReceiveCall", { uri: file.uri }),
       () => showSnackbar({ message: t("sharing.receive.pickerFailed") }),
-    ),
-  );
+    );
 }

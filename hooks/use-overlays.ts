@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { useStore } from "zustand";
 
+import type { PressStore } from "@/stores/press-store";
 import { findTopSheet, type SheetEntry, type SheetStore } from "@/stores/sheet-store";
 import type { SnackbarOptions, SnackbarStore } from "@/stores/snackbar-store";
 
@@ -9,6 +10,7 @@ import { createRequiredContext } from "./create-required-context";
 interface OverlayStores {
   sheetStore: SheetStore;
   snackbarStore: SnackbarStore;
+  pressStore: PressStore;
 }
 
 export const [OverlayStoresContext, useOverlayStores] = createRequiredContext<OverlayStores>("OverlayStoresContext");

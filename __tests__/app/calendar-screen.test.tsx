@@ -4,7 +4,14 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import {
+  advanceTimers,
+  emitDeviceEvent,
+  fillField,
+  doubleTapElement,
+  pressElements,
+  renderApp,
+} from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
 import { listDates } from "@/utils/common/local-date";
 
@@ -95,11 +102,11 @@ test("offers no time presets on a future day", async () => {
 
 test("adds a time preset once on a double tap", async () => {
   await renderApp();
-  await pressElements("day-preset-60", "day-preset-60");
+  await doubleTapElement("day-preset-60");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:00");
 });
 
-test("adds a time preset to each of two days within the double-tap timeout", async () => {
+test("adds a time preset to each of two days", async () => {
   await renderApp();
   await pressElements("day-preset-60", "day-cell-2027-01-05", "day-preset-60");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("2:00");
@@ -151,7 +158,7 @@ describe("timer", () => {
 
   test("keeps running after a double tap on Start", async () => {
     const { loadStoredRecords } = await renderApp();
-    await pressElements("timer-start", "timer-stop");
+    await doubleTapElement("timer-start", "timer-stop");
     expect((await loadStoredRecords()).timer.running).toBe(true);
   });
 
@@ -159,7 +166,7 @@ describe("timer", () => {
     const { adapters, loadStoredRecords } = await renderApp();
     await pressElements("timer-start");
     adapters.clock.advanceMinutes(30);
-    await pressElements("timer-stop", "timer-start");
+    await doubleTapElement("timer-stop", "timer-start");
     expect((await loadStoredRecords()).timer.running).toBe(false);
   });
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { CALL_FILE_TEXT } from "@/__tests__/support/call-files";
 import { openFileWithApp } from "@/__tests__/support/device-files";
 import { createCallFixture } from "@/__tests__/support/fixtures";
-import { emitDeviceEvent, pressElements, pressText } from "@/__tests__/support/render-app";
+import { emitDeviceEvent, doubleTapElement, pressElements, pressText } from "@/__tests__/support/render-app";
 import { openCall } from "@/__tests__/support/render-call";
 
 test("dials the number in a phone note", async () => {
@@ -34,7 +34,7 @@ test("removes a Not at home on Undo", async () => {
 
 test("records one Not at home on a double tap", async () => {
   await openCall();
-  await pressElements("not-at-home-button", "not-at-home-button");
+  await doubleTapElement("not-at-home-button");
   expect(screen.getAllByTestId("visit-row")).toHaveLength(1);
 });
 

@@ -8,6 +8,8 @@ import { createTestContext, getStoredFigures, restartContext } from "./test-cont
 
 /** Longer than a sheet's exit animation. */
 const FLUSH_DURATION_MS = 300;
+const DELIBERATE_TAP_GAP_MS = 1000;
+const DOUBLE_TAP_GAP_MS = 150;
 
 function TestDateTimePicker({ renderButton, onChange, testID }) {
   return (
@@ -38,12 +40,25 @@ export async function renderApp({ arrangeAdapters = () => {}, views = {}, ...con
   };
 }
 
+let lastTapTimeMs = 0;
+
+/** Taps one spot of the screen, `gapMs` after the last tap by the events' timestamps. */
+async function tapElement(testId, gapMs) {
+  lastTapTimeMs += gapMs;
+  const [element] = screen.getAllByTestId(testId, { includeHiddenElements: testId === "sheet-backdrop" });
+  fireEvent.press(element, { timeStamp: lastTapTimeMs, nativeEvent: { pageX: 100, pageY: 100 } });
+  await advanceTimers();
+}
+
 /** Presses the first accessible element of each test id, in order, and waits for the effects of each press. */
 export async function pressElements(...testIds) {
-  for (const testId of testIds) {
-    fireEvent.press(screen.getAllByTestId(testId)[0], { timeStamp: Date.now() });
-    await advanceTimers();
-  }
+  for (const testId of testIds) await tapElement(testId, DELIBERATE_TAP_GAP_MS);
+}
+
+/** `secondTestId` is the element that is under the finger after the first tap. */
+export async function doubleTapElement(testId, secondTestId = testId) {
+  await tapElement(testId, DELIBERATE_TAP_GAP_MS);
+  await tapElement(secondTestId, DOUBLE_TAP_GAP_MS);
 }
 
 export async function pressText(text) {

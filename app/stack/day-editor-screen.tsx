@@ -13,19 +13,21 @@ import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { EditorHeader } from "@/components/ui/screen-headers";
 import { useHasOpenSheet } from "@/hooks/use-overlays";
+import { usePress, type PressAction } from "@/hooks/use-press";
 import { useSetting } from "@/hooks/use-records";
 import { useShake } from "@/hooks/use-shake";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackScreenProps } from "@/types/navigation";
 
-function ClearDayRow({ onClear }: { onClear: () => void }): ReactElement {
+function ClearDayRow({ onClear }: { onClear: PressAction }): ReactElement {
   const { t } = useTranslator();
   const [isShakeEnabled] = useSetting("isShakeToClearEnabled");
   const isFocused = useIsFocused();
+  const runPress = usePress();
   const hasOpenSheet = useHasOpenSheet();
   // While a field is focused, iOS uses a shake for "Undo Typing".
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  useShake(isShakeEnabled && isFocused && !hasOpenSheet && !isKeyboardVisible, onClear);
+  useShake(isShakeEnabled && isFocused && !hasOpenSheet && !isKeyboardVisible, () => runPress(onClear));
 
   return (
     <ListRow

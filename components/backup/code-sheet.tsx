@@ -85,7 +85,7 @@ export function CodeSheet({ email, isRenewal, onSignedIn, onChangeEmail }: CodeS
           autoComplete="one-time-code"
           autoFocus
           variant="heading"
-          onSubmitEditing={() => submitCode()}
+          onSubmitEditing={submitCode}
           testID="backup-code-input"
           style={styles.input}
         />

@@ -7,7 +7,6 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
 import { useAdapters } from "@/hooks/use-adapters";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SignInPurpose } from "@/services/backup/backup-context";
 import type { ApiFailure } from "@/types/adapters/backup-api";
@@ -30,14 +29,12 @@ export function EmailSheet({ purpose, initialEmail, onCodeSent }: EmailSheetProp
     defaultValues: { email: initialEmail },
   });
 
-  const submitForm = useSingleFlight(() =>
-    handleSubmit(async ({ email }) => {
-      setFailure(undefined);
-      const result = await backupApi.requestCode(email, locale.language);
-      if (result.ok) onCodeSent(email);
-      else setFailure(result);
-    })(),
-  );
+  const submitForm = handleSubmit(async ({ email }) => {
+    setFailure(undefined);
+    const result = await backupApi.requestCode(email, locale.language);
+    if (result.ok) onCodeSent(email);
+    else setFailure(result);
+  });
 
   return (
     <Sheet

@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { useOpenSheet, useOverlayStores, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupContext, BackupFailure, BackupFlow, BackupResult } from "@/services/backup/backup-context";
 import { restoreLatestBackup } from "@/services/backup/restore";
@@ -64,10 +63,14 @@ export function useBackupFlow(): BackupFlowRunner {
     return undefined;
   }
 
-  const startFlow = useSingleFlight(async (initialFlow: BackupFlow) => {
+  async function presentFlows(initialFlow: BackupFlow): Promise<void> {
     let flow: BackupFlow | undefined = initialFlow;
     while (flow) flow = await presentFlow(flow);
-  });
+  }
+
+  function startFlow(flow: BackupFlow): void {
+    if (!runningFlow) void presentFlows(flow);
+  }
 
   return { runningFlow, startFlow };
 }

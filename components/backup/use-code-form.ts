@@ -4,7 +4,7 @@ import { useController, useForm } from "react-hook-form";
 
 import { useAdapters } from "@/hooks/use-adapters";
 import { useCountdown } from "@/hooks/use-countdown";
-import { useSingleFlight } from "@/hooks/use-single-flight";
+import { usePress, type PressAction } from "@/hooks/use-press";
 import { useTranslator } from "@/hooks/use-translator";
 import { SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
 import type { Session } from "@/services/backup/backup-context";
@@ -26,13 +26,14 @@ interface CodeForm {
   resendDelaySeconds: number;
   /** Keeps the digits of `text`, and submits once they are complete. */
   changeCode: (text: string) => void;
-  submitCode: () => void;
-  resendCode: () => void;
+  submitCode: PressAction;
+  resendCode: PressAction;
 }
 
 export function useCodeForm(email: string, onSignedIn: (session: Session) => void): CodeForm {
   const { t, locale } = useTranslator();
   const { backupApi, haptics } = useAdapters();
+  const runPress = usePress();
   const [requestResult, setRequestResult] = useState<ApiResult>();
   const [resendDelaySeconds, startResendDelay] = useCountdown(RESEND_DELAY_SECONDS);
   const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({
@@ -42,29 +43,27 @@ export function useCodeForm(email: string, onSignedIn: (session: Session) => voi
   });
   const { field, fieldState } = useController({ control, name: "code" });
 
-  const submitCode = useSingleFlight(() =>
-    handleSubmit(async ({ code }) => {
-      setRequestResult(undefined);
-      const result = await backupApi.createSession(email, code);
-      if (result.ok) {
-        onSignedIn({ email, token: result.token });
-      } else if (isCodeRejection(result.reason)) {
-        haptics.playFeedback("warning");
-        setError("code", { type: result.reason, message: t(`backup.signInFailure.${result.reason}`) });
-        if (result.reason !== "wrongCode") startResendDelay(0);
-      } else {
-        setRequestResult(result);
-      }
-    })(),
-  );
+  const submitCode = handleSubmit(async ({ code }) => {
+    setRequestResult(undefined);
+    const result = await backupApi.createSession(email, code);
+    if (result.ok) {
+      onSignedIn({ email, token: result.token });
+    } else if (isCodeRejection(result.reason)) {
+      haptics.playFeedback("warning");
+      setError("code", { type: result.reason, message: t(`backup.signInFailure.${result.reason}`) });
+      if (result.reason !== "wrongCode") startResendDelay(0);
+    } else {
+      setRequestResult(result);
+    }
+  });
 
-  const resendCode = useSingleFlight(async () => {
+  async function resendCode(): Promise<void> {
     startResendDelay(RESEND_DELAY_SECONDS);
     const result = await backupApi.requestCode(email, locale.language);
     setRequestResult(result);
     if (result.ok) reset();
     else startResendDelay(0);
-  });
+  }
 
   function changeCode(text: string): void {
     const code = extractCode(text);
@@ -72,7 +71,7 @@ export function useCodeForm(email: string, onSignedIn: (session: Session) => voi
     if (code === field.value) return;
     field.onChange(code);
     clearErrors();
-    if (code.length === SIGN_IN_CODE_LENGTH) submitCode();
+    if (code.length === SIGN_IN_CODE_LENGTH) runPress(submitCode);
   }
 
   return {

@@ -59,6 +59,7 @@ export const DayCell = memo(function DayCell({ date, isInMonth }: DayCellProps):
       accessibilityActions={[{ name: "edit", label: t("calendar.editDay") }]}
       onAccessibilityAction={openEditor}
       onPress={handlePress}
+      isRepeatable
       testID={`day-cell-${date}`}
       hitSlop={CELL_MARGIN}
       style={[styles.cell, entry && styles[`shade${getShadeLevel(entry.minutes)}`], isToday && styles.today]}

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
@@ -31,7 +30,7 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
       showSnackbar({ message: describeDayLimit(translator, result) });
     }
   }
-  const handleAdd = useDoubleTapGuard(addMinutes, date);
 
-  return <TimePresets onAdd={handleAdd} testID="day-preset" />;
+  // A preset is not a submission: another preset can follow before its write ends.
+  return <TimePresets onAdd={(minutes) => void addMinutes(minutes)} testID="day-preset" />;
 }

@@ -32,6 +32,7 @@ export function MonthHeader(): ReactElement {
         label={t("calendar.previousMonth")}
         icon="chevron-left"
         onPress={() => shiftVisibleMonth(-1, today)}
+        isRepeatable
         testID="previous-month"
       />
       <Row isFlexible style={styles.center}>
@@ -39,6 +40,7 @@ export function MonthHeader(): ReactElement {
           role="heading"
           label={formatMonth(month, "monthYear")}
           onPress={handleLabelPress}
+          isRepeatable
           testID="month-label"
           style={styles.label}
         >
@@ -55,6 +57,7 @@ export function MonthHeader(): ReactElement {
         label={t("calendar.nextMonth")}
         icon="chevron-right"
         onPress={() => shiftVisibleMonth(1, today)}
+        isRepeatable
         testID="next-month"
       />
     </Row>

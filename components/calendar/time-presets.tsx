@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
+import type { PressOptions } from "@/hooks/use-press";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import { splitMinutes } from "@/utils/common/duration";
@@ -11,14 +12,19 @@ import { describeDuration } from "@/utils/day-editor/day-text";
 
 const DAY_PRESET_MINUTES = [30, 60, 90, 120, 180];
 
-interface TimePresetsProps {
+interface TimePresetsProps extends Pick<PressOptions, "isRepeatable"> {
   presetMinutes?: readonly number[];
-  onAdd: (minutes: number) => void;
+  onAdd: (minutes: number) => unknown;
   /** Each chip's test id is `<testID>-<minutes>`. */
   testID: string;
 }
 
-export function TimePresets({ presetMinutes = DAY_PRESET_MINUTES, onAdd, testID }: TimePresetsProps): ReactElement {
+export function TimePresets({
+  presetMinutes = DAY_PRESET_MINUTES,
+  onAdd,
+  isRepeatable,
+  testID,
+}: TimePresetsProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { isLargeText } = useWidthClass();
@@ -37,6 +43,7 @@ export function TimePresets({ presetMinutes = DAY_PRESET_MINUTES, onAdd, testID 
           label={formatPreset(minutes)}
           accessibilityLabel={t("calendar.preset.add", { duration: describeDuration(translator, minutes) })}
           isFlexible
+          isRepeatable={isRepeatable}
           columnCount={isLargeText ? 3 : undefined}
           onPress={() => onAdd(minutes)}
           testID={`${testID}-${minutes}`}

@@ -6,8 +6,8 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useCallRecord } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
+import type { PressAction } from "@/hooks/use-press";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { createCall, updateCall, type CallInput } from "@/services/calls";
 import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-editor/call-form";
@@ -18,7 +18,7 @@ import { useCallLocation, type CallLocation } from "./use-call-location";
 interface CallEditor {
   form: UseFormReturn<CallFormValues>;
   location: CallLocation;
-  saveCall: () => void;
+  saveCall: PressAction;
 }
 
 function toCallInput({
@@ -88,21 +88,15 @@ export function useCallEditor(callId: string | undefined): CallEditor {
     navigation.goBack();
   }
 
-  const saveCall = useSingleFlight(
-    form.handleSubmit(async (values) => {
-      if (callId !== undefined) {
-        if ((await updateCall(context, callId, toCallChanges(values, initialValues))).ok) finishSave(callId);
-        return;
-      }
-      const result = await createCall(
-        context,
-        toCallInput(values),
-        values.hasFirstCall ? values.placements : undefined,
-      );
-      if (result.ok) finishSave(result.callId);
-      else if (result.reason === "dayLimit") showSnackbar({ message: describeDayLimit(translator, result) });
-    }),
-  );
+  const saveCall = form.handleSubmit(async (values) => {
+    if (callId !== undefined) {
+      if ((await updateCall(context, callId, toCallChanges(values, initialValues))).ok) finishSave(callId);
+      return;
+    }
+    const result = await createCall(context, toCallInput(values), values.hasFirstCall ? values.placements : undefined);
+    if (result.ok) finishSave(result.callId);
+    else if (result.reason === "dayLimit") showSnackbar({ message: describeDayLimit(translator, result) });
+  });
 
   return { form, location, saveCall };
 }

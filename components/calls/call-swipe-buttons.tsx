@@ -18,7 +18,7 @@ export function CallSwipeButtons({ callId, onClose }: { callId: string; onClose:
       label={title}
       onPress={() => {
         onClose();
-        onPress();
+        return onPress();
       }}
       testID={testID}
       style={[styles.button, { backgroundColor }]}

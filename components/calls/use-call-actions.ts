@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useShareCall } from "@/components/sharing/use-share-call";
 import type { IconName } from "@/components/ui/icon";
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useShowSnackbar } from "@/hooks/use-overlays";
+import type { PressAction } from "@/hooks/use-press";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { recordNotAtHome } from "@/services/visits";
@@ -14,7 +13,7 @@ export interface CallAction {
   title: string;
   icon: IconName;
   isDestructive?: boolean;
-  onPress: () => void;
+  onPress: PressAction;
   testID: string;
 }
 
@@ -28,14 +27,14 @@ export function useCallActions(callId: string): CallActions {
   const showSnackbar = useShowSnackbar();
   const shareCall = useShareCall(callId);
 
-  const handleNotAtHome = useDoubleTapGuard(async () => {
+  async function handleNotAtHome(): Promise<void> {
     const result = await recordNotAtHome(context, callId);
     if (!result.ok) return;
     context.adapters.haptics.playFeedback("success");
     showSnackbar({ message: t("visits.notAtHomeRecorded"), undo: result.undo });
-  });
+  }
 
-  const handleDelete = useSingleFlight(async () => {
+  async function handleDelete(): Promise<void> {
     const result = await deleteCall(context, callId);
     if (!result.ok) return;
     context.adapters.haptics.playFeedback("warning");
@@ -44,7 +43,7 @@ export function useCallActions(callId: string): CallActions {
       undo: result.undo,
       onExpire: () => void purgeDeletedCalls(context, callId),
     });
-  });
+  }
 
   return {
     visit: {

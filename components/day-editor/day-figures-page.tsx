@@ -66,7 +66,7 @@ export const DayFiguresPage = memo(function DayFiguresPage({
         <DayDurationField form={form} name="time" label={t("dayEditor.fieldTime")} />
       </Column>
       <Column>
-        <TimePresets onAdd={addMinutes} testID="editor-preset" />
+        <TimePresets onAdd={addMinutes} isRepeatable testID="editor-preset" />
         <PlacementCounters form={form} visitPlacements={visitFigures.placements} />
         <Divider />
       </Column>

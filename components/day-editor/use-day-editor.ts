@@ -6,8 +6,8 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useConfirm } from "@/components/ui/use-confirm";
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useShowSnackbar } from "@/hooks/use-overlays";
+import type { PressAction } from "@/hooks/use-press";
 import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
@@ -23,9 +23,9 @@ interface DayEditor extends Omit<DayDraft, "figures"> {
   form: DayForm;
   setNotes: Dispatch<SetStateAction<DayDraft["notes"]>>;
   setLinkedCallIds: Dispatch<SetStateAction<DayDraft["linkedCallIds"]>>;
-  saveDraft: () => void;
+  saveDraft: PressAction;
   /** Asks for confirmation, then stores the cleared day. */
-  requestClear: () => void;
+  requestClear: PressAction;
 }
 
 /** Holds the draft of `date`: its figures in a form, and its notes and linked calls. */
@@ -51,18 +51,16 @@ export function useDayEditor(date: LocalDate): DayEditor {
     form.formState.isDirty || notes !== initialDraft.notes || linkedCallIds !== initialDraft.linkedCallIds,
   );
 
-  const saveDraft = useSingleFlight(
-    form.handleSubmit(async (figures) => {
-      const result = await saveDay(context, date, initialDraft, { figures, notes, linkedCallIds });
-      if (result.ok) {
-        context.adapters.haptics.playFeedback("success");
-        markSaved();
-        navigation.goBack();
-      } else if (result.reason === "dayLimit") {
-        showSnackbar({ message: describeDayLimit(translator, result) });
-      }
-    }),
-  );
+  const saveDraft = form.handleSubmit(async (figures) => {
+    const result = await saveDay(context, date, initialDraft, { figures, notes, linkedCallIds });
+    if (result.ok) {
+      context.adapters.haptics.playFeedback("success");
+      markSaved();
+      navigation.goBack();
+    } else if (result.reason === "dayLimit") {
+      showSnackbar({ message: describeDayLimit(translator, result) });
+    }
+  });
 
   function reloadFigures(): void {
     const figures = getDayFigures(context.recordStore.getState(), date);
@@ -70,7 +68,7 @@ export function useDayEditor(date: LocalDate): DayEditor {
     form.reset(toDayFormValues(figures, catalog));
   }
 
-  const requestClear = useSingleFlight(async () => {
+  async function requestClear(): Promise<void> {
     context.adapters.haptics.playFeedback("warning");
     const isConfirmed = await confirm({
       title: t("dayEditor.clear.title"),
@@ -83,7 +81,7 @@ export function useDayEditor(date: LocalDate): DayEditor {
     if (!result.ok) return;
     reloadFigures();
     showSnackbar({ message: t("dayEditor.clear.done"), undo: () => result.undo().finally(reloadFigures) });
-  });
+  }
 
   return { form, notes, setNotes, linkedCallIds, setLinkedCallIds, saveDraft, requestClear };
 }

@@ -12,7 +12,6 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { SPACING } from "@/constants/theme";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
@@ -56,18 +55,16 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
     setGoalHours(String(DEFAULT_GOAL_HOURS[selectedRole]));
   }
 
-  const submitForm = useSingleFlight(
-    handleSubmit(async (values) => {
-      const result = await changeRole(context, { month, role, goalHours: values.goalHours }, scope);
-      if (!result.ok) return;
-      closeSheet();
-      const message = t(`goals.saved.${scope}`, {
-        role: t(`goals.role.${role}`),
-        month: formatMonth(month, "monthYear"),
-      });
-      showSnackbar({ message, undo: result.undo });
-    }),
-  );
+  const submitForm = handleSubmit(async (values) => {
+    const result = await changeRole(context, { month, role, goalHours: values.goalHours }, scope);
+    if (!result.ok) return;
+    closeSheet();
+    const message = t(`goals.saved.${scope}`, {
+      role: t(`goals.role.${role}`),
+      month: formatMonth(month, "monthYear"),
+    });
+    showSnackbar({ message, undo: result.undo });
+  });
 
   const goalField = (role === "auxiliaryPioneer" || role === "personalGoal") && (
     <GoalHoursField

@@ -9,7 +9,6 @@ import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { FormTextField } from "@/components/ui/text-field";
 import { useCloseSheet, useOpenSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import type { Settings } from "@/schemas/settings";
 import { updateSettings } from "@/services/settings";
 
@@ -29,12 +28,10 @@ function TextSettingSheet({ title, hint, initialText, schema, inputProps }: Text
     resolver: zodResolver(z.object({ setting: schema })),
     defaultValues: { setting: initialText },
   });
-  const submitForm = useSingleFlight(
-    handleSubmit(async ({ setting }) => {
-      const result = await updateSettings(context, setting);
-      if (result.ok) closeSheet();
-    }),
-  );
+  const submitForm = handleSubmit(async ({ setting }) => {
+    const result = await updateSettings(context, setting);
+    if (result.ok) closeSheet();
+  });
   return (
     <FormSheet title={title} subtitle={hint} hasUnsavedChanges={formState.isDirty} onSave={submitForm}>
       <FormTextField
@@ -44,7 +41,7 @@ function TextSettingSheet({ title, hint, initialText, schema, inputProps }: Text
         autoCorrect={false}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
         testID="setting-input"
       />
     </FormSheet>

@@ -7,7 +7,6 @@ import { RuledPage } from "@/components/ui/card";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useMapLibrary, useRegionLoading } from "@/hooks/use-map-library";
 import { useShowSnackbar } from "@/hooks/use-overlays";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { InstallFailure } from "@/services/map-library";
 import { getRegionName } from "@/utils/map-regions/map-regions";
@@ -37,12 +36,12 @@ export function AddRegionCard(): ReactElement {
     await files.deleteTemporaryFiles();
   }
 
-  const handleAdd = useSingleFlight(async () => {
+  async function handleAdd(): Promise<void> {
     setFailureReason(undefined);
     setIsAdding(true);
     await installPickedFile().catch(() => setFailureReason("unreadableFile"));
     setIsAdding(false);
-  });
+  }
 
   return (
     <RuledPage>
@@ -61,7 +60,7 @@ export function AddRegionCard(): ReactElement {
       {isAdding || status === "loading" ? (
         <ExtractionProgress />
       ) : (
-        <Button label={t("mapRegions.add")} icon="plus" onPress={handleAdd} testID="add-region-button" />
+        <Button label={t("mapRegions.add")} icon="plus" onPress={() => void handleAdd()} testID="add-region-button" />
       )}
       <AppText variant="secondary" color="textSecondary">
         {t("mapRegions.fileHint")}

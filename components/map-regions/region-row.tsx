@@ -5,7 +5,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { useConfirm } from "@/components/ui/use-confirm";
 import { useMapLibrary } from "@/hooks/use-map-library";
 import { useShowSnackbar } from "@/hooks/use-overlays";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapRegion } from "@/schemas/map";
 import { describeSize } from "@/utils/common/size-text";
@@ -21,7 +20,7 @@ export function RegionRow({ region }: { region: MapRegion }): ReactElement {
   const detail = hasStreets(region) ? t("mapRegions.streetDetail") : t("mapRegions.worldDetail");
   const size = describeSize(translator, region.sizeBytes);
 
-  const confirmRemoval = useSingleFlight(async () => {
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("mapRegions.removeTitle", { name }),
       message: t("mapRegions.removeMessage"),
@@ -33,7 +32,7 @@ export function RegionRow({ region }: { region: MapRegion }): ReactElement {
       () => showSnackbar({ message: t("mapRegions.removed", { name }) }),
       () => showSnackbar({ message: t("mapRegions.removeFailed", { name }) }),
     );
-  });
+  }
 
   return (
     <ListRow

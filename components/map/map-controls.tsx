@@ -63,6 +63,7 @@ export function MapControls({ camera, viewport, onCameraChange, onLocate }: MapC
               icon="plus"
               isDisabled={camera.zoom >= MAX_ZOOM}
               onPress={() => changeZoom(1)}
+              isRepeatable
               testID="zoom-in-button"
             />
             <Divider />
@@ -71,6 +72,7 @@ export function MapControls({ camera, viewport, onCameraChange, onLocate }: MapC
               icon="minus"
               isDisabled={camera.zoom <= MIN_ZOOM}
               onPress={() => changeZoom(-1)}
+              isRepeatable
               testID="zoom-out-button"
             />
           </View>

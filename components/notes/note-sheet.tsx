@@ -13,7 +13,6 @@ import { FormTextField } from "@/components/ui/text-field";
 import { useSheetDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useCloseSheet } from "@/hooks/use-overlays";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { calendarNoteSchema, type CalendarNote } from "@/schemas/calendar-note";
 import { MAX_NOTE_LENGTH } from "@/schemas/limits";
@@ -62,11 +61,9 @@ export function NoteSheet({ date: initialDate, note, saveLabel, onSave, onDelete
   }
   const addTime = (): void => setTime(toLocalTime(startOfHour(addHours(clock.getNow(), 1))));
 
-  const submitForm = useSingleFlight(
-    handleSubmit(async (values) => {
-      if (await onSave({ id: generateId(), ...note, ...values, time: values.time ?? undefined })) closeSheet();
-    }),
-  );
+  const submitForm = handleSubmit(async (values) => {
+    if (await onSave({ id: generateId(), ...note, ...values, time: values.time ?? undefined })) closeSheet();
+  });
 
   function handleDelete(deletedNote: CalendarNote): void {
     closeSheet();

@@ -7,7 +7,6 @@ import { FormSheet } from "@/components/ui/form-sheet";
 import { FormTextField } from "@/components/ui/text-field";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_PUBLICATION_TITLE_LENGTH } from "@/schemas/limits";
 import { PUBLICATION_KINDS, publicationSchema, type Publication, type PublicationKind } from "@/schemas/publication";
@@ -44,28 +43,26 @@ export function PublicationSheet({
     defaultValues: { title: publication?.title ?? initialTitle, kind: publication?.kind ?? initialKind },
   });
 
-  const submitForm = useSingleFlight(() =>
-    handleSubmit(async (values) => {
-      const savedPublication = {
-        id: context.adapters.generateId(),
-        builtIn: false,
-        hidden: false,
-        ...publication,
-        ...values,
-      };
-      const result = await saveCustomPublication(context, savedPublication, (candidate) =>
-        getPublicationTitle(translator, candidate),
-      );
-      if (result.ok) {
-        closeSheet();
-        onSaved?.(savedPublication);
-      } else if (result.reason === "duplicateTitle") {
-        setError("title", {
-          message: result.duplicate.hidden ? t("publications.hiddenDuplicate") : t("publications.duplicate"),
-        });
-      }
-    })(),
-  );
+  const submitForm = handleSubmit(async (values) => {
+    const savedPublication = {
+      id: context.adapters.generateId(),
+      builtIn: false,
+      hidden: false,
+      ...publication,
+      ...values,
+    };
+    const result = await saveCustomPublication(context, savedPublication, (candidate) =>
+      getPublicationTitle(translator, candidate),
+    );
+    if (result.ok) {
+      closeSheet();
+      onSaved?.(savedPublication);
+    } else if (result.reason === "duplicateTitle") {
+      setError("title", {
+        message: result.duplicate.hidden ? t("publications.hiddenDuplicate") : t("publications.duplicate"),
+      });
+    }
+  });
 
   return (
     <FormSheet

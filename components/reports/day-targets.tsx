@@ -51,7 +51,7 @@ interface DayTargetsProps {
   month: MonthKey;
   figure: FigureName;
   availableDates: readonly LocalDate[];
-  onSelect: (date: LocalDate) => void;
+  onSelect: (date: LocalDate) => unknown;
 }
 
 /** The days of `month` with their values of `figure`. Only `availableDates` are enabled. */

@@ -88,7 +88,7 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
   const figure = totalName === "placements" ? selectedKind : totalName;
   if (!figure) {
     if (!canApplyTotalEdit(records, dates, edit)) return renderRejection(t("reports.edit.noKindFits"));
-    const selectKind = (kind: PlacementKind): void =>
+    const selectKind = (kind: PlacementKind): unknown =>
       period.unit === "day" ? saveDayEdits([{ date: period.date, figure: kind, difference }]) : setSelectedKind(kind);
     return (
       <Sheet title={t("reports.edit.whichKind")} subtitle={subtitle} footer={backButton}>

@@ -25,7 +25,7 @@ const MAX_MONTH_FONT_SCALE = 1.6;
 interface TargetsProps<Target> {
   records: Records;
   edit: TotalEdit;
-  onSelect: (target: Target) => void;
+  onSelect: (target: Target) => unknown;
 }
 
 /** `months` with their totals. Only `availableMonths` are enabled. */

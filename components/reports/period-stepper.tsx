@@ -36,6 +36,7 @@ export function PeriodStepper({
         label={t(`reports.previous.${period.unit}`)}
         icon="chevron-left"
         onPress={() => onChange(shiftPeriod(period, -1))}
+        isRepeatable
         testID={`${testID}-previous`}
       />
       <Row isFlexible style={styles.center}>
@@ -48,6 +49,7 @@ export function PeriodStepper({
         label={t(`reports.next.${period.unit}`)}
         icon="chevron-right"
         onPress={() => onChange(shiftPeriod(period, 1))}
+        isRepeatable
         testID={`${testID}-next`}
       />
     </Row>

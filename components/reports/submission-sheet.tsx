@@ -10,7 +10,6 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { FormTextField } from "@/components/ui/text-field";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_REPORT_COMMENTS_LENGTH } from "@/schemas/monthly-report";
 import type { MonthKey } from "@/schemas/primitives";
@@ -47,14 +46,12 @@ export function SubmissionSheet({
     defaultValues: initialAnswers,
   });
 
-  const submitForm = useSingleFlight(
-    handleSubmit(async (answers) => {
-      const result = await saveReportAnswers(context, month, answers);
-      if (!result.ok) return;
-      closeSheet();
-      showSnackbar({ message: t("reports.submission.saved"), undo: result.undo });
-    }),
-  );
+  const submitForm = handleSubmit(async (answers) => {
+    const result = await saveReportAnswers(context, month, answers);
+    if (!result.ok) return;
+    closeSheet();
+    showSnackbar({ message: t("reports.submission.saved"), undo: result.undo });
+  });
 
   return (
     <FormSheet

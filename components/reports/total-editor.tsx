@@ -57,18 +57,18 @@ export function TotalEditor({ period, totalName, storedValue, onClose }: TotalEd
   } = useController({ control, name: "total" });
   const { frameStyle, focusHandlers } = useFieldFrame(error !== undefined);
 
-  function saveTotal({ total }: { total: number }): void {
+  async function saveTotal({ total }: { total: number }): Promise<void> {
     const difference = total - storedValue;
     // Unedited text must not revert a write that was made while the editor was open.
     if (!isDirty || difference === 0) {
       onClose();
     } else if (period.unit === "day" && totalName !== "placements") {
-      saveDayEdits([{ date: period.date, figure: totalName, difference }]);
+      await saveDayEdits([{ date: period.date, figure: totalName, difference }]);
     } else {
       openSheet(<EditTargetSheet period={period} edit={{ totalName, difference }} onDone={onClose} />);
     }
   }
-  const submitForm = (): void => void handleSubmit(saveTotal)();
+  const submitForm = handleSubmit(saveTotal);
 
   function describeTypedValue(): string {
     const total = totalSchema.safeParse(text).data;

@@ -1,7 +1,6 @@
 import { useConfirm } from "@/components/ui/use-confirm";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 import { mailReport, setReportSent, shareReport } from "@/services/reports";
@@ -13,22 +12,22 @@ import { buildSubmissionReport } from "@/utils/reports/submission-report";
 type DeliveryChannel = "mail" | "share";
 
 /** Returns a function that marks the report of `month` as sent or not sent, and offers Undo. */
-export function useMarkReport(month: MonthKey): (isSent: boolean) => void {
+export function useMarkReport(month: MonthKey): (isSent: boolean) => Promise<void> {
   const { t } = useTranslator();
   const context = useServiceContext();
   const showSnackbar = useShowSnackbar();
-  return useSingleFlight(async (isSent: boolean) => {
+  return async (isSent: boolean) => {
     const result = await setReportSent(context, month, isSent);
     const message = isSent ? t("reports.submission.markedSent") : t("reports.submission.markedNotSent");
     if (result.ok) showSnackbar({ message, undo: result.undo });
-  });
+  };
 }
 
 /**
  * Returns a function that passes the report of `period` to another app. The system does not tell whether the
  * message was sent, so for a month the user is asked afterwards.
  */
-export function useDeliverReport(period: ReportPeriod): (channel: DeliveryChannel) => void {
+export function useDeliverReport(period: ReportPeriod): (channel: DeliveryChannel) => Promise<void> {
   const translator = useTranslator();
   const { t, formatMonth } = translator;
   const context = useServiceContext();
@@ -37,7 +36,7 @@ export function useDeliverReport(period: ReportPeriod): (channel: DeliveryChanne
   const month = getMonthKey(period.date);
   const markReport = useMarkReport(month);
 
-  return useSingleFlight(async (channel: DeliveryChannel) => {
+  return async (channel: DeliveryChannel) => {
     const records = context.recordStore.getState();
     const message = buildReportMessage(translator, records, period);
     const result = await (channel === "mail" ? mailReport(context, message) : shareReport(context, message));
@@ -50,7 +49,7 @@ export function useDeliverReport(period: ReportPeriod): (channel: DeliveryChanne
         confirmLabel: t("reports.submission.markSent"),
         cancelLabel: t("reports.submission.confirmCancel"),
       });
-      if (isSent) markReport(true);
+      if (isSent) await markReport(true);
     }
-  });
+  };
 }

@@ -1,6 +1,5 @@
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { applyDayEdits } from "@/services/reports";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
@@ -8,12 +7,12 @@ import type { DayEdit } from "@/utils/reports/report-edit";
 import { describeDayEdits } from "@/utils/reports/report-text";
 
 /** Returns a function that saves edits and shows the outcome. After a failed write it does not call `onDone`. */
-export function useSaveDayEdits(onDone: () => void): (edits: readonly DayEdit[]) => void {
+export function useSaveDayEdits(onDone: () => void): (edits: readonly DayEdit[]) => Promise<void> {
   const translator = useTranslator();
   const context = useServiceContext();
   const showSnackbar = useShowSnackbar();
 
-  return useSingleFlight(async (edits: readonly DayEdit[]) => {
+  return async (edits) => {
     const result = await applyDayEdits(context, edits);
     if (result.ok) {
       onDone();
@@ -22,5 +21,5 @@ export function useSaveDayEdits(onDone: () => void): (edits: readonly DayEdit[])
       onDone();
       showSnackbar({ message: describeDayLimit(translator, result) });
     }
-  });
+  };
 }

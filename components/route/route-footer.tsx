@@ -31,6 +31,7 @@ export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElemen
             icon="chevron-left"
             isDisabled={legIndex === 0}
             onPress={() => selectLeg(legIndex - 1)}
+            isRepeatable
             testID="previous-leg-button"
           />
         )}
@@ -49,6 +50,7 @@ export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElemen
             icon="chevron-right"
             isDisabled={isLastLeg}
             onPress={() => selectLeg(legIndex + 1)}
+            isRepeatable
             testID="next-leg-button"
           />
         )}

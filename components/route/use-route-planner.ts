@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useNavigationApp } from "@/hooks/use-navigation-app";
-import { useSingleFlight } from "@/hooks/use-single-flight";
+import type { PressAction } from "@/hooks/use-press";
 import { useToday } from "@/hooks/use-today";
 import type { Coordinates } from "@/schemas/call";
 import { listDueCalls } from "@/utils/calls/due-calls";
@@ -25,7 +25,7 @@ export interface RoutePlanner {
   legIndex: number;
   legCount: number;
   selectLeg: (legIndex: number) => void;
-  startLeg: () => void;
+  startLeg: PressAction;
 }
 
 interface RouteDraft {
@@ -72,10 +72,10 @@ export function useRoutePlanner(candidates: readonly PinnedCall[], position: Coo
     });
   }
 
-  const startLeg = useSingleFlight(async () => {
+  async function startLeg(): Promise<void> {
     const isOpened = await openDirections(legStops.map(({ call }) => call));
     if (isOpened && legIndex < legs.length - 1) selectLeg(legIndex + 1);
-  });
+  }
 
   return {
     origin,

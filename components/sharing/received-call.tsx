@@ -9,7 +9,6 @@ import { SPACING } from "@/constants/theme";
 import { useActiveCalls } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
@@ -40,15 +39,13 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
   const showSnackbar = useShowSnackbar();
   const duplicate = useDuplicateCall(sharedCall);
 
-  const handleImport = useSingleFlight(async () => {
-    // The screen stays mounted during its exit transition, when a second tap would import twice.
-    if (!navigation.isFocused()) return;
+  async function handleImport(): Promise<void> {
     const result = await importCall(context, sharedCall, (publication) => getPublicationTitle(translator, publication));
     if (!result.ok) return;
     context.adapters.haptics.playFeedback("success");
     navigation.dispatch(StackActions.replace("CallDetail", { callId: result.callId }));
     showSnackbar({ message: t("sharing.receive.imported") });
-  });
+  }
 
   return (
     <>

@@ -11,7 +11,6 @@ import { SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
@@ -45,17 +44,17 @@ export function ShareCallSheet({ callRecord }: { callRecord: CallRecord }): Reac
   const failureTitle = failure && t(`sharing.failure.${failure.reason}.title`);
   useAnnouncement(failureTitle);
 
-  const runShare = useSingleFlight(async (sharePacket: () => Promise<ShareResult>) => {
+  async function runShare(sharePacket: () => Promise<ShareResult>): Promise<void> {
     setFailure(undefined);
     const result = await sharePacket();
     // The system reports a cancelled share as a success, so no message claims that the call was sent.
     if (result.ok) closeSheet();
     else setFailure(result);
-  });
-  const sendJsonFile = (): void => runShare(() => shareCallFile(context, translator, packet, "json"));
-  const sendTextFile = (): void => runShare(() => shareCallFile(context, translator, packet, "text"));
-  const sendMail = (): void => runShare(() => composeCallMail(context, translator, packet));
-  const sendText = (): void => runShare(() => shareCallText(context, translator, packet));
+  }
+  const sendJsonFile = (): Promise<void> => runShare(() => shareCallFile(context, translator, packet, "json"));
+  const sendTextFile = (): Promise<void> => runShare(() => shareCallFile(context, translator, packet, "text"));
+  const sendMail = (): Promise<void> => runShare(() => composeCallMail(context, translator, packet));
+  const sendText = (): Promise<void> => runShare(() => shareCallText(context, translator, packet));
   const mailAlternatives = [
     { label: t("sharing.channel.file"), onPress: sendJsonFile, testID: "share-file" },
     { label: t("sharing.channel.text"), onPress: sendText, testID: "share-text" },

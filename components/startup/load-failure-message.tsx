@@ -8,7 +8,6 @@ import { Card, ListCard } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { SPACING } from "@/constants/theme";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useTranslator } from "@/hooks/use-translator";
 import { describeShard } from "@/stores/persistence/shards";
 import type { CorruptionFailure, LoadFailure, RecordStore } from "@/stores/record-store";
@@ -39,12 +38,12 @@ function CorruptionMessage({
   const descriptions = new Set(failure.corruptNames.map((name) => describeShard(translator, name)));
   const isDisabled = status === "recovering";
 
-  const recoverRecords = useSingleFlight(async (options: { shouldRestore: boolean }) => {
+  async function recoverRecords(options: { shouldRestore: boolean }): Promise<void> {
     setStatus("recovering");
     const result = await failure.quarantineCorruption();
     if (result.ok) onRecovered(result.recordStore, options);
     else setStatus("writeFailed");
-  });
+  }
 
   return (
     <FullScreenMessage title={t("startup.corrupt.title")} message={t("startup.corrupt.message")} testID="load-failure">

@@ -11,7 +11,6 @@ import { Column } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/sheet";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_TIMER_ADD_MINUTES } from "@/schemas/limits";
@@ -39,7 +38,7 @@ export function AddTimeSheet(): ReactElement {
     defaultValues: { minutes: "" },
   });
 
-  const addMinutes = useSingleFlight(async (minutes: number) => {
+  async function addMinutes(minutes: number): Promise<void> {
     const result = await addTimerMinutes(context, minutes);
     if (result.ok) {
       closeSheet();
@@ -48,8 +47,8 @@ export function AddTimeSheet(): ReactElement {
     } else if (result.reason === "dayLimit") {
       setError("minutes", { message: describeDayLimit(translator, result) });
     }
-  });
-  const submitForm = (): void => void handleSubmit(({ minutes }) => addMinutes(minutes))();
+  }
+  const submitForm = handleSubmit(({ minutes }) => addMinutes(minutes));
 
   return (
     <Sheet

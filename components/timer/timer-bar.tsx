@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
-import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useOpenSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -42,7 +41,6 @@ export function TimerBar(): ReactElement {
   }
 
   const toggleName = timer.running ? "stop" : "start";
-  const toggleTimer = useDoubleTapGuard(timer.running ? handleStop : handleStart);
 
   return (
     <Row gap="sm" isWrapping isJustified testID="timer-bar" style={styles.bar}>
@@ -61,7 +59,7 @@ export function TimerBar(): ReactElement {
           label={t(`timer.${toggleName}`)}
           icon={timer.running ? "stop" : "play"}
           isLabelHidden={isLargeText}
-          onPress={toggleTimer}
+          onPress={timer.running ? handleStop : handleStart}
           testID={`timer-${toggleName}`}
         />
       </Row>

@@ -79,7 +79,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
     return canKeep ? t("timer.review.longRun") : t("timer.review.dayLimit");
   }
 
-  const submitForm = (): void => void handleSubmit((values) => storeParts(values.parts))();
+  const submitForm = handleSubmit((values) => storeParts(values.parts));
 
   return (
     <Sheet
@@ -92,7 +92,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
             label={t("common.discard.confirm")}
             variant="destructiveTonal"
             isFlexible
-            onPress={() => void discardRun()}
+            onPress={discardRun}
             testID="timer-discard"
           />
           {isCorrecting ? (
@@ -111,7 +111,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
               label={t("timer.review.keep", { duration })}
               variant={isKeepRecommended ? "filled" : "tonal"}
               isFlexible
-              onPress={() => void storeParts(parts)}
+              onPress={() => storeParts(parts)}
               testID="timer-keep"
             />
           )}

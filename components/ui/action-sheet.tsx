@@ -1,13 +1,14 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
 import { useCloseSheet } from "@/hooks/use-overlays";
+import type { PressAction } from "@/hooks/use-press";
 
 import { RuledList } from "./card";
 import { ListRow, type ListRowProps } from "./list-row";
 import { Sheet, type SheetProps } from "./sheet";
 
 export interface SheetAction extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "isDestructive" | "testID"> {
-  onPress: () => void;
+  onPress: PressAction;
 }
 
 interface ActionSheetProps extends Pick<SheetProps, "title" | "subtitle"> {

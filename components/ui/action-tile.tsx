@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import type { PressAction } from "@/hooks/use-press";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useWidthClass } from "@/hooks/use-width-class";
 
@@ -14,7 +15,7 @@ const MIN_TILE_WIDTH = 78;
 interface ActionTileProps {
   label: string;
   icon: IconName;
-  onPress: () => void;
+  onPress: PressAction;
   testID?: string;
 }
 

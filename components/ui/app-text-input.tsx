@@ -2,13 +2,15 @@ import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { FONT_FAMILY, TEXT_VARIANTS, type ColorName, type TextVariant } from "@/constants/theme";
+import { usePress, type PressAction } from "@/hooks/use-press";
 import { useTheme } from "@/hooks/use-theme";
 
-export interface AppTextInputProps extends TextInputProps {
+export interface AppTextInputProps extends Omit<TextInputProps, "onSubmitEditing"> {
   /** Accessibility label. */
   label: string;
   variant?: TextVariant;
   color?: ColorName;
+  onSubmitEditing?: PressAction;
   ref?: Ref<TextInput>;
 }
 
@@ -17,16 +19,19 @@ export function AppTextInput({
   label,
   variant = "rowLabel",
   color = "text",
+  onSubmitEditing,
   style,
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const { colors } = useTheme();
+  const runPress = usePress();
   const { fontSize, fontWeight } = TEXT_VARIANTS[variant];
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      onSubmitEditing={onSubmitEditing && (() => runPress(onSubmitEditing))}
       {...inputProps}
       style={[styles.input, { fontSize, fontWeight, color: colors[color] }, style]}
     />

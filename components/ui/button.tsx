@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from "@/constants/theme";
+import type { PressAction } from "@/hooks/use-press";
 import { useTheme } from "@/hooks/use-theme";
 
 import { AppText } from "./app-text";
@@ -23,7 +24,7 @@ export interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers when the visible text depends on its surroundings. */
   accessibilityLabel?: string;
-  onPress: () => void;
+  onPress: PressAction;
   variant?: ButtonVariant;
   icon?: IconName;
   /** Shows only `icon`, where the label has no room. */

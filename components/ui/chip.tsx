@@ -3,16 +3,17 @@ import { View } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
+import type { PressAction, PressOptions } from "@/hooks/use-press";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
-export interface ChipProps {
+export interface ChipProps extends Pick<PressOptions, "isRepeatable"> {
   label: string;
   accessibilityLabel?: string;
-  onPress: () => void;
+  onPress: PressAction;
   /** A `button` chip runs an action. The others are toggles that show `isSelected`. */
   role?: "button" | "checkbox" | "radio";
   isSelected?: boolean;
@@ -40,6 +41,7 @@ export function Chip({
   isFlexible,
   columnCount,
   isOutlined = role !== "button",
+  isRepeatable,
   testID,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -49,9 +51,9 @@ export function Chip({
   const resolveColor = (unselectedColor: ColorName): ColorName => (isSelected ? "onAccent" : unselectedColor);
   const labelColor = resolveColor(isToggle ? "text" : "accent");
 
-  function handlePress(): void {
+  function handlePress(): unknown {
     haptics.playFeedback("selection");
-    onPress();
+    return onPress();
   }
 
   return (
@@ -60,6 +62,7 @@ export function Chip({
       label={accessibilityLabel ?? (count === undefined ? label : `${label}, ${count}`)}
       aria-checked={isToggle ? isSelected : undefined}
       onPress={handlePress}
+      isRepeatable={isRepeatable}
       testID={testID}
       style={[styles.target, isFlexible && styles.flexibleTarget, columnCount && styles[`columns${columnCount}`]]}
     >

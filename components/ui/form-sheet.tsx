@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 
+import type { PressAction } from "@/hooks/use-press";
 import { useTranslator } from "@/hooks/use-translator";
 
 import { Button } from "./button";
@@ -8,7 +9,7 @@ import { useSheetDiscardPrompt } from "./use-discard-prompt";
 
 interface FormSheetProps extends Pick<SheetProps, "title" | "subtitle"> {
   hasUnsavedChanges: boolean;
-  onSave: () => void;
+  onSave: PressAction;
 }
 
 /** A sheet with a Save button. It asks before a dismissal discards unsaved changes. */

@@ -1,15 +1,16 @@
 import type { ReactElement } from "react";
 
 import { MIN_TOUCH_SIZE, RADII, type ColorName } from "@/constants/theme";
+import type { PressAction, PressOptions } from "@/hooks/use-press";
 import { createThemedStyles } from "@/hooks/use-theme";
 
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
-interface IconButtonProps {
+interface IconButtonProps extends PressOptions {
   label: string;
   icon: IconName;
-  onPress: () => void;
+  onPress: PressAction;
   variant?: "plain" | "tonal" | "filled" | "floating";
   color?: ColorName;
   isDisabled?: boolean;
@@ -24,10 +25,12 @@ export function IconButton({
   color = "accent",
   isDisabled,
   testID,
+  ...pressOptions
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
+      {...pressOptions}
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled}

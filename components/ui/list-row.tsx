@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING, type ColorName } from "@/constants/theme";
+import type { PressAction } from "@/hooks/use-press";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -20,7 +21,7 @@ export interface ListRowProps extends Pick<
   /** Defaults to a chevron for a pressable row. */
   trailingIcon?: IconName | null;
   isDestructive?: boolean;
-  onPress?: () => void;
+  onPress?: PressAction;
 }
 
 /** A row of a `ListCard` or a sheet. `children` are rendered at its trailing edge. */

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import type { PressAction } from "@/hooks/use-press";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 
@@ -52,16 +53,10 @@ export function BackHeader({ title, children }: PropsWithChildren<{ title?: stri
 }
 
 /** The header of a form. It stays above the keyboard, so Save is always reachable. */
-export function EditorHeader({ title, onSave }: { title: string; onSave: () => void }): ReactElement {
+export function EditorHeader({ title, onSave }: { title: string; onSave: PressAction }): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { isLargeText } = useWidthClass();
-
-  function handleSave(): void {
-    // The screen stays mounted during its exit transition, when a second tap would save twice.
-    if (navigation.isFocused()) onSave();
-  }
-
   return (
     <Row gap="xs" style={styles.header}>
       <Row style={styles.side}>
@@ -80,7 +75,7 @@ export function EditorHeader({ title, onSave }: { title: string; onSave: () => v
           label={t("common.save")}
           icon={isLargeText ? "check" : undefined}
           isLabelHidden={isLargeText}
-          onPress={handleSave}
+          onPress={onSave}
           testID="save-button"
         />
       </Row>

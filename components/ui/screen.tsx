@@ -8,6 +8,7 @@ import { SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 
 import { Column } from "./layout";
+import { SubmissionShield } from "./press-shields";
 import { Snackbar } from "./snackbar";
 
 /** The height that a snackbar covers with one line of text at the default size. */
@@ -54,6 +55,7 @@ export function Screen({
         <Snackbar />
       </View>
       {footer}
+      <SubmissionShield />
     </View>
   );
 }

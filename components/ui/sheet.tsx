@@ -1,12 +1,11 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Pressable, StyleSheet, View } from "react-native";
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@/constants/theme";
-import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
 import { useCloseSheet, useSheetEntry } from "@/hooks/use-overlays";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
@@ -16,6 +15,7 @@ import { IconButton } from "./icon-button";
 import { Column, Row } from "./layout";
 import { SheetHandle } from "./sheet-handle";
 import { SheetScrollView } from "./sheet-scroll-view";
+import { Touchable } from "./touchable";
 import { useSheetAnimation } from "./use-sheet-animation";
 
 export interface SheetProps {
@@ -47,12 +47,6 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const dismissSheet = onDismiss ?? closeSheet;
   const { scrimStyle, panelStyle, dragGesture } = useSheetAnimation(dismissSheet);
-  const [openedAtMs] = useState(() => performance.now());
-
-  function handleBackdropPress(): void {
-    // The second tap of a double tap on the opening control lands on the backdrop.
-    if (performance.now() - openedAtMs > DOUBLE_TAP_TIMEOUT_MS) dismissSheet();
-  }
 
   const handleBackPress = useEffectEvent(() => {
     if (!isClosing) dismissSheet();
@@ -66,10 +60,12 @@ export function Sheet({
   return (
     <>
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable
+        <Touchable
+          label={t("common.close")}
           aria-hidden
           tabIndex={-1}
-          onPress={handleBackdropPress}
+          onPress={dismissSheet}
+          isDismissal
           testID="sheet-backdrop"
           style={StyleSheet.absoluteFill}
         />
@@ -112,6 +108,7 @@ export function Sheet({
                   icon="close"
                   color="textSecondary"
                   onPress={dismissSheet}
+                  isDismissal
                   testID="sheet-close"
                 />
               </Row>

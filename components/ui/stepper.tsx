@@ -49,6 +49,7 @@ function StepButton({
       label={t(`common.${direction}`, { name: label })}
       disabled={isIncrement ? count >= MAX_COUNT : count <= 0}
       onPress={handlePress}
+      isRepeatable
       testID={`${testID}-${direction}`}
       style={styles.target}
     >

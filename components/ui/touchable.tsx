@@ -1,30 +1,45 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { DISABLED_OPACITY } from "@/constants/theme";
+import { usePress, type PressOptions } from "@/hooks/use-press";
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress">, PressOptions {
   /** Accessibility label. */
   label: string;
+  /** A `PressAction` that also receives the event. */
+  onPress?: (event: GestureResponderEvent) => unknown;
   style?: StyleProp<ViewStyle>;
   /** Defaults to `disabled`. */
   isDimmed?: boolean | null;
 }
 
-/** The base of every pressable control: a role, a label, and visible pressed and disabled states. */
+/** The base of every pressable control: a role, a label, visible pressed and disabled states, and `usePress`. */
 export function Touchable({
   label,
   role = "button",
   disabled,
   isDimmed = disabled,
+  isRepeatable = role === "checkbox",
+  isDismissal,
+  onPress,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const runPress = usePress({ isRepeatable, isDismissal });
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={onPress && ((event) => runPress(() => onPress(event), event))}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
     />

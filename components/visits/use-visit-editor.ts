@@ -5,8 +5,8 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useShowSnackbar } from "@/hooks/use-overlays";
+import type { PressAction } from "@/hooks/use-press";
 import { useServiceContext } from "@/hooks/use-records";
-import { useSingleFlight } from "@/hooks/use-single-flight";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
@@ -27,8 +27,8 @@ export interface VisitEditor {
   form: UseFormReturn<VisitFormValues>;
   setDate: (date: LocalDate) => void;
   setCountAsReturnVisit: (isCounted: boolean) => void;
-  saveVisit: () => void;
-  deleteStoredVisit: (visit: Visit) => void;
+  saveVisit: PressAction;
+  deleteStoredVisit: (visit: Visit) => Promise<void>;
 }
 
 /** Holds the form of `visit`, or of a new visit to the call when it is undefined. */
@@ -69,21 +69,18 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
     navigation.goBack();
   }
 
-  const saveVisit = useSingleFlight(
-    form.handleSubmit(async (values) => {
-      const input = toVisitInput(values, initialValues);
-      const result = await (visit ? updateVisit(context, visit, input) : addVisit(context, callRecord.call.id, input));
-      if (result.ok) closeEditor({ message: t("visits.saved") });
-      else if (result.reason === "dayLimit") form.setError("root", { message: describeDayLimit(translator, result) });
-      else if (result.reason !== "writeFailed")
-        form.setError("root", { message: t(`visits.failure.${result.reason}`) });
-    }),
-  );
+  const saveVisit = form.handleSubmit(async (values) => {
+    const input = toVisitInput(values, initialValues);
+    const result = await (visit ? updateVisit(context, visit, input) : addVisit(context, callRecord.call.id, input));
+    if (result.ok) closeEditor({ message: t("visits.saved") });
+    else if (result.reason === "dayLimit") form.setError("root", { message: describeDayLimit(translator, result) });
+    else if (result.reason !== "writeFailed") form.setError("root", { message: t(`visits.failure.${result.reason}`) });
+  });
 
-  const deleteStoredVisit = useSingleFlight(async (storedVisit: Visit) => {
+  async function deleteStoredVisit(storedVisit: Visit): Promise<void> {
     const result = await deleteVisit(context, storedVisit);
     if (result.ok) closeEditor({ message: t("visits.deleted"), undo: result.undo });
-  });
+  }
 
   return { form, setDate, setCountAsReturnVisit, saveVisit, deleteStoredVisit };
 }

@@ -1,7 +1,10 @@
+import { setTimeout as delay } from "node:timers/promises";
+
 import { expect, test as baseTest, type Page } from "@playwright/test";
 
 /** Thursday, 21 January 2027, 9:41 in the configured time zone. */
 const DEFAULT_NOW = "2027-01-21T09:41:00-08:00";
+const DOUBLE_TAP_GAP_MS = 100;
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_RELEASE_DELAY_MS = 150;
 
@@ -52,21 +55,24 @@ export class AppPage {
     await fileChooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
   }
 
-  async doubleTapElement(testId: string) {
-    const { session, center } = await this.prepareTouch(testId);
-    const timestamp = Date.now() / 1000;
-    for (const offsetSeconds of [0, 0.15]) {
-      await session.send("Input.dispatchTouchEvent", {
-        type: "touchStart",
-        touchPoints: [center],
-        timestamp: timestamp + offsetSeconds,
-      });
-      await session.send("Input.dispatchTouchEvent", {
-        type: "touchEnd",
-        touchPoints: [],
-        timestamp: timestamp + offsetSeconds + 0.04,
-      });
+  doubleTapElement(testId: string, gapMs = DOUBLE_TAP_GAP_MS) {
+    return this.tapInQuickSuccession([testId, testId], gapMs);
+  }
+
+  /** Taps where each element is now, `gapMs` apart, without waiting for the page to handle a tap. */
+  async tapInQuickSuccession(testIds: string[], gapMs: number) {
+    const touches = [];
+    for (const testId of testIds) touches.push(await this.prepareTouch(testId));
+    const { session } = touches[0];
+    const acknowledgements = [];
+    for (const [index, { center }] of touches.entries()) {
+      if (index > 0) await delay(gapMs);
+      acknowledgements.push(
+        session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [center] }),
+        session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
+      );
     }
+    await Promise.all(acknowledgements);
   }
 
   /** Holds a finger on `testId` until a sheet opens. */
@@ -97,6 +103,7 @@ export class AppPage {
 
   private async prepareTouch(testId: string) {
     const element = this.getElement(testId).first();
+    await this.page.getByTestId("tap-shield").waitFor({ state: "detached" });
     await element.scrollIntoViewIfNeeded();
     const box = await element.boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
