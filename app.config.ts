@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   icon: "./assets/images/icon.png",
   primaryColor: light.colors.accent,
   extra: { apiUrl: API_URL, hasMapsKey: Boolean(GOOGLE_MAPS_ANDROID_API_KEY) } satisfies EmbeddedSettings,

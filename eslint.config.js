@@ -55,6 +55,12 @@ module.exports = defineConfig([
         },
       ],
       "max-lines": ["error", 300],
+      // React Compiler skips a component or hook that has one of these, and its effects then run on every render.
+      "react-hooks/hooks": "error",
+      "react-hooks/invariant": "error",
+      "react-hooks/rule-suppression": "error",
+      "react-hooks/syntax": "error",
+      "react-hooks/todo": "error",
     },
   },
   {
@@ -77,6 +83,7 @@ module.exports = defineConfig([
         {
           paths: [
             { name: "date-fns", message: "Import each function from its own module: Metro does not tree-shake." },
+            { name: "es-toolkit", message: "Import each function from its own module: Metro does not tree-shake." },
           ],
           patterns: [{ group: DEVICE_MODULES, message: "Only lib/ imports device modules. Use an adapter." }],
         },

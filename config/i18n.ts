@@ -1,4 +1,3 @@
-// Tree shaking drops an import without names unless it is the first of its file.
 import "intl-pluralrules";
 
 import { createInstance, type TFunction } from "i18next";
@@ -17,21 +16,7 @@ declare module "i18next" {
 
 const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr, it };
 
-type Translate = (key: string, values?: { count?: number }) => string;
-
-/** Caches the texts that have no interpolation value except `count`. A screen looks up hundreds of them. */
-function memoizeTexts(translate: Translate): Translate {
-  const texts = new Map<string, string>();
-  return (key, values = {}) => {
-    if (Object.keys(values).some((name) => name !== "count")) return translate(key, values);
-    const cacheKey = `${key}:${values.count}`;
-    const text = texts.get(cacheKey) ?? translate(key, values);
-    texts.set(cacheKey, text);
-    return text;
-  };
-}
-
-/** Returns i18next's `t` for `language`. It takes a key and interpolation values, and no default text. */
+/** Returns i18next's `t` for `language`. */
 export function createTranslateFunction(language: Language): TFunction {
   const instance = createInstance();
   void instance.init({
@@ -40,5 +25,5 @@ export function createTranslateFunction(language: Language): TFunction {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return memoizeTexts(instance.t as Translate) as TFunction;
+  return instance.t;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 
 import type { Place } from "@/schemas/places-api";
 import {
@@ -35,8 +35,5 @@ export function useAddressSuggestions(query: string): AddressSuggestion[] {
   }, [addressLookup, placesApi, query]);
 
   // The previous response stays while the user extends its query, so the list does not flicker between keystrokes.
-  return useMemo(
-    () => listAddressSuggestions(query, calls, query.startsWith(response.query) ? response.places : []),
-    [calls, query, response],
-  );
+  return listAddressSuggestions(query, calls, query.startsWith(response.query) ? response.places : []);
 }

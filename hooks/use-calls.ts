@@ -1,16 +1,11 @@
-import { useEffect, useMemo } from "react";
-
 import type { Call, Coordinates } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
 import type { CallRecord } from "@/schemas/records";
-import { prepareCallSearch, searchCalls } from "@/utils/calls/call-search";
+import { searchCalls } from "@/utils/calls/call-search";
 import { sortCalls } from "@/utils/calls/call-sort";
 import { getCallRecord, listActiveCallRecords, listActiveCalls } from "@/utils/records/call-records";
 
 import { useRecords } from "./use-records";
-
-/** Long enough for the list to be drawn first. */
-const SEARCH_PREPARATION_DELAY_MS = 1000;
 
 /** Returns the calls that are not deleted, in no particular order. */
 export function useActiveCalls(): readonly Call[] {
@@ -28,16 +23,9 @@ export function useCallRecord(callId: string | undefined): CallRecord | undefine
  */
 export function useSearchedCalls(query: string, sortOrder: CallSortOrder, origin?: Coordinates): readonly Call[] {
   const calls = useActiveCalls();
-  const sortedCalls = useMemo(() => sortCalls(calls, sortOrder, origin), [calls, sortOrder, origin]);
   const callRecords = useRecords((records) => listActiveCallRecords(records.callBuckets));
-  useEffect(() => {
-    const timeout = setTimeout(() => prepareCallSearch(callRecords), SEARCH_PREPARATION_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [callRecords]);
-
-  return useMemo(() => {
-    if (query === "") return sortedCalls;
-    const matchingCalls = new Set(searchCalls(callRecords, query).map(({ call }) => call));
-    return sortedCalls.filter((call) => matchingCalls.has(call));
-  }, [callRecords, query, sortedCalls]);
+  const sortedCalls = sortCalls(calls, sortOrder, origin);
+  if (query === "") return sortedCalls;
+  const matchingCalls = new Set(searchCalls(callRecords, query).map(({ call }) => call));
+  return sortedCalls.filter((call) => matchingCalls.has(call));
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useOverlayStores } from "./use-overlays";
 
@@ -10,20 +10,18 @@ export function useDeferredNavigation(): (navigate: () => void) => void {
   const { sheetStore } = useOverlayStores();
   const pendingNavigation = useRef<() => void>(null);
 
-  const runPendingNavigation = useCallback(() => {
+  const runPendingNavigation = (): void => {
     if (sheetStore.getState().sheets.length > 0) return;
     const navigate = pendingNavigation.current;
     pendingNavigation.current = null;
     navigate?.();
-  }, [sheetStore]);
+  };
 
-  useEffect(() => sheetStore.subscribe(runPendingNavigation), [runPendingNavigation, sheetStore]);
+  const handleSheetChange = useEffectEvent(runPendingNavigation);
+  useEffect(() => sheetStore.subscribe(() => handleSheetChange()), [sheetStore]);
 
-  return useCallback(
-    (navigate) => {
-      pendingNavigation.current = navigate;
-      runPendingNavigation();
-    },
-    [runPendingNavigation],
-  );
+  return (navigate) => {
+    pendingNavigation.current = navigate;
+    runPendingNavigation();
+  };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { createMapLibrary, type MapLibrary, type MapLibraryState } from "@/services/map-library";
@@ -11,7 +11,7 @@ export const [MapLibraryContext, useMapLibrary] = createRequiredContext<MapLibra
 /** Returns the value for `MapLibraryContext`. */
 export function useMapLibraryInstance(): MapLibrary {
   const adapters = useAdapters();
-  return useMemo(() => createMapLibrary(adapters), [adapters]);
+  return createMapLibrary(adapters);
 }
 
 export function useMapLibraryState<Name extends keyof MapLibraryState>(name: Name): MapLibraryState[Name] {

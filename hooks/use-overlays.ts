@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { useStore } from "zustand";
 
 import type { PressStore } from "@/stores/press-store";
@@ -25,7 +24,7 @@ export function useOpenSheet(): (element: SheetEntry["element"], onClose?: () =>
 export function useCloseSheet(): () => void {
   const { sheetStore } = useOverlayStores();
   const { id } = useSheetEntry();
-  return useCallback(() => sheetStore.getState().closeSheet(id), [sheetStore, id]);
+  return () => sheetStore.getState().closeSheet(id);
 }
 
 export function useHasOpenSheet(): boolean {

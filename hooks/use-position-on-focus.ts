@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import type { LocationFailure, LocationResult } from "@/services/location";
 import type { Position } from "@/types/adapters/location";
@@ -23,20 +23,17 @@ export function usePositionOnFocus(): FocusedPosition {
   const navigation = useNavigation();
   const [failure, setFailure] = useState<LocationFailure>();
 
-  const updatePosition = useCallback(
-    (canPrompt: boolean) =>
-      refreshPosition({ canPrompt }).then((result) => {
-        setFailure(result.ok ? undefined : result);
-        return result;
-      }),
-    [refreshPosition],
-  );
-  const updateIfFocused = useCallback(() => {
+  const updatePosition = (canPrompt: boolean): Promise<LocationResult> =>
+    refreshPosition({ canPrompt }).then((result) => {
+      setFailure(result.ok ? undefined : result);
+      return result;
+    });
+  const updateIfFocused = (): void => {
     if (navigation.isFocused()) void updatePosition(false);
-  }, [navigation, updatePosition]);
+  };
   useFocusEffect(updateIfFocused);
   useForegroundEffect(updateIfFocused);
 
-  const requestPosition = useCallback(() => void updatePosition(true), [updatePosition]);
+  const requestPosition = (): void => void updatePosition(true);
   return { position, failure, requestPosition, locateUser: () => updatePosition(true) };
 }

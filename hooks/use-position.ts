@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useState } from "react";
 
 import { locateDevice, type LocationResult } from "@/services/location";
 import type { Position } from "@/types/adapters/location";
@@ -19,13 +19,10 @@ export const [DevicePositionContext, useDevicePosition] =
 export function useDevicePositionState(): DevicePosition {
   const { location } = useAdapters();
   const [position, setPosition] = useState<Position>();
-  const refreshPosition = useCallback<DevicePosition["refreshPosition"]>(
-    async (options) => {
-      const result = await locateDevice(location, options);
-      setPosition(result.ok ? result.position : undefined);
-      return result;
-    },
-    [location],
-  );
-  return useMemo(() => ({ position, refreshPosition }), [position, refreshPosition]);
+  const refreshPosition: DevicePosition["refreshPosition"] = async (options) => {
+    const result = await locateDevice(location, options);
+    setPosition(result.ok ? result.position : undefined);
+    return result;
+  };
+  return { position, refreshPosition };
 }

@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import pLimit from "p-limit";
+import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import type { CalendarNote } from "@/schemas/calendar-note";
 import { reconcileReminders } from "@/services/reminders";
 import type { PermissionStatus } from "@/types/adapters/device";
-import { createSerialQueue } from "@/utils/common/serial-queue";
 import { listNotesFrom } from "@/utils/notes/reminder-plan";
 
 import { createRequiredContext } from "./create-required-context";
@@ -39,21 +39,19 @@ export function useReminderReconciliation(): ReminderScheduler {
   const translator = useTranslator();
   const notes = useUpcomingNotes();
   const [leadMinutes] = useSetting("reminderLeadMinutes");
-  const [enqueue] = useState(createSerialQueue);
+  const [enqueue] = useState(() => pLimit(1));
   const [status, setStatus] = useState<ReminderScheduler["status"]>("loading");
 
-  const enqueueReconciliation = useCallback(() => {
+  const enqueueReconciliation = (): void => {
     enqueue(() => reconcileReminders(context, translator).then(notifications.getPermission)).then(setStatus, () =>
       setStatus("failed"),
     );
-  }, [context, enqueue, notifications, translator]);
+  };
 
   useEffect(enqueueReconciliation, [enqueueReconciliation, notes, leadMinutes]);
   useForegroundEffect(enqueueReconciliation);
 
-  const requestPermission = useCallback(
-    () => notifications.requestPermission().finally(enqueueReconciliation),
-    [enqueueReconciliation, notifications],
-  );
-  return useMemo(() => ({ status, requestPermission }), [status, requestPermission]);
+  const requestPermission = (): Promise<PermissionStatus> =>
+    notifications.requestPermission().finally(enqueueReconciliation);
+  return { status, requestPermission };
 }

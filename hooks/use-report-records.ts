@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 
 import type { ReportRecords } from "@/schemas/records";
 
@@ -9,18 +9,15 @@ import { useServiceContext } from "./use-records";
 export function useReportRecords(): ReportRecords {
   const { recordStore } = useServiceContext();
   const navigation = useNavigation();
-  const subscribeWhileFocused = useCallback(
-    (notifyChange: () => void) => {
-      const removeFocusListener = navigation.addListener("focus", notifyChange);
-      const removeStoreListener = recordStore.subscribe(() => {
-        if (navigation.isFocused()) notifyChange();
-      });
-      return () => {
-        removeFocusListener();
-        removeStoreListener();
-      };
-    },
-    [navigation, recordStore],
-  );
+  const subscribeWhileFocused = (notifyChange: () => void) => {
+    const removeFocusListener = navigation.addListener("focus", notifyChange);
+    const removeStoreListener = recordStore.subscribe(() => {
+      if (navigation.isFocused()) notifyChange();
+    });
+    return () => {
+      removeFocusListener();
+      removeStoreListener();
+    };
+  };
   return useSyncExternalStore(subscribeWhileFocused, recordStore.getState);
 }

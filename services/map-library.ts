@@ -1,9 +1,9 @@
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { MapRegion } from "@/schemas/map";
 import type { Adapters } from "@/types/adapters";
 import type { Failure, Success } from "@/types/result";
-import { createSerialQueue } from "@/utils/common/serial-queue";
 import { sortRegions } from "@/utils/map-regions/map-regions";
 import { openTilePack, type TilePack } from "@/utils/map-regions/tile-pack";
 
@@ -33,7 +33,7 @@ export interface MapLibrary {
 
 export function createMapLibrary(adapters: Adapters): MapLibrary {
   const { mapFiles } = adapters;
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   const store = createStore<MapLibraryState>(() => ({ status: "loading", regions: [], extraction: undefined }));
 
   function deleteRegions(shouldDelete: (region: MapRegion) => boolean): void {

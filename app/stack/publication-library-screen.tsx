@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { LibraryRow } from "@/components/publications/library-row";
@@ -33,12 +33,10 @@ export function PublicationLibraryScreen(): ReactElement {
   const [query, setQuery] = useState("");
   const [selectedTab, setSelectedTab] = useState<PublicationKind | "all">("all");
 
-  const sections = useMemo(() => {
-    const publications = [...catalog.values()].filter(
-      (publication) => !isOtherPublication(publication) && (selectedTab === "all" || publication.kind === selectedTab),
-    );
-    return groupPublications(translator, searchPublications(translator, publications, query));
-  }, [catalog, query, selectedTab, translator]);
+  const publications = [...catalog.values()].filter(
+    (publication) => !isOtherPublication(publication) && (selectedTab === "all" || publication.kind === selectedTab),
+  );
+  const sections = groupPublications(translator, searchPublications(translator, publications, query));
 
   function handleQueryChange(nextQuery: string): void {
     setQuery(nextQuery);

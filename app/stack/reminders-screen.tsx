@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { ReminderStatusBanner } from "@/components/notes/reminder-status-banner";
@@ -49,10 +49,7 @@ export function RemindersScreen(): ReactElement {
   const notes = useUpcomingNotes();
   const [leadMinutes] = useSetting("reminderLeadMinutes");
   const openNoteEditor = useStoredNoteEditor();
-  const reminders = useMemo(
-    () => planReminders(notes, leadMinutes, clock.getNow(), Infinity),
-    [notes, leadMinutes, clock],
-  );
+  const reminders = planReminders(notes, leadMinutes, clock.getNow(), Infinity);
 
   return (
     <Screen header={<BackHeader title={t("reminders.upcoming")} />} testID="reminders-screen">

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LocationBanner } from "@/components/calls/location-banner";
@@ -33,13 +33,10 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
   const [displayMode] = useSetting("mapDisplayMode");
   const { position, failure, requestPosition } = usePositionOnFocus();
   const callId = route.params?.callId;
-  const candidates = useMemo(
-    () =>
-      callId === undefined
-        ? selectMapCalls(calls, displayMode, position).pinnedCalls
-        : calls.filter(isPinned).filter(({ id }) => id === callId),
-    [callId, calls, displayMode, position],
-  );
+  const candidates =
+    callId === undefined
+      ? selectMapCalls(calls, displayMode, position).pinnedCalls
+      : calls.filter(isPinned).filter(({ id }) => id === callId);
   const planner = useRoutePlanner(candidates, position);
   const header = <BackHeader title={t("route.title")} />;
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardController, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -34,11 +34,8 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
   }, [period.unit]);
 
   // The current period is stored without a date, so that it follows a date change.
-  const showPeriod = useCallback(
-    (selected: ReportPeriod) =>
-      navigation.setParams({ unit: selected.unit, date: isDateInPeriod(today, selected) ? undefined : selected.date }),
-    [navigation, today],
-  );
+  const showPeriod = (selected: ReportPeriod): void =>
+    navigation.setParams({ unit: selected.unit, date: isDateInPeriod(today, selected) ? undefined : selected.date });
 
   const header = (
     <>

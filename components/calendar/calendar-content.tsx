@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -31,31 +31,30 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
   useScrollToTop(scrollViewRef);
 
   /** Does nothing when at least `minimumInset` is visible below the summary. */
-  const scrollToSummary = useCallback(
-    (minimumInset: number) => {
-      clearTimeout(scrollTimeout.current);
-      // The tapped control must stay in position for the second tap of a double tap.
-      scrollTimeout.current = setTimeout(() => {
-        const { scrollOffset, viewportHeight, upperCardsHeight, summaryHeight } = metrics.current;
-        const inset = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
-        if (inset >= minimumInset || !navigation.isFocused()) return;
-        scrollViewRef.current?.scrollTo({
-          y: scrollOffset + snackbarInset - inset,
-          animated: !isMotionReduced,
-        });
-      }, DOUBLE_TAP_TIMEOUT_MS);
-    },
-    [isMotionReduced, navigation, snackbarInset],
-  );
+  const scrollToSummary = (minimumInset: number): void => {
+    clearTimeout(scrollTimeout.current);
+    // The tapped control must stay in position for the second tap of a double tap.
+    scrollTimeout.current = setTimeout(() => {
+      const { scrollOffset, viewportHeight, upperCardsHeight, summaryHeight } = metrics.current;
+      const inset = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
+      if (inset >= minimumInset || !navigation.isFocused()) return;
+      scrollViewRef.current?.scrollTo({
+        y: scrollOffset + snackbarInset - inset,
+        animated: !isMotionReduced,
+      });
+    }, DOUBLE_TAP_TIMEOUT_MS);
+  };
 
+  const handleCalendarChange = useEffectEvent((isMonthChange: boolean) => {
+    if (isMonthChange) clearTimeout(scrollTimeout.current);
+    else scrollToSummary(0);
+  });
   useEffect(
     () =>
-      calendarStore.subscribe((state, previousState) => {
-        const isMonthChange = state.visibleMonth !== previousState.visibleMonth;
-        if (isMonthChange) clearTimeout(scrollTimeout.current);
-        else scrollToSummary(0);
-      }),
-    [calendarStore, scrollToSummary],
+      calendarStore.subscribe((state, previousState) =>
+        handleCalendarChange(state.visibleMonth !== previousState.visibleMonth),
+      ),
+    [calendarStore],
   );
 
   const revealDate = useEffectEvent((date: LocalDate) => {

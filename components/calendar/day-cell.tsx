@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { CompactText } from "@/components/ui/compact-text";
@@ -28,7 +28,7 @@ interface DayCellProps {
 }
 
 /** One day of the grid. It subscribes to its own entry and selection, so a change renders only the cells it affects. */
-export const DayCell = memo(function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
+export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
   const styles = useStyles();
   const translator = useTranslator();
   const { t, formatDate } = translator;
@@ -72,7 +72,7 @@ export const DayCell = memo(function DayCell({ date, isInMonth }: DayCellProps):
       {isSelected && !isToday && <View style={styles.selectionOutline} />}
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {

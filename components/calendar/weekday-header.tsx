@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { RADII, SPACING } from "@/constants/theme";
@@ -10,7 +10,7 @@ import { listWeekDates } from "@/utils/common/local-date";
 import { WeekdayLabel } from "./weekday-label";
 
 /** The weekday names, each under a binder ring. Day cells read their own weekday, so screen readers skip this. */
-export const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
+export function WeekdayHeader(): ReactElement {
   const styles = useStyles();
   const { locale } = useTranslator();
   const weekDates = listWeekDates(useToday(), locale.firstWeekday);
@@ -24,7 +24,7 @@ export const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
       ))}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row", marginTop: -7, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },

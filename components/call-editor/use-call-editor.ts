@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
@@ -61,7 +61,7 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const showSnackbar = useShowSnackbar();
   const call = useCallRecord(callId)?.call;
 
-  const resolver = useMemo(() => zodResolver(createCallFormSchema(t)), [t]);
+  const resolver = zodResolver(createCallFormSchema(t));
   const [initialValues] = useState(() => toCallFormValues(call));
   const form = useForm({ resolver, defaultValues: initialValues });
   const location = useCallLocation(form, callId === undefined);

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -26,13 +26,7 @@ interface CallListProps extends Pick<FocusedPosition, "failure" | "requestPositi
 }
 
 /** The filter chips and the calls that match them and `query`. */
-export const CallList = memo(function CallList({
-  query,
-  onQueryChange,
-  origin,
-  failure,
-  requestPosition,
-}: CallListProps): ReactElement {
+export function CallList({ query, onQueryChange, origin, failure, requestPosition }: CallListProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
@@ -41,18 +35,12 @@ export const CallList = memo(function CallList({
   const [filter] = useSetting("callFilter");
 
   const searchedCalls = useSearchedCalls(query, sortOrder, origin);
-  const counts = useMemo(() => countCalls(searchedCalls), [searchedCalls]);
-  const matchingCalls = useMemo(() => filterCalls(searchedCalls, filter), [searchedCalls, filter]);
-  const sections = useMemo(
-    () => groupCalls(translator, matchingCalls, { sortOrder, today, origin }),
-    [translator, matchingCalls, sortOrder, today, origin],
-  );
+  const counts = countCalls(searchedCalls);
+  const matchingCalls = filterCalls(searchedCalls, filter);
+  const sections = groupCalls(translator, matchingCalls, { sortOrder, today, origin });
 
   const handleReveal = useExclusiveReveal();
-  const renderCall = useCallback(
-    (call: Call) => <SwipeableCallRow call={call} onReveal={handleReveal} />,
-    [handleReveal],
-  );
+  const renderCall = (call: Call): ReactElement => <SwipeableCallRow call={call} onReveal={handleReveal} />;
 
   function showAllCalls(): void {
     onQueryChange("");
@@ -89,7 +77,7 @@ export const CallList = memo(function CallList({
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   banner: { paddingTop: SPACING.sm },

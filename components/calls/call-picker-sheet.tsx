@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -27,10 +27,8 @@ export function CallPickerSheet({ excludedCallIds, onPick }: CallPickerSheetProp
   const [query, setQuery] = useState("");
   const searchedCalls = useSearchedCalls(useDeferredValue(query), "name");
 
-  const sections = useMemo(() => {
-    const calls = searchedCalls.filter(({ id }) => !excludedCallIds.includes(id));
-    return [{ key: "calls", title: "", items: calls }];
-  }, [excludedCallIds, searchedCalls]);
+  const calls = searchedCalls.filter(({ id }) => !excludedCallIds.includes(id));
+  const sections = [{ key: "calls", title: "", items: calls }];
 
   function handlePick(call: Call): void {
     closeSheet();

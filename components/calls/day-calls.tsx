@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -72,7 +72,7 @@ function DueCallRow({ call }: { call: Call }): ReactElement {
 }
 
 /** The calls that are due on, or linked to, the day selected on Calendar. */
-export const DayCalls = memo(function DayCalls({ date }: { date: LocalDate }): ReactElement {
+export function DayCalls({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslator();
   const context = useServiceContext();
   const navigation = useNavigation();
@@ -80,7 +80,7 @@ export const DayCalls = memo(function DayCalls({ date }: { date: LocalDate }): R
   const calls = useActiveCalls();
   const callBuckets = useRecords((records) => records.callBuckets);
   const callLinks = useRecords((records) => getMonthRecords(records, getMonthKey(date)).callLinks);
-  const dueCalls = useMemo(() => listDueCalls(calls, date, today), [calls, date, today]);
+  const dueCalls = listDueCalls(calls, date, today);
   const linkedCalls = findActiveCalls({ callBuckets }, listLinkedCallIds(callLinks, date));
 
   async function showAllDueCalls(): Promise<void> {
@@ -119,7 +119,7 @@ export const DayCalls = memo(function DayCalls({ date }: { date: LocalDate }): R
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { memo, type Dispatch, type ReactElement, type SetStateAction } from "react";
+import type { Dispatch, ReactElement, SetStateAction } from "react";
 
 import { ListCard } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -19,10 +19,7 @@ interface LinkedCallsSectionProps {
 }
 
 /** The linked calls of the Day Editor's draft. */
-export const LinkedCallsSection = memo(function LinkedCallsSection({
-  callIds,
-  setCallIds,
-}: LinkedCallsSectionProps): ReactElement {
+export function LinkedCallsSection({ callIds, setCallIds }: LinkedCallsSectionProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const openSheet = useOpenSheet();
@@ -59,4 +56,4 @@ export const LinkedCallsSection = memo(function LinkedCallsSection({
       )}
     </Column>
   );
-});
+}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRecyclingState } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type RefObject } from "react";
+import { useEffect, useRef, type ReactElement, type RefObject } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -82,18 +82,15 @@ interface SwipeableCallRowProps {
 /** Returns an `onReveal` handler for the rows of one list. It closes the row that was revealed before. */
 export function useExclusiveReveal(): SwipeableCallRowProps["onReveal"] {
   const revealedRow = useRef<SwipeableRef>(null);
-  return useCallback((swipeableRef) => {
+  return (swipeableRef) => {
     const previousRef = revealedRow.current;
     if (previousRef !== swipeableRef) previousRef?.current?.close();
     revealedRow.current = swipeableRef;
-  }, []);
+  };
 }
 
 /** A row of the Calls list. A swipe, a long press and the screen reader's actions offer the same commands. */
-export const SwipeableCallRow = memo(function SwipeableCallRow({
-  call,
-  onReveal,
-}: SwipeableCallRowProps): ReactElement {
+export function SwipeableCallRow({ call, onReveal }: SwipeableCallRowProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [call.id]);
@@ -109,8 +106,9 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
     };
   }, [isRevealed]);
 
-  const swipeableElement = useMemo(
-    () => (
+  return (
+    <RowContext value={{ call, isRevealed }}>
+      {" "}
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
@@ -125,12 +123,9 @@ export const SwipeableCallRow = memo(function SwipeableCallRow({
       >
         <RowContent />
       </Swipeable>
-    ),
-    [onReveal, setIsRevealed, styles],
+    </RowContext>
   );
-
-  return <RowContext value={{ call, isRevealed }}>{swipeableElement}</RowContext>;
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   foreground: { backgroundColor: colors.surface },

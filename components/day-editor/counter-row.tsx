@@ -1,4 +1,4 @@
-import { memo, type PropsWithChildren, type ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -23,7 +23,7 @@ interface CounterRowProps {
   visitCount: number;
 }
 
-const CounterLabel = memo(function CounterLabel({
+function CounterLabel({
   label,
   icon,
   visitCount,
@@ -43,7 +43,7 @@ const CounterLabel = memo(function CounterLabel({
       </Column>
     </Row>
   );
-});
+}
 
 export function CounterRow({
   form,

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { TimePresets } from "@/components/calendar/time-presets";
@@ -29,16 +29,10 @@ const ACTIVITY_ICONS: Record<ActivityFigure, IconName> = {
 };
 
 /** Each field subscribes to `form` itself, so a change of the form's state need not render the page. */
-export const DayFiguresPage = memo(function DayFiguresPage({
-  date,
-  form,
-}: {
-  date: LocalDate;
-  form: DayForm;
-}): ReactElement {
+export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm }): ReactElement {
   const { t, formatDate } = useTranslator();
   const callBuckets = useRecords((records) => records.callBuckets);
-  const visitFigures = useMemo(() => sumVisitContributions(callBuckets, date), [callBuckets, date]);
+  const visitFigures = sumVisitContributions(callBuckets, date);
 
   function addMinutes(minutes: number): void {
     const currentTime = createDurationSchema(t).safeParse(form.getValues("time"));
@@ -87,7 +81,7 @@ export const DayFiguresPage = memo(function DayFiguresPage({
       </Column>
     </RuledPage>
   );
-});
+}
 
 const styles = StyleSheet.create({
   page: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: 0 },

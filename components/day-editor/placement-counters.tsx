@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from "react";
+import { omit } from "es-toolkit/object/omit";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -33,7 +34,7 @@ export function PlacementCounters({
   const { recordStore } = useServiceContext();
   const catalog = usePublicationCatalog();
   const openSheet = useOpenSheet();
-  const countSchema = useMemo(() => createCountSchema(t), [t]);
+  const countSchema = createCountSchema(t);
   const [counts, titledPlacements] = useWatch({ control: form.control, name: ["counts", "placements"] });
 
   const placements = PLACEMENT_KINDS.reduce((updated, kind) => {
@@ -65,11 +66,9 @@ export function PlacementCounters({
       />
       <RuledList>
         {PLACEMENT_KINDS.map((kind) => {
-          const { [OTHER_PUBLICATION_IDS[kind]]: _otherCount, ...namedPlacements } = filterPlacementsByKind(
-            placements,
-            kind,
-            catalog,
-          );
+          const namedPlacements = omit(filterPlacementsByKind(placements, kind, catalog), [
+            OTHER_PUBLICATION_IDS[kind],
+          ]);
           return (
             <CounterRow
               key={kind}

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState, type Dispatch, type SetStateAction } from "react";
+import { useState, type Dispatch, type SetStateAction } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useConfirm } from "@/components/ui/use-confirm";
@@ -41,7 +41,7 @@ export function useDayEditor(date: LocalDate): DayEditor {
   const [initialDraft, setInitialDraft] = useState(() => getDayDraft(context.recordStore.getState(), date));
   const [notes, setNotes] = useState(initialDraft.notes);
   const [linkedCallIds, setLinkedCallIds] = useState(initialDraft.linkedCallIds);
-  const resolver = useMemo(() => zodResolver(createDayFormSchema(t, catalog)), [t, catalog]);
+  const resolver = zodResolver(createDayFormSchema(t, catalog));
   const form: DayForm = useForm({
     resolver,
     mode: "onChange",

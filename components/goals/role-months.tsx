@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit/math/sum";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +14,6 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { listPeriodMonths } from "@/utils/common/report-period";
-import { sumValues } from "@/utils/common/sum-values";
 import { getMonthRole } from "@/utils/goals/roles";
 
 import { RoleSheet } from "./role-sheet";
@@ -25,7 +25,7 @@ export function RoleMonths(): ReactElement {
   const [roleChanges] = useSetting("roleChanges");
   const [period, setPeriod] = useState<ReportPeriod>({ unit: "year", date: useToday() });
   const monthRoles = listPeriodMonths(period).map((month) => ({ month, ...getMonthRole(roleChanges, month) }));
-  const yearGoalHours = sumValues(monthRoles.map(({ goalHours }) => goalHours));
+  const yearGoalHours = sum(monthRoles.map(({ goalHours }) => goalHours));
   return (
     <SettingsSection title={t("goals.section.months")}>
       <View style={styles.header}>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -36,7 +36,7 @@ interface CallMapViewProps {
 }
 
 /** The content of the Map tab: the map, the display modes above it, and the list or the selected call below it. */
-export const CallMapView = memo(function CallMapView({ calls, size, routeParams }: CallMapViewProps): ReactElement {
+export function CallMapView({ calls, size, routeParams }: CallMapViewProps): ReactElement {
   const { t } = useTranslator();
   const { isNarrow, isLargeText } = useWidthClass();
   const navigation = useNavigation();
@@ -44,10 +44,7 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
   const hasCalls = calls.length > 0;
   const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_FRACTION : DEFAULT_SNAP_FRACTION;
   const bottomInset = Math.round(size.height * (hasCalls ? sheetFraction : EMPTY_PANEL_FRACTION));
-  const viewport = useMemo(
-    () => createViewport(size, { top: safeTop + CHIP_BAR_HEIGHT, bottom: bottomInset }),
-    [bottomInset, safeTop, size],
-  );
+  const viewport = createViewport(size, { top: safeTop + CHIP_BAR_HEIGHT, bottom: bottomInset });
   const callMap = useCallMap(calls, viewport, routeParams);
   const markers = useCallMarkers(calls, callMap, viewport);
   const { camera, setCamera, selectedCall, clearSelection } = callMap;
@@ -90,7 +87,7 @@ export const CallMapView = memo(function CallMapView({ calls, size, routeParams 
       {hasCalls && !selectedCall && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} />}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   topBar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { getPriorityColor } from "@/components/calls/priority";
@@ -38,13 +38,7 @@ function PinText({
  * A teardrop whose tip is at the bottom centre of its parent. Priorities differ in more than colour:
  * high is largest and has an exclamation mark, and low is smallest and outlined.
  */
-export const CallPin = memo(function CallPin({
-  call,
-  isSelected,
-}: {
-  call: PinSubject;
-  isSelected: boolean;
-}): ReactElement {
+export function CallPin({ call, isSelected }: { call: PinSubject; isSelected: boolean }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const diameter = isSelected ? SELECTED_PIN_DIAMETER : PIN_DIAMETERS[call.priority];
@@ -77,9 +71,9 @@ export const CallPin = memo(function CallPin({
       </View>
     </View>
   );
-});
+}
 
-export const ClusterPin = memo(function ClusterPin({ callCount }: { callCount: number }): ReactElement {
+export function ClusterPin({ callCount }: { callCount: number }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.centered, styles.fill]}>
@@ -89,7 +83,7 @@ export const ClusterPin = memo(function ClusterPin({ callCount }: { callCount: n
       </View>
     </View>
   );
-});
+}
 
 /** The number of a route's stop. Stops outside the current leg are outlined. */
 export function StopPin({ stopNumber, isInLeg }: { stopNumber: number; isInLeg: boolean }): ReactElement {

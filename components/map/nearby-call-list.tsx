@@ -1,4 +1,4 @@
-import { useCallback, type ComponentProps, type ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import { CallRow, type CallRowDetail } from "@/components/calls/call-row";
 import { PaddedRow, SectionList } from "@/components/ui/section-list";
@@ -26,19 +26,16 @@ export function NearbyCallList({ onSelect, ...listProps }: NearbyCallListProps):
   const { position } = useDevicePosition();
   const editPin = useStoredPinEditor();
 
-  const renderCall = useCallback(
-    (call: Call) => (
-      <PaddedRow>
-        <CallRow
-          call={call}
-          subtitle={describeCallLocation(translator, call)}
-          detail={getRowDetail(translator, call, position)}
-          onPress={() => (isPinned(call) ? onSelect(call) : editPin(call))}
-          testID={isPinned(call) ? "map-call-row" : "unpinned-call-row"}
-        />
-      </PaddedRow>
-    ),
-    [editPin, onSelect, position, translator],
+  const renderCall = (call: Call): ReactElement => (
+    <PaddedRow>
+      <CallRow
+        call={call}
+        subtitle={describeCallLocation(translator, call)}
+        detail={getRowDetail(translator, call, position)}
+        onPress={() => (isPinned(call) ? onSelect(call) : editPin(call))}
+        testID={isPinned(call) ? "map-call-row" : "unpinned-call-row"}
+      />
+    </PaddedRow>
   );
 
   return <SectionList {...listProps} isInSheet renderItem={renderCall} />;

@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -53,10 +53,7 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
 
   const expandedHeight = height - insets.top;
   const defaultSnapHeight = Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE);
-  const snapPoints = useMemo(
-    () => [headerHeight, defaultSnapHeight, expandedHeight],
-    [expandedHeight, headerHeight, defaultSnapHeight],
-  );
+  const snapPoints = [headerHeight, defaultSnapHeight, expandedHeight];
   // The list renders every row that fits, and the sheet has no height until it has measured itself.
   // The first render mounts the rows that fit `defaultSnapHeight`, and a deferred render adds the others.
   const maxContentHeight = useDeferredValue(expandedHeight, defaultSnapHeight);
@@ -66,13 +63,10 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
     transform: [{ translateY: Math.max(sheetTop.get(), defaultSnapTop) - height }],
   }));
 
-  const sections = useMemo(
-    () => [
-      { key: "pinned", title: "", items: pinnedCalls },
-      { key: "unpinned", title: t("calls.group.notOnMap"), items: unpinnedCalls },
-    ],
-    [pinnedCalls, t, unpinnedCalls],
-  );
+  const sections = [
+    { key: "pinned", title: "", items: pinnedCalls },
+    { key: "unpinned", title: t("calls.group.notOnMap"), items: unpinnedCalls },
+  ];
   const title = location.position ? t("map.nearestFirst") : t("map.byName");
   const counts = [
     t("map.pinnedCount", { count: pinnedCalls.length }),

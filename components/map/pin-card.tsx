@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
 import { PriorityBadge } from "@/components/calls/priority";
@@ -40,15 +40,13 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
   const latestNotes = findLatestVisitNotes(visits) ?? call.notes;
 
   useAnnouncement(title);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useFocusEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  });
 
   return (
     <Column gap="sm" testID="pin-card" style={styles.card}>

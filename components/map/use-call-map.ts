@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useState } from "react";
 
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { useShowSnackbar } from "@/hooks/use-overlays";
@@ -44,23 +44,18 @@ export function useCallMap(calls: readonly Call[], viewport: Viewport, routePara
   const [selectedCallId, setSelectedCallId] = useState<string>();
   const [movedCamera, setCamera] = useState<MapCamera>();
 
-  const mapCalls = useMemo(() => selectMapCalls(calls, displayMode, position), [calls, displayMode, position]);
-  const overviewCamera = useMemo(() => {
-    const fittedCamera = fitCamera(listOverviewPositions(mapCalls.pinnedCalls, position), viewport);
-    return fittedCamera ? snapCameraZoom(fittedCamera, viewport) : getFallbackCamera(regions);
-  }, [mapCalls, position, regions, viewport]);
+  const mapCalls = selectMapCalls(calls, displayMode, position);
+  const fittedCamera = fitCamera(listOverviewPositions(mapCalls.pinnedCalls, position), viewport);
+  const overviewCamera = fittedCamera ? snapCameraZoom(fittedCamera, viewport) : getFallbackCamera(regions);
   const camera = movedCamera ?? overviewCamera;
 
   const findPinnedCall = (callId: string | undefined): PinnedCall | undefined =>
     calls.filter(({ id }) => id === callId).find(isPinned);
-  const clearSelection = useCallback(() => setSelectedCallId(undefined), []);
-  const showCall = useCallback(
-    (call: PinnedCall) => {
-      setSelectedCallId(call.id);
-      setCamera(centerCamera(call, STREET_ZOOM, viewport));
-    },
-    [viewport],
-  );
+  const clearSelection = (): void => setSelectedCallId(undefined);
+  const showCall = (call: PinnedCall): void => {
+    setSelectedCallId(call.id);
+    setCamera(centerCamera(call, STREET_ZOOM, viewport));
+  };
 
   // The first pin must come into view, wherever the empty map was left.
   const hasPins = calls.some(isPinned);

@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
@@ -24,10 +22,7 @@ export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewpor
   // Clustering is the main cost of opening the tab, so it waits until the map can show the result.
   const isMapDrawn = useIsMapDrawn();
   // `callMap.pinnedCalls` is sorted again for every new position, which must not rebuild the index.
-  const pinIndex = useMemo(
-    () => createPinIndex(isMapDrawn ? filterByDisplayMode(calls, displayMode).filter(isPinned) : []),
-    [calls, displayMode, isMapDrawn],
-  );
+  const pinIndex = createPinIndex(isMapDrawn ? filterByDisplayMode(calls, displayMode).filter(isPinned) : []);
 
   function openCluster({ onlyCall, coordinates, listCalls, getExpansionZoom }: PinCluster): void {
     haptics.playFeedback("selection");

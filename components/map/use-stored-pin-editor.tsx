@@ -1,5 +1,3 @@
-import { useCallback } from "react";
-
 import { useOpenSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
@@ -15,18 +13,15 @@ export function useStoredPinEditor(): (call: Call) => void {
   const openSheet = useOpenSheet();
   const showSnackbar = useShowSnackbar();
 
-  return useCallback(
-    (call) => {
-      async function savePin(coordinates: Coordinates): Promise<void> {
-        if (!(await updateCall(context, call.id, coordinates)).ok) return;
-        context.adapters.haptics.playFeedback("success");
-        showSnackbar({
-          message: t("map.pin.saved"),
-          undo: () => updateCall(context, call.id, { lat: call.lat, lng: call.lng }),
-        });
-      }
-      openSheet(<PinSheet call={call} onConfirm={(coordinates) => void savePin(coordinates)} />);
-    },
-    [context, openSheet, showSnackbar, t],
-  );
+  return (call) => {
+    async function savePin(coordinates: Coordinates): Promise<void> {
+      if (!(await updateCall(context, call.id, coordinates)).ok) return;
+      context.adapters.haptics.playFeedback("success");
+      showSnackbar({
+        message: t("map.pin.saved"),
+        undo: () => updateCall(context, call.id, { lat: call.lat, lng: call.lng }),
+      });
+    }
+    openSheet(<PinSheet call={call} onConfirm={(coordinates) => void savePin(coordinates)} />);
+  };
 }

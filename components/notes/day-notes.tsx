@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Column, Row } from "@/components/ui/layout";
@@ -13,7 +13,7 @@ import { NoteList } from "./note-list";
 import { useStoredNoteEditor } from "./use-stored-note-editor";
 
 /** The stored notes of the day selected on Calendar. */
-export const DayNotes = memo(function DayNotes({ date }: { date: LocalDate }): ReactElement {
+export function DayNotes({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslator();
   const monthNotes = useRecords((records) => getMonthRecords(records, getMonthKey(date)).notes);
   const openNoteEditor = useStoredNoteEditor();
@@ -31,4 +31,4 @@ export const DayNotes = memo(function DayNotes({ date }: { date: LocalDate }): R
       </Row>
     </Column>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type Dispatch, type ReactElement, type SetStateAction } from "react";
+import type { Dispatch, ReactElement, SetStateAction } from "react";
 
 import { Column } from "@/components/ui/layout";
 import { SectionHeader } from "@/components/ui/section-header";
@@ -20,11 +20,7 @@ interface DraftNotesSectionProps {
 }
 
 /** The notes of the Day Editor's draft. Nothing is stored or scheduled until the day is saved. */
-export const DraftNotesSection = memo(function DraftNotesSection({
-  date,
-  notes,
-  setNotes,
-}: DraftNotesSectionProps): ReactElement {
+export function DraftNotesSection({ date, notes, setNotes }: DraftNotesSectionProps): ReactElement {
   const { t } = useTranslator();
   const openSheet = useOpenSheet();
   const showDraftSnackbar = useDraftSnackbar();
@@ -59,4 +55,4 @@ export const DraftNotesSection = memo(function DraftNotesSection({
       <NoteList date={date} notes={sortNotes(notes)} onOpenNote={openNote} />
     </Column>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -49,20 +49,19 @@ export function PlacementPickerSheet({
   const [query, setQuery] = useState("");
   const [usedIds] = useState(() => listUsedPublicationIds(recordStore.getState()));
 
-  const sections = useMemo(() => {
-    const offered = [...catalog.values()].filter(
-      ({ id, kind, hidden }) => kinds.includes(kind) && (!hidden || id in initialPlacements),
-    );
-    const kindSections = groupPublications(translator, searchPublications(translator, offered, query));
-    if (query !== "") return kindSections;
-    const recent = usedIds.flatMap((id) =>
-      offered.filter((publication) => publication.id === id && !isOtherPublication(publication)),
-    );
-    return [
-      { key: "recent", title: translator.t("publications.recent"), items: recent.slice(0, MAX_RECENT_COUNT) },
-      ...kindSections,
-    ];
-  }, [catalog, initialPlacements, kinds, query, translator, usedIds]);
+  const offered = [...catalog.values()].filter(
+    ({ id, kind, hidden }) => kinds.includes(kind) && (!hidden || id in initialPlacements),
+  );
+  const kindSections = groupPublications(translator, searchPublications(translator, offered, query));
+  const recent = usedIds.flatMap((id) =>
+    offered.filter((publication) => publication.id === id && !isOtherPublication(publication)),
+  );
+  const recentSection = {
+    key: "recent",
+    title: translator.t("publications.recent"),
+    items: recent.slice(0, MAX_RECENT_COUNT),
+  };
+  const sections = query === "" ? [recentSection, ...kindSections] : kindSections;
 
   function updatePlacements(nextPlacements: Placements): void {
     setPlacements(nextPlacements);

@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit/math/sum";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -11,7 +12,6 @@ import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
-import { sumValues } from "@/utils/common/sum-values";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
 import { getMonthRecords } from "@/utils/records/month-records";
 import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/reports/report-edit";
@@ -82,7 +82,7 @@ export function KindTargets({
           key={kind}
           icon={PUBLICATION_ICONS[kind]}
           title={t(`figures.name.${kind}`)}
-          value={String(sumValues(dates.map((date) => getFigureValue(records, date, kind))))}
+          value={String(sum(dates.map((date) => getFigureValue(records, date, kind))))}
           disabled={!canApplyFigureEdit(records, dates, { figure: kind, difference: edit.difference })}
           onPress={() => onSelect(kind)}
           testID={`edit-kind-${kind}`}

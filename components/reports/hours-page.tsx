@@ -1,3 +1,4 @@
+import { sum } from "es-toolkit/math/sum";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -18,7 +19,6 @@ import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { ReportPeriod } from "@/types/report-period";
 import { formatDuration } from "@/utils/common/duration";
 import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
-import { sumValues } from "@/utils/common/sum-values";
 import { describeDuration } from "@/utils/day-editor/day-text";
 import { listDayEntries } from "@/utils/day-editor/totals";
 import { calculateGoalProgress, findEmptyGoalMonth } from "@/utils/goals/goal-progress";
@@ -74,7 +74,7 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
 
   function describeActivity(): string | undefined {
     if (period.unit === "day") {
-      return t("reports.weekTotal", { duration: formatDuration(sumValues(bars.map((bar) => bar.minutes))) });
+      return t("reports.weekTotal", { duration: formatDuration(sum(bars.map((bar) => bar.minutes))) });
     }
     const dayCount = listDayEntries(records, months).filter((entry) => entry.minutes > 0).length;
     return dayCount > 0 ? t("reports.activeDays", { count: dayCount }) : undefined;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
@@ -36,7 +36,7 @@ interface MonthThumbnailProps {
 }
 
 /** One month shaded by field time. It is at most four SVG paths, so a year mounts quickly. */
-const MonthThumbnail = memo(function MonthThumbnail({ month, onSelect }: MonthThumbnailProps): ReactElement {
+function MonthThumbnail({ month, onSelect }: MonthThumbnailProps): ReactElement {
   const translator = useTranslator();
   const { formatMonth, locale } = translator;
   const { colors } = useTheme();
@@ -76,7 +76,7 @@ const MonthThumbnail = memo(function MonthThumbnail({ month, onSelect }: MonthTh
       </View>
     </Touchable>
   );
-});
+}
 
 export function MonthThumbnails({
   months,

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { MapCanvas } from "@/components/map/map-canvas";
 import { MapAttribution } from "@/components/map/map-controls";
@@ -28,10 +28,7 @@ export function RouteMap({
   const regions = useMapLibraryState("regions");
   const drawnStops = stops.length * MIN_AREA_PER_STOP <= size.width * size.height ? stops : legStops;
   const startsAtOrigin = drawnStops[0] === stops[0];
-  const path = useMemo(
-    () => [...(origin && startsAtOrigin ? [origin] : []), ...drawnStops.map(({ call }) => call)],
-    [drawnStops, origin, startsAtOrigin],
-  );
+  const path = [...(origin && startsAtOrigin ? [origin] : []), ...drawnStops.map(({ call }) => call)];
 
   const viewport = createViewport(size);
   const [userMove, setUserMove] = useState<{ path: typeof path; camera: MapCamera }>();

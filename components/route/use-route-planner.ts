@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { useNavigationApp } from "@/hooks/use-navigation-app";
 import type { PressAction } from "@/hooks/use-press";
@@ -44,18 +44,17 @@ export function useRoutePlanner(candidates: readonly PinnedCall[], position: Coo
   const [{ scope, callIds, progress }, setDraft] = useState<RouteDraft>({ scope: "all", callIds: [] });
   const origin = progress ? progress.origin : position;
 
-  const dueIds = useMemo(() => listDueCalls(candidates, today, today).map(({ id }) => id), [candidates, today]);
-  const stops = useMemo(() => {
-    const callsById = new Map(candidates.map((call) => [call.id, call]));
-    const findCalls = (ids: readonly string[]): PinnedCall[] => ids.flatMap((id) => callsById.get(id) ?? []);
-    if (progress) return numberStops(findCalls(callIds), origin);
-    return planRoute(scope === "all" ? candidates : findCalls(scope === "due" ? dueIds : callIds), origin);
-  }, [callIds, candidates, dueIds, origin, progress, scope]);
+  const dueIds = listDueCalls(candidates, today, today).map(({ id }) => id);
+  const callsById = new Map(candidates.map((call) => [call.id, call]));
+  const findCalls = (ids: readonly string[]): PinnedCall[] => ids.flatMap((id) => callsById.get(id) ?? []);
+  const stops = progress
+    ? numberStops(findCalls(callIds), origin)
+    : planRoute(scope === "all" ? candidates : findCalls(scope === "due" ? dueIds : callIds), origin);
 
   const stopIds = stops.map(({ call }) => call.id);
   const stopIdSet = new Set(stopIds);
   const finishedCount = progress?.finishedIds.filter((id) => stopIdSet.has(id)).length ?? 0;
-  const legs = useMemo(() => splitIntoLegs(stops, maxStopCount), [maxStopCount, stops]);
+  const legs = splitIntoLegs(stops, maxStopCount);
   const legIndex = Math.min(Math.floor(finishedCount / maxStopCount), legs.length - 1);
   const legStops = legs[legIndex] ?? NO_STOPS;
 

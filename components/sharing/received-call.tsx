@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/banner";
@@ -24,7 +24,7 @@ import { SharedCallPreview } from "./shared-call-preview";
 function useDuplicateCall({ call }: SharedCall): Call | undefined {
   const calls = useActiveCalls();
   const [initialCalls] = useState(calls);
-  const duplicateId = useMemo(() => findDuplicateCall(initialCalls, call)?.id, [initialCalls, call]);
+  const duplicateId = findDuplicateCall(initialCalls, call)?.id;
   return calls.find(({ id }) => id === duplicateId);
 }
 

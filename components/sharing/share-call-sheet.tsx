@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { ActionTile } from "@/components/ui/action-tile";
@@ -37,10 +37,7 @@ export function ShareCallSheet({ callRecord }: { callRecord: CallRecord }): Reac
   const { isLargeText } = useWidthClass();
   const [includesNotes, setIncludesNotes] = useState(true);
   const [failure, setFailure] = useState<ShareFailure>();
-  const packet = useMemo(
-    () => createSharePacket(callRecord, catalog, { includesNotes }),
-    [callRecord, catalog, includesNotes],
-  );
+  const packet = createSharePacket(callRecord, catalog, { includesNotes });
   const failureTitle = failure && t(`sharing.failure.${failure.reason}.title`);
   useAnnouncement(failureTitle);
 

@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CallSummaryPage } from "@/components/calls/call-summary-page";
@@ -35,10 +35,7 @@ export function SharedCallPreview({
   const { t } = translator;
   const today = useToday();
   const catalog = getPublicationCatalog(publications);
-  const items = useMemo(
-    () => sortVisitsNewestFirst(visits).map((visit, index) => ({ id: String(index), visit })),
-    [visits],
-  );
+  const items = sortVisitsNewestFirst(visits).map((visit, index) => ({ id: String(index), visit }));
 
   return (
     <SectionList

@@ -1,9 +1,9 @@
+import { mapValues } from "es-toolkit/object/mapValues";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { FONT_FAMILY, FONT_WEIGHTS, TEXT_VARIANTS, type ColorName, type TextVariant } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
-import { mapValues } from "@/utils/common/map-values";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -1,9 +1,9 @@
+import { mapValues } from "es-toolkit/object/mapValues";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { RADII, SPACING, TONES, type Tone } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
-import { mapValues } from "@/utils/common/map-values";
 
 import { AppText } from "./app-text";
 

@@ -40,7 +40,7 @@ export function Chip({
   count,
   isFlexible,
   columnCount,
-  isOutlined = role !== "button",
+  isOutlined,
   isRepeatable,
   testID,
 }: ChipProps): ReactElement {
@@ -69,7 +69,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
-          isOutlined && styles.outlined,
+          (isOutlined ?? isToggle) && styles.outlined,
           isSelected && styles.selected,
           isFlexible && styles.flexibleChip,
         ]}

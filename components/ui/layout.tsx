@@ -1,8 +1,8 @@
+import { mapValues } from "es-toolkit/object/mapValues";
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { SPACING } from "@/constants/theme";
-import { mapValues } from "@/utils/common/map-values";
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;

@@ -1,9 +1,9 @@
+import { clamp } from "es-toolkit/math/clamp";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { RADII } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
-import { clampValue } from "@/utils/common/clamp-value";
 
 interface ProgressBarProps {
   /** Accessibility label. */
@@ -16,7 +16,7 @@ interface ProgressBarProps {
 }
 
 function toPercent(fraction: number): number {
-  return clampValue(fraction, 0, 1) * 100;
+  return clamp(fraction, 0, 1) * 100;
 }
 
 export function ProgressBar({ label, fraction, secondaryFraction = 0, testID }: ProgressBarProps): ReactElement {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef, type PropsWithChildren, type ReactElement } from "react";
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/constants/theme";
@@ -41,25 +41,19 @@ export function SectionList<Item extends { id: string }>({
 }: SectionListProps<Item>): ReactElement {
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<SectionListEntry<Item>>>(null);
-  const entries = useMemo(
-    () => flattenSections(sections).filter((entry) => entry.type === "item" || entry.title !== ""),
-    [sections],
-  );
+  const entries = flattenSections(sections).filter((entry) => entry.type === "item" || entry.title !== "");
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
-  const renderEntry = useCallback<ListRenderItem<SectionListEntry<Item>>>(
-    ({ item: entry }) =>
-      entry.type === "header" ? (
-        <View style={[styles.header, isInSheet && styles.paddedRow]}>
-          <SectionHeader title={entry.title} isInsideCard={isInSheet} />
-        </View>
-      ) : (
-        <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
-          {renderItem(entry.item)}
-        </CardSegment>
-      ),
-    [isInSheet, renderItem],
-  );
+  const renderEntry: ListRenderItem<SectionListEntry<Item>> = ({ item: entry }) =>
+    entry.type === "header" ? (
+      <View style={[styles.header, isInSheet && styles.paddedRow]}>
+        <SectionHeader title={entry.title} isInsideCard={isInSheet} />
+      </View>
+    ) : (
+      <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+        {renderItem(entry.item)}
+      </CardSegment>
+    );
 
   return (
     <View style={[styles.list, isInSheet && styles.sheetList]}>

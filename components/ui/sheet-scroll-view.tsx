@@ -1,8 +1,7 @@
+import { clamp } from "es-toolkit/math/clamp";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, TextInput, View, type ViewProps } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-
-import { clampValue } from "@/utils/common/clamp-value";
 
 import { Divider } from "./card";
 
@@ -29,7 +28,7 @@ export function SheetScrollView(contentProps: Pick<ViewProps, "children" | "styl
   useEffect(() => {
     if (!isKeyboardVisible || !isOverflowing || !contentRef.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      scrollViewRef.current?.scrollTo({ y: clampValue(top + height + FIELD_INSET - viewportHeight, 0, top) });
+      scrollViewRef.current?.scrollTo({ y: clamp(top + height + FIELD_INSET - viewportHeight, 0, top) });
     });
   }, [contentHeight, isKeyboardVisible, isOverflowing, viewportHeight]);
 

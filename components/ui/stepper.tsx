@@ -1,4 +1,5 @@
-import { memo, type ReactElement, type Ref } from "react";
+import { clamp } from "es-toolkit/math/clamp";
+import type { ReactElement, Ref } from "react";
 import { useWindowDimensions, View, type TextInput } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
@@ -6,7 +7,6 @@ import { useAdapters } from "@/hooks/use-adapters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_COUNT } from "@/schemas/limits";
-import { clampValue } from "@/utils/common/clamp-value";
 
 import { AppText } from "./app-text";
 import { AppTextInput } from "./app-text-input";
@@ -41,7 +41,7 @@ function StepButton({
 
   function handlePress(): void {
     haptics.playFeedback("selection");
-    onChange(clampValue(count + (isIncrement ? 1 : -1), 0, MAX_COUNT));
+    onChange(clamp(count + (isIncrement ? 1 : -1), 0, MAX_COUNT));
   }
 
   return (
@@ -82,14 +82,7 @@ interface StepperFieldProps extends Pick<StepperProps, "label" | "testID"> {
 }
 
 /** A stepper whose count can also be typed. The form's schema validates `text`. */
-export const StepperField = memo(function StepperField({
-  label,
-  text,
-  onChangeText,
-  hasError,
-  testID,
-  ref,
-}: StepperFieldProps): ReactElement {
+export function StepperField({ label, text, onChangeText, hasError, testID, ref }: StepperFieldProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { frameStyle, isFocused, focusHandlers } = useFieldFrame(hasError);
@@ -119,7 +112,7 @@ export const StepperField = memo(function StepperField({
       <StepButton {...buttonProps} direction="increment" />
     </Row>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 4 },

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
@@ -47,7 +47,7 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
     const values = toVisitFormValues(callRecord, visit, today);
     return isCountChosen ? values : { ...values, countAsReturnVisit: isCountedOn(values.date) };
   });
-  const resolver = useMemo(() => zodResolver(createVisitFormSchema(t)), [t]);
+  const resolver = zodResolver(createVisitFormSchema(t));
   const form = useForm({ resolver, defaultValues: initialValues });
   const markSaved = useDiscardPrompt(form.formState.isDirty);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { Controller, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { PlacementsField } from "@/components/publications/placements-field";
@@ -30,11 +30,12 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
   const { t } = translator;
   const today = useToday();
   const editor = useVisitEditor(callRecord, visit);
-  const { control, formState } = editor.form;
+  const { control } = editor.form;
+  const { errors } = useFormState({ control });
   const [date, outcome] = useWatch({ control, name: ["date", "outcome"] });
   const otherVisits = callRecord.visits.filter(({ id }) => id !== visit?.id);
   const previousNotes = visit ? undefined : findLatestVisitNotes(otherVisits);
-  const saveError = formState.errors.root?.message;
+  const saveError = errors.root?.message;
 
   return (
     <Screen

@@ -4,5 +4,6 @@ module.exports = {
   slug: "doorleaf",
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   extra: { hasMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY) },
 };

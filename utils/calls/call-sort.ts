@@ -2,7 +2,6 @@ import { PRIORITIES, type Call, type Coordinates } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
 import { compareValues } from "@/utils/common/compare-values";
 import { getCallDistanceMeters } from "@/utils/common/distance";
-import { groupBy } from "@/utils/common/group-by";
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { normalizeSearchText } from "@/utils/common/search-text";
 
@@ -19,10 +18,12 @@ const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates |
   distance: getCallDistanceMeters,
 };
 
-/** A stable sort that compares only the distinct keys, because many calls share a date or a priority. */
+/** A stable sort that calls `getKey` once for each call. */
 function sortByKey(calls: readonly Call[], getKey: (call: Call) => SortKey): Call[] {
-  const groups = groupBy(calls, getKey);
-  return [...groups.keys()].sort(compareValues).flatMap((key) => groups.get(key) ?? []);
+  return calls
+    .map((call) => ({ call, key: getKey(call) }))
+    .sort((left, right) => compareValues(left.key, right.key))
+    .map(({ call }) => call);
 }
 
 const sortByName = memoizeByReference((calls: readonly Call[]) =>

@@ -1,4 +1,7 @@
-import { groupBy } from "./group-by";
+import { groupBy } from "es-toolkit/array/groupBy";
+
+/** An object lists integer-like keys first and does not store `__proto__`. A prefixed key is neither. */
+const KEY_PREFIX = "key:";
 
 export interface ListSection<Item> {
   key: string;
@@ -16,11 +19,11 @@ export function groupItems<Item, Key extends string>(
   getKey: (item: Item) => Key,
   getTitle: (key: Key) => string,
 ): ListSection<Item>[] {
-  return [...groupBy(items, getKey)].map(([key, groupedItems]) => ({
-    key,
-    title: getTitle(key),
-    items: groupedItems,
-  }));
+  const groups = groupBy(items, (item) => KEY_PREFIX + getKey(item));
+  return Object.entries(groups).map(([prefixedKey, groupedItems]) => {
+    const key = prefixedKey.slice(KEY_PREFIX.length) as Key;
+    return { key, title: getTitle(key), items: groupedItems };
+  });
 }
 
 /** Returns the headers and items of the non-empty `sections` as one array, for a virtualized list. */

@@ -14,11 +14,11 @@ export function normalizeSearchText(text: string): string {
 export function filterBySearchQuery<Item>(
   items: readonly Item[],
   query: string,
-  getNormalizedText: (item: Item, index: number) => string,
+  getNormalizedText: (item: Item) => string,
 ): readonly Item[] {
   const words: string[] = normalizeSearchText(query).match(/\S+/g) ?? [];
-  return items.filter((item, index) => {
-    const text = getNormalizedText(item, index);
+  return items.filter((item) => {
+    const text = getNormalizedText(item);
     return words.every((word) => text.includes(word));
   });
 }

@@ -1,8 +1,10 @@
+import { clamp } from "es-toolkit/math/clamp";
+
 import type { Coordinates } from "@/schemas/call";
 import { REGION_MAX_ZOOM, type Bounds } from "@/schemas/tile-pack";
 import type { MapCamera, Size } from "@/types/adapters/map";
-import { clampValue } from "@/utils/common/clamp-value";
-import { RADIANS_PER_DEGREE } from "@/utils/common/distance";
+
+import { projectToWorld, unprojectFromWorld, type WorldPoint } from "./web-mercator";
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = REGION_MAX_ZOOM + 2;
@@ -10,8 +12,6 @@ export const MAX_ZOOM = REGION_MAX_ZOOM + 2;
 export const STREET_ZOOM = REGION_MAX_ZOOM;
 
 const TILE_SIZE_POINTS = 256;
-/** The latitude at which the Web Mercator square ends. */
-const MAX_LATITUDE = 85.051129;
 /** A native map rounds the camera that it is given. Differences within these tolerances are not a move. */
 const CENTER_TOLERANCE_POINTS = 2;
 const ZOOM_TOLERANCE = 0.05;
@@ -25,24 +25,11 @@ export interface Viewport extends Size {
   insets: { top: number; bottom: number };
 }
 
-/** Web Mercator coordinates in `[0, 1]`, from the north-west corner. */
-interface WorldPoint {
-  x: number;
-  y: number;
-}
-
 const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
 
-function projectCoordinates({ lat, lng }: Coordinates): WorldPoint {
-  const latRadians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
-  return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };
-}
-
+/** Wraps `x` around the antimeridian. */
 function unprojectPoint({ x, y }: WorldPoint): Coordinates {
-  return {
-    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-    lng: (x - Math.floor(x) - 0.5) * 360,
-  };
+  return unprojectFromWorld({ x: x - Math.floor(x), y });
 }
 
 /** Returns the horizontal offset from `start` to `end`, across the antimeridian if that is shorter. */
@@ -52,7 +39,7 @@ function getHorizontalOffset(start: WorldPoint, end: WorldPoint): number {
 
 /** Returns the coordinates that lie `deltaX` points right of the centre of `camera` and `deltaY` points below it. */
 function offsetCenter({ center, zoom }: MapCamera, deltaX: number, deltaY: number): Coordinates {
-  const { x, y } = projectCoordinates(center);
+  const { x, y } = projectToWorld(center);
   return unprojectPoint({ x: x + deltaX / getWorldSize(zoom), y: y + deltaY / getWorldSize(zoom) });
 }
 
@@ -62,7 +49,7 @@ export function createViewport({ width, height }: Size, insets = { top: 0, botto
 
 /** Returns the camera that shows `coordinates` in the middle of the uncovered part of `viewport`. */
 export function centerCamera(coordinates: Coordinates, requestedZoom: number, { insets }: Viewport): MapCamera {
-  const zoom = clampValue(requestedZoom, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
   return { center: offsetCenter({ center: coordinates, zoom }, 0, (insets.bottom - insets.top) / 2), zoom };
 }
 
@@ -80,7 +67,7 @@ export function zoomCamera(camera: MapCamera, zoomDelta: number, viewport: Viewp
  * or undefined when `positions` is empty.
  */
 export function fitCamera(positions: readonly Coordinates[], viewport: Viewport): MapCamera | undefined {
-  const points = positions.map(projectCoordinates);
+  const points = positions.map(projectToWorld);
   const [firstPoint] = points;
   if (!firstPoint) return undefined;
 
@@ -109,7 +96,7 @@ export function getCameraBounds(camera: MapCamera, { width, height }: Size): Bou
 }
 
 export function isSameCamera(left: MapCamera, right: MapCamera): boolean {
-  const [leftPoint, rightPoint] = [projectCoordinates(left.center), projectCoordinates(right.center)];
+  const [leftPoint, rightPoint] = [projectToWorld(left.center), projectToWorld(right.center)];
   const offset = Math.hypot(getHorizontalOffset(leftPoint, rightPoint), leftPoint.y - rightPoint.y);
   return (
     offset * getWorldSize(left.zoom) < CENTER_TOLERANCE_POINTS && Math.abs(left.zoom - right.zoom) < ZOOM_TOLERANCE

@@ -1,12 +1,13 @@
+import { sum } from "es-toolkit/math/sum";
+
 import { OTHER_PUBLICATION_IDS } from "@/constants/built-in-publications";
 import type { Placements } from "@/schemas/primitives";
 import type { PlacementKind, Publication, PublicationKind } from "@/schemas/publication";
-import { sumValues } from "@/utils/common/sum-values";
 
 import type { PublicationCatalog } from "./publication-catalog";
 
 export function sumPlacements(placements: Placements): number {
-  return sumValues(Object.values(placements));
+  return sum(Object.values(placements));
 }
 
 export function hasUnknownPublication(placements: Placements, catalog: PublicationCatalog): boolean {

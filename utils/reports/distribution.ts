@@ -1,4 +1,4 @@
-import { sumValues } from "@/utils/common/sum-values";
+import { sum } from "es-toolkit/math/sum";
 
 const DISTRIBUTION_STEP_MINUTES = 15;
 
@@ -7,7 +7,7 @@ const DISTRIBUTION_STEP_MINUTES = 15;
  * Returns undefined when `amount` exceeds the total capacity.
  */
 function distributeAmount(amount: number, capacities: readonly number[], stepSize: number): number[] | undefined {
-  if (amount > sumValues(capacities)) return undefined;
+  if (amount > sum(capacities)) return undefined;
   const slots = capacities.map((capacity) => ({ capacity, share: 0 }));
   let remainingAmount = amount;
   while (remainingAmount > 0) {

@@ -1,9 +1,10 @@
+import { sum } from "es-toolkit/math/sum";
+
 import { MAX_COUNT, MAX_MINUTES_PER_DAY } from "@/schemas/limits";
 import type { Totals } from "@/schemas/monthly-report";
 import type { LocalDate } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
-import { sumValues } from "@/utils/common/sum-values";
 import { getDayFigures, type DatedDelta } from "@/utils/day-editor/day-entries";
 import { diffFigures, type FigureName } from "@/utils/day-editor/day-figures";
 import { countPlacementsOfKind, setPlacementKindCount } from "@/utils/publications/placements";
@@ -56,7 +57,7 @@ function getDayCapacity(records: Records, date: LocalDate, { figure, difference 
 
 /** Returns whether `dates` together can take `edit` without a figure passing 0 or its daily limit. */
 export function canApplyFigureEdit(records: Records, dates: readonly LocalDate[], edit: FigureEdit): boolean {
-  return sumValues(dates.map((date) => getDayCapacity(records, date, edit))) >= Math.abs(edit.difference);
+  return sum(dates.map((date) => getDayCapacity(records, date, edit))) >= Math.abs(edit.difference);
 }
 
 /** Returns whether `dates` together can take the edit. A placement edit must fit within one kind. */

@@ -1,9 +1,10 @@
+import { sum } from "es-toolkit/math/sum";
+
 import type { ReportPeriod } from "@/types/report-period";
 import { formatDuration } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getMonthKey } from "@/utils/common/local-date";
 import { getServiceYearBounds } from "@/utils/common/report-period";
-import { sumValues } from "@/utils/common/sum-values";
 import type { Translator } from "@/utils/common/translator";
 import type { FigureName } from "@/utils/day-editor/day-figures";
 import { describeDuration } from "@/utils/day-editor/day-text";
@@ -33,7 +34,7 @@ export function describeDayEdits(translator: Translator, edits: readonly DayEdit
   const { t, formatDate } = translator;
   const [firstEdit] = edits;
   if (!firstEdit) throw new RangeError("edits must not be empty");
-  const change = describeDifference(translator, firstEdit.figure, sumValues(edits.map(({ difference }) => difference)));
+  const change = describeDifference(translator, firstEdit.figure, sum(edits.map(({ difference }) => difference)));
   return edits.length === 1
     ? t("reports.edit.savedToDay", { change, date: formatDate(firstEdit.date, "shortDate") })
     : t("reports.edit.savedToDays", { change, count: edits.length });

@@ -1,6 +1,7 @@
+import { sum } from "es-toolkit/math/sum";
+
 import type { Coordinates } from "@/schemas/call";
 import { calculateDistanceMeters, type PinnedCall } from "@/utils/common/distance";
-import { sumValues } from "@/utils/common/sum-values";
 
 import { orderRoute } from "./route-order";
 
@@ -26,7 +27,7 @@ export function planRoute(calls: readonly PinnedCall[], origin: Coordinates | un
 }
 
 export function calculateRouteMeters(stops: readonly RouteStop[]): number {
-  return sumValues(stops.map(({ distanceMeters = 0 }) => distanceMeters));
+  return sum(stops.map(({ distanceMeters = 0 }) => distanceMeters));
 }
 
 /** Splits `stops` into consecutive legs of at most `maxStopCount`. */

@@ -1,8 +1,9 @@
+import { sum } from "es-toolkit/math/sum";
+
 import { MS_PER_MINUTE } from "@/constants/time";
 import type { LocalDate } from "@/schemas/primitives";
 import type { RunningTimer } from "@/schemas/timer-state";
 import { parseLocalDate, shiftDate, toLocalDate } from "@/utils/common/local-date";
-import { sumValues } from "@/utils/common/sum-values";
 
 export interface TimerPart {
   date: LocalDate;
@@ -35,5 +36,5 @@ export function splitTimerByDate(timer: RunningTimer, now: Date): TimerPart[] {
 }
 
 export function sumTimerParts(parts: readonly TimerPart[]): number {
-  return sumValues(parts.map((part) => part.minutes));
+  return sum(parts.map((part) => part.minutes));
 }

@@ -1,4 +1,4 @@
-import { flattenSections } from "@/utils/common/list-sections";
+import { flattenSections, groupItems } from "@/utils/common/list-sections";
 
 test("marks the first and the last item after each header", () => {
   expect(flattenSections([{ key: "book", title: "Books", items: [{ id: "a" }, { id: "b" }] }])).toEqual([
@@ -10,4 +10,9 @@ test("marks the first and the last item after each header", () => {
 
 test("omits the header of an empty section", () => {
   expect(flattenSections([{ key: "book", title: "Books", items: [] }])).toEqual([]);
+});
+
+test.each(["7", "__proto__"])("keeps the section %s in the order of its first item", (key) => {
+  const sections = groupItems(["a", key, "b", key], String, String);
+  expect(sections.map(({ items }) => items)).toEqual([["a"], [key, key], ["b"]]);
 });

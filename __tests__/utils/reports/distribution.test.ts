@@ -1,13 +1,13 @@
+import { sum } from "es-toolkit/math/sum";
 import * as fc from "fast-check";
 
-import { sumValues } from "@/utils/common/sum-values";
 import { distributeMinutes } from "@/utils/reports/distribution";
 
 test("distributed shares add up and stay within their capacities", () => {
   const property = fc.property(fc.array(fc.nat(1440), { maxLength: 31 }), fc.nat(), (capacities, randomValue) => {
-    const minutes = randomValue % (sumValues(capacities) + 1);
+    const minutes = randomValue % (sum(capacities) + 1);
     const shares = distributeMinutes(minutes, capacities);
-    expect(sumValues(shares)).toBe(minutes);
+    expect(sum(shares)).toBe(minutes);
     expect(shares.filter((share, index) => share < 0 || share > capacities[index])).toEqual([]);
   });
   fc.assert(property, { seed: 5 });

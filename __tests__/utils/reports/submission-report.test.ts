@@ -1,10 +1,10 @@
+import { sum } from "es-toolkit/math/sum";
 import * as fc from "fast-check";
 
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createPioneerRecords, createRoleChange } from "@/__tests__/support/report-fixtures";
 import { listDates } from "@/utils/common/local-date";
 import { listServiceYearMonths } from "@/utils/common/report-period";
-import { sumValues } from "@/utils/common/sum-values";
 import {
   applyReportChanges,
   buildSubmissionReport,
@@ -103,8 +103,8 @@ describe("hours", () => {
         ...Object.fromEntries(months.map((month, index) => [month, { minutes: monthMinutes[index] }])),
       });
       const reports = months.map((month) => buildSubmissionReport(records, month));
-      const reportedMinutes = sumValues(reports.map(({ figures }) => figures.hours * 60));
-      expect(reportedMinutes + reports.at(-1).reportedHours.remainderMinutes).toBe(sumValues(monthMinutes));
+      const reportedMinutes = sum(reports.map(({ figures }) => figures.hours * 60));
+      expect(reportedMinutes + reports.at(-1).reportedHours.remainderMinutes).toBe(sum(monthMinutes));
     });
     fc.assert(property, { seed: 5, numRuns: 40 });
   });
