@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
 
+const { listMutualImportZones } = require("./scripts/mutual-import-zones");
+
 /** Each layer may import the layers after it. */
 const LAYERS = ["app", "components", "hooks", "services", "stores", "utils", "schemas"];
 const SHARED_DIRECTORIES = ["types", "constants", "config", "locales"];
@@ -24,6 +26,7 @@ const importZones = [
     [...LAYERS, ...SHARED_DIRECTORIES, "lib", "plugins", "server/src", "index.tsx", "app.config.ts"],
     TOOLING_DIRECTORIES,
   ),
+  ...["components", "utils"].flatMap((layer) => listMutualImportZones(__dirname, layer)),
 ];
 
 const DEVICE_MODULES = [

@@ -7,6 +7,9 @@ const STATIC_PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 const runningPreviewUrl = process.env.PREVIEW_URL;
 
 const NARROW_VIEWPORT = { width: 320, height: 568 };
+/** The heights of the status bar and the home indicator on a phone of each viewport's size. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const NARROW_SAFE_AREA_INSETS = { top: 20, bottom: 0 };
 const SCREENSHOT_VARIANTS: Record<string, Partial<PlaywrightTestOptions> & { fontScale?: number }> = {
   light: {},
   dark: { colorScheme: "dark" },
@@ -41,7 +44,7 @@ export default defineConfig({
     ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, { fontScale, ...options }]) => ({
       name: `screenshots-${variant}`,
       testDir: "e2e/screenshots",
-      metadata: { fontScale },
+      metadata: { fontScale, safeAreaInsets: options.viewport ? NARROW_SAFE_AREA_INSETS : SAFE_AREA_INSETS },
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" as const }, ...options },
     })),
   ],

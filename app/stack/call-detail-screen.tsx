@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { CallSummaryPage } from "@/components/calls/call-summary-page";
+import { CallSummaryPage } from "@/components/call-summary/call-summary-page";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
 import { useCallActions } from "@/components/calls/use-call-actions";
 import { CallMapActions } from "@/components/map/call-map-actions";

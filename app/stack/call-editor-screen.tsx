@@ -6,7 +6,7 @@ import { AddressLookupPrompt } from "@/components/call-editor/address-lookup-con
 import { FirstCallCard } from "@/components/call-editor/first-call-card";
 import { LocationField } from "@/components/call-editor/location-field";
 import { useCallEditor } from "@/components/call-editor/use-call-editor";
-import { PriorityPicker } from "@/components/calls/priority";
+import { PriorityPicker } from "@/components/call-summary/priority";
 import { Card, RuledPage } from "@/components/ui/card";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { EditorHeader } from "@/components/ui/screen-headers";

@@ -7,7 +7,6 @@ import { DayFiguresPage } from "@/components/day-editor/day-figures-page";
 import { useDayEditor } from "@/components/day-editor/use-day-editor";
 import { DraftNotesSection } from "@/components/notes/draft-notes-section";
 import { ListCard } from "@/components/ui/card";
-import { DeferredContent } from "@/components/ui/deferred-content";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
@@ -54,16 +53,12 @@ export function DayEditorScreen({ route }: StackScreenProps<"DayEditor">): React
       <ScreenScrollView>
         <Column>
           <DayFiguresPage date={date} form={editor.form} />
-          <DeferredContent>
-            <DraftNotesSection date={date} notes={editor.notes} setNotes={editor.setNotes} />
-            <LinkedCallsSection callIds={editor.linkedCallIds} setCallIds={editor.setLinkedCallIds} />
-          </DeferredContent>
+          <DraftNotesSection date={date} notes={editor.notes} setNotes={editor.setNotes} />
+          <LinkedCallsSection callIds={editor.linkedCallIds} setCallIds={editor.setLinkedCallIds} />
         </Column>
-        <DeferredContent>
-          <ListCard>
-            <ClearDayRow onClear={editor.requestClear} />
-          </ListCard>
-        </DeferredContent>
+        <ListCard>
+          <ClearDayRow onClear={editor.requestClear} />
+        </ListCard>
       </ScreenScrollView>
     </Screen>
   );

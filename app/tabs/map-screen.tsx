@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { CallMapView } from "@/components/map/call-map-view";
 import { MapFrame } from "@/components/map/map-frame";
-import { useValueWhileFocused } from "@/components/map/use-value-while-focused";
 import { Screen } from "@/components/ui/screen";
 import { useActiveCalls } from "@/hooks/use-calls";
+import { useValueWhileFocused } from "@/hooks/use-value-while-focused";
 import type { TabScreenProps } from "@/types/navigation";
 
 export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {

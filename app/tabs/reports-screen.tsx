@@ -4,11 +4,11 @@ import { KeyboardController, type KeyboardAwareScrollViewRef } from "react-nativ
 
 import { TodayButton } from "@/components/calendar/today-button";
 import { PeriodReport } from "@/components/reports/period-report";
-import { PeriodStepper } from "@/components/reports/period-stepper";
 import { useDeliverReport } from "@/components/reports/use-report-delivery";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { IndexTabs } from "@/components/ui/index-tabs";
+import { PeriodStepper } from "@/components/ui/period-stepper";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
 import { SPACING } from "@/constants/theme";

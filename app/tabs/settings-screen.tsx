@@ -7,7 +7,6 @@ import { LeadTimeRow } from "@/components/notes/lead-time-row";
 import { AppearanceRow, LanguageRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
 import { ImportCallRow } from "@/components/sharing/import-call-controls";
-import { DeferredContent } from "@/components/ui/deferred-content";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
@@ -41,33 +40,31 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
           <WeekStartRow />
           <ShakeRow />
         </SettingsSection>
-        <DeferredContent>
-          <SettingsSection title={t("settings.section.map")}>
-            <ListRow
-              icon="map-outline"
-              title={t("mapRegions.title")}
-              onPress={() => navigation.navigate("MapRegions")}
-              testID="map-regions-link"
-            />
-            <AddressLookupRow />
-          </SettingsSection>
-          <SettingsSection title={t("settings.section.app")}>
-            <AppearanceRow />
-            <LanguageRow />
-            <ListRow
-              icon="shield-lock-outline"
-              title={t("privacy.title")}
-              onPress={() => navigation.navigate("Privacy")}
-              testID="privacy-link"
-            />
-            <ListRow
-              icon="information-outline"
-              title={t("about.title")}
-              onPress={() => navigation.navigate("About")}
-              testID="about-link"
-            />
-          </SettingsSection>
-        </DeferredContent>
+        <SettingsSection title={t("settings.section.map")}>
+          <ListRow
+            icon="map-outline"
+            title={t("mapRegions.title")}
+            onPress={() => navigation.navigate("MapRegions")}
+            testID="map-regions-link"
+          />
+          <AddressLookupRow />
+        </SettingsSection>
+        <SettingsSection title={t("settings.section.app")}>
+          <AppearanceRow />
+          <LanguageRow />
+          <ListRow
+            icon="shield-lock-outline"
+            title={t("privacy.title")}
+            onPress={() => navigation.navigate("Privacy")}
+            testID="privacy-link"
+          />
+          <ListRow
+            icon="information-outline"
+            title={t("about.title")}
+            onPress={() => navigation.navigate("About")}
+            testID="about-link"
+          />
+        </SettingsSection>
       </ScreenScrollView>
     </Screen>
   );

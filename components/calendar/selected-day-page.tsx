@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, type LayoutChangeEvent } from "react-native";
 
 import { DayCalls } from "@/components/calls/day-calls";
@@ -21,8 +21,6 @@ interface SelectedDayPageProps {
 export function SelectedDayPage({ onSummaryLayout, onTimeAdded }: SelectedDayPageProps): ReactElement {
   const today = useToday();
   const date = useCalendar((state) => state.selectedDate);
-  // The call rows are the main cost of a selection, so they render after the rest of the page.
-  const deferredDate = useDeferredValue(date);
 
   return (
     <RuledPage testID="selected-day" style={styles.page}>
@@ -32,7 +30,7 @@ export function SelectedDayPage({ onSummaryLayout, onTimeAdded }: SelectedDayPag
         {date <= today && <DayPresets date={date} onTimeAdded={onTimeAdded} />}
       </Column>
       <DayNotes date={date} />
-      <DayCalls date={deferredDate} />
+      <DayCalls date={date} />
     </RuledPage>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { WeekdayLabel } from "@/components/ui/weekday-label";
 import { RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { listWeekDates } from "@/utils/common/local-date";
-
-import { WeekdayLabel } from "./weekday-label";
 
 /** The weekday names, each under a binder ring. Day cells read their own weekday, so screen readers skip this. */
 export function WeekdayHeader(): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { PriorityPicker } from "@/components/call-summary/priority";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { useCallRecord } from "@/hooks/use-calls";
 import { useServiceContext } from "@/hooks/use-records";
@@ -8,7 +9,6 @@ import type { Call } from "@/schemas/call";
 import { updateCall } from "@/services/calls";
 import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
 
-import { PriorityPicker } from "./priority";
 import { useCallActions } from "./use-call-actions";
 
 export function CallActionsSheet({ call }: { call: Call }): ReactElement {

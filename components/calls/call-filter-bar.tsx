@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { getPriorityColor } from "@/components/call-summary/priority";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Chip, type ChipProps } from "@/components/ui/chip";
@@ -17,8 +18,6 @@ import {
   togglePriority,
   type CallCounts,
 } from "@/utils/calls/call-filter";
-
-import { getPriorityColor } from "./priority";
 
 interface CallFilterBarProps {
   filter: CallFilter;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { getPriorityColor, PriorityBadge } from "@/components/call-summary/priority";
 import { AppText, type AppTextProps } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
@@ -11,8 +12,6 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
 import { getCallTitle } from "@/utils/calls/call-text";
-
-import { getPriorityColor, PriorityBadge } from "./priority";
 
 /** The text under a row's priority badge, such as the next visit or the distance. */
 export interface CallRowDetail extends Pick<AppTextProps, "color" | "weight"> {

@@ -2,10 +2,10 @@ import { sum } from "es-toolkit/math/sum";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PeriodStepper } from "@/components/reports/period-stepper";
 import { SettingsSection } from "@/components/settings/settings-section";
 import { AppText } from "@/components/ui/app-text";
 import { ListRow } from "@/components/ui/list-row";
+import { PeriodStepper } from "@/components/ui/period-stepper";
 import { SPACING } from "@/constants/theme";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useSetting } from "@/hooks/use-records";

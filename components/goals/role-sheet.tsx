@@ -2,12 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 
-import { PeriodStepper } from "@/components/reports/period-stepper";
 import { Banner } from "@/components/ui/banner";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { Column } from "@/components/ui/layout";
 import { OptionList } from "@/components/ui/option-sheet";
+import { PeriodStepper } from "@/components/ui/period-stepper";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { SPACING } from "@/constants/theme";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";

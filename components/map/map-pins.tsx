@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { getPriorityColor } from "@/components/calls/priority";
+import { getPriorityColor } from "@/components/call-summary/priority";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { RADII, THEMES, type ColorName } from "@/constants/theme";

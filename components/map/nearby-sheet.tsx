@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -54,9 +54,6 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   const expandedHeight = height - insets.top;
   const defaultSnapHeight = Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE);
   const snapPoints = [headerHeight, defaultSnapHeight, expandedHeight];
-  // The list renders every row that fits, and the sheet has no height until it has measured itself.
-  // The first render mounts the rows that fit `defaultSnapHeight`, and a deferred render adds the others.
-  const maxContentHeight = useDeferredValue(expandedHeight, defaultSnapHeight);
   const defaultSnapTop = height - insets.bottom;
   const sheetTop = useSharedValue(defaultSnapTop);
   const controlsStyle = useAnimatedStyle(() => ({
@@ -92,7 +89,8 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
         accessibilityRole={null}
         accessibilityLabel={null}
       >
-        <View style={[styles.content, { maxHeight: maxContentHeight }]}>
+        {/* The list renders every row that fits, and the sheet has no height until it has measured itself. */}
+        <View style={[styles.content, { maxHeight: expandedHeight }]}>
           <View
             onLayout={({ nativeEvent }) => setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, nativeEvent.layout.height))}
           >

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
-import { PriorityBadge } from "@/components/calls/priority";
+import { PriorityBadge } from "@/components/call-summary/priority";
 import { useCallActions } from "@/components/calls/use-call-actions";
 import { ActionTile } from "@/components/ui/action-tile";
 import { AppText } from "@/components/ui/app-text";

@@ -5,6 +5,7 @@ import { useShowSnackbar } from "@/hooks/use-overlays";
 import { usePositionOnFocus, type FocusedPosition } from "@/hooks/use-position-on-focus";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { useValueWhileFocused } from "@/hooks/use-value-while-focused";
 import type { Call } from "@/schemas/call";
 import type { MapDisplayMode } from "@/schemas/map";
 import type { MapCamera } from "@/types/adapters/map";
@@ -13,8 +14,6 @@ import { isPinned, type PinnedCall } from "@/utils/common/distance";
 import { listOverviewPositions, selectMapCalls, type MapCalls } from "@/utils/map/map-calls";
 import { centerCamera, fitCamera, snapCameraZoom, STREET_ZOOM, type Viewport } from "@/utils/map/map-camera";
 import { getFallbackCamera } from "@/utils/map-regions/map-regions";
-
-import { useValueWhileFocused } from "./use-value-while-focused";
 
 const MIN_LOCATE_ZOOM = STREET_ZOOM - 1;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { WeekdayLabel } from "@/components/calendar/weekday-label";
 import { Touchable } from "@/components/ui/touchable";
+import { WeekdayLabel } from "@/components/ui/weekday-label";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";

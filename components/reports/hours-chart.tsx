@@ -13,8 +13,6 @@ import { getDayOfMonth } from "@/utils/common/local-date";
 import { describeDuration } from "@/utils/day-editor/day-text";
 import type { ChartBar } from "@/utils/reports/report-chart";
 
-import { CHART_RENDERER } from "./chart-renderer";
-
 const CHART_HEIGHT = 140;
 /** Keeps the axis ticks at whole hours. */
 const MIN_AXIS_HOURS = 2;
@@ -86,7 +84,6 @@ export function HoursChart({ period, bars, onSelect }: HoursChartProps): ReactEl
             { yKey: "otherDayHours", color: colors.accentTint3 },
             { yKey: "padding", color: "transparent" },
           ]}
-          renderer={CHART_RENDERER}
           legend={false}
           barRadius={4}
           yDomain={[0, axisHours]}

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 
 import { NameAndGoalRow } from "@/components/goals/name-and-goal-row";
 import { ListCard } from "@/components/ui/card";
-import { DeferredContent } from "@/components/ui/deferred-content";
 import { ListRow } from "@/components/ui/list-row";
 import { useReportRecords } from "@/hooks/use-report-records";
 import { useTranslator } from "@/hooks/use-translator";
@@ -78,12 +77,12 @@ export function PeriodReport({ period, onSelectPeriod }: PeriodReportProps): Rea
       <TotalsCard totals={totals} editedTotalName={editedTotalName} editor={editor} onEdit={setEditedTotalName} />
       {period.unit === "day" && <DayLinks date={period.date} />}
       {period.unit === "month" && (
-        <DeferredContent>
+        <>
           <SubmissionCard month={month} />
           <ListCard>
             <NameAndGoalRow testID="report-name-and-goal" />
           </ListCard>
-        </DeferredContent>
+        </>
       )}
     </>
   );

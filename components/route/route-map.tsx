@@ -29,11 +29,12 @@ export function RouteMap({
   const drawnStops = stops.length * MIN_AREA_PER_STOP <= size.width * size.height ? stops : legStops;
   const startsAtOrigin = drawnStops[0] === stops[0];
   const path = [...(origin && startsAtOrigin ? [origin] : []), ...drawnStops.map(({ call }) => call)];
+  const pathKey = path.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
 
   const viewport = createViewport(size);
-  const [userMove, setUserMove] = useState<{ path: typeof path; camera: MapCamera }>();
+  const [userMove, setUserMove] = useState<{ pathKey: string; camera: MapCamera }>();
   const fittedCamera = fitCamera(path, createViewport(size, FIT_INSETS)) ?? getFallbackCamera(regions);
-  const camera = userMove?.path === path ? userMove.camera : fittedCamera;
+  const camera = userMove?.pathKey === pathKey ? userMove.camera : fittedCamera;
   const markers = [
     ...createPositionMarkers(translator, origin),
     ...drawnStops.map((stop) => createStopMarker(translator, stop, legStops.includes(stop))),
@@ -46,7 +47,7 @@ export function RouteMap({
         camera={camera}
         markers={markers}
         path={path}
-        onCameraChange={(movedCamera) => setUserMove({ path, camera: movedCamera })}
+        onCameraChange={(movedCamera) => setUserMove({ pathKey, camera: movedCamera })}
       />
       <MapAttribution camera={camera} viewport={viewport} />
     </>

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { CallSummaryPage } from "@/components/calls/call-summary-page";
-import { DetailLine } from "@/components/calls/detail-line";
+import { CallSummaryPage } from "@/components/call-summary/call-summary-page";
+import { DetailLine } from "@/components/call-summary/detail-line";
 import { AppText } from "@/components/ui/app-text";
 import { Divider } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";

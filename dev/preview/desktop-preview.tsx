@@ -1,3 +1,5 @@
+"use no memo"; // These components read and mutate the fakes.
+
 import { useEffect, useRef, useState, type ReactElement } from "react";
 
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";

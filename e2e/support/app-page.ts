@@ -116,6 +116,10 @@ export const test = baseTest.extend<{ app: AppPage }>({
   app: async ({ page }, runTest, { project }) => {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
+    if (project.metadata.safeAreaInsets) {
+      const session = await page.context().newCDPSession(page);
+      await session.send("Emulation.setSafeAreaInsetsOverride", { insets: project.metadata.safeAreaInsets });
+    }
     await runTest(new AppPage(page, project.metadata.fontScale));
     expect(pageErrors).toEqual([]);
   },

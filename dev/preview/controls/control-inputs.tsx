@@ -1,3 +1,5 @@
+"use no memo"; // These components read and mutate the fakes.
+
 import type { PropsWithChildren, ReactElement } from "react";
 
 import type { FakeAdapters } from "@/dev/fakes/fake-adapters";

@@ -1,3 +1,5 @@
+"use no memo"; // These components read and mutate the fakes.
+
 import type { ReactElement } from "react";
 
 import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";

@@ -1,3 +1,5 @@
+"use no memo"; // These components read and mutate the fakes.
+
 import type { ReactElement } from "react";
 
 import { CheckboxControl, ControlGroup, ControlLog, PermissionControls, type ControlProps } from "./control-inputs";

@@ -1,3 +1,5 @@
+"use no memo"; // These components read and mutate the fakes.
+
 import { useEffect, useState, type ReactElement } from "react";
 
 import { serverModeBodySchema, type ServerMode } from "@/dev/server/dev-api";

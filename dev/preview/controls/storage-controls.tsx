@@ -1,3 +1,5 @@
+"use no memo"; // These components read and mutate the fakes.
+
 import { clear } from "idb-keyval";
 import type { ReactElement } from "react";
 

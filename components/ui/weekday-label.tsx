@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 
-import { CompactText } from "@/components/ui/compact-text";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
+
+import { CompactText } from "./compact-text";
 
 /** The heading of the grid column that contains `date`. */
 export function WeekdayLabel({ date }: { date: LocalDate }): ReactElement {

@@ -1,15 +1,16 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { IconButton } from "@/components/ui/icon-button";
-import { Row } from "@/components/ui/layout";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { ReportPeriod } from "@/types/report-period";
 import { preventLineBreaks } from "@/utils/common/formatter";
 import { shiftPeriod } from "@/utils/common/report-period";
 import { describePeriod } from "@/utils/reports/report-text";
+
+import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
+import { Row } from "./layout";
 
 const MONTH_YEAR_PATTERN = /\S+ \d{4}/g;
 
