@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 
 import { LoadFailureMessage } from "@/components/startup/load-failure-message";
 import { PresentationProvider } from "@/components/startup/presentation-provider";
@@ -8,7 +8,6 @@ import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { ServicesContext } from "@/hooks/use-records";
 import { openRecordStore, type LoadResult, type ShouldRetryWrite } from "@/stores/record-store";
-import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 import type { LaunchOptions } from "./app-effects";
 import { LoadedApp } from "./loaded-app";
@@ -19,37 +18,40 @@ export function AppLoader(): ReactElement | null {
   const openSheet = useOpenSheet();
   const [loadResult, setLoadResult] = useState<LoadResult & LaunchOptions>();
 
-  const loadApp = useCallback(async () => {
-    const shouldRetryWrite: ShouldRetryWrite = () =>
-      new Promise((resolve) => openSheet(<WriteFailureSheet onRetry={() => resolve(true)} />, () => resolve(false)));
+  const shouldRetryWrite: ShouldRetryWrite = () =>
+    new Promise((resolve) => openSheet(<WriteFailureSheet onRetry={() => resolve(true)} />, () => resolve(false)));
 
-    const loading = openRecordStore(adapters.storage, shouldRetryWrite);
+  async function loadApp(): Promise<LoadResult> {
     // Each `Icon` requests the font again, so its failure need not stop the launch.
-    await Promise.allSettled([loadIconFont()]);
-    return loading;
-  }, [adapters, openSheet]);
+    const fontLoading = loadIconFont().catch((error: unknown) => adapters.logError("loadIconFont", error));
+    const [result] = await Promise.all([openRecordStore(adapters, shouldRetryWrite), fontLoading]);
+    return result;
+  }
 
+  /** A launch checks only the shape of the records. An invalid field would crash each restart, so look for one. */
+  async function handleCrash(error: unknown): Promise<void> {
+    adapters.logError("render", error);
+    const result = await openRecordStore(adapters, shouldRetryWrite, "schema");
+    if (!result.ok) setLoadResult(result);
+  }
+
+  const launchApp = useEffectEvent(loadApp);
   useEffect(() => {
-    void loadApp().then(setLoadResult);
-  }, [loadApp]);
-
-  const context = useMemo(
-    () => (loadResult?.ok ? { adapters, recordStore: loadResult.recordStore } : null),
-    [adapters, loadResult],
-  );
+    void launchApp().then(setLoadResult);
+  }, []);
 
   if (!loadResult) return null;
   if (loadResult.ok) {
     return (
-      <ServicesContext value={context}>
-        <LoadedApp shouldRestore={loadResult.shouldRestore} />
+      <ServicesContext value={{ adapters, recordStore: loadResult.recordStore }}>
+        <LoadedApp shouldRestore={loadResult.shouldRestore} onCrash={(error) => void handleCrash(error)} />
       </ServicesContext>
     );
   }
 
   const retryLoad = loadResult.reason === "corrupt" ? loadResult.retryLoad : loadApp;
   return (
-    <PresentationProvider settings={EMPTY_RECORDS.settings}>
+    <PresentationProvider settings={loadResult.settings}>
       <LoadFailureMessage
         failure={loadResult}
         onRetry={() => void retryLoad().then(setLoadResult)}

@@ -49,13 +49,16 @@ function DeviceStateProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function LoadedApp(launchOptions: LaunchOptions): ReactElement {
+export function LoadedApp({
+  onCrash,
+  ...launchOptions
+}: LaunchOptions & { onCrash: (error: unknown) => void }): ReactElement {
   const settings = useRecords((records) => records.settings);
   const today = useClockDate();
   const { sheetStore } = useOverlayStores();
   return (
     <PresentationProvider settings={settings}>
-      <ErrorBoundary FallbackComponent={CrashMessage} onReset={sheetStore.getState().removeAllSheets}>
+      <ErrorBoundary FallbackComponent={CrashMessage} onError={onCrash} onReset={sheetStore.getState().removeAllSheets}>
         <TodayContext value={today}>
           <DeviceStateProvider>
             <AppNavigation {...launchOptions} />

@@ -88,8 +88,8 @@ test("an offline backup while signed out shows its message before any prompt", a
 for (const { name, backup, expectedMessage } of [
   { name: "the body {}", backup: createBackupFixture({}), expectedMessage: "This isn't a Doorleaf backup" },
   {
-    name: "schemaVersion 2",
-    backup: createBackupFixture({ schemaVersion: 2 }, { schemaVersion: 2 }),
+    name: "schemaVersion 99",
+    backup: createBackupFixture({ schemaVersion: 99 }, { schemaVersion: 99 }),
     expectedMessage: "Update Doorleaf first",
   },
 ]) {

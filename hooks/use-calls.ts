@@ -9,7 +9,7 @@ import { useRecords } from "./use-records";
 
 /** Returns the calls that are not deleted, in no particular order. */
 export function useActiveCalls(): readonly Call[] {
-  return useRecords((records) => listActiveCalls(records.callBuckets));
+  return useRecords((records) => listActiveCalls(records));
 }
 
 /** Returns the record of `callId` until it is purged. */
@@ -23,7 +23,7 @@ export function useCallRecord(callId: string | undefined): CallRecord | undefine
  */
 export function useSearchedCalls(query: string, sortOrder: CallSortOrder, origin?: Coordinates): readonly Call[] {
   const calls = useActiveCalls();
-  const callRecords = useRecords((records) => listActiveCallRecords(records.callBuckets));
+  const callRecords = useRecords((records) => listActiveCallRecords(records));
   const sortedCalls = sortCalls(calls, sortOrder, origin);
   if (query === "") return sortedCalls;
   const matchingCalls = new Set(searchCalls(callRecords, query).map(({ call }) => call));

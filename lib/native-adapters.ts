@@ -7,6 +7,7 @@ import type { Adapters } from "@/types/adapters";
 import { nativeAccelerometer } from "./accelerometer";
 import { createBackupApi } from "./backup-api";
 import { getDeviceLabel } from "./device-label";
+import { createErrorLog } from "./error-log";
 import { nativeFiles } from "./files";
 import { nativeHaptics } from "./haptics";
 import { createHttpClient } from "./http-client";
@@ -26,13 +27,15 @@ import { createNativeSystemUi } from "./system-ui";
 /** Call this once, before the first render: it keeps the splash screen up and installs the notification handler. */
 export function createNativeAdapters({ apiUrl }: EmbeddedSettings): Adapters {
   const httpClient = createHttpClient(apiUrl);
+  const clock = { getNow: () => new Date() };
   return {
+    ...createErrorLog(AsyncStorage, clock),
     storage: AsyncStorage,
     secureStorage: nativeSecureStorage,
     cryptography: nativeCryptography,
     backupApi: createBackupApi(httpClient),
     deviceLabel: getDeviceLabel(),
-    clock: { getNow: () => new Date() },
+    clock,
     generateId: randomUUID,
     lifecycle: nativeLifecycle,
     localization: nativeLocalization,

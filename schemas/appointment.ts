@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { createArraySchema } from "./fail-fast";
 import { MAX_TOPIC_LENGTH } from "./limits";
 import { localDateSchema, localTimeSchema } from "./primitives";
 
@@ -22,7 +23,7 @@ export const appointmentSchema = z.object({
   /** The slot of the next visit in its series, when that visit alone was moved. */
   movedFrom: slotSchema.optional(),
   /** Later occurrences that were moved or, without `movedTo`, skipped. */
-  exceptions: z.array(z.object({ seriesDate: localDateSchema, movedTo: slotSchema.optional() })).optional(),
+  exceptions: createArraySchema(z.object({ seriesDate: localDateSchema, movedTo: slotSchema.optional() })).optional(),
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { timestampSchema } from "./primitives";
-import { recordCountsSchema } from "./snapshot";
+import { recordCountsSchema } from "./record-counts";
 
 /** State that belongs to one install. It is never part of a backup. */
 export const deviceStateSchema = z.object({

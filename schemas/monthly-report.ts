@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { createArraySchema, createRecordSchema } from "./fail-fast";
 import { countSchema, idSchema, localDateSchema, timestampSchema } from "./primitives";
 
 export const MAX_REPORT_COMMENTS_LENGTH = 500;
@@ -23,7 +24,7 @@ const totalsSchema = z.object({
 export type Totals = z.infer<typeof totalsSchema>;
 
 /** The figures of a day entry, without its daily limits. `placements` holds only the built-in "Other" titles. */
-const undatedFiguresSchema = totalsSchema.extend({ placements: z.record(idSchema, sumSchema) });
+const undatedFiguresSchema = totalsSchema.extend({ placements: createRecordSchema(idSchema, sumSchema) });
 
 const labelledCreditSchema = z.object({ label: creditLabelSchema, minutes: sumSchema });
 export type LabelledCredit = z.infer<typeof labelledCreditSchema>;
@@ -35,7 +36,7 @@ const submissionFiguresSchema = z.object({
   hours: sumSchema.optional(),
   creditMinutes: sumSchema.optional(),
   /** The parts of `creditMinutes` that have a label. Absent when there is none. */
-  labelledCredits: z.array(labelledCreditSchema).optional(),
+  labelledCredits: createArraySchema(labelledCreditSchema).optional(),
   comments: commentsSchema,
 });
 export type SubmissionFigures = z.infer<typeof submissionFiguresSchema>;
@@ -51,7 +52,7 @@ export const monthlyReportSchema = z.object({
   /** Figures that belong to no particular day. The month's totals are its day entries plus these. */
   undatedFigures: undatedFiguresSchema.optional(),
   /** The label of each date's credit. It is ignored while its day has no credit, so an undo restores both. */
-  creditLabels: z.record(localDateSchema, creditLabelSchema).optional(),
+  creditLabels: createRecordSchema(localDateSchema, creditLabelSchema).optional(),
   /** True after the user closed the month's card on Calendar, until the report is marked as sent. */
   isDismissed: z.boolean().optional(),
   /** True for a month brought in from another app. It is never offered for sending. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { createRecordSchema } from "./fail-fast";
 import { MAX_COUNT, MAX_MINUTES_PER_DAY } from "./limits";
 
 /** A local calendar date as `YYYY-MM-DD`. It has no time zone, and string order is date order. */
@@ -23,5 +24,5 @@ export const countSchema = z.int().min(0).max(MAX_COUNT);
 export const dayMinutesSchema = z.int().min(0).max(MAX_MINUTES_PER_DAY);
 
 /** Count by publication id. */
-export const placementsSchema = z.record(idSchema, countSchema);
+export const placementsSchema = createRecordSchema(idSchema, countSchema);
 export type Placements = z.infer<typeof placementsSchema>;

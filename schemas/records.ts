@@ -1,49 +1,35 @@
-import type { CalendarNote } from "./calendar-note";
-import type { Call, CallLink } from "./call";
-import type { DayEntry } from "./day-entry";
-import type { DeviceState } from "./device-state";
-import type { MonthlyReport } from "./monthly-report";
-import type { LocalDate, MonthKey } from "./primitives";
-import type { Publication } from "./publication";
-import type { Settings } from "./settings";
-import type { TimerState } from "./timer-state";
-import type { StudiedCall, Visit } from "./visit";
+import type { z } from "zod";
+
+import type { Call } from "./call";
+import type { CollectionName, RecordTypes } from "./collections";
+import { deviceStateSchema } from "./device-state";
+import { settingsSchema } from "./settings";
+import { timerStateSchema } from "./timer-state";
+import type { Visit } from "./visit";
 
 /** The version of the storage and snapshot formats. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
-/** Every record dated in one month. Stored under one key. */
-export interface MonthRecords {
-  readonly dayEntries: Readonly<Record<LocalDate, DayEntry>>;
-  readonly notes: readonly CalendarNote[];
-  readonly callLinks: readonly CallLink[];
-  readonly studiedCalls: readonly StudiedCall[];
-  readonly report?: MonthlyReport;
-}
+/** The values that exist once. Each is a shard of its own, and parsing it fills in the defaults of new fields. */
+export const SINGLETON_SCHEMAS = { timer: timerStateSchema, settings: settingsSchema, device: deviceStateSchema };
+export type SingletonName = keyof typeof SINGLETON_SCHEMAS;
+export const SINGLETON_NAMES = Object.keys(SINGLETON_SCHEMAS) as SingletonName[];
+
+/** Records by shard name, in insertion order. A shard without records has no key. */
+export type Collection<Item> = Readonly<Record<string, readonly Item[]>>;
+export type Collections = { readonly [Name in CollectionName]: Collection<RecordTypes[Name]> };
+
+/** Every collection as one array, which does not depend on how it is sharded. */
+export type RecordLists = { [Name in CollectionName]: RecordTypes[Name][] };
+
+/**
+ * Everything the app stores, as an immutable tree. An update copies only the path that it changes,
+ * so reference equality identifies the shards to write and the components to render.
+ */
+export type Records = Collections & { readonly [Name in SingletonName]: z.infer<(typeof SINGLETON_SCHEMAS)[Name]> };
 
 /** A call with its visits, in insertion order. */
 export interface CallRecord {
   readonly call: Call;
   readonly visits: readonly Visit[];
 }
-
-/** The calls whose ids hash to one index, by call id. Stored under one key. */
-export type CallBucket = Readonly<Record<string, CallRecord>>;
-
-/**
- * Everything the app stores, as an immutable tree. An update copies only the path that it changes,
- * so reference equality identifies the shards to write and the components to render.
- */
-export interface Records {
-  /** Months grouped by `YYYY`, so that an update copies one entry per year instead of one per month. */
-  readonly years: Readonly<Record<string, Readonly<Record<MonthKey, MonthRecords>>>>;
-  readonly callBuckets: readonly CallBucket[];
-  /** Custom publications, and hidden copies of built-in ones. */
-  readonly publications: readonly Publication[];
-  readonly timer: TimerState;
-  readonly settings: Settings;
-  readonly device: DeviceState;
-}
-
-/** The records from which reports and goal progress are derived. */
-export type ReportRecords = Pick<Records, "years" | "settings">;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { createArraySchema } from "./fail-fast";
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from "./limits";
 import { monthKeySchema } from "./monthly-report";
 import { planSettingsSchema } from "./plan";
@@ -40,8 +41,7 @@ export const reportSettingsSchema = z.object({
   creditCapHours: creditCapHoursSchema.nullable().default(DEFAULT_CREDIT_CAP_HOURS),
   /** The value that `creditCapHours` returns to when it is turned on again. */
   previousCreditCapHours: creditCapHoursSchema.default(DEFAULT_CREDIT_CAP_HOURS),
-  roleChanges: z
-    .array(roleChangeSchema)
+  roleChanges: createArraySchema(roleChangeSchema)
     .refine((changes) => changes.every(({ month }, index) => (changes[index - 1]?.month ?? "") < month), {
       error: "roleChanges must be in strictly ascending month order",
     })

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { callSchema, type Call, type Coordinates } from "./call";
+import { createArraySchema } from "./fail-fast";
 import { BYTES_PER_MEGABYTE } from "./limits";
-import { placementsSchema } from "./primitives";
 import { publicationSchema, type Publication } from "./publication";
 import { visitSchema, type Visit } from "./visit";
 
@@ -44,10 +44,8 @@ const sharedDetailsSchema = callSchema
     "one of name, address and coordinates is required",
   );
 
-const sharedVisitSchema = visitSchema.pick({ date: true, notes: true }).extend({
+const sharedVisitSchema = visitSchema.pick({ date: true, notes: true, placements: true }).extend({
   outcome: visitSchema.shape.outcome.nullish().transform((outcome) => outcome ?? "returnVisit"),
-  // A zod record drops a `__proto__` key without validating it.
-  placements: z.custom((value) => !Object.hasOwn(value ?? {}, "__proto__")).pipe(placementsSchema),
 });
 
 /** The part of a `SharePacket` that an import uses. Parsing removes every other key. */
@@ -55,8 +53,8 @@ export const sharedCallSchema = z
   .object({
     format: z.literal(SHARE_FORMAT),
     call: sharedDetailsSchema,
-    visits: z.array(sharedVisitSchema),
-    publications: z.array(publicationSchema),
+    visits: createArraySchema(sharedVisitSchema),
+    publications: createArraySchema(publicationSchema),
   })
   .refine(
     ({ visits, publications }) => {

@@ -6,13 +6,8 @@ import type { Success, Undo, WriteFailure } from "@/types/result";
 import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
 import { toLocalDate } from "@/utils/common/local-date";
 import { removeLinksToCall } from "@/utils/records/call-links";
-import {
-  getCallRecord,
-  listAllCallRecords,
-  NOT_FOUND,
-  putCallRecord,
-  removeCallRecord,
-} from "@/utils/records/call-records";
+import { getCallRecord, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/records/call-records";
+import { listRecords } from "@/utils/records/collections";
 import type { VisitInput } from "@/utils/visits/visit-contribution";
 import { putVisit, type VisitFailure } from "@/utils/visits/visits";
 
@@ -128,9 +123,9 @@ export function purgeDeletedCalls(
   return recordStore.commitChange(
     (records) => ({
       ok: true,
-      records: listAllCallRecords(records.callBuckets)
-        .filter(({ call }) => call.deleted && (onlyCallId === undefined || call.id === onlyCallId))
-        .reduce((updated, { call }) => removeLinksToCall(removeCallRecord(updated, call.id), call.id), records),
+      records: listRecords(records.calls)
+        .filter((call) => call.deleted && (onlyCallId === undefined || call.id === onlyCallId))
+        .reduce((updated, call) => removeLinksToCall(removeCallRecord(updated, call.id), call.id), records),
     }),
     { isBackground: true },
   );

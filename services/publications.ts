@@ -1,26 +1,18 @@
 import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
-import { upsertById } from "@/utils/common/upsert-by-id";
 import {
   getPublicationCatalog,
   getTitleKey,
   indexByTitleKey,
   type GetDisplayedTitle,
 } from "@/utils/publications/publication-catalog";
-import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
+import { putRecord, removeRecord } from "@/utils/records/collections";
+import { isReferenced } from "@/utils/records/references";
 
 import type { ServiceContext } from "./service-context";
 
 type DuplicateTitleFailure = Failure<"duplicateTitle", { duplicate: Publication }>;
-
-function putPublication(records: Records, publication: Publication): Records {
-  return { ...records, publications: upsertById(records.publications, publication) };
-}
-
-function removePublication(records: Records, { id }: Publication): Records {
-  return { ...records, publications: records.publications.filter((publication) => publication.id !== id) };
-}
 
 /**
  * Adds a custom publication, or renames the one with its id. Its title must differ from the stored title and
@@ -37,7 +29,7 @@ export function saveCustomPublication(
     );
     const duplicate = indexByTitleKey(otherPublications, getDisplayedTitle).get(getTitleKey(publication));
     if (duplicate) return { ok: false, reason: "duplicateTitle", duplicate };
-    return { ok: true, records: putPublication(records, publication) };
+    return { ok: true, records: putRecord(records, "publications", publication) };
   });
 }
 
@@ -51,21 +43,21 @@ export function setPublicationHidden(
     ok: true,
     records:
       publication.builtIn && !hidden
-        ? removePublication(records, publication)
-        : putPublication(records, { ...publication, hidden }),
+        ? removeRecord(records, "publications", publication)
+        : putRecord(records, "publications", { ...publication, hidden }),
   }));
 }
 
-/** Deletes a custom publication. One that is built in, or that a day or a visit references, is hidden instead. */
+/** Deletes a custom publication. One that is built in, or that a record references, is hidden instead. */
 export async function deletePublication(
   context: ServiceContext,
   publication: Publication,
 ): Promise<Success<{ isHiddenInstead: boolean; undo: Undo }> | WriteFailure> {
   const result = await context.recordStore.commitChange((records) => {
-    const isHiddenInstead = publication.builtIn || listUsedPublicationIds(records).includes(publication.id);
+    const isHiddenInstead = publication.builtIn || isReferenced(records, "publications", publication.id);
     const updatedRecords = isHiddenInstead
-      ? putPublication(records, { ...publication, hidden: true })
-      : removePublication(records, publication);
+      ? putRecord(records, "publications", { ...publication, hidden: true })
+      : removeRecord(records, "publications", publication);
     return { ok: true, records: updatedRecords, isHiddenInstead };
   });
   if (!result.ok) return result;

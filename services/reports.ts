@@ -2,7 +2,6 @@ import type { MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { SharedText } from "@/types/adapters/sharing";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
-import { getMonthRecords } from "@/utils/records/month-records";
 import { toDatedDelta, type DayEdit } from "@/utils/reports/report-edit";
 import {
   applyReportChanges,
@@ -42,7 +41,7 @@ export function saveReportAnswers(
   month: MonthKey,
   answers: ReportAnswers,
 ): Promise<ReportChangeResult> {
-  return updateReport(context, month, (records) => createAnswerChanges(getMonthRecords(records, month), answers));
+  return updateReport(context, month, (records) => createAnswerChanges(records, month, answers));
 }
 
 export function setReportSent(context: ServiceContext, month: MonthKey, isSent: boolean): Promise<ReportChangeResult> {

@@ -1,13 +1,17 @@
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Records } from "@/schemas/records";
-import type { KeyValueStorage } from "@/types/adapters/storage";
+import type { Settings } from "@/schemas/settings";
+import type { Adapters } from "@/types/adapters";
+import type { LogError } from "@/types/adapters/error-log";
 import type { Failure, Success, WriteFailure } from "@/types/result";
-import { createSerialQueue } from "@/utils/common/serial-queue";
-import { repairReferences } from "@/utils/records/reference-repair";
+import { createCollections, listCollections } from "@/utils/records/collections";
+import { EMPTY_RECORDS } from "@/utils/records/empty-records";
+import { repairReferences } from "@/utils/records/references";
 
-import { NewerSchemaError } from "./persistence/manifest";
 import { createRecordRepository, type RecordRepository } from "./persistence/record-repository";
+import type { ValidationLevel } from "./persistence/shard-parser";
 
 export type ChangeResult = Success<{ records: Records }> | Failure<string>;
 
@@ -24,7 +28,13 @@ export interface RecordStore extends Omit<StoreApi<Records>, "setState"> {
 }
 
 /** Called after each rejected write. Resolving to true repeats the write. */
-export type ShouldRetryWrite = (error: unknown) => Promise<boolean>;
+export type ShouldRetryWrite = () => Promise<boolean>;
+
+interface StoreDependencies {
+  repository: RecordRepository;
+  shouldRetryWrite: ShouldRetryWrite;
+  logError: LogError;
+}
 
 type OpenedStore = Success<{ recordStore: RecordStore }>;
 
@@ -38,23 +48,26 @@ export type CorruptionFailure = Failure<
   }
 >;
 
-export type LoadFailure = Failure<"newerVersion"> | Failure<"unreadable"> | CorruptionFailure;
+/** `settings` are the stored ones if they could be read, so that the failure is shown in the user's language. */
+export type LoadFailure = (Failure<"newerVersion"> | Failure<"unreadable"> | CorruptionFailure) & {
+  settings: Settings;
+};
 export type LoadResult = OpenedStore | LoadFailure;
 
 function createRecordStore(
-  repository: RecordRepository,
+  { repository, shouldRetryWrite, logError }: StoreDependencies,
   initialRecords: Records,
-  shouldRetryWrite: ShouldRetryWrite,
 ): RecordStore {
   const { setState, ...readonlyStore } = createStore<Records>(() => initialRecords);
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
 
   async function saveWithRetry(previous: Records, next: Records, canRetry: boolean): Promise<boolean> {
     try {
       await repository.saveRecords(previous, next);
       return true;
     } catch (error) {
-      return canRetry && (await shouldRetryWrite(error)) && saveWithRetry(previous, next, canRetry);
+      logError("saveRecords", error);
+      return canRetry && (await shouldRetryWrite()) && saveWithRetry(previous, next, canRetry);
     }
   }
 
@@ -66,44 +79,59 @@ function createRecordStore(
         const result = change(previous);
         if (!result.ok) return result;
         const isSaved = await saveWithRetry(previous, result.records, !options?.isBackground);
-        if (!isSaved) return { ok: false, reason: "writeFailed" };
+        if (!isSaved) return { ok: false, reason: "writeFailed" } as const;
         setState(result.records, true);
         return result;
       }),
   };
 }
 
-async function loadRecordStore(repository: RecordRepository, shouldRetryWrite: ShouldRetryWrite): Promise<LoadResult> {
-  const openStore = (records: Records): OpenedStore => ({
-    ok: true,
-    recordStore: createRecordStore(repository, records, shouldRetryWrite),
-  });
-
+async function quarantineCorruption(
+  dependencies: StoreDependencies,
+  records: Records,
+  corruptNames: readonly string[],
+): Promise<OpenedStore | WriteFailure> {
   try {
-    const { records, corruptNames } = await repository.loadRecords();
-    if (corruptNames.length === 0) return openStore(records);
+    const remainingRecords: Records = {
+      ...records,
+      ...createCollections(repairReferences(listCollections(records))),
+      device: { ...records.device, hasQuarantinedData: true },
+    };
+    await dependencies.repository.quarantineShards(corruptNames, remainingRecords);
+    return { ok: true, recordStore: createRecordStore(dependencies, remainingRecords) };
+  } catch (error) {
+    dependencies.logError("quarantineShards", error);
+    return { ok: false, reason: "writeFailed" };
+  }
+}
 
-    const remainingRecords = { ...repairReferences(records), device: { ...records.device, hasQuarantinedData: true } };
-    const quarantineCorruption: CorruptionFailure["quarantineCorruption"] = () =>
-      repository.quarantineShards(corruptNames, remainingRecords).then(
-        () => openStore(remainingRecords),
-        () => ({ ok: false, reason: "writeFailed" }),
-      );
+async function loadRecordStore(dependencies: StoreDependencies, level: ValidationLevel): Promise<LoadResult> {
+  try {
+    const { records, corruptNames, isNewerVersion } = await dependencies.repository.loadRecords(level);
+    const { settings } = records;
+    if (isNewerVersion) return { ok: false, reason: "newerVersion", settings };
+    if (corruptNames.length === 0) return { ok: true, recordStore: createRecordStore(dependencies, records) };
+    // Repairing references reads the fields of every remaining record, so all of them must be valid.
+    if (level === "shape") return await loadRecordStore(dependencies, "schema");
     return {
       ok: false,
       reason: "corrupt",
+      settings,
       corruptNames,
-      quarantineCorruption,
-      retryLoad: () => loadRecordStore(repository, shouldRetryWrite),
+      quarantineCorruption: () => quarantineCorruption(dependencies, records, corruptNames),
+      retryLoad: () => loadRecordStore(dependencies, level),
     };
   } catch (error) {
-    return error instanceof NewerSchemaError
-      ? { ok: false, reason: "newerVersion" }
-      : { ok: false, reason: "unreadable" };
+    dependencies.logError("loadRecords", error);
+    return { ok: false, reason: "unreadable", settings: EMPTY_RECORDS.settings };
   }
 }
 
 /** Loads the records. A store exists only after a successful load, so unreadable data is never overwritten. */
-export function openRecordStore(storage: KeyValueStorage, shouldRetryWrite: ShouldRetryWrite): Promise<LoadResult> {
-  return loadRecordStore(createRecordRepository(storage), shouldRetryWrite);
+export function openRecordStore(
+  { storage, logError }: Pick<Adapters, "storage" | "logError">,
+  shouldRetryWrite: ShouldRetryWrite,
+  level: ValidationLevel = "shape",
+): Promise<LoadResult> {
+  return loadRecordStore({ repository: createRecordRepository(storage), shouldRetryWrite, logError }, level);
 }

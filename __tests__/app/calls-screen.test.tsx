@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, fillField, pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
-import { getCallBucketIndex, getCallRecord } from "@/utils/records/call-records";
+import { getCallRecord } from "@/utils/records/call-records";
+import { addRecords } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 const calls = [createCallFixture({ priority: "high" }), createCallFixture({ id: "call-2", name: "Tomas" })];
@@ -125,11 +126,7 @@ test("finishes an interrupted purge at launch", async () => {
 });
 
 test("mounts only the rows near the screen for 20,000 calls", async () => {
-  const callBuckets = EMPTY_RECORDS.callBuckets.map(() => ({}));
-  for (let index = 0; index < 20_000; index++) {
-    const id = `call-${index}`;
-    callBuckets[getCallBucketIndex(id)][id] = { call: createCallFixture({ id }), visits: [] };
-  }
-  await openCalls({ ...EMPTY_RECORDS, callBuckets });
+  const calls = Array.from({ length: 20_000 }, (_, index) => createCallFixture({ id: `call-${index}` }));
+  await openCalls(addRecords(EMPTY_RECORDS, "calls", calls));
   expect(screen.getAllByTestId("call-row").length).toBeLessThan(40);
 });

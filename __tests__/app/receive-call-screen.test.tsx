@@ -4,14 +4,14 @@ import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-fil
 import { openFileWithApp, setPickedFile } from "@/__tests__/support/device-files";
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
-import { listAllCallRecords } from "@/utils/records/call-records";
+import { listActiveCallRecords } from "@/utils/records/call-records";
 
 function launchWithFile(content = CALL_FILE_TEXT) {
   return renderApp({ arrangeAdapters: (adapters) => openFileWithApp(adapters, content) });
 }
 
 async function loadCallRecords({ loadStoredRecords }) {
-  return listAllCallRecords((await loadStoredRecords()).callBuckets);
+  return listActiveCallRecords(await loadStoredRecords());
 }
 
 test("previews the person, visits and placements of the file that launched the app", async () => {

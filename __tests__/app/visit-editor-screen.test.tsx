@@ -86,7 +86,7 @@ test("adds a title without losing the unsaved visit", async () => {
 });
 
 describe("a hidden title", () => {
-  const hiddenBook = { ...getPublicationCatalog([]).get("book-bible"), hidden: true };
+  const hiddenBook = { ...getPublicationCatalog({}).get("book-bible"), hidden: true };
 
   beforeEach(() => openCall({ publications: [hiddenBook], visits: [{ placements: { "book-bible": 1 } }] }));
 

@@ -9,8 +9,8 @@ import { createSnapshot } from "@/utils/backup/snapshot";
 import { parseSnapshot } from "@/utils/backup/snapshot-validation";
 import { findExceededFigure } from "@/utils/day-editor/day-figures";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { listAllCallRecords } from "@/utils/records/call-records";
-import { listMonthRecords } from "@/utils/records/month-records";
+import { getCallRecord } from "@/utils/records/call-records";
+import { listCollections } from "@/utils/records/collections";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
 import { createArgumentSource, USE_CASES } from "./use-cases";
@@ -39,20 +39,9 @@ const CONTROL_STEPS = {
 
 /** Returns every record in the snapshot format. Unlike `createSnapshot`, it omits nothing. */
 function flattenRecords(records) {
-  const months = listMonthRecords(records).map(([, monthRecords]) => monthRecords);
-  const callRecords = listAllCallRecords(records.callBuckets);
-  return {
-    schemaVersion: SCHEMA_VERSION,
-    days: months.flatMap(({ dayEntries }) => Object.values(dayEntries)),
-    notes: months.flatMap(({ notes }) => notes),
-    callLinks: months.flatMap(({ callLinks }) => callLinks),
-    studiedCalls: months.flatMap(({ studiedCalls }) => studiedCalls),
-    monthlyReports: months.flatMap(({ report }) => report ?? []),
-    calls: callRecords.map(({ call }) => ({ ...call, deleted: false })),
-    visits: callRecords.flatMap(({ visits }) => visits),
-    publications: records.publications,
-    settings: records.settings,
-  };
+  const lists = listCollections(records);
+  const calls = lists.calls.map((call) => ({ ...call, deleted: false }));
+  return { schemaVersion: SCHEMA_VERSION, ...lists, calls, settings: records.settings };
 }
 
 async function assertInvariants(context) {
@@ -63,7 +52,7 @@ async function assertInvariants(context) {
   expect({ reason, section }).toEqual({});
   expect(flatRecords.days.filter((day) => findExceededFigure(day, catalog))).toEqual([]);
   expect(
-    listAllCallRecords(records.callBuckets).filter(({ call, visits }) => call.lastVisit !== getLastVisitDate(visits)),
+    flatRecords.calls.filter(({ id, lastVisit }) => lastVisit !== getLastVisitDate(getCallRecord(records, id).visits)),
   ).toEqual([]);
   expect((await restartContext(context)).recordStore.getState()).toEqual(records);
 }

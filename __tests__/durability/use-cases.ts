@@ -30,6 +30,7 @@ import { getDayDraft } from "@/utils/day-editor/day-draft";
 import { listNotesFrom } from "@/utils/notes/reminder-plan";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { listActiveCallRecords } from "@/utils/records/call-records";
+import { listRecords } from "@/utils/records/collections";
 import { createSharePacket } from "@/utils/sharing/share-packet";
 
 const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits: [] };
@@ -37,12 +38,15 @@ const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits
 /** Returns random arguments that refer to the current records of `context`. */
 export function createArgumentSource(context, random, snapshot) {
   const records = context.recordStore.getState();
-  const callRecords = listActiveCallRecords(records.callBuckets);
+  const callRecords = listActiveCallRecords(records);
   const callRecord = callRecords.length > 0 ? random.drawItem(callRecords) : MISSING_CALL_RECORD;
   const drawDate = () =>
     shiftDate(toLocalDate(context.adapters.clock.getNow()), random.drawItem([1, 0, 0, -1, -2, -30]));
   const newPublication = createPublicationFixture({ id: random.drawId(), kind: random.drawItem(PUBLICATION_KINDS) });
-  const publication = random.drawItem([...records.publications.filter(({ builtIn }) => !builtIn), newPublication]);
+  const publication = random.drawItem([
+    ...listRecords(records.publications).filter(({ builtIn }) => !builtIn),
+    newPublication,
+  ]);
   const placements = {
     [random.drawItem([publication.id, "tract-prayers", "video-why-study"])]: random.drawItem([1, 2, 600]),
   };
@@ -111,7 +115,7 @@ export const USE_CASES = {
   saveCustomPublication: (context, { publication, amount }) =>
     saveCustomPublication(context, { ...publication, title: `Title ${amount}` }),
   setPublicationHidden: (context, { flag }) =>
-    setPublicationHidden(context, getPublicationCatalog([]).get("tract-prayers"), flag),
+    setPublicationHidden(context, getPublicationCatalog({}).get("tract-prayers"), flag),
   deletePublication: (context, { publication }) => deletePublication(context, publication),
   updateSettings: (context, { amount }) => updateSettings(context, { reminderLeadMinutes: amount }),
   updateDeviceState: (context, { flag }) => updateDeviceState(context, { isWelcomeDismissed: flag }),

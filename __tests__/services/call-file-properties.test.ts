@@ -11,6 +11,7 @@ import { PUBLICATION_KINDS, publicationSchema } from "@/schemas/publication";
 import { VISIT_OUTCOMES, visitSchema } from "@/schemas/visit";
 import { shareCallFile } from "@/services/call-sharing";
 import { getPublicationCatalog, getTitleKey } from "@/utils/publications/publication-catalog";
+import { createCollection, listRecords } from "@/utils/records/collections";
 import { createSharePacket } from "@/utils/sharing/share-packet";
 
 const SEED = 20270121;
@@ -66,7 +67,7 @@ describe("round trip", () => {
 
   /** Returns `visits` without ids, which differ between devices. */
   function toComparableVisits(visits, publications) {
-    const catalog = getPublicationCatalog(publications);
+    const catalog = getPublicationCatalog(createCollection("publications", publications));
     return visits.map(({ date, outcome, notes, placements }) => ({
       date,
       outcome,
@@ -85,7 +86,11 @@ describe("round trip", () => {
           const sender = await createTestContext();
           const recipient = await createTestContext();
           const callRecord = { call: createCallFixture(details), visits };
-          const packet = createSharePacket(callRecord, getPublicationCatalog(publications), { includesNotes: true });
+          const packet = createSharePacket(
+            callRecord,
+            getPublicationCatalog(createCollection("publications", publications)),
+            { includesNotes: true },
+          );
           await shareCallFile(sender, ENGLISH_TRANSLATOR, packet, "json");
           const { files, sharing } = sender.adapters;
 
@@ -93,9 +98,9 @@ describe("round trip", () => {
 
           for (const [field, expectedValue] of Object.entries(details))
             expect(imported.call[field]).toBe(expectedValue);
-          expect(toComparableVisits(imported.visits, recipient.recordStore.getState().publications)).toEqual(
-            toComparableVisits(visits, publications),
-          );
+          expect(
+            toComparableVisits(imported.visits, listRecords(recipient.recordStore.getState().publications)),
+          ).toEqual(toComparableVisits(visits, publications));
         },
       ),
       { seed: SEED, numRuns: 150 },
@@ -145,7 +150,7 @@ describe("mutation", () => {
         return [
           callSchema.safeParse(result.call),
           visitSchema.array().safeParse(result.visits),
-          publicationSchema.array().safeParse(context.recordStore.getState().publications),
+          publicationSchema.array().safeParse(listRecords(context.recordStore.getState().publications)),
         ].every(({ success }) => success);
       }),
       { seed: SEED, numRuns: 1000 },

@@ -6,7 +6,7 @@ import { importCallFileContent, readCallFileContent } from "@/__tests__/support/
 import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, restartContext } from "@/__tests__/support/test-context";
 import { MAX_CALL_FILE_BYTES } from "@/schemas/share-packet";
-import { listAllCallRecords } from "@/utils/records/call-records";
+import { listRecords } from "@/utils/records/collections";
 
 let context;
 
@@ -46,7 +46,7 @@ describe("a valid file", () => {
 
   test("reuses none of the sender's ids", async () => {
     const { call, visits } = await importCallFileContent(context, CALL_FILE_TEXT);
-    const ids = [call, ...visits, ...context.recordStore.getState().publications].map(({ id }) => id);
+    const ids = [call, ...visits, ...listRecords(context.recordStore.getState().publications)].map(({ id }) => id);
     expect(ids.filter((id) => CALL_FILE_TEXT.includes(id))).toEqual([]);
   });
 
@@ -57,9 +57,9 @@ describe("a valid file", () => {
 
   test("changes none of the recipient's days or months", async () => {
     context = await createTestContext({ records: createRecordsFixture({ days: { "2027-01-16": { minutes: 60 } } }) });
-    const { years } = context.recordStore.getState();
+    const { days, callLinks, studiedCalls } = context.recordStore.getState();
     expect(await importCallFileContent(context, CALL_FILE_TEXT)).toMatchObject({ ok: true });
-    expect(context.recordStore.getState().years).toBe(years);
+    expect(context.recordStore.getState()).toEqual(expect.objectContaining({ days, callLinks, studiedCalls }));
   });
 
   test("drops a contribution, which deleting the visit would subtract from the recipient's day", async () => {
@@ -85,18 +85,18 @@ describe("a valid file", () => {
     rejectWritesAfter(storage, writeCount);
     await importCallFileContent(context, CALL_FILE_TEXT);
     storage.shouldFailWrite = () => false;
-    const { callBuckets, publications } = (await restartContext(context)).recordStore.getState();
-    expect(listAllCallRecords(callBuckets)).toHaveLength(publications.length);
+    const { calls, publications } = (await restartContext(context)).recordStore.getState();
+    expect(listRecords(calls)).toHaveLength(listRecords(publications).length);
   });
 });
 
 describe("publications", () => {
-  const listStoredTitles = () => context.recordStore.getState().publications.map(({ title }) => title);
+  const listStoredTitles = () => listRecords(context.recordStore.getState().publications).map(({ title }) => title);
 
   test("adds an unknown title to the library", async () => {
     const { visits } = await importCallFileContent(context, CALL_FILE_TEXT);
     const [id] = Object.keys(visits[2].placements);
-    expect(context.recordStore.getState().publications).toEqual([
+    expect(listRecords(context.recordStore.getState().publications)).toEqual([
       { id, kind: "book", title: "Bible in Italian", builtIn: false, hidden: false },
     ]);
   });
@@ -124,7 +124,7 @@ describe("publications", () => {
       context,
       createCallFileText(({ publications }) => (publications[2].builtIn = true)),
     );
-    expect(context.recordStore.getState().publications).toMatchObject([{ builtIn: false }]);
+    expect(listRecords(context.recordStore.getState().publications)).toMatchObject([{ builtIn: false }]);
   });
 
   test("skips a publication that no visit references", async () => {

@@ -2,7 +2,6 @@ import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/su
 import { createTestContext, getStoredFigures, TODAY } from "@/__tests__/support/test-context";
 import { applyDeferredPosition, createCall, deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { getCallRecord, listActiveCalls } from "@/utils/records/call-records";
-import { getMonthRecords } from "@/utils/records/month-records";
 
 const records = createRecordsFixture({
   calls: [createCallFixture(), createCallFixture({ id: "call-2", lat: 1, lng: 2 })],
@@ -41,7 +40,7 @@ test.each([
 test("omits a deleted call from the active calls", async () => {
   const context = await createTestContext({ records });
   await deleteCall(context, CALL_ID);
-  expect(listActiveCalls(context.recordStore.getState().callBuckets).map(({ id }) => id)).toEqual(["call-2"]);
+  expect(listActiveCalls(context.recordStore.getState()).map(({ id }) => id)).toEqual(["call-2"]);
 });
 
 test("purges a call with its links and leaves the month's figures", async () => {
@@ -49,10 +48,8 @@ test("purges a call with its links and leaves the month's figures", async () => 
   await deleteCall(context, CALL_ID);
   await purgeDeletedCalls(context);
   expect(getStoredCallRecord(context)).toBeUndefined();
-  expect(getMonthRecords(context.recordStore.getState(), "2027-01")).toEqual({
-    ...getMonthRecords(records, "2027-01"),
-    callLinks: [],
-  });
+  const { days, studiedCalls } = records;
+  expect(context.recordStore.getState()).toEqual(expect.objectContaining({ days, studiedCalls, callLinks: {} }));
 });
 
 test("can undo one deletion after another call is purged", async () => {

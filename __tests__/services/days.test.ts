@@ -10,7 +10,7 @@ import { getDayDraft } from "@/utils/day-editor/day-draft";
 import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 import { findCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 const VISIT_KEY = { id: "visit-1", callId: CALL_ID };
 
@@ -188,7 +188,7 @@ describe("clearDay with studies on two days", () => {
   });
 
   const listStudyVisitIds = ({ recordStore }) =>
-    getMonthRecords(recordStore.getState(), "2027-01").studiedCalls.map(({ visitId }) => visitId);
+    listGroup(recordStore.getState(), "studiedCalls", "2027-01").map(({ visitId }) => visitId);
 
   test("keeps the study of the other day", async () => {
     const context = await createTestContext({ records });

@@ -5,12 +5,13 @@ import { deletePublication, saveCustomPublication, setPublicationHidden } from "
 import { deleteVisit } from "@/services/visits";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { getPublicationTitle } from "@/utils/publications/publication-text";
+import { listRecords } from "@/utils/records/collections";
 
 const publication = createPublicationFixture();
 
 const createLibraryContext = (fixture = {}) =>
   createTestContext({ records: createRecordsFixture({ publications: [publication], ...fixture }) });
-const listStoredPublications = (context) => context.recordStore.getState().publications;
+const listStoredPublications = (context) => listRecords(context.recordStore.getState().publications);
 
 test.each(["sample  study guide", "ENJOY LIFE FOREVER!"])("rejects the duplicate title %j", async (title) => {
   const result = await saveCustomPublication(await createLibraryContext(), { ...publication, id: "custom-2", title });
@@ -61,7 +62,7 @@ test.each([
 
 test("stores a built-in publication only while it is hidden", async () => {
   const context = await createTestContext();
-  const builtIn = getPublicationCatalog([]).get("book-bible");
+  const builtIn = getPublicationCatalog({}).get("book-bible");
   await setPublicationHidden(context, builtIn, true);
   expect(listStoredPublications(context)).toEqual([{ ...builtIn, hidden: true }]);
   await setPublicationHidden(context, builtIn, false);

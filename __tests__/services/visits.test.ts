@@ -10,7 +10,7 @@ import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 import { calculateTotals } from "@/utils/day-editor/totals";
 import { putCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 function createCallContext({ days = {}, ...callFields } = {}) {
   return createTestContext({ records: createRecordsFixture({ days, calls: [createCallFixture(callFields)] }) });
@@ -18,7 +18,13 @@ function createCallContext({ days = {}, ...callFields } = {}) {
 
 const addTestVisit = (context, overrides = {}) => addVisit(context, CALL_ID, createVisitInput(overrides));
 const getCall = (context) => getCallRecord(context.recordStore.getState(), CALL_ID).call;
-const getJanuaryRecords = (context) => getMonthRecords(context.recordStore.getState(), "2027-01");
+const getJanuaryRecords = (context) =>
+  Object.fromEntries(
+    ["days", "callLinks", "studiedCalls"].map((name) => [
+      name,
+      listGroup(context.recordStore.getState(), name, "2027-01"),
+    ]),
+  );
 
 describe("day figures", () => {
   test.each([

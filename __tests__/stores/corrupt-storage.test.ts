@@ -1,18 +1,19 @@
 import {
   CALL_ID,
   createCallFixture,
+  createNoteFixture,
   createPublicationFixture,
   createRecordsFixture,
 } from "@/__tests__/support/fixtures";
 import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, getStoredFigures, restartContext, TODAY } from "@/__tests__/support/test-context";
+import { describeShard } from "@/components/startup/shard-text";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
+import { COLLECTIONS } from "@/schemas/collections";
 import { adjustDays } from "@/services/days";
-import { describeShard } from "@/stores/persistence/shards";
 import { getQuarantineKey, getStorageKey, MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 import { openRecordStore } from "@/stores/record-store";
-import { getCallBucketIndex } from "@/utils/records/call-records";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listRecords } from "@/utils/records/collections";
 
 const JANUARY_NAME = "month/2027-01";
 const JANUARY_KEY = getStorageKey(1, JANUARY_NAME);
@@ -28,7 +29,7 @@ const records = createRecordsFixture({
 async function openCorruptStorage(corruptStorage, platform) {
   const { adapters } = await createTestContext({ records, platform });
   corruptStorage(adapters.storage);
-  return { adapters, storage: adapters.storage, result: await openRecordStore(adapters.storage, async () => false) };
+  return { adapters, storage: adapters.storage, result: await openRecordStore(adapters, async () => false) };
 }
 
 const openWithValue = (name, value = TRUNCATED_JSON) =>
@@ -41,10 +42,10 @@ test.each([
   [JANUARY_NAME, ""],
   [JANUARY_NAME, "null"],
   [JANUARY_NAME, "{}"],
-  [JANUARY_NAME, '{"dayEntries":{},"notes":[],"callLinks":[]}'],
-  ["calls/3", '{"call-9":7}'],
-  ["calls/3", '{"call-9":{"visits":[]}}'],
-  ["calls/3", '{"call-8":{"call":{},"visits":[]},"call-9":{"call":{}}}'],
+  [JANUARY_NAME, '{"days":{}}'],
+  [JANUARY_NAME, '{"notes":[null]}'],
+  ["calls/3", '{"call-9":[]}'],
+  ["calls/3", '{"calls":[7]}'],
   ["settings", '{"appearance":5}'],
   ["timer", TRUNCATED_JSON],
   ["journal", TRUNCATED_JSON],
@@ -60,6 +61,7 @@ test.each([
   [JANUARY_NAME, "Days and notes of January 2027"],
   ["calls/3", "Some calls and their visits"],
   ["settings", "Your settings"],
+  ["unknown/3", "Other records"],
   ["journal", "Your most recent change"],
 ])("describes %s to the user as %j", (name, expectedText) => {
   expect(describeShard(ENGLISH_TRANSLATOR, name)).toBe(expectedText);
@@ -71,6 +73,13 @@ test("opens the remaining records, marked incomplete, after quarantine", async (
   const context = await restartContext({ adapters });
   expect(getStoredFigures(context, "2026-12-01").minutes).toBe(30);
   expect(context.recordStore.getState().device.hasQuarantinedData).toBe(true);
+});
+
+test("keeps the valid records of a shard that has an invalid one", async () => {
+  const note = createNoteFixture();
+  const { result } = await openWithValue("month/2027-01", JSON.stringify({ notes: [null, { id: 5 }, note] }));
+  const { recordStore } = await result.quarantineCorruption();
+  expect(listRecords(recordStore.getState().notes)).toEqual([note]);
 });
 
 test("keeps a malformed value when its month is written again", async () => {
@@ -103,18 +112,18 @@ test("reports a quarantine whose write fails", async () => {
 
 test("keeps intact links and publications when another shard is lost", async () => {
   const { recordStore } = await (await openWithValue("timer")).result.quarantineCorruption();
-  expect(recordStore.getState()).toMatchObject({ years: records.years, publications: [publication] });
+  expect(recordStore.getState()).toMatchObject({ callLinks: records.callLinks, publications: records.publications });
 });
 
 test("removes the links to lost calls", async () => {
-  const { result } = await openWithValue(`calls/${getCallBucketIndex(CALL_ID)}`);
+  const { result } = await openWithValue(COLLECTIONS.calls.getShardName(CALL_ID));
   const { recordStore } = await result.quarantineCorruption();
-  expect(getMonthRecords(recordStore.getState(), "2027-01").callLinks).toEqual([]);
+  expect(listRecords(recordStore.getState().callLinks)).toEqual([]);
 });
 
 test("replaces a lost publication that history references", async () => {
   const { recordStore } = await (await openWithValue("publications")).result.quarantineCorruption();
-  expect(recordStore.getState().publications).toEqual([
+  expect(listRecords(recordStore.getState().publications)).toEqual([
     { id: publication.id, kind: "brochure", title: "#1", builtIn: false, hidden: true },
   ]);
 });

@@ -2,11 +2,11 @@ import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fix
 import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createInMemoryStorage } from "@/dev/fakes/in-memory-storage";
 import { createRecordRepository } from "@/stores/persistence/record-repository";
-import { fitsInOneValue } from "@/stores/persistence/shard-storage";
-import { diffShards } from "@/stores/persistence/shards";
+import { diffShards } from "@/stores/persistence/shard-changes";
 import { MANIFEST_KEY } from "@/stores/persistence/storage-keys";
+import { fitsInOneValue } from "@/stores/persistence/value-size";
+import { putGroup } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
-import { updateMonthRecords } from "@/utils/records/month-records";
 
 const records = createRecordsFixture({
   days: { "2026-12-01": { minutes: 30 }, "2027-01-21": { minutes: 60 }, "2027-02-01": { minutes: 90 } },
@@ -29,26 +29,26 @@ async function loadRecords(storage) {
   return (await createRecordRepository(storage).loadRecords()).records;
 }
 
-test("stores the records under the keys of format version 1", async () => {
+test("stores the records under the documented keys", async () => {
   expect(await (await createSeededStorage()).getAllKeys()).toEqual([
     "doorleaf/manifest",
+    "doorleaf/generation/1/version/2",
     "doorleaf/generation/1/month/2026-12",
     "doorleaf/generation/1/month/2027-01",
     "doorleaf/generation/1/month/2027-02",
     "doorleaf/generation/1/calls/130",
-    "doorleaf/generation/1/publications",
     "doorleaf/generation/1/settings",
   ]);
 });
 
-test("replays a journal in format version 1", async () => {
+test("replays a journal", async () => {
   const storage = await createSeededStorage();
   storage.values.set("doorleaf/generation/1/journal", JSON.stringify([["settings", '{"appearance":"dark"}']]));
   expect((await loadRecords(storage)).settings.appearance).toBe("dark");
 });
 
-test("does not rewrite the other months of a changed year", () => {
-  const nextRecords = updateMonthRecords(records, "2027-02", () => ({ dayEntries: {} }));
+test("does not rewrite the other months", () => {
+  const nextRecords = putGroup(records, "days", "2027-02", []);
   expect(diffShards(records, nextRecords).map(([name]) => name)).toEqual(["month/2027-02"]);
 });
 
@@ -62,7 +62,7 @@ test.each([
 });
 
 describe("removed months", () => {
-  const januaryRecords = { ...records, years: { 2027: { "2027-01": records.years[2027]["2027-01"] } } };
+  const januaryRecords = { ...records, days: { "month/2027-01": records.days["month/2027-01"] } };
 
   test("stay removed after a restart", async () => {
     const storage = await createSeededStorage();
@@ -81,7 +81,11 @@ describe("removed months", () => {
     const storage = await createSeededStorage();
     rejectWritesAfter(storage, 1);
     await (await openRepository(storage)).saveRecords(records, januaryRecords);
-    expect(await createRecordRepository(storage).loadRecords()).toEqual({ records: januaryRecords, corruptNames: [] });
+    expect(await createRecordRepository(storage).loadRecords()).toEqual({
+      records: januaryRecords,
+      corruptNames: [],
+      isNewerVersion: false,
+    });
   });
 });
 
@@ -97,7 +101,7 @@ describe("generations", () => {
     const calls = Array.from({ length: 1000 }, (_, index) =>
       createCallFixture({ id: `call-${index}`, notes: "a".repeat(2000) }),
     );
-    const nextRecords = { ...records, callBuckets: createRecordsFixture({ calls }).callBuckets };
+    const nextRecords = { ...records, calls: createRecordsFixture({ calls }).calls };
     await (await openRepository(storage)).saveRecords(records, nextRecords);
     expect(JSON.parse(storage.values.get(MANIFEST_KEY)).generation).toBe(2);
     expect(await loadRecords(storage)).toEqual(nextRecords);
@@ -118,7 +122,7 @@ describe("generations", () => {
     const storage = await createSeededStorage();
     storage.values.set(MANIFEST_KEY, "{");
     await (await openRepository(storage)).saveRecords(records, EMPTY_RECORDS);
-    expect(storage.values.get(MANIFEST_KEY)).toBe('{"schemaVersion":1,"generation":1}');
+    expect(storage.values.get(MANIFEST_KEY)).toBe('{"schemaVersion":2,"generation":1}');
   });
 
   test("the next save overwrites a manifest that iOS stored although the write was rejected", async () => {

@@ -8,6 +8,7 @@ import {
 import { rejectWritesAfter } from "@/__tests__/support/storage-faults";
 import { createTestContext, getStoredFigures, NOW, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { generateRecords } from "@/dev/sample-data/generated-records";
+import { SCHEMA_VERSION } from "@/schemas/records";
 import { adjustDays } from "@/services/days";
 import { saveNote } from "@/services/notes";
 import { addVisit } from "@/services/visits";
@@ -49,7 +50,7 @@ test("repeats a failed write when asked to retry", async () => {
   const { adapters } = await createTestContext({ records });
   const failingIndex = adapters.storage.writeCount;
   adapters.storage.shouldFailWrite = (writeIndex) => writeIndex === failingIndex;
-  const { recordStore } = await openRecordStore(adapters.storage, async () => true);
+  const { recordStore } = await openRecordStore(adapters, async () => true);
   await addMinutes({ adapters, recordStore }, 15);
   expect(getStoredFigures(await restartContext({ adapters })).minutes).toBe(75);
 });
@@ -71,7 +72,7 @@ test("stores a change larger than one journal value as a new generation", async 
   expect((await restartContext(context)).recordStore.getState()).toEqual(largeRecords);
 });
 
-test("rejects a shard that Android could not read back", async () => {
+test("rejects a record that Android could not read back", async () => {
   const context = await createTestContext({ records });
   expect(await saveNote(context, createNoteFixture({ text: "語".repeat(700_000) }))).toEqual({
     ok: false,
@@ -80,21 +81,24 @@ test("rejects a shard that Android could not read back", async () => {
 });
 
 test("reports a malformed shard without writing", async () => {
-  const { storage } = (await createTestContext({ records })).adapters;
+  const { adapters } = await createTestContext({ records });
+  const { storage } = adapters;
   storage.values.set(JANUARY_KEY, '{"dayEntr');
   const previousValues = new Map(storage.values);
-  expect(await openRecordStore(storage, async () => false)).toMatchObject({ ok: false });
+  expect(await openRecordStore(adapters, async () => false)).toMatchObject({ ok: false });
   expect(storage.values).toEqual(previousValues);
 });
 
 test("rejects storage written by a newer release", async () => {
-  const { storage } = (await createTestContext({ records })).adapters;
-  storage.values.set(MANIFEST_KEY, JSON.stringify({ schemaVersion: 2, generation: 1 }));
-  expect(await openRecordStore(storage, async () => false)).toEqual({ ok: false, reason: "newerVersion" });
+  const { adapters } = await createTestContext({ records });
+  const { storage } = adapters;
+  storage.values.set(MANIFEST_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION + 1, generation: 1 }));
+  expect(await openRecordStore(adapters, async () => false)).toMatchObject({ ok: false, reason: "newerVersion" });
 });
 
 test("opens no store when the keys cannot be listed", async () => {
-  const { storage } = (await createTestContext({ records })).adapters;
+  const { adapters } = await createTestContext({ records });
+  const { storage } = adapters;
   jest.spyOn(storage, "getAllKeys").mockRejectedValue(new Error("database is locked"));
-  expect(await openRecordStore(storage, async () => false)).toEqual({ ok: false, reason: "unreadable" });
+  expect(await openRecordStore(adapters, async () => false)).toMatchObject({ ok: false, reason: "unreadable" });
 });

@@ -7,7 +7,7 @@ import { getCallRecord } from "@/utils/records/call-records";
 
 async function loadFixture() {
   const { recordStore } = await openRecordStore(
-    createInMemoryStorage({ entries: Object.entries(storedValues) }),
+    { storage: createInMemoryStorage({ entries: Object.entries(storedValues) }) },
     async () => false,
   );
   return recordStore.getState();
@@ -15,7 +15,7 @@ async function loadFixture() {
 
 test("opens version 1 storage with every record", async () => {
   const { calls, visits, ...otherSections } = createSnapshot(await loadFixture());
-  const { calls: expectedCalls, visits: expectedVisits, ...expectedSections } = snapshot;
+  const { schemaVersion, calls: expectedCalls, visits: expectedVisits, ...expectedSections } = snapshot;
   expect(otherSections).toMatchObject(expectedSections);
   expect([new Set(calls), new Set(visits)]).toEqual([new Set(expectedCalls), new Set(expectedVisits)]);
 });

@@ -1,6 +1,7 @@
 import { applyDayDeltas } from "@/utils/day-editor/day-entries";
 import { putNote } from "@/utils/notes/notes";
 import { putCallRecord } from "@/utils/records/call-records";
+import { addRecords } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { putVisit } from "@/utils/visits/visits";
 
@@ -47,7 +48,10 @@ export function createRecordsFixture({
   settings = {},
 } = {}) {
   const now = new Date(NOW);
-  let records = { ...EMPTY_RECORDS, publications, settings: { ...EMPTY_RECORDS.settings, ...settings } };
+  let records = {
+    ...addRecords(EMPTY_RECORDS, "publications", publications),
+    settings: { ...EMPTY_RECORDS.settings, ...settings },
+  };
   records = applyDayDeltas(
     records,
     Object.entries(days).map(([date, delta]) => ({ date, delta })),

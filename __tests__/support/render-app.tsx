@@ -35,7 +35,7 @@ export async function renderApp({ arrangeAdapters = () => {}, views = {}, ...con
   return {
     adapters,
     loadStoredRecords,
-    loadStoredCalls: async () => listActiveCalls((await loadStoredRecords()).callBuckets),
+    loadStoredCalls: async () => listActiveCalls(await loadStoredRecords()),
     loadStoredFigures: async (date) => getStoredFigures(await restartContext({ adapters }), date),
   };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { TopicCard } from "@/components/settings/topic-card";
+import { ErrorLogButton } from "@/components/startup/error-log-button";
 import { AppText } from "@/components/ui/app-text";
 import { Column } from "@/components/ui/layout";
 import { Logo } from "@/components/ui/logo";
@@ -42,6 +43,7 @@ export function AboutScreen(): ReactElement {
             text={t(`about.topics.${name}.text`)}
           />
         ))}
+        <ErrorLogButton />
       </ScreenScrollView>
     </Screen>
   );

@@ -23,7 +23,8 @@ export function describeFailure(
   const title = t(`backup.failure.${textKey}.title`);
 
   if (failure.reason === "corrupt" && failure.section) {
-    return { title, message: t("backup.failure.corruptSection", { section: t(`backup.section.${failure.section}`) }) };
+    const section = t(`backup.section.${failure.section}`, { defaultValue: t("startup.shard.other") });
+    return { title, message: t("backup.failure.corruptSection", { section }) };
   }
   if (failure.reason === "tooManyRequests" && failure.retryAfterSeconds) {
     return { title, message: describeRetryDelay(translator, failure.retryAfterSeconds) };

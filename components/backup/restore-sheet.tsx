@@ -10,7 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { SPACING } from "@/constants/theme";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
-import { recordCountsSchema } from "@/schemas/snapshot";
+import { recordCountsSchema } from "@/schemas/record-counts";
 import type { RestorePreview } from "@/services/backup/backup-context";
 
 import { BackupSummary } from "./backup-summary";

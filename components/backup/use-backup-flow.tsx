@@ -22,7 +22,9 @@ async function runFlow(flow: BackupFlow, context: BackupContext, signal: AbortSi
     const result = await flow(context);
     return !result.ok && signal.aborted ? null : result;
   } catch (error) {
-    return error instanceof CancellationError ? null : { ok: false, reason: "unexpected" };
+    if (error instanceof CancellationError) return null;
+    context.adapters.logError("backupFlow", error);
+    return { ok: false, reason: "unexpected" };
   } finally {
     context.prompts.endStage();
   }

@@ -14,8 +14,9 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import { getShadeLevel } from "@/utils/calendar/month-grid";
 import { getDayOfMonth, getMonthKey } from "@/utils/common/local-date";
+import { getDayEntry } from "@/utils/day-editor/day-entries";
 import { describeDuration, describeFigures } from "@/utils/day-editor/day-text";
-import { getDayEntry, getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { DayCellFigures } from "./day-cell-figures";
 
@@ -38,7 +39,7 @@ export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
   const isSelected = useCalendar((state) => state.selectedDate === date);
   const selectDate = useCalendar((state) => state.selectDate);
   const entry = useRecords((records) => (isInMonth ? getDayEntry(records, date) : undefined));
-  const hasNote = useRecords((records) => getMonthRecords(records, month).notes.some((note) => note.date === date));
+  const hasNote = useRecords((records) => listGroup(records, "notes", month).some((note) => note.date === date));
 
   const openEditor = (): void => navigation.navigate("DayEditor", { date });
   const handlePress = useDoubleTap(openEditor, () => selectDate(date));

@@ -12,8 +12,8 @@ import { useWidthClass } from "@/hooks/use-width-class";
 import type { LocalDate } from "@/schemas/primitives";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getDayOfMonth } from "@/utils/common/local-date";
+import { getDayEntry } from "@/utils/day-editor/day-entries";
 import { describeFigures } from "@/utils/day-editor/day-text";
-import { getDayEntry } from "@/utils/records/month-records";
 
 /** The heading of the selected day's page: its date, its figures and Edit. */
 export function DaySummary({ date }: { date: LocalDate }): ReactElement {

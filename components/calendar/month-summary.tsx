@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/ui/app-text";
 import { SPACING } from "@/constants/theme";
@@ -9,14 +10,13 @@ import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
 import { formatDuration } from "@/utils/common/duration";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
-import { getMonthRecords } from "@/utils/records/month-records";
 
 const SUMMARY_FIGURES = ["minutes", "placements", "videos", "returnVisits", "studies"] as const;
 
 export function MonthSummary({ month }: { month: MonthKey }): ReactElement {
   const { t } = useTranslator();
   const { isNarrow, isLargeText } = useWidthClass();
-  const totals = calculateMonthTotals(useRecords((records) => getMonthRecords(records, month)));
+  const totals = useRecords(useShallow((records) => calculateMonthTotals(records, month)));
 
   // On a small phone the strip stays on one line. With large text it wraps.
   const getLabel = (name: (typeof SUMMARY_FIGURES)[number]): string =>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/ui/button";
 import { RuledList } from "@/components/ui/card";
@@ -22,7 +23,7 @@ import { getMonthKey } from "@/utils/common/local-date";
 import { describeRelativeDate } from "@/utils/day-editor/day-text";
 import { listLinkedCallIds } from "@/utils/records/call-links";
 import { findActiveCalls } from "@/utils/records/call-records";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { CallActionsSheet } from "./call-actions-sheet";
 import { CallRow, type CallRowDetail } from "./call-row";
@@ -78,10 +79,9 @@ export function DayCalls({ date }: { date: LocalDate }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const calls = useActiveCalls();
-  const callBuckets = useRecords((records) => records.callBuckets);
-  const callLinks = useRecords((records) => getMonthRecords(records, getMonthKey(date)).callLinks);
+  const callLinks = useRecords((records) => listGroup(records, "callLinks", getMonthKey(date)));
   const dueCalls = listDueCalls(calls, date, today);
-  const linkedCalls = findActiveCalls({ callBuckets }, listLinkedCallIds(callLinks, date));
+  const linkedCalls = useRecords(useShallow((records) => findActiveCalls(records, listLinkedCallIds(callLinks, date))));
 
   async function showAllDueCalls(): Promise<void> {
     await updateSettings(context, { callSortOrder: "nextVisit", callFilter: EMPTY_CALL_FILTER });

@@ -1,3 +1,4 @@
+import { useShallow } from "zustand/react/shallow";
 import type { Dispatch, ReactElement, SetStateAction } from "react";
 
 import { ListCard } from "@/components/ui/card";
@@ -23,8 +24,7 @@ export function LinkedCallsSection({ callIds, setCallIds }: LinkedCallsSectionPr
   const translator = useTranslator();
   const { t } = translator;
   const openSheet = useOpenSheet();
-  const callBuckets = useRecords((records) => records.callBuckets);
-  const calls = findActiveCalls({ callBuckets }, callIds);
+  const calls = useRecords(useShallow((records) => findActiveCalls(records, callIds)));
 
   const linkCall = (callId: string): void => setCallIds((linkedIds) => [...new Set([...linkedIds, callId])]);
   const unlinkCall = (callId: string): void => setCallIds((linkedIds) => linkedIds.filter((id) => id !== callId));

@@ -31,8 +31,8 @@ const ACTIVITY_ICONS: Record<ActivityFigure, IconName> = {
 /** Each field subscribes to `form` itself, so a change of the form's state need not render the page. */
 export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm }): ReactElement {
   const { t, formatDate } = useTranslator();
-  const callBuckets = useRecords((records) => records.callBuckets);
-  const visitFigures = sumVisitContributions(callBuckets, date);
+  const visits = useRecords((records) => records.visits);
+  const visitFigures = sumVisitContributions({ visits }, date);
 
   function addMinutes(minutes: number): void {
     const currentTime = createDurationSchema(t).safeParse(form.getValues("time"));

@@ -7,7 +7,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import { getMonthKey } from "@/utils/common/local-date";
 import { listDayNotes } from "@/utils/notes/notes";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { NoteList } from "./note-list";
 import { useStoredNoteEditor } from "./use-stored-note-editor";
@@ -15,7 +15,7 @@ import { useStoredNoteEditor } from "./use-stored-note-editor";
 /** The stored notes of the day selected on Calendar. */
 export function DayNotes({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslator();
-  const monthNotes = useRecords((records) => getMonthRecords(records, getMonthKey(date)).notes);
+  const monthNotes = useRecords((records) => listGroup(records, "notes", getMonthKey(date)));
   const openNoteEditor = useStoredNoteEditor();
   return (
     <Column>

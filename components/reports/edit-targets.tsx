@@ -13,7 +13,6 @@ import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
-import { getMonthRecords } from "@/utils/records/month-records";
 import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/reports/report-edit";
 import { describeFigureValue, formatFigure } from "@/utils/reports/report-text";
 
@@ -42,7 +41,7 @@ export function MonthTargets({
   return (
     <Row isWrapping>
       {months.map((month) => {
-        const total = calculateMonthTotals(getMonthRecords(records, month))[edit.totalName];
+        const total = calculateMonthTotals(records, month)[edit.totalName];
         const isAvailable = availableMonths.includes(month);
         return (
           <Touchable

@@ -19,7 +19,7 @@ import { getMonthKey } from "@/utils/common/local-date";
 import { getMonthPeriod } from "@/utils/common/report-period";
 import { describeDuration } from "@/utils/day-editor/day-text";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 import {
   buildMonthThumbnailPaths,
   CELL_STROKE_WIDTH,
@@ -41,8 +41,8 @@ function MonthThumbnail({ month, onSelect }: MonthThumbnailProps): ReactElement 
   const { formatMonth, locale } = translator;
   const { colors } = useTheme();
   const isCurrentMonth = getMonthKey(useToday()) === month;
-  const monthRecords = useRecords((records) => getMonthRecords(records, month));
-  const { minutes } = calculateMonthTotals(monthRecords);
+  const dayEntries = useRecords((records) => listGroup(records, "days", month));
+  const minutes = useRecords((records) => calculateMonthTotals(records, month).minutes);
   return (
     <Touchable
       label={`${formatMonth(month, "monthYear")}, ${describeDuration(translator, minutes)}`}
@@ -62,7 +62,7 @@ function MonthThumbnail({ month, onSelect }: MonthThumbnailProps): ReactElement 
       </Row>
       <View aria-hidden style={styles.drawing}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${MONTH_THUMBNAIL_WIDTH} ${MONTH_THUMBNAIL_HEIGHT}`}>
-          {[...buildMonthThumbnailPaths(month, monthRecords, locale.firstWeekday)].map(([shade, pathData]) => (
+          {[...buildMonthThumbnailPaths(month, dayEntries, locale.firstWeekday)].map(([shade, pathData]) => (
             <Path
               key={shade}
               d={pathData}

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
+import { useShallow } from "zustand/react/shallow";
 
 import { RuledList } from "@/components/ui/card";
 import { FormSheet } from "@/components/ui/form-sheet";
@@ -16,7 +17,6 @@ import type { MonthKey } from "@/schemas/primitives";
 import { saveReportAnswers } from "@/services/reports";
 import { createTextFieldSchema } from "@/utils/common/form-fields";
 import { getMonthPeriod } from "@/utils/common/report-period";
-import { getMonthRecords } from "@/utils/records/month-records";
 import { describePeriod } from "@/utils/reports/report-text";
 import { deriveAnswers, type ReportAnswers } from "@/utils/reports/submission-report";
 import { formatYesNo } from "@/utils/reports/submission-text";
@@ -31,7 +31,7 @@ export function SubmissionSheet({
 }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const derivedAnswers = deriveAnswers(useRecords((records) => getMonthRecords(records, month)));
+  const derivedAnswers = useRecords(useShallow((records) => deriveAnswers(records, month)));
   const context = useServiceContext();
   const closeSheet = useCloseSheet();
   const showSnackbar = useShowSnackbar();

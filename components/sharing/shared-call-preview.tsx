@@ -14,7 +14,7 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SharedCall } from "@/schemas/share-packet";
 import { describeDateInSentence } from "@/utils/day-editor/day-text";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { createPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { sortVisitsNewestFirst } from "@/utils/visits/visit-dates";
 
 interface SharedCallPreviewProps {
@@ -34,7 +34,7 @@ export function SharedCallPreview({
   const translator = useTranslator();
   const { t } = translator;
   const today = useToday();
-  const catalog = getPublicationCatalog(publications);
+  const catalog = createPublicationCatalog(publications);
   const items = sortVisitsNewestFirst(visits).map((visit, index) => ({ id: String(index), visit }));
 
   return (

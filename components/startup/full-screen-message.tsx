@@ -5,6 +5,8 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
 import { createThemedStyles } from "@/hooks/use-theme";
 
+import { ErrorLogButton } from "./error-log-button";
+
 /** An error page for use where no navigator is mounted. */
 export function FullScreenMessage({
   children,
@@ -16,6 +18,7 @@ export function FullScreenMessage({
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState illustration="warning" {...emptyStateProps} />
         {children}
+        <ErrorLogButton />
       </ScrollView>
     </SafeAreaView>
   );

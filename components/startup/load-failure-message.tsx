@@ -9,12 +9,12 @@ import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import { describeShard } from "@/stores/persistence/shards";
 import type { CorruptionFailure, LoadFailure, RecordStore } from "@/stores/record-store";
 
 import { FullScreenMessage } from "./full-screen-message";
+import { describeShard } from "./shard-text";
 
-interface LoadFailureMessageProps<Failure extends LoadFailure> {
+interface LoadFailureMessageProps<Failure> {
   failure: Failure;
   onRetry: () => void;
   /** Called after the corrupt values were moved to quarantine. */

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from "axios";
 
 import { createBackupApi } from "@/lib/backup-api";
+import { createErrorLog } from "@/lib/error-log";
 import { createPlacesApi } from "@/lib/places-api";
 import type { Adapters } from "@/types/adapters";
 
@@ -27,7 +28,7 @@ import {
   type FakeSharing,
   type FakeTextMessages,
 } from "./fake-sharing";
-import type { InMemoryStorage } from "./in-memory-storage";
+import { createInMemoryStorage, type InMemoryStorage } from "./in-memory-storage";
 
 /** The adapters of the preview, the tests and the benchmarks, with their controls. */
 export interface FakeAdapters extends Adapters {
@@ -58,6 +59,8 @@ export function createFakeAdapters({
 }: FakeAdapterOptions): FakeAdapters {
   const files = createFakeFiles();
   return {
+    // Its own storage keeps the log out of the write counts and faults of `storage`.
+    ...createErrorLog(createInMemoryStorage(), clock),
     storage,
     secureStorage: createFakeSecureStorage(),
     cryptography: fakeCryptography,

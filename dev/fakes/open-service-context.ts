@@ -9,7 +9,7 @@ export interface FakeServiceContext extends ServiceContext {
 
 /** Loads the records of `adapters.storage` without a user interface. A failed write is not retried. */
 export async function openServiceContext(adapters: FakeAdapters): Promise<FakeServiceContext> {
-  const result = await openRecordStore(adapters.storage, async () => false);
+  const result = await openRecordStore(adapters, async () => false);
   if (!result.ok) throw new Error(`load failed with reason ${result.reason}`);
   return { adapters, recordStore: result.recordStore };
 }

@@ -1,15 +1,14 @@
 import { BUILT_IN_PUBLICATIONS } from "@/constants/built-in-publications";
 import type { CalendarNote } from "@/schemas/calendar-note";
-import { PRIORITIES, type CallLink } from "@/schemas/call";
+import { PRIORITIES } from "@/schemas/call";
 import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
-import type { CallRecord, MonthRecords, Records } from "@/schemas/records";
+import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-import { getMonthKey, getYearKey, listDates, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { listDates, shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { addFigures, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
-import { getCallBucketIndex } from "@/utils/records/call-records";
+import { createCollections } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
-import { EMPTY_MONTH_RECORDS } from "@/utils/records/month-records";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
 import { createSeededRandom, type SeededRandom } from "./random";
@@ -47,12 +46,6 @@ const NOTE_WORDS =
     " ",
   );
 const PLACEMENT_IDS = BUILT_IN_PUBLICATIONS.filter(({ kind }) => kind !== "video").map(({ id }) => id);
-
-interface MutableMonth extends MonthRecords {
-  dayEntries: Record<LocalDate, DayEntry>;
-  notes: CalendarNote[];
-  callLinks: CallLink[];
-}
 
 function drawText(random: SeededRandom, wordCount: number): string {
   return Array.from({ length: wordCount }, () => random.drawItem(NOTE_WORDS)).join(" ");
@@ -99,7 +92,7 @@ function drawCallRecord(
   return { call, visits };
 }
 
-/** Returns consistent random records that end yesterday. It mutates its own shards, which is faster than the use cases. */
+/** Returns consistent random records that end yesterday. It builds lists, which is faster than the use cases. */
 export function generateRecords(datasetName: DatasetName, now: Date, seed: number): Records {
   const { dayCount, callCount } = DATASET_SIZES[datasetName];
   const random = createSeededRandom(seed);
@@ -108,36 +101,25 @@ export function generateRecords(datasetName: DatasetName, now: Date, seed: numbe
   const pastDates = listDates(shiftDate(today, -dayCount), dayCount);
   const plannedDates = listDates(shiftDate(today, -10), 70);
 
-  const years: Record<string, Record<string, MutableMonth>> = {};
-  const getMonth = (date: LocalDate): MutableMonth =>
-    ((years[getYearKey(date)] ??= {})[getMonthKey(date)] ??= {
-      ...EMPTY_MONTH_RECORDS,
-      dayEntries: {},
-      notes: [],
-      callLinks: [],
-    });
-
+  const days = new Map<LocalDate, DayEntry>();
+  const notes: CalendarNote[] = [];
   pastDates.forEach((date, index) => {
-    getMonth(date).dayEntries[date] = {
-      id: date,
-      date,
-      ...ZERO_FIGURES,
-      minutes: 15 * random.drawInteger(2, 18),
-      updatedAt,
-    };
+    days.set(date, { id: date, date, ...ZERO_FIGURES, minutes: 15 * random.drawInteger(2, 18), updatedAt });
     if (index % DAYS_PER_NOTE === 0)
-      getMonth(date).notes.push({ id: random.drawId(), date, text: drawText(random, 6), remind: false });
+      notes.push({ id: random.drawId(), date, text: drawText(random, 6), remind: false });
   });
 
-  const callBuckets = EMPTY_RECORDS.callBuckets.map((): Record<string, CallRecord> => ({}));
-  for (let index = 0; index < callCount; index++) {
-    const callRecord = drawCallRecord(random, pastDates, plannedDates, now);
-    (callBuckets[getCallBucketIndex(callRecord.call.id)] ??= {})[callRecord.call.id] = callRecord;
-    for (const { date, callId, contribution = {} } of callRecord.visits) {
-      const { dayEntries, callLinks } = getMonth(date);
-      dayEntries[date] = { id: date, date, ...addFigures(dayEntries[date] ?? {}, contribution), updatedAt };
-      callLinks.push({ date, callId, isManual: false });
-    }
+  const callRecords = Array.from({ length: callCount }, () => drawCallRecord(random, pastDates, plannedDates, now));
+  const visits = callRecords.flatMap((callRecord) => callRecord.visits);
+  for (const { date, contribution = {} } of visits) {
+    days.set(date, { id: date, date, ...addFigures(days.get(date) ?? {}, contribution), updatedAt });
   }
-  return { ...EMPTY_RECORDS, years, callBuckets };
+  const collections = createCollections({
+    days: [...days.values()],
+    notes,
+    calls: callRecords.map(({ call }) => call),
+    visits,
+    callLinks: visits.map(({ date, callId }) => ({ date, callId, isManual: false })),
+  });
+  return { ...EMPTY_RECORDS, ...collections };
 }

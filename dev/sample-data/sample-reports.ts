@@ -1,7 +1,7 @@
 import type { Records } from "@/schemas/records";
 import { getFirstDateOfMonth, getMonthKey, parseLocalDate, shiftMonth, toLocalDate } from "@/utils/common/local-date";
 import { DEFAULT_GOAL_HOURS } from "@/utils/goals/roles";
-import { listMonthRecords } from "@/utils/records/month-records";
+import { listRecords } from "@/utils/records/collections";
 import { applyReportChanges, createSubmissionChanges, findDueReportMonth } from "@/utils/reports/submission-report";
 
 /** Makes the publisher a regular pioneer who has sent every earlier report, except one that is still due. */
@@ -20,9 +20,10 @@ export function addSampleReports(records: Records, now: Date): Records {
     },
   };
   const firstUnsentMonth = findDueReportMonth(records, today) ?? currentMonth;
-  return listMonthRecords(records)
-    .filter(([month]) => month < firstUnsentMonth)
-    .reduce((updated, [month]) => {
+  const months = new Set(listRecords(records.days).map(({ date }) => getMonthKey(date)));
+  return [...months]
+    .filter((month) => month < firstUnsentMonth)
+    .reduce((updated, month) => {
       const sentAt = parseLocalDate(getFirstDateOfMonth(shiftMonth(month, 1)), "19:30");
       return applyReportChanges(updated, month, createSubmissionChanges(updated, month, sentAt)).records;
     }, pioneerRecords);

@@ -144,6 +144,6 @@ test("backup file states", async ({ app, devServer }) => {
   await restoreFromFile(app, JSON.stringify({ meta, body: { ...snapshot, calls: [] } }));
   await captureState(app, "backup-failure-corrupt", "restore-damaged");
   await app.tapElements("sheet-close");
-  await restoreFromFile(app, JSON.stringify({ meta, body: { schemaVersion: 2 } }));
+  await restoreFromFile(app, JSON.stringify({ meta, body: { schemaVersion: 99 } }));
   await captureState(app, "backup-failure-newerVersion", "restore-newer-version");
 });

@@ -1,6 +1,7 @@
 import { MAX_SNAPSHOT_BYTES, type Backup } from "@/schemas/backup-api";
 import { type BackupKey } from "@/schemas/encrypted-snapshot";
-import type { RecordCounts, Snapshot } from "@/schemas/snapshot";
+import type { RecordCounts } from "@/schemas/record-counts";
+import type { Snapshot } from "@/schemas/snapshot";
 import type { Failure, Success } from "@/types/result";
 import { countRecords, createSnapshot } from "@/utils/backup/snapshot";
 import { encryptSnapshot } from "@/utils/backup/snapshot-encryption";

@@ -1,5 +1,5 @@
 import type { BackupMeta } from "@/schemas/backup-api";
-import type { RecordCounts } from "@/schemas/snapshot";
+import type { RecordCounts } from "@/schemas/record-counts";
 import type { ServiceContext } from "@/services/service-context";
 import type { ApiFailure } from "@/types/adapters/backup-api";
 import type { Failure, Success, Undo, WriteFailure } from "@/types/result";

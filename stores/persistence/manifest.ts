@@ -4,38 +4,43 @@ import { SCHEMA_VERSION } from "@/schemas/records";
 import type { KeyValueStorage } from "@/types/adapters/storage";
 import { parseJson } from "@/utils/common/parse-json";
 
-import { getKeyGeneration, MANIFEST_KEY } from "./storage-keys";
+import { getKeyGeneration, getStorageKey, getVersionName, MANIFEST_KEY, parseVersionName } from "./storage-keys";
 
 /** The generation of an install that has not stored any record yet. */
 export const NO_GENERATION = 0;
 
 const manifestSchema = z.object({ schemaVersion: z.int().min(1), generation: z.int().min(0) });
+export type Manifest = z.infer<typeof manifestSchema>;
 
-/** Thrown when storage was written by a release with a higher `SCHEMA_VERSION`. */
-export class NewerSchemaError extends Error {}
+/** Written with each generation. Its name gives the generation's version when the manifest is lost. */
+export const VERSION_MARKER = [getVersionName(SCHEMA_VERSION), "{}"] as const;
 
-/** Returns the generation with the most keys. Any other is the remainder of an interrupted rewrite or cleanup. */
-function inferGeneration(keys: readonly string[]): number {
+/** Chooses the generation with the most keys. Any other is the remainder of an interrupted rewrite or cleanup. */
+function inferManifest(keys: readonly string[]): Manifest {
   const generations = keys.flatMap((key) => getKeyGeneration(key) ?? []);
   const countKeys = (generation: number): number => generations.filter((other) => other === generation).length;
-  return [...new Set(generations)].sort((left, right) => countKeys(right) - countKeys(left))[0] ?? NO_GENERATION;
+  const [generation] = [...new Set(generations)].sort((left, right) => countKeys(right) - countKeys(left));
+  if (generation === undefined) return { schemaVersion: SCHEMA_VERSION, generation: NO_GENERATION };
+
+  const keyPrefix = getStorageKey(generation, "");
+  const names = keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+  // Version 1 has no marker.
+  return { schemaVersion: Math.max(1, ...names.flatMap((name) => parseVersionName(name) ?? [])), generation };
 }
 
-/** Returns the current generation. When the manifest is missing, unreadable or malformed, it follows from `keys`. */
-export async function readCurrentGeneration(
+/** When the manifest is missing, unreadable or malformed, it follows from `keys`. */
+export async function readManifest(
   storage: KeyValueStorage,
   keys: readonly string[],
-): Promise<{ generation: number; isInferred: boolean }> {
-  const json = await storage.getItem(MANIFEST_KEY).catch(() => null);
-  const value = parseJson(json ?? "");
-  const schemaVersion =
-    manifestSchema.pick({ schemaVersion: true }).safeParse(value).data?.schemaVersion ?? SCHEMA_VERSION;
-  if (schemaVersion > SCHEMA_VERSION)
-    throw new NewerSchemaError(`schemaVersion must be at most ${SCHEMA_VERSION}, got ${schemaVersion}`);
+): Promise<{ manifest: Manifest; isInferred: boolean }> {
+  const value = parseJson((await storage.getItem(MANIFEST_KEY).catch(() => null)) ?? "");
   const manifest = manifestSchema.safeParse(value).data;
-  return { generation: manifest?.generation ?? inferGeneration(keys), isInferred: !manifest };
+  if (manifest) return { manifest, isInferred: false };
+  // A newer release may keep only `schemaVersion`.
+  const version = manifestSchema.pick({ schemaVersion: true }).safeParse(value).data;
+  return { manifest: { ...inferManifest(keys), ...version }, isInferred: true };
 }
 
-export function writeManifest(storage: KeyValueStorage, generation: number): Promise<void> {
-  return storage.setItem(MANIFEST_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION, generation }));
+export function writeManifest(storage: KeyValueStorage, manifest: Manifest): Promise<void> {
+  return storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
 }

@@ -1,33 +1,15 @@
 import type { KeyValueStorage, StorageEntry } from "@/types/adapters/storage";
 import { sumValues } from "@/utils/common/sum-values";
 
-import type { ShardChange } from "./shards";
+import type { ShardChange } from "./shard-changes";
 import { getQuarantineKey, getRetentionKey, getStorageKey, listStaleKeys } from "./storage-keys";
-
-/** Android writes a value above about 2 MB but cannot read it back. */
-const MAX_VALUE_BYTES = 1_800_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-
-export function fitsInOneValue(value: string): boolean {
-  return (
-    value.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES ||
-    (value.length <= MAX_VALUE_BYTES && new TextEncoder().encode(value).length <= MAX_VALUE_BYTES)
-  );
-}
+import { fitsInOneValue, MAX_VALUE_BYTES } from "./value-size";
 
 /** Returns `changes` as one value, or undefined when that would be too large to store. */
 export function serializeJournal(changes: readonly ShardChange[]): string | undefined {
   if (sumValues(changes.map(([, json]) => json?.length ?? 0)) > MAX_VALUE_BYTES) return undefined;
   const journal = JSON.stringify(changes);
   return fitsInOneValue(journal) ? journal : undefined;
-}
-
-export function assertShardsFit(changes: readonly ShardChange[]): void {
-  for (const [name, json] of changes) {
-    if (json !== null && !fitsInOneValue(json)) {
-      throw new RangeError(`shard ${name} must be at most ${MAX_VALUE_BYTES} bytes, got ${json.length} code units`);
-    }
-  }
 }
 
 /** Returns the values of `generation` by name, the journal included, and the names whose read is rejected. */

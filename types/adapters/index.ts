@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { BackupApi } from "./backup-api";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { Accelerometer, AppLifecycle, Clock, Haptics, Linking, Localization, SystemUi } from "./device";
+import type { ErrorLog } from "./error-log";
 import type { Files, IncomingFiles } from "./files";
 import type { Location } from "./location";
 import type { MapFiles, NavigationApp, TileMapProps } from "./map";
@@ -13,7 +14,7 @@ import type { Mail, Sharing, TextMessages } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 
 /** Every effect of the app. An entry point creates these and passes them to `AppRoot`. */
-export interface Adapters {
+export interface Adapters extends ErrorLog {
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   cryptography: Cryptography;

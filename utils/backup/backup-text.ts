@@ -1,6 +1,6 @@
 import type { BackupMeta } from "@/schemas/backup-api";
 import type { LocalDate } from "@/schemas/primitives";
-import type { RecordCounts } from "@/schemas/snapshot";
+import type { RecordCounts } from "@/schemas/record-counts";
 import { countDaysBetween, toLocalDate, toLocalTime } from "@/utils/common/local-date";
 import { describeSize } from "@/utils/common/size-text";
 import type { Translator } from "@/utils/common/translator";

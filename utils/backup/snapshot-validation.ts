@@ -1,47 +1,42 @@
-import { SCHEMA_VERSION } from "@/schemas/records";
-import { snapshotSchema, snapshotVersionSchema, type Snapshot, type SnapshotSection } from "@/schemas/snapshot";
+import { COLLECTION_NAMES, COLLECTIONS, type CollectionName, type RecordTypes } from "@/schemas/collections";
+import { createArraySchema } from "@/schemas/fail-fast";
+import { SCHEMA_VERSION, type RecordLists } from "@/schemas/records";
+import { settingsSchema } from "@/schemas/settings";
+import { snapshotVersionSchema, type Snapshot, type SnapshotSection } from "@/schemas/snapshot";
 import type { Failure, Success } from "@/types/result";
-import { hasUnknownPublication } from "@/utils/publications/placements";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { migrateSnapshot } from "@/utils/records/migrations";
+import { listDanglingReferences } from "@/utils/records/references";
 
 /** `section` is the first invalid part of the snapshot. It is absent when the snapshot could not be decoded at all. */
 export type SnapshotFailure = Failure<"notBackup" | "newerVersion"> | Failure<"corrupt", { section?: SnapshotSection }>;
 
-function hasDuplicateKey<Item>(items: readonly Item[], getKey: (item: Item) => string): boolean {
-  return new Set(items.map(getKey)).size < items.length;
+/** Returns undefined when a record is invalid, does not belong in a backup, or repeats a key. */
+function parseSection<Name extends CollectionName>(name: Name, value: unknown): RecordTypes[Name][] | undefined {
+  const { schema, getKey, convertForBackup } = COLLECTIONS[name];
+  const parsedItems = createArraySchema(schema).safeParse(value).data;
+  if (!parsedItems) return undefined;
+  const items = convertForBackup ? parsedItems.map(convertForBackup).filter((item) => item !== undefined) : parsedItems;
+  return new Set(items.map(getKey)).size === parsedItems.length ? items : undefined;
 }
 
-function findSectionWithDuplicate(snapshot: Snapshot): SnapshotSection | undefined {
-  if (hasDuplicateKey(snapshot.days, ({ date }) => date)) return "days";
-  if (hasDuplicateKey(snapshot.callLinks, ({ date, callId }) => date + callId)) return "callLinks";
-  if (hasDuplicateKey(snapshot.monthlyReports, ({ month }) => month)) return "monthlyReports";
-  return (["notes", "calls", "visits", "publications"] as const).find((section) =>
-    hasDuplicateKey<{ id: string }>(snapshot[section], ({ id }) => id),
-  );
-}
-
-/** `studiedCalls` is not checked, because a studied call outlives its call and its visit. */
-function findSectionWithDanglingReference(snapshot: Snapshot): SnapshotSection | undefined {
-  const callIds = new Set(snapshot.calls.map(({ id }) => id));
-  const catalog = getPublicationCatalog(snapshot.publications);
-  if (snapshot.days.some(({ placements }) => hasUnknownPublication(placements, catalog))) return "days";
-  if (snapshot.callLinks.some(({ callId }) => !callIds.has(callId))) return "callLinks";
-  const hasDanglingVisit = snapshot.visits.some(
-    ({ callId, placements, contribution }) =>
-      !callIds.has(callId) || hasUnknownPublication({ ...placements, ...contribution?.placements }, catalog),
-  );
-  return hasDanglingVisit ? "visits" : undefined;
-}
-
-/** Validates the version, every field, every unique key and every reference of `value`. */
+/** Migrates `value` to `SCHEMA_VERSION`, then validates every field, unique key and reference, up to the first error. */
 export function parseSnapshot(value: unknown): Success<{ snapshot: Snapshot }> | SnapshotFailure {
-  const version = snapshotVersionSchema.safeParse(value);
-  if (!version.success) return { ok: false, reason: "notBackup" };
-  if (version.data.schemaVersion > SCHEMA_VERSION) return { ok: false, reason: "newerVersion" };
+  const { data: versioned } = snapshotVersionSchema.safeParse(value);
+  if (!versioned) return { ok: false, reason: "notBackup" };
+  if (versioned.schemaVersion > SCHEMA_VERSION) return { ok: false, reason: "newerVersion" };
+  const migrated = migrateSnapshot(versioned, versioned.schemaVersion);
 
-  const { data: snapshot, error } = snapshotSchema.safeParse(value);
-  if (error) return { ok: false, reason: "corrupt", section: error.issues[0]?.path[0] as SnapshotSection };
+  const sections: Partial<Record<CollectionName, unknown[]>> = {};
+  for (const name of COLLECTION_NAMES) {
+    const isInVersion = COLLECTIONS[name].sinceVersion <= versioned.schemaVersion;
+    sections[name] = parseSection(name, isInVersion ? migrated[name] : (migrated[name] ?? []));
+    if (!sections[name]) return { ok: false, reason: "corrupt", section: name };
+  }
+  const { data: settings } = settingsSchema.safeParse(migrated.settings);
+  if (!settings) return { ok: false, reason: "corrupt", section: "settings" };
 
-  const section = findSectionWithDuplicate(snapshot) ?? findSectionWithDanglingReference(snapshot);
-  return section ? { ok: false, reason: "corrupt", section } : { ok: true, snapshot };
+  const lists = sections as RecordLists;
+  const [danglingReference] = listDanglingReferences(lists);
+  if (danglingReference) return { ok: false, reason: "corrupt", section: danglingReference.source };
+  return { ok: true, snapshot: { schemaVersion: SCHEMA_VERSION, ...lists, settings } };
 }

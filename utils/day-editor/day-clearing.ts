@@ -5,7 +5,7 @@ import type { StudiedCall, Visit } from "@/schemas/visit";
 import type { Success } from "@/types/result";
 import { getMonthKey } from "@/utils/common/local-date";
 import { getCallRecord, putCallRecord } from "@/utils/records/call-records";
-import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
+import { addRecords, listGroup, removeRecord } from "@/utils/records/collections";
 
 import { listContributingVisits } from "./day-contributions";
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "./day-entries";
@@ -37,16 +37,17 @@ export function clearDayFigures(
   const clearedDay: ClearedDay = {
     date,
     figures: getDayFigures(records, date),
-    studiedCalls: getMonthRecords(records, month).studiedCalls.filter((studiedCall) => studiedCall.date === date),
-    visitChanges: listContributingVisits(records.callBuckets, date).map((before) => {
+    studiedCalls: listGroup(records, "studiedCalls", month).filter((studiedCall) => studiedCall.date === date),
+    visitChanges: listContributingVisits(records, date).map((before) => {
       const { contribution: _contribution, dayEntryDate: _dayEntryDate, ...after } = before;
       return { before, after };
     }),
   };
 
-  let updatedRecords = updateMonthRecords(records, month, ({ studiedCalls }) => ({
-    studiedCalls: studiedCalls.filter((studiedCall) => studiedCall.date !== date),
-  }));
+  let updatedRecords = clearedDay.studiedCalls.reduce(
+    (updated, studiedCall) => removeRecord(updated, "studiedCalls", studiedCall),
+    records,
+  );
   for (const { before, after } of clearedDay.visitChanges) {
     updatedRecords = replaceVisit(updatedRecords, before, after) ?? updatedRecords;
   }
@@ -71,8 +72,6 @@ export function restoreClearedDay(
       studiedCalls = studiedCalls.filter(({ visitId }) => visitId !== before.id);
     }
   }
-  updatedRecords = updateMonthRecords(updatedRecords, getMonthKey(clearedDay.date), (monthRecords) => ({
-    studiedCalls: [...monthRecords.studiedCalls, ...studiedCalls],
-  }));
+  updatedRecords = addRecords(updatedRecords, "studiedCalls", studiedCalls);
   return applyDayDeltas(updatedRecords, [{ date: clearedDay.date, delta: figures }], now);
 }

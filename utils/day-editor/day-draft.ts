@@ -7,7 +7,7 @@ import { getMonthKey } from "@/utils/common/local-date";
 import { listDayNotes, putNote, removeNote } from "@/utils/notes/notes";
 import { listLinkedCallIds, putCallLink, removeCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "./day-entries";
 import { diffFigures, maskDelta } from "./day-figures";
@@ -21,11 +21,11 @@ export interface DayDraft {
 }
 
 export function getDayDraft(records: Records, date: LocalDate): DayDraft {
-  const monthRecords = getMonthRecords(records, getMonthKey(date));
+  const month = getMonthKey(date);
   return {
     figures: getDayFigures(records, date),
-    notes: listDayNotes(monthRecords.notes, date),
-    linkedCallIds: listLinkedCallIds(monthRecords.callLinks, date),
+    notes: listDayNotes(listGroup(records, "notes", month), date),
+    linkedCallIds: listLinkedCallIds(listGroup(records, "callLinks", month), date),
   };
 }
 

@@ -1,11 +1,11 @@
-import type { DayDelta, DayFigures } from "@/schemas/day-entry";
+import type { DayDelta, DayEntry, DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Failure, Success } from "@/types/result";
 import { getMonthKey } from "@/utils/common/local-date";
 import { filterPlacements } from "@/utils/publications/placements";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { getDayEntry, updateMonthRecords } from "@/utils/records/month-records";
+import { listGroup, putRecord, removeRecord } from "@/utils/records/collections";
 
 import {
   addFigures,
@@ -23,21 +23,18 @@ export interface DatedDelta {
 
 export type DayLimitFailure = Failure<"dayLimit", { date: LocalDate; figure: FigureName }>;
 
-export function getDayFigures(records: Pick<Records, "years">, date: LocalDate): DayFigures {
+export function getDayEntry(records: Pick<Records, "days">, date: LocalDate): DayEntry | undefined {
+  return listGroup(records, "days", getMonthKey(date)).find((entry) => entry.date === date);
+}
+
+export function getDayFigures(records: Pick<Records, "days">, date: LocalDate): DayFigures {
   return getDayEntry(records, date) ?? ZERO_FIGURES;
 }
 
 /** Stores `figures` as the entry of `date`. A day whose figures are all 0 has no entry. */
 function putDayFigures(records: Records, date: LocalDate, figures: DayFigures, now: Date): Records {
-  return updateMonthRecords(records, getMonthKey(date), (monthRecords) => {
-    const dayEntries = { ...monthRecords.dayEntries };
-    if (hasNonZeroFigure(figures)) {
-      dayEntries[date] = { id: date, date, ...figures, updatedAt: now.toISOString() };
-    } else {
-      delete dayEntries[date];
-    }
-    return { dayEntries };
-  });
+  const entry: DayEntry = { id: date, date, ...figures, updatedAt: now.toISOString() };
+  return hasNonZeroFigure(figures) ? putRecord(records, "days", entry) : removeRecord(records, "days", entry);
 }
 
 /**

@@ -1,12 +1,12 @@
 import type { DayFigures } from "@/schemas/day-entry";
 import type { Totals } from "@/schemas/monthly-report";
 import type { MonthKey } from "@/schemas/primitives";
-import type { MonthRecords, Records } from "@/schemas/records";
+import type { Records } from "@/schemas/records";
 import type { ReportPeriod } from "@/types/report-period";
 import { getMonthKey } from "@/utils/common/local-date";
 import { listServiceYearMonths } from "@/utils/common/report-period";
 import { sumPlacements } from "@/utils/publications/placements";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { getDayFigures } from "./day-entries";
 import { ZERO_FIGURES } from "./day-figures";
@@ -25,31 +25,30 @@ export function calculateTotals(days: readonly DayFigures[]): Totals {
 }
 
 /** Returns a month's day entries and its undated figures. */
-function listMonthFigures({ dayEntries, report }: MonthRecords): DayFigures[] {
-  return [...Object.values(dayEntries), report?.undatedFigures ?? ZERO_FIGURES];
+function listMonthFigures(records: Records, month: MonthKey): DayFigures[] {
+  const [report] = listGroup(records, "monthlyReports", month);
+  return [...listGroup(records, "days", month), report?.undatedFigures ?? ZERO_FIGURES];
 }
 
-export function calculateMonthTotals(monthRecords: MonthRecords): Totals {
-  return calculateTotals(listMonthFigures(monthRecords));
+export function calculateMonthTotals(records: Records, month: MonthKey): Totals {
+  return calculateTotals(listMonthFigures(records, month));
 }
 
-export function listDayEntries(records: Pick<Records, "years">, months: readonly MonthKey[]): DayFigures[] {
-  return months.flatMap((month) => Object.values(getMonthRecords(records, month).dayEntries));
+export function listDayEntries(records: Records, months: readonly MonthKey[]): DayFigures[] {
+  return months.flatMap((month) => listGroup(records, "days", month));
 }
 
 /** Returns the totals of the service year that contains `month`. */
-export function calculateYearTotals(records: Pick<Records, "years">, month: MonthKey): Totals {
-  return calculateTotals(
-    listServiceYearMonths(month).flatMap((yearMonth) => listMonthFigures(getMonthRecords(records, yearMonth))),
-  );
+export function calculateYearTotals(records: Records, month: MonthKey): Totals {
+  return calculateTotals(listServiceYearMonths(month).flatMap((yearMonth) => listMonthFigures(records, yearMonth)));
 }
 
-export function calculatePeriodTotals(records: Pick<Records, "years">, { unit, date }: ReportPeriod): Totals {
+export function calculatePeriodTotals(records: Records, { unit, date }: ReportPeriod): Totals {
   switch (unit) {
     case "day":
       return calculateTotals([getDayFigures(records, date)]);
     case "month":
-      return calculateMonthTotals(getMonthRecords(records, getMonthKey(date)));
+      return calculateMonthTotals(records, getMonthKey(date));
     case "year":
       return calculateYearTotals(records, getMonthKey(date));
   }

@@ -1,9 +1,9 @@
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
-import type { ReportRecords } from "@/schemas/records";
+import type { Records } from "@/schemas/records";
 import { getDayOfMonth, getMonthKey, listMonthDates } from "@/utils/common/local-date";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
-import { getMonthRecords } from "@/utils/records/month-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { getMonthRole } from "./roles";
 
@@ -33,7 +33,7 @@ function calculateElapsedFraction(month: MonthKey, today: LocalDate): number {
 
 /** Returns undefined when none of `months` has a goal. */
 export function calculateGoalProgress(
-  records: ReportRecords,
+  records: Records,
   months: readonly MonthKey[],
   today: LocalDate,
 ): GoalProgress | undefined {
@@ -50,7 +50,7 @@ export function calculateGoalProgress(
   for (const month of months) {
     const goalMinutes = getMonthRole(roleChanges, month).goalHours * MINUTES_PER_HOUR;
     if (goalMinutes === 0) continue;
-    const { minutes, creditMinutes } = calculateMonthTotals(getMonthRecords(records, month));
+    const { minutes, creditMinutes } = calculateMonthTotals(records, month);
     progress.goalMinutes += goalMinutes;
     progress.expectedMinutes += Math.round(goalMinutes * calculateElapsedFraction(month, today));
     progress.fieldMinutes += minutes;
@@ -63,13 +63,15 @@ export function calculateGoalProgress(
 
 /** Returns the first of `months` that has ended with a goal, but with neither a day entry nor a sent report. */
 export function findEmptyGoalMonth(
-  records: ReportRecords,
+  records: Records,
   months: readonly MonthKey[],
   today: LocalDate,
 ): MonthKey | undefined {
   return months.find((month) => {
-    const { dayEntries, report } = getMonthRecords(records, month);
+    const [report] = listGroup(records, "monthlyReports", month);
     const hasGoal = getMonthRole(records.settings.roleChanges, month).goalHours > 0;
-    return month < getMonthKey(today) && hasGoal && Object.keys(dayEntries).length === 0 && !report?.submission;
+    return (
+      month < getMonthKey(today) && hasGoal && listGroup(records, "days", month).length === 0 && !report?.submission
+    );
   });
 }

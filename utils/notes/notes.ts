@@ -2,9 +2,7 @@ import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import { compareValues } from "@/utils/common/compare-values";
-import { getMonthKey } from "@/utils/common/local-date";
-import { upsertById } from "@/utils/common/upsert-by-id";
-import { updateMonthRecords } from "@/utils/records/month-records";
+import { putRecord, removeRecord } from "@/utils/records/collections";
 
 /** Returns timed notes first, by time, then the others in their given order. */
 export function sortNotes(notes: readonly CalendarNote[]): CalendarNote[] {
@@ -17,12 +15,10 @@ export function listDayNotes(notes: readonly CalendarNote[], date: LocalDate): C
 
 /** Adds `note` to the month of its date, or replaces the note with its id in that month. */
 export function putNote(records: Records, note: CalendarNote): Records {
-  return updateMonthRecords(records, getMonthKey(note.date), ({ notes }) => ({ notes: upsertById(notes, note) }));
+  return putRecord(records, "notes", note);
 }
 
 /** Removes the note with the id of `note` from the month of its date. */
 export function removeNote(records: Records, note: CalendarNote): Records {
-  return updateMonthRecords(records, getMonthKey(note.date), ({ notes }) => ({
-    notes: notes.filter(({ id }) => id !== note.id),
-  }));
+  return removeRecord(records, "notes", note);
 }

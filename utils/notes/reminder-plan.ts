@@ -3,8 +3,8 @@ import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import { compareValues } from "@/utils/common/compare-values";
-import { getMonthKey, parseLocalDate } from "@/utils/common/local-date";
-import { listMonthRecords } from "@/utils/records/month-records";
+import { parseLocalDate } from "@/utils/common/local-date";
+import { listRecords } from "@/utils/records/collections";
 
 /** iOS keeps 64 pending notifications and drops the rest. */
 const MAX_SCHEDULED_REMINDERS = 60;
@@ -22,11 +22,8 @@ function hasReminder(note: CalendarNote): note is ReminderNote {
 }
 
 /** Returns the notes dated `startDate` or later. */
-export function listNotesFrom(records: Pick<Records, "years">, startDate: LocalDate): CalendarNote[] {
-  const startMonth = getMonthKey(startDate);
-  return listMonthRecords(records)
-    .filter(([month]) => month >= startMonth)
-    .flatMap(([, { notes }]) => notes.filter((note) => note.date >= startDate));
+export function listNotesFrom(records: Pick<Records, "notes">, startDate: LocalDate): CalendarNote[] {
+  return listRecords(records.notes).filter((note) => note.date >= startDate);
 }
 
 /** Returns the note's time minus the lead time, else the note's time, or undefined when both have passed. */

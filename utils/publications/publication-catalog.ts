@@ -3,14 +3,18 @@ import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { normalizeSearchText } from "@/utils/common/search-text";
+import { listRecords } from "@/utils/records/collections";
 
 /** Built-in and custom publications by id, hidden ones included. */
 export type PublicationCatalog = ReadonlyMap<string, Publication>;
 
-/** Returns the built-in publications overlaid with `storedPublications`. */
-export const getPublicationCatalog = memoizeByReference(
-  (storedPublications: Records["publications"]): PublicationCatalog =>
-    new Map([...BUILT_IN_PUBLICATIONS, ...storedPublications].map((publication) => [publication.id, publication])),
+/** Returns the built-in publications overlaid with `publications`. */
+export function createPublicationCatalog(publications: readonly Publication[]): PublicationCatalog {
+  return new Map([...BUILT_IN_PUBLICATIONS, ...publications].map((publication) => [publication.id, publication]));
+}
+
+export const getPublicationCatalog = memoizeByReference((storedPublications: Records["publications"]) =>
+  createPublicationCatalog(listRecords(storedPublications)),
 );
 
 /** Returns a key that is equal for the same kind and title, ignoring case, accents and spacing. */

@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK } from "@/constants/time";
+import type { DayEntry } from "@/schemas/day-entry";
 import type { MonthKey } from "@/schemas/primitives";
-import type { MonthRecords } from "@/schemas/records";
 import type { Weekday } from "@/types/adapters/device";
 import { countLeadingCells, getShadeLevel, GRID_WEEK_COUNT } from "@/utils/calendar/month-grid";
 import { listMonthDates } from "@/utils/common/local-date";
@@ -20,13 +20,13 @@ export type CellShade = 0 | ReturnType<typeof getShadeLevel>;
 /** Returns the SVG path data of the days of `month`, one path for each shade that occurs. */
 export function buildMonthThumbnailPaths(
   month: MonthKey,
-  { dayEntries }: MonthRecords,
+  dayEntries: readonly DayEntry[],
   firstWeekday: Weekday,
 ): Map<CellShade, string> {
   const leadingCellCount = countLeadingCells(month, firstWeekday);
   const paths = new Map<CellShade, string>();
   listMonthDates(month).forEach((date, dayIndex) => {
-    const minutes = dayEntries[date]?.minutes ?? 0;
+    const minutes = dayEntries.find((entry) => entry.date === date)?.minutes ?? 0;
     const shade = minutes === 0 ? 0 : getShadeLevel(minutes);
     const cellIndex = leadingCellCount + dayIndex;
     const x = (cellIndex % DAYS_PER_WEEK) * CELL_PITCH + CELL_STROKE_WIDTH / 2;

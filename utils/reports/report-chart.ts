@@ -18,11 +18,7 @@ function listBarPeriods(period: ReportPeriod, firstWeekday: Weekday): ReportPeri
 }
 
 /** Returns the field time of each month of a year, each day of a month, or each day of a day's week. */
-export function listChartBars(
-  records: Pick<Records, "years">,
-  period: ReportPeriod,
-  firstWeekday: Weekday,
-): ChartBar[] {
+export function listChartBars(records: Records, period: ReportPeriod, firstWeekday: Weekday): ChartBar[] {
   return listBarPeriods(period, firstWeekday).map((barPeriod) => ({
     period: barPeriod,
     minutes: calculatePeriodTotals(records, barPeriod).minutes,

@@ -1,6 +1,6 @@
 import type { Totals } from "@/schemas/monthly-report";
 import type { MonthKey } from "@/schemas/primitives";
-import type { ReportRecords } from "@/schemas/records";
+import type { Records } from "@/schemas/records";
 import type { SharedText } from "@/types/adapters/sharing";
 import type { ReportPeriod } from "@/types/report-period";
 import { formatDuration } from "@/utils/common/duration";
@@ -14,7 +14,7 @@ import { describePeriod, formatFigure } from "./report-text";
 import { buildSubmissionReport } from "./submission-report";
 import { listSubmissionLines } from "./submission-text";
 
-function buildSubmissionSection(translator: Translator, records: ReportRecords, month: MonthKey): string[] {
+function buildSubmissionSection(translator: Translator, records: Records, month: MonthKey): string[] {
   const { t } = translator;
   const { figures } = buildSubmissionReport(records, month);
   const { role } = getMonthRole(records.settings.roleChanges, month);
@@ -43,7 +43,7 @@ function buildTotalsSection({ t }: Translator, totals: Totals): string[] {
 }
 
 /** Returns the report of `period` as plain text. That of a month has the submission lines before the totals. */
-export function buildReportMessage(translator: Translator, records: ReportRecords, period: ReportPeriod): SharedText {
+export function buildReportMessage(translator: Translator, records: Records, period: ReportPeriod): SharedText {
   const { t } = translator;
   const name = records.settings.publisherName;
   const title = t("reports.message.title", { period: describePeriod(translator, period) });

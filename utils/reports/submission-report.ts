@@ -2,14 +2,14 @@ import { shallow } from "zustand/vanilla/shallow";
 
 import type { SubmissionFigures, MonthlyReport, Totals } from "@/schemas/monthly-report";
 import type { LocalDate, MonthKey } from "@/schemas/primitives";
-import type { MonthRecords, Records, ReportRecords } from "@/schemas/records";
+import type { Records } from "@/schemas/records";
 import { splitMinutes } from "@/utils/common/duration";
 import { getDayOfMonth, getMonthKey, shiftMonth } from "@/utils/common/local-date";
 import { listServiceYearMonths } from "@/utils/common/report-period";
 import { hasNonZeroFigure } from "@/utils/day-editor/day-figures";
 import { calculateMonthTotals, calculateTotals, listDayEntries } from "@/utils/day-editor/totals";
 import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
-import { getMonthRecords, updateMonthRecords } from "@/utils/records/month-records";
+import { listGroup, putRecord } from "@/utils/records/collections";
 
 /** The last day of a month on which the previous month's report is offered. */
 const LAST_DUE_DAY_OF_MONTH = 10;
@@ -36,25 +36,21 @@ export interface SubmissionReport {
   submission: MonthlyReport["submission"];
 }
 
-function getMonthlyReport(records: Pick<Records, "years">, month: MonthKey): MonthlyReport {
-  return getMonthRecords(records, month).report ?? { month, comments: "" };
+function getMonthlyReport(records: Records, month: MonthKey): MonthlyReport {
+  return listGroup(records, "monthlyReports", month)[0] ?? { month, comments: "" };
 }
 
 /** Returns the answers that apply when the user has overridden none. */
-export function deriveAnswers({ dayEntries, studiedCalls }: MonthRecords): Omit<ReportAnswers, "comments"> {
-  const entries = Object.values(dayEntries);
-  const studiedCallCount = new Set(studiedCalls.map(({ callId }) => callId)).size;
+export function deriveAnswers(records: Records, month: MonthKey): Omit<ReportAnswers, "comments"> {
+  const entries = listGroup(records, "days", month);
+  const studiedCallCount = new Set(listGroup(records, "studiedCalls", month).map(({ callId }) => callId)).size;
   return {
     hasParticipated: entries.some((entry) => hasNonZeroFigure({ ...entry, creditMinutes: 0 })),
     bibleStudies: Math.max(studiedCallCount, ...entries.map(({ studies }) => studies)),
   };
 }
 
-function calculateReportedHours(
-  records: ReportRecords,
-  month: MonthKey,
-  fieldMinutes: number,
-): ReportedHours | undefined {
+function calculateReportedHours(records: Records, month: MonthKey, fieldMinutes: number): ReportedHours | undefined {
   const pioneerMonths = listServiceYearMonths(month).filter((yearMonth) =>
     isPioneerRole(getMonthRole(records.settings.roleChanges, yearMonth).role),
   );
@@ -82,11 +78,10 @@ function getReportStatus(
   return shallow(submission.figures, figures) && shallow(submission.totals, totals) ? "sent" : "changed";
 }
 
-export function buildSubmissionReport(records: ReportRecords, month: MonthKey): SubmissionReport {
-  const monthRecords = getMonthRecords(records, month);
+export function buildSubmissionReport(records: Records, month: MonthKey): SubmissionReport {
   const { hasParticipated, bibleStudies, comments, submission } = getMonthlyReport(records, month);
-  const derivedAnswers = deriveAnswers(monthRecords);
-  const totals = calculateMonthTotals(monthRecords);
+  const derivedAnswers = deriveAnswers(records, month);
+  const totals = calculateMonthTotals(records, month);
   const reportedHours = calculateReportedHours(records, month, totals.minutes);
   const figures: SubmissionFigures = {
     hasParticipated: hasParticipated ?? derivedAnswers.hasParticipated,
@@ -100,8 +95,8 @@ export function buildSubmissionReport(records: ReportRecords, month: MonthKey): 
 export type ReportChanges = Partial<Omit<MonthlyReport, "month">>;
 
 /** Returns the changes that store `answers`. An answer equal to the derived one keeps following the day entries. */
-export function createAnswerChanges(monthRecords: MonthRecords, answers: ReportAnswers): ReportChanges {
-  const { hasParticipated, bibleStudies } = deriveAnswers(monthRecords);
+export function createAnswerChanges(records: Records, month: MonthKey, answers: ReportAnswers): ReportChanges {
+  const { hasParticipated, bibleStudies } = deriveAnswers(records, month);
   return {
     hasParticipated: answers.hasParticipated === hasParticipated ? undefined : answers.hasParticipated,
     bibleStudies: answers.bibleStudies === bibleStudies ? undefined : answers.bibleStudies,
@@ -110,7 +105,7 @@ export function createAnswerChanges(monthRecords: MonthRecords, answers: ReportA
 }
 
 /** Returns the changes that mark the current figures of `month` as sent at `sentAt`. */
-export function createSubmissionChanges(records: ReportRecords, month: MonthKey, sentAt: Date): ReportChanges {
+export function createSubmissionChanges(records: Records, month: MonthKey, sentAt: Date): ReportChanges {
   const { figures, totals } = buildSubmissionReport(records, month);
   return { submission: { sentAt: sentAt.toISOString(), figures, totals } };
 }
@@ -124,16 +119,16 @@ export function applyReportChanges(
   const report = getMonthlyReport(records, month);
   const fieldNames = Object.keys(changes) as (keyof ReportChanges)[];
   return {
-    records: updateMonthRecords(records, month, () => ({ report: { ...report, ...changes } })),
+    records: putRecord(records, "monthlyReports", { ...report, ...changes }),
     inverseChanges: Object.fromEntries(fieldNames.map((name) => [name, report[name]])),
   };
 }
 
 /** Returns the previous month during the first ten days of a month, if it has activity and its report is unsent. */
-export function findDueReportMonth(records: Pick<Records, "years">, today: LocalDate): MonthKey | undefined {
+export function findDueReportMonth(records: Records, today: LocalDate): MonthKey | undefined {
   if (getDayOfMonth(today) > LAST_DUE_DAY_OF_MONTH) return undefined;
   const month = shiftMonth(getMonthKey(today), -1);
-  const { dayEntries, report } = getMonthRecords(records, month);
-  const hasActivity = Object.keys(dayEntries).length > 0 || report?.hasParticipated === true;
-  return hasActivity && !report?.submission ? month : undefined;
+  const report = getMonthlyReport(records, month);
+  const hasActivity = listGroup(records, "days", month).length > 0 || report.hasParticipated === true;
+  return hasActivity && !report.submission ? month : undefined;
 }

@@ -13,6 +13,7 @@ import {
   type PublicationCatalog,
 } from "@/utils/publications/publication-catalog";
 import { putCallRecord } from "@/utils/records/call-records";
+import { addRecords } from "@/utils/records/collections";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
 import { collectPublicationIds } from "./share-packet";
@@ -89,7 +90,8 @@ export function putSharedCall(
     placements: toLocalPlacements(visit.placements, localIdsBySharedId),
     isImported: true,
   }));
-  const publications =
-    newPublications.length > 0 ? [...records.publications, ...newPublications] : records.publications;
-  return { records: putCallRecord({ ...records, publications }, { call, visits }), callId: call.id };
+  return {
+    records: putCallRecord(addRecords(records, "publications", newPublications), { call, visits }),
+    callId: call.id,
+  };
 }

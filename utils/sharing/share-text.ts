@@ -4,7 +4,7 @@ import { getCallTitle } from "@/utils/calls/call-text";
 import { formatCoordinates, getCallCoordinates } from "@/utils/common/distance";
 import { normalizeSearchText } from "@/utils/common/search-text";
 import type { Translator } from "@/utils/common/translator";
-import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
+import { createPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { describePlacements } from "@/utils/publications/publication-text";
 import { sortVisitsNewestFirst } from "@/utils/visits/visit-dates";
 
@@ -42,7 +42,7 @@ function describeDetails(translator: Translator, call: SharedCall["call"]): stri
 
 function describeVisits(translator: Translator, { visits, publications }: SharedCall): string[] {
   const { t, formatDate } = translator;
-  const catalog = getPublicationCatalog(publications);
+  const catalog = createPublicationCatalog(publications);
   return sortVisitsNewestFirst(visits).map(({ date, outcome, notes, placements }) =>
     joinLines([
       `${formatDate(date, "shortDateYear")} · ${t(`visits.outcome.${outcome}`)}`,

@@ -1,10 +1,10 @@
 import type { LocalDate, Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Visit, VisitContribution, VisitOutcome } from "@/schemas/visit";
+import { getDayEntry } from "@/utils/day-editor/day-entries";
 import { diffFigures, hasNonZeroFigure } from "@/utils/day-editor/day-figures";
 import { countPlacementsOfKind, filterPlacements } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
-import { getDayEntry } from "@/utils/records/month-records";
 
 /** What the user enters for a visit. */
 export interface VisitInput {
@@ -22,7 +22,7 @@ export function canCountAsReturnVisit(outcome: VisitOutcome): boolean {
 }
 
 /** An earlier date without an entry was not a day in the ministry, so a visit on it is not counted by default. */
-export function isCountedByDefault(records: Pick<Records, "years">, date: LocalDate, today: LocalDate): boolean {
+export function isCountedByDefault(records: Pick<Records, "days">, date: LocalDate, today: LocalDate): boolean {
   return date === today || getDayEntry(records, date) !== undefined;
 }
 

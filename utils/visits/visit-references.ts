@@ -1,9 +1,8 @@
 import type { Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-import { getMonthKey } from "@/utils/common/local-date";
 import { findCallLink, putCallLink, removeCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
-import { updateMonthRecords } from "@/utils/records/month-records";
+import { putRecord, removeRecord } from "@/utils/records/collections";
 
 import { isCountedAsReturnVisit } from "./visit-contribution";
 
@@ -13,9 +12,7 @@ export function addVisitReferences(records: Records, visit: Visit): Records {
   const needsLink = isCountedAsReturnVisit(visit) && !findCallLink(records, visit);
   const linkedRecords = needsLink ? putCallLink(records, { date, callId, isManual: false }) : records;
   if (!visit.contribution?.studies) return linkedRecords;
-  return updateMonthRecords(linkedRecords, getMonthKey(date), ({ studiedCalls }) => ({
-    studiedCalls: [...studiedCalls, { date, callId, visitId }],
-  }));
+  return putRecord(linkedRecords, "studiedCalls", { date, callId, visitId });
 }
 
 /** Reverses `addVisitReferences`. The link stays when it was made by hand or another visit on that date needs it. */
@@ -26,7 +23,5 @@ export function removeVisitReferences(records: Records, visit: Visit): Records {
   const isLinkRemovable = findCallLink(records, visit)?.isManual === false && !isLinkShared;
   const unlinkedRecords = isLinkRemovable ? removeCallLink(records, visit) : records;
   if (!visit.contribution?.studies) return unlinkedRecords;
-  return updateMonthRecords(unlinkedRecords, getMonthKey(visit.date), ({ studiedCalls }) => ({
-    studiedCalls: studiedCalls.filter(({ visitId }) => visitId !== visit.id),
-  }));
+  return removeRecord(unlinkedRecords, "studiedCalls", { date: visit.date, callId: visit.callId, visitId: visit.id });
 }

@@ -3,6 +3,7 @@ import snapshot from "@/__tests__/fixtures/v1/snapshot.json";
 import { createBackupContext, getUserRecords, RECORDS } from "@/__tests__/support/backup-context";
 import { readFileText, setPickedFile } from "@/__tests__/support/device-files";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
+import { SCHEMA_VERSION } from "@/schemas/records";
 import { restoreBackupFile, saveBackupFile } from "@/services/backup/backup-file";
 import { readBackupKey, setBackupPassword } from "@/services/backup/password";
 import { createSnapshot } from "@/utils/backup/snapshot";
@@ -22,7 +23,7 @@ async function restoreFile(content) {
 
 test("opens the version 1 backup file", async () => {
   const { context } = await restoreFile(FILE_JSON);
-  expect(createSnapshot(context.recordStore.getState())).toMatchObject(snapshot);
+  expect(createSnapshot(context.recordStore.getState())).toMatchObject({ ...snapshot, schemaVersion: SCHEMA_VERSION });
 });
 
 test("opens a file with a byte order mark and CRLF", async () => {

@@ -17,7 +17,7 @@ import { startTimer, stopTimer } from "@/services/timer";
 import { addVisit } from "@/services/visits";
 import { createSnapshot } from "@/utils/backup/snapshot";
 import { getMonthKey } from "@/utils/common/local-date";
-import { updateMonthRecords } from "@/utils/records/month-records";
+import { putRecord } from "@/utils/records/collections";
 
 /** Restores `backupRecords` over `localRecords`, runs `changeRecords`, undoes the restore and returns a snapshot. */
 async function undoAfterChange(
@@ -101,9 +101,7 @@ describe("undo of a restore", () => {
 
   test("keeps a later submission with the report's previous comments", async () => {
     const month = getMonthKey(TODAY);
-    const localRecords = updateMonthRecords(createRecordsFixture(), month, () => ({
-      report: { month, comments: "Away" },
-    }));
+    const localRecords = putRecord(createRecordsFixture(), "monthlyReports", { month, comments: "Away" });
     const { monthlyReports } = await undoAfterChange({ localRecords }, (context) =>
       setReportSent(context, month, true),
     );

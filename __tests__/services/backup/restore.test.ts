@@ -11,6 +11,7 @@ import { createBackupServer } from "@/__tests__/support/backup-server";
 import { createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { NOW, restartContext } from "@/__tests__/support/test-context";
 import { generateRecords } from "@/dev/sample-data/generated-records";
+import { SCHEMA_VERSION } from "@/schemas/records";
 import { restoreEarlierBackup, restoreLatestBackup } from "@/services/backup/restore";
 import { backUpToServer } from "@/services/backup/upload";
 import { saveNote } from "@/services/notes";
@@ -91,8 +92,8 @@ test.each([restoreLatestBackup, restoreEarlierBackup])("%p reports an account wi
 
 test.each([
   ["an empty body", {}, {}, "notBackup"],
-  ["a body of version 2", {}, { schemaVersion: 2 }, "newerVersion"],
-  ["metadata of version 2", { schemaVersion: 2 }, {}, "newerVersion"],
+  ["a body of a newer version", {}, { schemaVersion: SCHEMA_VERSION + 1 }, "newerVersion"],
+  ["metadata of a newer version", { schemaVersion: SCHEMA_VERSION + 1 }, {}, "newerVersion"],
   ["an encrypted format of version 3", {}, { format: "doorleaf-encrypted", formatVersion: 3 }, "newerVersion"],
   ["an envelope without a ciphertext", {}, { format: "doorleaf-encrypted", formatVersion: 1 }, "corrupt"],
 ])("rejects %s and changes nothing", async (_name, metaChanges, body, reason) => {

@@ -8,11 +8,14 @@ import {
 } from "@/__tests__/support/fixtures";
 import { NOW } from "@/__tests__/support/test-context";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
+import { COLLECTION_NAMES } from "@/schemas/collections";
+import { SCHEMA_VERSION } from "@/schemas/records";
 import { convertSnapshotToRecords, createSnapshot } from "@/utils/backup/snapshot";
 import { parseSnapshot } from "@/utils/backup/snapshot-validation";
 import { getCallRecord, putCallRecord } from "@/utils/records/call-records";
+import { listCollections } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
-import { repairReferences } from "@/utils/records/reference-repair";
+import { repairReferences } from "@/utils/records/references";
 
 const records = createRecordsFixture({
   notes: [createNoteFixture({ notificationId: "notification-1" })],
@@ -36,8 +39,8 @@ describe("createSnapshot", () => {
     expect(convertSnapshotToRecords(snapshot)).toEqual(expectedRecords);
   });
 
-  test("has only the documented sections", () => {
-    expect(Object.keys(createSnapshot(records))).toEqual(Object.keys(snapshotV1));
+  test("has only the version, the collections and the settings", () => {
+    expect(Object.keys(createSnapshot(records))).toEqual(["schemaVersion", ...COLLECTION_NAMES, "settings"]);
   });
 
   test("omits notification ids", () => {
@@ -54,16 +57,19 @@ describe("createSnapshot", () => {
     });
   });
 
-  test.each(["years", "callBuckets", "publications"])("is valid after a repair of lost %s", (name) => {
-    const repairedRecords = repairReferences({ ...records, [name]: EMPTY_RECORDS[name] });
-    expect(parseSnapshot(createSnapshot(repairedRecords)).ok).toBe(true);
+  test.each(COLLECTION_NAMES)("is valid after a repair of lost %s", (name) => {
+    const repairedLists = repairReferences({ ...listCollections(records), [name]: [] });
+    expect(parseSnapshot({ ...createSnapshot(records), ...repairedLists }).ok).toBe(true);
   });
 });
 
 describe("parseSnapshot", () => {
   test("opens the version 1 snapshot without losing a field", () => {
     const { snapshot } = parseSnapshot(snapshotV1);
-    expect(createSnapshot(convertSnapshotToRecords(snapshot))).toMatchObject(snapshotV1);
+    expect(createSnapshot(convertSnapshotToRecords(snapshot))).toMatchObject({
+      ...snapshotV1,
+      schemaVersion: SCHEMA_VERSION,
+    });
   });
 
   test("gives a missing setting its default", () => {

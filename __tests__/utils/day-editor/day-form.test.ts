@@ -3,7 +3,7 @@ import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 import { createDayFormSchema, toDayFormValues, toDurationText } from "@/utils/day-editor/day-form";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 
-const catalog = getPublicationCatalog([]);
+const catalog = getPublicationCatalog({});
 
 function parseForm({ time = {}, counts = {}, placements = {} }) {
   const values = toDayFormValues({ ...ZERO_FIGURES, placements }, catalog);

@@ -7,8 +7,9 @@ import {
   groupPublications,
   searchPublications,
 } from "@/utils/publications/publication-text";
+import { createCollection } from "@/utils/records/collections";
 
-const catalog = getPublicationCatalog([createPublicationFixture()]);
+const catalog = getPublicationCatalog(createCollection("publications", [createPublicationFixture()]));
 const publications = [...catalog.values()];
 
 test("shows the stored title of a built-in publication that has no translation", () => {

@@ -5,8 +5,8 @@ import {
   removeCallLink,
   removeLinksToCall,
 } from "@/utils/records/call-links";
+import { listGroup } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
-import { getMonthRecords } from "@/utils/records/month-records";
 
 const LINK = { date: "2027-01-21", callId: "call-1", isManual: true };
 const SAME_DATE_LINK = { ...LINK, callId: "call-2" };
@@ -14,7 +14,7 @@ const SAME_CALL_LINK = { ...LINK, date: "2027-01-05" };
 
 const records = [SAME_DATE_LINK, SAME_CALL_LINK, LINK].reduce(putCallLink, EMPTY_RECORDS);
 
-const listJanuaryLinks = (sourceRecords) => getMonthRecords(sourceRecords, "2027-01").callLinks;
+const listJanuaryLinks = (sourceRecords) => listGroup(sourceRecords, "callLinks", "2027-01");
 
 test("finds a link by its date and its call", () => {
   expect(findCallLink(records, LINK)).toEqual(LINK);

@@ -1,17 +1,18 @@
 import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { findActiveCalls, getCallBucketIndex, listActiveCalls, removeCallRecord } from "@/utils/records/call-records";
+import { COLLECTIONS } from "@/schemas/collections";
+import { findActiveCalls, listActiveCalls, removeCallRecord } from "@/utils/records/call-records";
 
 test.each([
   ["7c9e6679-7425-40de-944b-e07fc1f90ae7", 140],
   ["Aa", 64],
   ["BB", 64],
-])("storage format version 1 keeps the call %s in bucket %i", (callId, expectedIndex) => {
-  expect(getCallBucketIndex(callId)).toBe(expectedIndex);
+])("the storage format keeps the call %s in bucket %i", (callId, expectedIndex) => {
+  expect(COLLECTIONS.calls.getShardName(callId)).toBe(`calls/${expectedIndex}`);
 });
 
 test("removing a call keeps another call in the same bucket", () => {
   const records = createRecordsFixture({ calls: [{ id: "Aa" }, { id: "BB" }].map(createCallFixture) });
-  expect(listActiveCalls(removeCallRecord(records, "Aa").callBuckets)).toMatchObject([{ id: "BB" }]);
+  expect(listActiveCalls(removeCallRecord(records, "Aa"))).toMatchObject([{ id: "BB" }]);
 });
 
 test("finds neither a deleted nor a missing call", () => {
@@ -25,5 +26,5 @@ test("omits an archived call from the active calls", () => {
   const records = createRecordsFixture({
     calls: [{ id: "active" }, { id: "archived", isArchived: true }].map(createCallFixture),
   });
-  expect(listActiveCalls(records.callBuckets)).toMatchObject([{ id: "active" }]);
+  expect(listActiveCalls(records)).toMatchObject([{ id: "active" }]);
 });

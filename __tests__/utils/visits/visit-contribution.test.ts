@@ -37,5 +37,5 @@ test.each([
 });
 
 test("sums only what the visits of one day added", () => {
-  expect(sumVisitContributions(records.callBuckets, TODAY)).toMatchObject({ returnVisits: 2, studies: 1, placements });
+  expect(sumVisitContributions(records, TODAY)).toMatchObject({ returnVisits: 2, studies: 1, placements });
 });

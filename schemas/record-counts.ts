@@ -1,0 +1,11 @@
+import { z } from "zod";
+
+const recordCountSchema = z.int().min(0);
+
+export const recordCountsSchema = z.object({
+  calls: recordCountSchema,
+  visits: recordCountSchema,
+  days: recordCountSchema,
+  notes: recordCountSchema,
+});
+export type RecordCounts = z.infer<typeof recordCountsSchema>;
