@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import type { CalendarNote } from "@/schemas/calendar-note";
@@ -42,14 +42,20 @@ export function useReminderReconciliation(): ReminderScheduler {
   const [enqueue] = useState(() => pLimit(1));
   const [status, setStatus] = useState<ReminderScheduler["status"]>("loading");
 
-  const enqueueReconciliation = (): void => {
-    enqueue(() => reconcileReminders(context, translator).then(notifications.getPermission)).then(setStatus, () =>
-      setStatus("failed"),
+  function enqueueReconciliation(options?: { shouldReschedule: boolean }): void {
+    enqueue(() => reconcileReminders(context, translator, options).then(notifications.getPermission)).then(
+      setStatus,
+      () => setStatus("failed"),
     );
-  };
+  }
 
-  useEffect(enqueueReconciliation, [enqueueReconciliation, notes, leadMinutes]);
-  useForegroundEffect(enqueueReconciliation);
+  const isLaunch = useRef(true);
+  const handlePlanChange = useEffectEvent(() => {
+    enqueueReconciliation({ shouldReschedule: isLaunch.current });
+    isLaunch.current = false;
+  });
+  useEffect(() => handlePlanChange(), [notes, leadMinutes, translator]);
+  useForegroundEffect(() => enqueueReconciliation({ shouldReschedule: true }));
 
   const requestPermission = (): Promise<PermissionStatus> =>
     notifications.requestPermission().finally(enqueueReconciliation);

@@ -154,3 +154,35 @@ test("shows no prompt when storing notification ids fails at launch", async () =
   await advanceTimers();
   expect(screen.queryByText("That couldn't be saved")).toBeNull();
 });
+
+test("schedules a lost alarm again on foreground", async () => {
+  const { notifications, lifecycle } = (await renderWithReminder()).adapters;
+  notifications.setExactAlarmsAllowed(false);
+  await emitDeviceEvent(lifecycle.enterForeground);
+  expect(notifications.alarms.size).toBe(1);
+});
+
+describe("after a reminder's fire time", () => {
+  async function passFireTime({ adapters }) {
+    adapters.clock.setNow(`${TODAY}T15:35`);
+    await advanceTimers(1000);
+  }
+
+  test("its note has no bell", async () => {
+    await passFireTime(await renderWithReminder());
+    expect(screen.getByTestId("sticky-note")).not.toHaveAccessibleName(/has a reminder/);
+  });
+
+  test("its note says when it was set for, and claims no delivery", async () => {
+    await passFireTime(await renderWithReminder());
+    await pressElements("sticky-note");
+    expect(screen.getByTestId("note-remind")).toHaveTextContent(/The reminder was set for .*3:30\sPM/);
+  });
+
+  test("it leaves the open list of upcoming reminders", async () => {
+    const app = await renderWithReminder();
+    await pressElements("tab-settings", "reminders-link");
+    await passFireTime(app);
+    expect(screen.getByText(/No reminders coming up/)).toBeOnTheScreen();
+  });
+});

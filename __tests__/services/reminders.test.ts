@@ -71,6 +71,45 @@ test("keeps a notification that the system is late to deliver", async () => {
   expect(listFireTimes(context)).toEqual([new Date(`${TODAY}T15:30`)]);
 });
 
+describe("with shouldReschedule", () => {
+  const rescheduleReminders = (context) => reconcileReminders(context, ENGLISH_TRANSLATOR, { shouldReschedule: true });
+  const listAlarms = (context) => [...context.adapters.notifications.alarms.values()];
+
+  test("sets the alarm again that revoking exact alarms deleted", async () => {
+    const context = await createReconciledContext();
+    context.adapters.notifications.setExactAlarmsAllowed(false);
+    await rescheduleReminders(context);
+    expect(listAlarms(context)).toEqual(["inexact"]);
+  });
+
+  test("makes an inexact alarm exact once that is allowed", async () => {
+    const context = await createReconciledContext();
+    context.adapters.notifications.setExactAlarmsAllowed(false);
+    await rescheduleReminders(context);
+    context.adapters.notifications.setExactAlarmsAllowed(true);
+    await rescheduleReminders(context);
+    expect(listAlarms(context)).toEqual(["exact"]);
+  });
+
+  test("delivers a reminder that missed its fire time while its note is still ahead", async () => {
+    const context = await createReconciledContext();
+    const { clock, notifications } = context.adapters;
+    notifications.setExactAlarmsAllowed(false);
+    clock.setNow(`${TODAY}T15:35`);
+    await rescheduleReminders(context);
+    clock.advanceMinutes(1);
+    expect(notifications.deliverDueNotifications()).toMatchObject([{ body: note.text }]);
+  });
+
+  test("does not repeat a delivered reminder", async () => {
+    const context = await createReconciledContext();
+    context.adapters.clock.setNow(`${TODAY}T15:35`);
+    context.adapters.notifications.deliverDueNotifications();
+    await rescheduleReminders(context);
+    expect(listPending(context)).toEqual([]);
+  });
+});
+
 test("schedules pending reminders once permission is granted", async () => {
   const context = await createReconciledContext([note], "blocked");
   expect(listPending(context)).toEqual([]);

@@ -69,6 +69,7 @@ test("asks for a review of more than 8 hours and stores nothing", async () => {
     ok: false,
     reason: "needsReview",
     parts: [{ date: TODAY, minutes: 481 }],
+    isClockSetBack: false,
   });
   expect(getTimerResult(context)).toEqual({ running: true, minutes: 0 });
 });
@@ -83,4 +84,41 @@ test("stores corrected parts once", async () => {
   const parts = [{ date: TODAY, minutes: 120 }];
   await Promise.all([stopTimerWithParts(context, parts), stopTimerWithParts(context, parts)]);
   expect(getTimerResult(context)).toEqual({ running: false, minutes: 120 });
+});
+
+test("undoes the minutes that were added while running", async () => {
+  const context = await runTimer(30);
+  const { undo } = await addTimerMinutes(context, 25);
+  await undo();
+  await stopTimer(context);
+  expect(getStoredFigures(context).minutes).toBe(30);
+});
+
+test("undoes Stop by taking the time back and resuming the run", async () => {
+  const context = await runTimer(30);
+  const { timer } = context.recordStore.getState();
+  await (await stopTimer(context)).undo();
+  expect([context.recordStore.getState().timer, getStoredFigures(context).minutes]).toEqual([timer, 0]);
+});
+
+test("moves the time of an undone Stop to a run that has started since", async () => {
+  const context = await runTimer(30);
+  const { undo } = await stopTimer(context);
+  await startTimer(context);
+  await undo();
+  expect(context.recordStore.getState().timer).toMatchObject({ accumulatedMs: 30 * 60_000 });
+});
+
+test("undoes a discarded run", async () => {
+  const context = await runTimer(700);
+  await (await stopTimerWithParts(context, [])).undo();
+  expect(getTimerResult(context)).toEqual({ running: true, minutes: 0 });
+});
+
+test("asks for a review when the clock is before the start", async () => {
+  expect(await stopTimer(await runTimer(-30))).toMatchObject({
+    reason: "needsReview",
+    parts: [{ date: TODAY, minutes: 0 }],
+    isClockSetBack: true,
+  });
 });

@@ -14,6 +14,7 @@ import { Screen, useContentPadding } from "@/components/ui/screen";
 import { BackHeader } from "@/components/ui/screen-headers";
 import { SPACING } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { useSetting } from "@/hooks/use-records";
 import { useUpcomingNotes } from "@/hooks/use-reminders";
 import { useToday } from "@/hooks/use-today";
@@ -35,21 +36,22 @@ function ReminderItem({ note, fireAtMs }: PlannedReminder): ReactElement {
           {translator.t("reminders.firesAt", { time: translator.formatInstant(new Date(fireAtMs)) })}
         </AppText>
       </Row>
-      <StickyNote note={note} onPress={() => openNoteEditor(note.date, note)} />
+      <StickyNote note={note} hasReminder onPress={() => openNoteEditor(note.date, note)} />
     </Column>
   );
 }
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslator();
-  const { clock, notifications } = useAdapters();
+  const { notifications } = useAdapters();
   const { openExactAlarmSettings } = notifications;
   const today = useToday();
+  const now = useCurrentMinute();
   const contentPadding = useContentPadding();
   const notes = useUpcomingNotes();
   const [leadMinutes] = useSetting("reminderLeadMinutes");
   const openNoteEditor = useStoredNoteEditor();
-  const reminders = planReminders(notes, leadMinutes, clock.getNow(), Infinity);
+  const reminders = planReminders(notes, leadMinutes, now, Infinity);
 
   return (
     <Screen header={<BackHeader title={t("reminders.upcoming")} />} testID="reminders-screen">

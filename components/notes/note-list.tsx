@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { Column } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
-import { useToday } from "@/hooks/use-today";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate } from "@/schemas/primitives";
+import { hasUpcomingReminder } from "@/utils/notes/reminder-plan";
 
 import { ReminderStatusBanner } from "./reminder-status-banner";
 import { StickyNote } from "./sticky-note";
@@ -17,14 +18,20 @@ interface NoteListProps {
 }
 
 export function NoteList({ date, notes, onOpenNote }: NoteListProps): ReactElement | null {
-  const today = useToday();
+  const now = useCurrentMinute();
   if (notes.length === 0) return null;
   return (
     <Column gap="sm" style={styles.list}>
       {notes.map((note) => (
-        <StickyNote key={note.id} note={note} isDateShown={note.date !== date} onPress={() => onOpenNote(note)} />
+        <StickyNote
+          key={note.id}
+          note={note}
+          isDateShown={note.date !== date}
+          hasReminder={hasUpcomingReminder(note, now)}
+          onPress={() => onOpenNote(note)}
+        />
       ))}
-      {notes.some((note) => note.remind && note.date >= today) && <ReminderStatusBanner />}
+      {notes.some((note) => hasUpcomingReminder(note, now)) && <ReminderStatusBanner />}
     </Column>
   );
 }

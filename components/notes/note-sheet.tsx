@@ -1,6 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { addHours } from "date-fns/addHours";
-import { startOfHour } from "date-fns/startOfHour";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
@@ -18,7 +16,7 @@ import { calendarNoteSchema, type CalendarNote } from "@/schemas/calendar-note";
 import { MAX_NOTE_LENGTH } from "@/schemas/limits";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import { createTextFieldSchema } from "@/utils/common/form-fields";
-import { toLocalTime } from "@/utils/common/local-date";
+import { proposeNoteTime } from "@/utils/notes/note-time";
 
 import { ReminderStatusBanner } from "./reminder-status-banner";
 import { ReminderSwitch } from "./reminder-switch";
@@ -59,7 +57,7 @@ export function NoteSheet({ date: initialDate, note, saveLabel, onSave, onDelete
     setValue("time", nextTime, { shouldDirty: true });
     if (nextTime === null) setRemind(false);
   }
-  const addTime = (): void => setTime(toLocalTime(startOfHour(addHours(clock.getNow(), 1))));
+  const addTime = (): void => setTime(proposeNoteTime(date, clock.getNow()));
 
   const submitForm = handleSubmit(async (values) => {
     if (await onSave({ id: generateId(), ...note, ...values, time: values.time ?? undefined })) closeSheet();

@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useConfirm } from "@/components/ui/use-confirm";
+import { useCurrentMinute } from "@/hooks/use-current-minute";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useReminderScheduler } from "@/hooks/use-reminders";
 import { useTranslator } from "@/hooks/use-translator";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import { updateDeviceState } from "@/services/settings";
-import { calculateFireAtMs, isReminderDelivered } from "@/utils/notes/reminder-plan";
+import { calculateFireAtMs, getElapsedFireAtMs } from "@/utils/notes/reminder-plan";
 
 interface ReminderSwitchProps {
   date: LocalDate;
@@ -25,11 +26,12 @@ export function ReminderSwitch({ date, time, storedNote, isOn, onChange }: Remin
   const confirm = useConfirm();
   const { requestPermission } = useReminderScheduler();
   const [leadMinutes] = useSetting("reminderLeadMinutes");
+  const now = useCurrentMinute();
 
   function describeFireTime(): string {
     if (time === null) return t("reminders.needsTime");
-    const now = context.adapters.clock.getNow();
-    if (storedNote && isReminderDelivered({ ...storedNote, date, time }, now)) return t("reminders.delivered");
+    const elapsedAtMs = storedNote && getElapsedFireAtMs({ ...storedNote, date, time }, now);
+    if (elapsedAtMs !== undefined) return t("reminders.elapsed", { time: formatInstant(new Date(elapsedAtMs)) });
     const fireAtMs = calculateFireAtMs(date, time, leadMinutes, now);
     return fireAtMs === undefined ? t("reminders.timePassed") : formatInstant(new Date(fireAtMs));
   }

@@ -12,10 +12,12 @@ interface StickyNoteProps {
   note: CalendarNote;
   /** Shows the note's date before its time, for a note that is listed away from its own day. */
   isDateShown?: boolean;
+  /** True while its reminder is still to fire. */
+  hasReminder: boolean;
   onPress: () => void;
 }
 
-export function StickyNote({ note, isDateShown, onPress }: StickyNoteProps): ReactElement {
+export function StickyNote({ note, isDateShown, hasReminder, onPress }: StickyNoteProps): ReactElement {
   const styles = useStyles();
   const { t, formatDate, formatTime } = useTranslator();
   const schedule = [isDateShown && formatDate(note.date, "shortWeekdayDate"), note.time && formatTime(note.time)]
@@ -23,7 +25,7 @@ export function StickyNote({ note, isDateShown, onPress }: StickyNoteProps): Rea
     .join(" · ");
   return (
     <Touchable
-      label={[schedule, note.text, note.remind && t("notes.hasReminder")].filter(Boolean).join(", ")}
+      label={[schedule, note.text, hasReminder && t("notes.hasReminder")].filter(Boolean).join(", ")}
       onPress={onPress}
       testID="sticky-note"
       style={styles.note}
@@ -32,7 +34,7 @@ export function StickyNote({ note, isDateShown, onPress }: StickyNoteProps): Rea
         {schedule !== "" && <AppText color="noteText" weight="bold">{`${schedule}  `}</AppText>}
         {note.text}
       </AppText>
-      {note.remind && <Icon name="bell-outline" size={19} color="noteText" />}
+      {hasReminder && <Icon name="bell-outline" size={19} color="noteText" />}
     </Touchable>
   );
 }

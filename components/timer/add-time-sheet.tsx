@@ -15,6 +15,7 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_TIMER_ADD_MINUTES } from "@/schemas/limits";
 import { addTimerMinutes } from "@/services/timer";
+import { formatDuration } from "@/utils/common/duration";
 import { createIntegerFieldSchema } from "@/utils/common/form-fields";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
 import { describeTimerParts } from "@/utils/timer/timer-text";
@@ -42,8 +43,10 @@ export function AddTimeSheet(): ReactElement {
     const result = await addTimerMinutes(context, minutes);
     if (result.ok) {
       closeSheet();
-      if (result.undo)
-        showSnackbar({ message: describeTimerParts(translator, [{ date: today, minutes }]), undo: result.undo });
+      const message = isTimerRunning
+        ? t("timer.addedToTimer", { duration: formatDuration(minutes) })
+        : describeTimerParts(translator, [{ date: today, minutes }]);
+      showSnackbar({ message, undo: result.undo });
     } else if (result.reason === "dayLimit") {
       setError("minutes", { message: describeDayLimit(translator, result) });
     }

@@ -34,9 +34,9 @@ export function TimerBar(): ReactElement {
     const result = await stopTimer(context);
     if (result.ok) {
       context.adapters.haptics.playFeedback("success");
-      showSnackbar({ message: describeTimerParts(translator, result.parts) });
+      showSnackbar({ message: describeTimerParts(translator, result.parts), undo: result.undo });
     } else if (result.reason === "needsReview") {
-      openSheet(<TimerReviewSheet parts={result.parts} />);
+      openSheet(<TimerReviewSheet parts={result.parts} isClockSetBack={result.isClockSetBack} />);
     }
   }
 

@@ -15,7 +15,7 @@ import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_MINUTES_PER_DAY } from "@/schemas/limits";
-import { stopTimerWithParts } from "@/services/timer";
+import { stopTimerWithParts, type TimerReview } from "@/services/timer";
 import { formatDuration } from "@/utils/common/duration";
 import { getDayFigures } from "@/utils/day-editor/day-entries";
 import { createDurationSchema, toDurationText } from "@/utils/day-editor/day-form";
@@ -25,15 +25,15 @@ import { describeTimerPartDate, describeTimerParts } from "@/utils/timer/timer-t
 
 import { TimerPartList } from "./timer-part-list";
 
-/** Offers to keep, correct or discard a long run. Dismissing it leaves the timer running. */
-export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): ReactElement {
+/** Offers to keep, correct or discard a run. Dismissing it leaves the timer running. */
+export function TimerReviewSheet({ parts, isClockSetBack }: TimerReview): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
   const closeSheet = useCloseSheet();
   const confirm = useConfirm();
   const showSnackbar = useShowSnackbar();
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(isClockSetBack);
   const [canKeep] = useState(() =>
     parts.every(
       ({ date, minutes }) =>
@@ -57,7 +57,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
     const result = await stopTimerWithParts(context, reviewedParts);
     if (result.ok) {
       closeSheet();
-      showSnackbar({ message: describeTimerParts(translator, reviewedParts) });
+      showSnackbar({ message: describeTimerParts(translator, reviewedParts), undo: result.undo });
     } else if (result.reason === "dayLimit") {
       const partIndex = correctableParts.findIndex((part) => part.date === result.date);
       setError(`parts.${partIndex}.minutes`, { message: describeDayLimit(translator, result) });
@@ -66,7 +66,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
 
   async function discardRun(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t("timer.review.discardTitle", { duration }),
+      title: isClockSetBack ? t("timer.review.discardUnknownTitle") : t("timer.review.discardTitle", { duration }),
       message: t("timer.review.discardMessage"),
       confirmLabel: t("common.discard.confirm"),
       isDestructive: true,
@@ -75,6 +75,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
   }
 
   function describeWarning(): string {
+    if (isClockSetBack) return t("timer.review.clockSetBack");
     if (isCorrecting && correctableParts.length < parts.length) return t("timer.review.wholeDaysOmitted");
     return canKeep ? t("timer.review.longRun") : t("timer.review.dayLimit");
   }
@@ -83,7 +84,7 @@ export function TimerReviewSheet({ parts }: { parts: readonly TimerPart[] }): Re
 
   return (
     <Sheet
-      title={t("timer.review.title", { duration })}
+      title={isClockSetBack ? t("timer.review.unknownTitle") : t("timer.review.title", { duration })}
       onDismiss={dismissSheet}
       testID="timer-review"
       footer={

@@ -42,13 +42,33 @@ function getNotificationIdPrefix({ id, date, time }: CalendarNote): string {
   return `${id}_${date}T${time}_`;
 }
 
-/** Returns whether a notification for the note's current date and time was scheduled and has fired. */
-export function isReminderDelivered(note: CalendarNote, now: Date): boolean {
+/**
+ * Returns the fire time of the notification scheduled for the note's current date and time, once it has passed.
+ * The system does not report whether it showed that notification.
+ */
+export function getElapsedFireAtMs(note: CalendarNote, now: Date): number | undefined {
   const prefix = getNotificationIdPrefix(note);
-  return (
-    note.notificationId?.startsWith(prefix) === true &&
-    Number(note.notificationId.slice(prefix.length)) <= now.getTime()
-  );
+  if (!note.notificationId?.startsWith(prefix)) return undefined;
+  const fireAtMs = Number(note.notificationId.slice(prefix.length));
+  return fireAtMs <= now.getTime() ? fireAtMs : undefined;
+}
+
+export function isReminderElapsed(note: CalendarNote, now: Date): boolean {
+  return getElapsedFireAtMs(note, now) !== undefined;
+}
+
+/** Returns whether the reminder of `note` is still to fire. */
+export function hasUpcomingReminder(note: CalendarNote, now: Date): boolean {
+  return hasReminder(note) && parseLocalDate(note.date, note.time) > now && !isReminderElapsed(note, now);
+}
+
+/** Returns the reminders whose fire time has passed while the time of their note is still ahead. */
+export function listElapsedReminders(notes: readonly CalendarNote[], now: Date): PlannedReminder[] {
+  return notes.filter(hasReminder).flatMap((note) => {
+    const fireAtMs = getElapsedFireAtMs(note, now);
+    if (fireAtMs === undefined || parseLocalDate(note.date, note.time) <= now) return [];
+    return [{ note, fireAtMs, notificationId: getNotificationIdPrefix(note) + fireAtMs }];
+  });
 }
 
 /** Returns the nearest `limit` reminders of `notes` that are still to fire. */
@@ -65,7 +85,7 @@ export function planReminders(
   for (const note of sortedNotes) {
     if (plan.length === limit) break;
     const fireAtMs = calculateFireAtMs(note.date, note.time, leadMinutes, now);
-    if (fireAtMs !== undefined && !isReminderDelivered(note, now)) {
+    if (fireAtMs !== undefined && !isReminderElapsed(note, now)) {
       plan.push({ note, fireAtMs, notificationId: getNotificationIdPrefix(note) + fireAtMs });
     }
   }
