@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { memo, useMemo, useState, type PropsWithChildren, type ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
 import { CrashMessage } from "@/components/startup/crash-message";
@@ -16,28 +16,22 @@ import { TodayContext, useClockDate } from "@/hooks/use-today";
 import { AppEffects, type LaunchOptions } from "./app-effects";
 import { StackNavigator } from "./stack-navigator";
 
-const screens = (
-  <OverlayHost>
-    <StackNavigator />
-  </OverlayHost>
-);
-
-const AppNavigation = memo(function AppNavigation(launchOptions: LaunchOptions): ReactElement {
+function AppNavigation(launchOptions: LaunchOptions): ReactElement {
   const theme = useTheme();
   const [isReady, setIsReady] = useState(false);
-  const navigationTheme = useMemo(() => {
-    const { accent, background, surface, text, border, error } = theme.colors;
-    const colors = { primary: accent, background, card: surface, text, border, notification: error };
-    return { ...DefaultTheme, dark: theme.name === "dark", colors };
-  }, [theme]);
+  const { accent, background, surface, text, border, error } = theme.colors;
+  const colors = { primary: accent, background, card: surface, text, border, notification: error };
+  const navigationTheme = { ...DefaultTheme, dark: theme.name === "dark", colors };
 
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
-      {screens}
+      <OverlayHost>
+        <StackNavigator />
+      </OverlayHost>
       {isReady && <AppEffects {...launchOptions} />}
     </NavigationContainer>
   );
-});
+}
 
 function DeviceStateProvider({ children }: PropsWithChildren): ReactElement {
   return (

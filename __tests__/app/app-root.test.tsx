@@ -4,7 +4,7 @@ import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
 import { THEMES } from "@/constants/theme";
-import { getStorageKey } from "@/stores/persistence/storage-keys";
+import { getStorageKey, MANIFEST_KEY } from "@/stores/persistence/storage-keys";
 
 test("opens the records when a failed load is retried", async () => {
   const { adapters } = await renderApp({
@@ -24,6 +24,37 @@ test("names a corrupt month and continues with the other records", async () => {
   expect(screen.getByText("Days and notes of November 2026")).toBeOnTheScreen();
   await pressElements("damage-continue");
   expect(screen.getByTestId("month-minutes")).toHaveTextContent("1:30");
+});
+
+test("offers the choices for a corrupt month when one of its records crashes a screen", async () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  const month = JSON.stringify({
+    days: [{ id: TODAY, date: TODAY, placements: 5, minutes: { hours: 1 } }, { date: 5 }],
+  });
+  await renderApp({
+    records: createRecordsFixture({ days: { [TODAY]: { minutes: 90 } } }),
+    arrangeAdapters: ({ storage }) => storage.values.set(getStorageKey(1, "month/2027-01"), month),
+  });
+  expect(await screen.findByText("Days and notes of January 2027")).toBeOnTheScreen();
+  await pressElements("damage-continue");
+  expect(screen.getByTestId("calendar-screen")).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+test("shows a failed load in the language that the user chose", async () => {
+  await renderApp({
+    records: createRecordsFixture({ settings: { language: "es" } }),
+    arrangeAdapters: ({ storage }) => storage.values.set(MANIFEST_KEY, '{"schemaVersion":99,"generation":1}'),
+  });
+  expect(screen.getByRole("button", { name: "Reintentar" })).toBeOnTheScreen();
+});
+
+test("shares the error log from About", async () => {
+  const { adapters } = await renderApp();
+  const shareText = jest.spyOn(adapters.sharing, "shareText");
+  adapters.logError("saveRecords", new RangeError("failed"));
+  await pressElements("tab-settings", "about-link", "error-log-button");
+  expect(shareText.mock.calls[0][0].body).toContain("saveRecords\nRangeError");
 });
 
 test("restarts on Calendar after a render error", async () => {

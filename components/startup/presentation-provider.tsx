@@ -1,5 +1,6 @@
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from "react";
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
 import { createTranslateFunction } from "@/config/i18n";
@@ -25,13 +26,14 @@ export function PresentationProvider({ settings, children }: PropsWithChildren<{
 
   // Android changes the locale without restarting the app.
   const [deviceLocale, setDeviceLocale] = useState(localization.getDeviceLocale);
-  useForegroundEffect(() => setDeviceLocale(localization.getDeviceLocale()));
+  useForegroundEffect(() => {
+    const currentLocale = localization.getDeviceLocale();
+    if (!isEqual(currentLocale, deviceLocale)) setDeviceLocale(currentLocale);
+  });
 
-  const { language, localeTag, firstWeekday, uses24HourClock, usesMiles } = resolveAppLocale(deviceLocale, settings);
-  const translator = useMemo(() => {
-    const locale = { language, localeTag, firstWeekday, uses24HourClock, usesMiles };
-    return { locale, t: createTranslateFunction(language), ...createFormatter(locale) };
-  }, [language, localeTag, firstWeekday, uses24HourClock, usesMiles]);
+  const { language, weekStart } = settings;
+  const locale = resolveAppLocale(deviceLocale, { language, weekStart });
+  const translator = { locale, t: createTranslateFunction(locale.language), ...createFormatter(locale) };
 
   return (
     <ThemeContext value={theme}>

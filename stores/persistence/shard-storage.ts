@@ -1,5 +1,6 @@
+import { sum } from "es-toolkit/math/sum";
+
 import type { KeyValueStorage, StorageEntry } from "@/types/adapters/storage";
-import { sumValues } from "@/utils/common/sum-values";
 
 import type { ShardChange } from "./shard-changes";
 import { getQuarantineKey, getRetentionKey, getStorageKey, listStaleKeys } from "./storage-keys";
@@ -7,7 +8,7 @@ import { fitsInOneValue, MAX_VALUE_BYTES } from "./value-size";
 
 /** Returns `changes` as one value, or undefined when that would be too large to store. */
 export function serializeJournal(changes: readonly ShardChange[]): string | undefined {
-  if (sumValues(changes.map(([, json]) => json?.length ?? 0)) > MAX_VALUE_BYTES) return undefined;
+  if (sum(changes.map(([, json]) => json?.length ?? 0)) > MAX_VALUE_BYTES) return undefined;
   const journal = JSON.stringify(changes);
   return fitsInOneValue(journal) ? journal : undefined;
 }

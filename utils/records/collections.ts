@@ -1,3 +1,5 @@
+import { groupBy } from "es-toolkit/array/groupBy";
+
 import { COLLECTIONS, mapCollections, type CollectionName, type RecordTypes } from "@/schemas/collections";
 import type { Collection, Collections, RecordLists, Records } from "@/schemas/records";
 
@@ -6,17 +8,6 @@ const NO_RECORDS: readonly never[] = [];
 // Both caches keep a result's reference stable until its source changes, which store selectors require.
 const listsByCollection = new WeakMap<object, readonly unknown[]>();
 const groupsByShard = new WeakMap<object, Map<string, readonly unknown[]>>();
-
-function groupItems<Item>(items: readonly Item[], getGroup: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const name = getGroup(item);
-    const group = groups.get(name);
-    if (group) group.push(item);
-    else groups.set(name, [item]);
-  }
-  return groups;
-}
 
 /** Returns every record of `collection`, by shard name and then in insertion order. */
 export function listRecords<Item>(collection: Collection<Item>): readonly Item[] {
@@ -39,7 +30,7 @@ export function listGroup<Name extends CollectionName>(
   const { getGroup, getShardName } = COLLECTIONS[name];
   const collection: Collection<RecordTypes[Name]> = records[name];
   const shard = collection[getShardName(group)] ?? NO_RECORDS;
-  if (!groupsByShard.has(shard)) groupsByShard.set(shard, groupItems(shard, getGroup));
+  if (!groupsByShard.has(shard)) groupsByShard.set(shard, new Map(Object.entries(groupBy(shard, getGroup))));
   return (groupsByShard.get(shard)?.get(group) ?? NO_RECORDS) as readonly RecordTypes[Name][];
 }
 
@@ -94,7 +85,7 @@ export function createCollection<Name extends CollectionName>(
   items: readonly RecordTypes[Name][],
 ): Collection<RecordTypes[Name]> {
   const { getGroup, getShardName } = COLLECTIONS[name];
-  return Object.fromEntries(groupItems(items, (item) => getShardName(getGroup(item))));
+  return groupBy(items, (item) => getShardName(getGroup(item)));
 }
 
 /** Appends `items`, whose keys must be new, in time proportional to their number. */
