@@ -35,6 +35,8 @@ export const visitSchema = z.object({
   dayEntryDate: localDateSchema.optional(),
   /** The amounts added to that day entry. Editing or deleting the visit subtracts exactly these. */
   contribution: visitContributionSchema.optional(),
+  /** What corrections of the day by hand took from `contribution`. Each visit that they concerned has it, even if 0. */
+  deduction: visitContributionSchema.optional(),
   /** How the visit changed its call. Deleting the visit reverses this. */
   planChange: z.object({ before: callPlanSchema, after: callPlanSchema }).optional(),
   /** True for a visit received in a call file. It never counts toward this publisher's totals. */

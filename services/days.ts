@@ -1,18 +1,31 @@
 import type { LocalDate } from "@/schemas/primitives";
+import type { Records } from "@/schemas/records";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { clearDayFigures, restoreClearedDay } from "@/utils/day-editor/day-clearing";
+import { correctDays, revertDayCorrection } from "@/utils/day-editor/day-corrections";
 import { applyDayDraft, type DayDraft } from "@/utils/day-editor/day-draft";
-import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
+import { getDayFigures, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
+import { negateDelta } from "@/utils/day-editor/day-figures";
 
 import type { ServiceContext } from "./service-context";
 
 export type DayChangeResult = Success<{ undo: Undo }> | DayLimitFailure | WriteFailure;
 
-/** Adds `deltas` to their days in one commit. `undo` applies the inverse deltas. */
-export async function adjustDays(context: ServiceContext, deltas: readonly DatedDelta[]): Promise<DayChangeResult> {
-  const now = context.adapters.clock.getNow();
-  const result = await context.recordStore.commitChange((records) => applyDayDeltas(records, deltas, now));
-  return result.ok ? { ok: true, undo: () => adjustDays(context, result.inverseDeltas) } : result;
+async function commitCorrection(
+  { adapters, recordStore }: ServiceContext,
+  listDeltas: (records: Records) => readonly DatedDelta[],
+): Promise<DayChangeResult> {
+  const result = await recordStore.commitChange((records) =>
+    correctDays(records, listDeltas(records), adapters.clock.getNow()),
+  );
+  if (!result.ok) return result;
+  const undo: Undo = () =>
+    recordStore.commitChange((records) => revertDayCorrection(records, result.correction, adapters.clock.getNow()));
+  return { ok: true, undo };
+}
+
+/** Adds `deltas` to their days in one commit, as a correction by hand. */
+export function adjustDays(context: ServiceContext, deltas: readonly DatedDelta[]): Promise<DayChangeResult> {
+  return commitCorrection(context, () => deltas);
 }
 
 /** Stores the fields in which `edited` differs from `initial`, so a concurrent write to another field survives. */
@@ -26,10 +39,6 @@ export function saveDay(
 }
 
 /** Zeroes the time, credit and counts of `date`. Its notes and linked calls stay. */
-export async function clearDay({ adapters, recordStore }: ServiceContext, date: LocalDate): Promise<DayChangeResult> {
-  const result = await recordStore.commitChange((records) => clearDayFigures(records, date, adapters.clock.getNow()));
-  if (!result.ok) return result;
-  const undo: Undo = () =>
-    recordStore.commitChange((records) => restoreClearedDay(records, result.clearedDay, adapters.clock.getNow()));
-  return { ok: true, undo };
+export function clearDay(context: ServiceContext, date: LocalDate): Promise<DayChangeResult> {
+  return commitCorrection(context, (records) => [{ date, delta: negateDelta(getDayFigures(records, date)) }]);
 }

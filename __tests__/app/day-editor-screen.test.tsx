@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { doubleTapElement, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { TODAY } from "@/__tests__/support/test-context";
 
 const CLEAR_PROMPT = "Clear all activities for this day?";
@@ -21,7 +21,7 @@ test("shows 90 typed minutes as 1:30", async () => {
 
 test.each([
   ["24", "hours-input", "A day can't have more than 24 hours."],
-  ["1.5", "hours-input", "Use a whole number, in digits only."],
+  ["1.5", "minutes-input", "Use a whole number, in digits only."],
   ["-1", "minutes-input", "This can't be negative."],
   ["1000", "tract-input", "A count can't be more than 999."],
 ])("rejects to save %j in %s of a day of 2:30, with the message %j", async (text, testId, expectedMessage) => {
@@ -58,6 +58,44 @@ test("refills the form when clearing is undone", async () => {
   await openEditor();
   await pressElements("clear-day-button", "confirm-accept", "undo-button");
   expect(screen.getByTestId("hours-input")).toHaveDisplayValue("2");
+});
+
+test("returns typed figures when clearing is undone", async () => {
+  const { loadStoredFigures } = await openEditor();
+  await pressElements("tract-increment", "clear-day-button", "confirm-accept", "undo-button", "save-button");
+  expect(await loadStoredFigures()).toMatchObject({ minutes: 150, placements: { "other-tract": 1 } });
+});
+
+test("shows the stored time after a preset is undone in the editor", async () => {
+  await renderApp();
+  await pressElements("day-preset-120", "edit-day-button", "tract-increment", "undo-button");
+  expect(["hours-input", "tract-input"].map((testId) => screen.getByTestId(testId).props.value)).toEqual(["", "1"]);
+});
+
+test("adds to the time that an Undo from an earlier editor restored", async () => {
+  const { loadStoredFigures } = await openEditor({ days: { [TODAY]: { minutes: 120 } } });
+  await pressElements("clear-day-button", "confirm-accept", "cancel-button", "edit-day-button", "undo-button");
+  await pressElements("editor-preset-30", "save-button");
+  expect((await loadStoredFigures()).minutes).toBe(150);
+});
+
+test("shows a note whose deletion is undone in the editor", async () => {
+  await renderApp({ records: createRecordsFixture({ notes: [createNoteFixture()] }) });
+  await pressElements("sticky-note", "note-delete", "edit-day-button", "undo-button");
+  expect(screen.getByTestId("sticky-note")).toBeOnTheScreen();
+});
+
+test("replaces both fields with hours typed as a fraction", async () => {
+  const { loadStoredFigures } = await openEditor();
+  await fillField("hours-input", "1,5");
+  await pressElements("save-button");
+  expect((await loadStoredFigures()).minutes).toBe(90);
+});
+
+test("says that a future day has not come", async () => {
+  await renderApp();
+  await doubleTapElement("day-cell-2027-01-22");
+  expect(screen.getByText("This day hasn't come yet")).toBeOnTheScreen();
 });
 
 test("prompts on a shake when the setting is on", async () => {

@@ -4,6 +4,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { LinkedCallsSection } from "@/components/calls/linked-calls-section";
 import { DayFiguresPage } from "@/components/day-editor/day-figures-page";
+import { FutureDayBanner } from "@/components/day-editor/future-day-banner";
 import { useDayEditor } from "@/components/day-editor/use-day-editor";
 import { DraftNotesSection } from "@/components/notes/draft-notes-section";
 import { ListCard } from "@/components/ui/card";
@@ -51,6 +52,7 @@ export function DayEditorScreen({ route }: StackScreenProps<"DayEditor">): React
       testID="day-editor-screen"
     >
       <ScreenScrollView>
+        <FutureDayBanner date={date} />
         <Column>
           <DayFiguresPage date={date} form={editor.form} />
           <DraftNotesSection date={date} notes={editor.notes} setNotes={editor.setNotes} />

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type Dispatch, type SetStateAction } from "react";
+import { useEffect, useEffectEvent, useState, type Dispatch, type SetStateAction } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useConfirm } from "@/components/ui/use-confirm";
@@ -11,10 +11,17 @@ import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
+import type { Records } from "@/schemas/records";
 import { clearDay, saveDay } from "@/services/days";
-import { getDayDraft, type DayDraft } from "@/utils/day-editor/day-draft";
+import type { Undo } from "@/types/result";
+import { getDayDraft, hasListChanges, rebaseCallIds, rebaseNotes, type DayDraft } from "@/utils/day-editor/day-draft";
 import { getDayFigures } from "@/utils/day-editor/day-entries";
-import { createDayFormSchema, toDayFormValues, type DayFormValues } from "@/utils/day-editor/day-form";
+import {
+  createDayFormSchema,
+  rebaseDayFormValues,
+  toDayFormValues,
+  type DayFormValues,
+} from "@/utils/day-editor/day-form";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
 
 export type DayForm = UseFormReturn<DayFormValues, unknown, DayFigures>;
@@ -28,7 +35,10 @@ interface DayEditor extends Omit<DayDraft, "figures"> {
   requestClear: PressAction;
 }
 
-/** Holds the draft of `date`: its figures in a form, and its notes and linked calls. */
+/**
+ * Holds the draft of `date`: its figures in a form, and its notes and linked calls. What the user has not edited
+ * follows the stored day, which an Undo can change while the editor is open.
+ */
 export function useDayEditor(date: LocalDate): DayEditor {
   const translator = useTranslator();
   const { t } = translator;
@@ -47,9 +57,7 @@ export function useDayEditor(date: LocalDate): DayEditor {
     mode: "onChange",
     defaultValues: toDayFormValues(initialDraft.figures, catalog),
   });
-  const markSaved = useDiscardPrompt(
-    form.formState.isDirty || notes !== initialDraft.notes || linkedCallIds !== initialDraft.linkedCallIds,
-  );
+  const markSaved = useDiscardPrompt(form.formState.isDirty || hasListChanges(initialDraft, { notes, linkedCallIds }));
 
   const saveDraft = form.handleSubmit(async (figures) => {
     const result = await saveDay(context, date, initialDraft, { figures, notes, linkedCallIds });
@@ -62,11 +70,26 @@ export function useDayEditor(date: LocalDate): DayEditor {
     }
   });
 
-  function reloadFigures(): void {
-    const figures = getDayFigures(context.recordStore.getState(), date);
-    setInitialDraft((draft) => ({ ...draft, figures }));
-    form.reset(toDayFormValues(figures, catalog));
+  function getStoredValues(records?: Records): DayFormValues {
+    return toDayFormValues(getDayFigures(records ?? context.recordStore.getState(), date), catalog);
   }
+
+  /** Shows `values` as unsaved edits of the stored figures. */
+  function showValues(values: DayFormValues): void {
+    form.reset(getStoredValues());
+    form.reset(values, { keepDefaultValues: true });
+  }
+
+  const followStoredDay = useEffectEvent((records: Records, previousRecords: Records) => {
+    const stored = getDayDraft(records, date);
+    const previous = getDayDraft(previousRecords, date);
+    if (stored.figures === previous.figures && !hasListChanges(previous, stored)) return;
+    setInitialDraft(stored);
+    setNotes((edited) => rebaseNotes(stored.notes, previous.notes, edited));
+    setLinkedCallIds((edited) => rebaseCallIds(stored.linkedCallIds, previous.linkedCallIds, edited));
+    showValues(rebaseDayFormValues(getStoredValues(records), getStoredValues(previousRecords), form.getValues()));
+  });
+  useEffect(() => context.recordStore.subscribe((...states) => followStoredDay(...states)), [context]);
 
   async function requestClear(): Promise<void> {
     context.adapters.haptics.playFeedback("warning");
@@ -77,10 +100,17 @@ export function useDayEditor(date: LocalDate): DayEditor {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    const valuesBeforeClear = { stored: getStoredValues(), typed: form.getValues() };
     const result = await clearDay(context, date);
     if (!result.ok) return;
-    reloadFigures();
-    showSnackbar({ message: t("dayEditor.clear.done"), undo: () => result.undo().finally(reloadFigures) });
+    showValues(getStoredValues());
+
+    const undoClear: Undo = async () => {
+      const undoResult = await result.undo();
+      showValues(rebaseDayFormValues(form.getValues(), valuesBeforeClear.stored, valuesBeforeClear.typed));
+      return undoResult;
+    };
+    showSnackbar({ message: t("dayEditor.clear.done"), undo: undoClear });
   }
 
   return { form, notes, setNotes, linkedCallIds, setLinkedCallIds, saveDraft, requestClear };

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type TextInput } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { DurationText } from "@/utils/day-editor/day-form";
+import { parseFractionalHours, toDurationText, type DurationText } from "@/utils/day-editor/day-form";
 
 import { AppText } from "./app-text";
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";
@@ -71,17 +71,33 @@ export function DurationField({
   ref,
 }: DurationFieldProps): ReactElement {
   const { t } = useTranslator();
+
+  function splitFractionalHours(): void {
+    const totalMinutes = parseFractionalHours(value.hours);
+    if (totalMinutes !== undefined && error === undefined) onChange(toDurationText(totalMinutes));
+  }
+
+  const partProps: Record<keyof DurationText, Partial<UnitInputProps>> = {
+    hours: {
+      ref,
+      inputMode: "decimal",
+      onChangeText: (hours) =>
+        onChange({ hours, minutes: parseFractionalHours(hours) === undefined ? value.minutes : "" }),
+      onBlur: splitFractionalHours,
+    },
+    minutes: { onChangeText: (minutes) => onChange({ ...value, minutes }) },
+  };
+
   return (
     <Column gap="xs">
       <Row gap="sm" isWrapping>
         {(["hours", "minutes"] as const).map((part) => (
           <Column key={part} style={styles.part}>
             <UnitInput
-              ref={part === "hours" ? ref : undefined}
+              {...partProps[part]}
               label={`${label}, ${t(`figures.unit.${part}`)}`}
               unit={t(`figures.unit.${part}`)}
               value={value[part]}
-              onChangeText={(text) => onChange({ ...value, [part]: text })}
               hasError={error !== undefined}
               testID={`${testIDPrefix}${part}-input`}
             />

@@ -7,6 +7,7 @@ import { useAdapters } from "@/hooks/use-adapters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_COUNT } from "@/schemas/limits";
+import { normalizeTypedNumber } from "@/utils/common/typed-number";
 
 import { AppText } from "./app-text";
 import { AppTextInput } from "./app-text-input";
@@ -86,7 +87,7 @@ export function StepperField({ label, text, onChangeText, hasError, testID, ref 
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { frameStyle, isFocused, focusHandlers } = useFieldFrame(hasError);
-  const count = Number.parseInt(text, 10) || 0;
+  const count = Number.parseInt(normalizeTypedNumber(text), 10) || 0;
   const buttonProps: StepperProps = { label, count, testID, onChange: (nextCount) => onChangeText(String(nextCount)) };
   return (
     <Row style={styles.field}>

@@ -1,6 +1,8 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/constants/time";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 
+import { normalizeTypedNumber } from "./typed-number";
+
 export function splitMinutes(totalMinutes: number): { hours: number; minutes: number } {
   return { hours: Math.floor(totalMinutes / MINUTES_PER_HOUR), minutes: totalMinutes % MINUTES_PER_HOUR };
 }
@@ -15,12 +17,25 @@ export function formatDuration(totalMinutes: number): string {
   return `${hours}:${padTwoDigits(minutes)}`;
 }
 
-/** Parses "12", "12:30", "12.5" or "12,5" as a number of minutes. Returns undefined for any other `text`. */
-export function parseDuration(text: string): number | undefined {
-  const clockMatch = /^(\d*):([0-5]\d)$/.exec(text);
-  if (clockMatch) return Number(clockMatch[1]) * MINUTES_PER_HOUR + Number(clockMatch[2]);
-  if (/^(\d+[.,]?|\d*[.,]\d+)$/.test(text)) return Math.round(Number(text.replace(",", ".")) * MINUTES_PER_HOUR);
-  return undefined;
+const HOURS_AND_MINUTES_PATTERNS = [
+  /^(\d*):([0-5]\d)$/,
+  /^(\d+)\s*h\s*([0-5]?\d)\s*(?:m|min)?$/i,
+  /^()(\d+)\s*(?:m|min)$/i,
+];
+const DECIMAL_HOURS_PATTERN = /^(\d+[.,]?|\d*[.,]\d+)\s*h?$/i;
+
+/**
+ * Parses typed hours as a number of minutes: "12", "12.5", "12,5", "12:30", "12h", "12h30" or "45 min", in the digits
+ * of any keyboard. Returns undefined for any other text.
+ */
+export function parseDuration(typedText: string): number | undefined {
+  const text = normalizeTypedNumber(typedText);
+  for (const pattern of HOURS_AND_MINUTES_PATTERNS) {
+    const [match, hours, minutes] = pattern.exec(text) ?? [];
+    if (match) return Number(hours) * MINUTES_PER_HOUR + Number(minutes);
+  }
+  const [, decimalHours] = DECIMAL_HOURS_PATTERN.exec(text) ?? [];
+  return decimalHours ? Math.round(Number(decimalHours.replace(",", ".")) * MINUTES_PER_HOUR) : undefined;
 }
 
 /** Formats non-negative `elapsedMs` as `h:mm:ss`. */

@@ -1,20 +1,41 @@
 import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
-import type { Visit } from "@/schemas/visit";
+import type { Visit, VisitContribution } from "@/schemas/visit";
 import { listRecords } from "@/utils/records/collections";
 
-import { addFigures, ZERO_FIGURES } from "./day-figures";
+import { addFigures, hasNonZeroFigure, ZERO_FIGURES } from "./day-figures";
+
+export type ContributionFields = Pick<Visit, "contribution" | "dayEntryDate" | "deduction">;
 
 /** Returns the visits whose stored contribution is part of the entry of `date`. */
 export function listContributingVisits(records: Pick<Records, "visits">, date: LocalDate): Visit[] {
   return listRecords(records.visits).filter((visit) => visit.dayEntryDate === date);
 }
 
+export function sumContributions(visits: readonly Visit[]): DayFigures {
+  return visits.reduce((figures, visit) => addFigures(figures, visit.contribution ?? {}), ZERO_FIGURES);
+}
+
 /** Returns the part of the figures of `date` that visits added. */
 export function sumVisitContributions(records: Pick<Records, "visits">, date: LocalDate): DayFigures {
-  return listContributingVisits(records, date).reduce(
-    (figures, visit) => addFigures(figures, visit.contribution ?? {}),
-    ZERO_FIGURES,
-  );
+  return sumContributions(listContributingVisits(records, date));
+}
+
+function toContribution({ placements, videos, returnVisits, studies }: VisitContribution): VisitContribution {
+  return { placements, videos, returnVisits, studies };
+}
+
+/** A visit that adds nothing has neither `contribution` nor `dayEntryDate`. */
+export function createContributionFields(
+  date: LocalDate,
+  contribution: VisitContribution,
+  deduction?: VisitContribution,
+): ContributionFields {
+  const isCounted = hasNonZeroFigure(contribution);
+  return {
+    contribution: isCounted ? toContribution(contribution) : undefined,
+    dayEntryDate: isCounted ? date : undefined,
+    deduction: deduction && toContribution(deduction),
+  };
 }

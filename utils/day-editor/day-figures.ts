@@ -36,6 +36,15 @@ export function addFigures(figures: DayDelta, delta: DayDelta): DayFigures {
   return combineFigures(figures, delta, (value, difference) => Math.max(0, value + difference));
 }
 
+/** Returns `figures - delta`, with each figure clamped at 0. */
+export function subtractFigures(figures: DayDelta, delta: DayDelta): DayFigures {
+  return combineFigures(figures, delta, (value, difference) => Math.max(0, value - difference));
+}
+
+export function minFigures(left: DayDelta, right: DayDelta): DayFigures {
+  return combineFigures(left, right, Math.min);
+}
+
 /** Returns the signed delta that turns `before` into `after`. */
 export function diffFigures(before: DayDelta, after: DayDelta): Required<DayDelta> {
   return combineFigures(before, after, (beforeValue, afterValue) => afterValue - beforeValue);

@@ -1,12 +1,14 @@
+import { mapValues } from "es-toolkit/object/mapValues";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import type { DayFigures } from "@/schemas/day-entry";
-import { MAX_COUNT, MAX_MINUTES_PER_DAY, MINUTES_PER_HOUR } from "@/schemas/limits";
+import { MAX_COUNT, MAX_MINUTES_PER_DAY } from "@/schemas/limits";
 import type { Placements } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
-import { splitMinutes } from "@/utils/common/duration";
-import { createIntegerFieldSchema } from "@/utils/common/form-fields";
+import { parseDuration, splitMinutes } from "@/utils/common/duration";
+import { createHoursFieldSchema, createIntegerFieldSchema } from "@/utils/common/form-fields";
 import { countPlacementsOfKind, setPlacementKindCount } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
 
@@ -34,13 +36,19 @@ export function toDurationText(totalMinutes: number): DurationText {
   return { hours: hours === 0 ? "" : String(hours), minutes: minutes === 0 ? "" : String(minutes) };
 }
 
+/** Returns the minutes of hours typed as "1,5" or "12h30", which make the minutes field redundant. */
+export function parseFractionalHours(hoursText: string): number | undefined {
+  const totalMinutes = parseDuration(hoursText);
+  return totalMinutes !== undefined && splitMinutes(totalMinutes).minutes > 0 ? totalMinutes : undefined;
+}
+
 /** Returns a schema that parses the two fields as total minutes, and reports any error on the pair. */
 export function createDurationSchema(t: TFunction): z.ZodType<number, DurationText> {
   const rangeMessage = t("validation.dayTooLong");
-  const partSchema = createIntegerFieldSchema(t, { max: MAX_MINUTES_PER_DAY, rangeMessage });
+  const limits = { max: MAX_MINUTES_PER_DAY, rangeMessage };
   const totalSchema = z
-    .object({ hours: partSchema, minutes: partSchema })
-    .transform(({ hours, minutes }) => hours * MINUTES_PER_HOUR + minutes)
+    .object({ hours: createHoursFieldSchema(t, limits), minutes: createIntegerFieldSchema(t, limits) })
+    .transform((parts) => parts.hours + parts.minutes)
     .pipe(z.number().max(MAX_MINUTES_PER_DAY, rangeMessage));
 
   return z.custom<DurationText>().transform((text, context) => {
@@ -73,6 +81,22 @@ export function toDayFormValues(figures: DayFigures, catalog: PublicationCatalog
       studies: String(figures.studies),
     },
     placements: figures.placements,
+  };
+}
+
+/** Returns `target` with each field in which `edited` differs from `initial`. */
+export function rebaseDayFormValues(
+  target: DayFormValues,
+  initial: DayFormValues,
+  edited: DayFormValues,
+): DayFormValues {
+  const pickValue = <Value>(getValue: (values: DayFormValues) => Value): Value =>
+    getValue(isEqual(getValue(initial), getValue(edited)) ? target : edited);
+  return {
+    time: pickValue(({ time }) => time),
+    credit: pickValue(({ credit }) => credit),
+    counts: mapValues(target.counts, (_count, name) => pickValue(({ counts }) => counts[name])),
+    placements: pickValue(({ placements }) => placements),
   };
 }
 

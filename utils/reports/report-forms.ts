@@ -4,24 +4,13 @@ import { z } from "zod";
 import { monthKeySchema } from "@/schemas/monthly-report";
 import { MAX_GOAL_HOURS, reportSettingsSchema, ROLES, type RoleChange } from "@/schemas/report-settings";
 import type { ReportPeriod } from "@/types/report-period";
-import { parseDuration } from "@/utils/common/duration";
-import { createIntegerFieldSchema, createUnsignedTextSchema } from "@/utils/common/form-fields";
+import { createHoursFieldSchema, createIntegerFieldSchema } from "@/utils/common/form-fields";
 import { listMonthDates } from "@/utils/common/local-date";
 import { listPeriodMonths } from "@/utils/common/report-period";
 import { ROLE_SCOPES, type RoleScope } from "@/utils/goals/roles";
 
 import { getDailyLimit, isDurationFigure, type TotalName } from "./report-edit";
 import { formatFigure } from "./report-text";
-
-/** Returns a schema that parses typed hours as minutes in `[0, max]`. Empty text is 0. */
-function createHoursFieldSchema(
-  t: TFunction,
-  { max, rangeMessage }: { max: number; rangeMessage: string },
-): z.ZodType<number, string> {
-  return createUnsignedTextSchema(t)
-    .transform((text) => parseDuration(text || "0"))
-    .pipe(z.number(t("reports.edit.invalidHours")).max(max, rangeMessage));
-}
 
 /** Returns a schema that parses the typed value of one total of `period`. */
 export function createTotalFieldSchema(t: TFunction, name: TotalName, period: ReportPeriod): z.ZodType<number, string> {

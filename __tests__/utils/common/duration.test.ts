@@ -10,11 +10,19 @@ test.each([
   [".5", 30],
   [":45", 45],
   ["600:05", 36_005],
+  ["٢", 120],
+  ["２", 120],
+  ["١٫٥", 90],
+  ["１２：３０", 750],
+  ["12h", 720],
+  ["12h30", 750],
+  [" 1 H 05 min ", 65],
+  ["45 min", 45],
 ])("parses %s as %i minutes", (text, expectedMinutes) => {
   expect(parseDuration(text)).toBe(expectedMinutes);
 });
 
-test.each(["", "12:60", "12:5", "12:305", "12h", "1:2:3", "1.5:30", "1e3", "-1", ".", "twelve"])(
+test.each(["", "12:60", "12:5", "12:305", "12h60", "h", "²", "1:2:3", "1.5:30", "1e3", "-1", ".", "twelve"])(
   "rejects %j",
   (text) => {
     expect(parseDuration(text)).toBeUndefined();

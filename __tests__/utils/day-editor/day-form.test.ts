@@ -19,13 +19,16 @@ test.each([
   [{ minutes: "90" }, 90],
   [{ hours: " 24 " }, 1440],
   [{}, 0],
+  [{ hours: "1,5" }, 90],
+  [{ hours: "12h30" }, 750],
+  [{ hours: "٢", minutes: "３０" }, 150],
 ])("parses the time %j as %i minutes", (time, expectedMinutes) => {
   expect(parseForm({ time }).data.minutes).toBe(expectedMinutes);
 });
 
 test.each([
   [{ time: { hours: "24", minutes: "1" } }, "A day can't have more than 24 hours."],
-  [{ time: { hours: "1.5" } }, "Use a whole number, in digits only."],
+  [{ time: { hours: "two" } }, "Type hours like 12, 12:30 or 12.5."],
   [{ time: { minutes: "-1" } }, "This can't be negative."],
   [{ counts: { tract: "1000" } }, "A count can't be more than 999."],
   [{ counts: { studies: "-1" } }, "This can't be negative."],
