@@ -13,7 +13,7 @@ export function FutureDayBanner({ date }: { date: LocalDate }): ReactElement | n
   return (
     <Banner
       tone="accent"
-      icon="calendar-clock-outline"
+      icon="calendar-arrow-right"
       title={t("dayEditor.future.title")}
       message={t("dayEditor.future.message")}
       testID="future-day-banner"

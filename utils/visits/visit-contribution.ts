@@ -1,10 +1,18 @@
 import type { LocalDate, Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Visit, VisitContribution, VisitOutcome } from "@/schemas/visit";
-import { getDayEntry } from "@/utils/day-editor/day-entries";
-import { diffFigures, hasNonZeroFigure } from "@/utils/day-editor/day-figures";
+import { getMonthKey, shiftMonth } from "@/utils/common/local-date";
+import { createContributionFields, type ContributionFields } from "@/utils/day-editor/day-contributions";
+import {
+  addFigures,
+  diffFigures,
+  hasNonZeroFigure,
+  subtractFigures,
+  ZERO_FIGURES,
+} from "@/utils/day-editor/day-figures";
 import { countPlacementsOfKind, filterPlacements } from "@/utils/publications/placements";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
+import { listGroup } from "@/utils/records/collections";
 
 /** What the user enters for a visit. */
 export interface VisitInput {
@@ -21,13 +29,24 @@ export function canCountAsReturnVisit(outcome: VisitOutcome): boolean {
   return outcome === "returnVisit" || outcome === "study";
 }
 
-/** An earlier date without an entry was not a day in the ministry, so a visit on it is not counted by default. */
-export function isCountedByDefault(records: Pick<Records, "days">, date: LocalDate, today: LocalDate): boolean {
-  return date === today || getDayEntry(records, date) !== undefined;
+/** A visit counts by default while its month's report is open: this month or the last, unless it was sent. */
+export function isCountedByDefault(
+  records: Pick<Records, "monthlyReports">,
+  date: LocalDate,
+  today: LocalDate,
+): boolean {
+  const month = getMonthKey(date);
+  const [report] = listGroup(records, "monthlyReports", month);
+  return month >= shiftMonth(getMonthKey(today), -1) && report?.submission === undefined;
+}
+
+/** Returns what `visit` added to its day before any correction of that day by hand. */
+function getClaimedFigures({ contribution = ZERO_FIGURES, deduction = ZERO_FIGURES }: Visit): VisitContribution {
+  return addFigures(contribution, deduction);
 }
 
 export function isCountedAsReturnVisit(visit: Visit): boolean {
-  return (visit.contribution?.returnVisits ?? 0) > 0;
+  return getClaimedFigures(visit).returnVisits > 0;
 }
 
 function calculateContribution(input: VisitInput, catalog: PublicationCatalog): VisitContribution {
@@ -51,13 +70,15 @@ export function isContributionChanged(input: VisitInput, storedVisit: Visit | un
   );
 }
 
-/** Returns the `contribution` and `dayEntryDate` of a visit made from `input`. Both are undefined when it adds nothing. */
+/** Returns the fields of a visit made from `input`. An edit on the same date does not undo a correction of that day. */
 export function getContributionFields(
   input: VisitInput,
   catalog: PublicationCatalog,
-): Pick<Visit, "contribution" | "dayEntryDate"> {
-  const contribution = calculateContribution(input, catalog);
-  return hasNonZeroFigure(contribution)
-    ? { contribution, dayEntryDate: input.date }
-    : { contribution: undefined, dayEntryDate: undefined };
+  storedVisit?: Visit,
+): ContributionFields {
+  const claimed = calculateContribution(input, catalog);
+  if (!storedVisit?.deduction || storedVisit.date !== input.date) return createContributionFields(input.date, claimed);
+  const withdrawn = subtractFigures(getClaimedFigures(storedVisit), claimed);
+  const deduction = subtractFigures(storedVisit.deduction, withdrawn);
+  return createContributionFields(input.date, subtractFigures(claimed, deduction), deduction);
 }
