@@ -19,9 +19,14 @@ const importZones = [
   createZone(SHARED_DIRECTORIES, layersAboveSchemas),
   createZone([...LAYERS, ...SHARED_DIRECTORIES], ["lib", "server"]),
   createZone(["lib"], ["app", "components", "hooks", "services", "stores", "server"]),
-  createZone(["server/src"], ["app", "components", "hooks", "services", "stores", ...SHARED_DIRECTORIES, "lib"]),
-  // The app and the server must measure distances and fold accents identically.
-  { target: "./server/src", from: "./utils", except: ["./common/distance.ts", "./common/search-text.ts"] },
+  createZone(["server/src"], ["app", "components", "hooks", "services", "stores", "types", "config", "locales", "lib"]),
+  { target: "./server/src", from: "./constants", except: ["./map-palette.ts"] },
+  // The app and the server must measure distances, fold accents and number tiles identically.
+  {
+    target: "./server/src",
+    from: "./utils",
+    except: ["./common/distance.ts", "./common/search-text.ts", "./map/web-mercator.ts", "./map-regions/area-tiles.ts"],
+  },
   createZone(
     [...LAYERS, ...SHARED_DIRECTORIES, "lib", "plugins", "server/src", "index.tsx", "app.config.ts"],
     TOOLING_DIRECTORIES,

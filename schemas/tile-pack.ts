@@ -13,6 +13,7 @@ export const REGION_MIN_ZOOM = WORLD_MAX_ZOOM + 1;
 export const REGION_MAX_ZOOM = 17;
 export const MAX_TILE_COUNT = 50_000;
 export const MAX_REGION_NAME_LENGTH = 60;
+export const OSM_ATTRIBUTION = "© OpenStreetMap contributors";
 
 const { lat: latitudeSchema, lng: longitudeSchema } = coordinatesSchema.shape;
 const zoomSchema = z.int().min(0).max(REGION_MAX_ZOOM);

@@ -6,7 +6,7 @@ import { decode } from "fast-png";
 
 import { createExtractBuilder } from "@/dev/sample-town/extract-builder";
 import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
-import { getPixelsPerUnit, projectCoordinates } from "@/scripts/map/geometry";
+import { getPixelsPerUnit, projectCoordinates } from "@/server/src/map/geometry";
 import { openTilePack } from "@/utils/map-regions/tile-pack";
 
 /** About 350 by 330 metres of Kansas. */

@@ -1,20 +1,9 @@
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
-import { writeTilePack } from "@/scripts/map/write-tile-pack";
+import { encodeTilePack } from "@/server/src/map/render/write-tile-pack";
 
 export const TILE_SIZE_BYTES = 1024;
 
-/** Returns the bytes that `writeTilePack` writes for `description` and `tiles`. */
-export async function encodePack(description, tiles) {
-  const directory = mkdtempSync(path.join(tmpdir(), "doorleaf-pack-"));
-  const packPath = path.join(directory, "region.pmtiles");
-  await writeTilePack(packPath, description, tiles);
-  const bytes = new Uint8Array(readFileSync(packPath));
-  rmSync(directory, { recursive: true });
-  return bytes;
-}
+export const encodePack = async (description, tiles) =>
+  new Uint8Array((await encodeTilePack(description, tiles)).content);
 
 /** Returns a pack of the tiles 6/10/0 and 6/10/1. `fillByte` determines its content hash. */
 export function createPackBytes({ fillByte = 1, ...overrides } = {}) {

@@ -1,7 +1,6 @@
 // Points in this file are metres east and north of the town's centre.
 import { createSeededRandom, type SeededRandom } from "@/dev/sample-data/random";
 import type { Coordinates } from "@/schemas/call";
-import { type CollisionIndex, createCollisionIndex } from "@/scripts/map/collision-index";
 import {
   calculateAngle,
   calculateBox,
@@ -16,7 +15,8 @@ import {
   projectCoordinates,
   samplePath,
   unprojectPoint,
-} from "@/scripts/map/geometry";
+} from "@/server/src/map/geometry";
+import { type CollisionIndex, createCollisionIndex } from "@/server/src/map/render/collision-index";
 
 import type { ElementTags, ExtractBuilder } from "./extract-builder";
 import { AREAS, LINES, PLACES, PUBLIC_BUILDINGS, RIVER_NAME, RIVER_VERTICES, ROADS, TOWN_NAME } from "./town-plan";

@@ -7,10 +7,12 @@ import { createServer } from "@/server/src/create-server";
 import { ApiError, parseInput } from "@/server/src/http/api-error";
 import { KEY_BYTES } from "@/server/src/keys";
 import type { MailMessage } from "@/server/src/mail/mailer";
+import type { AreaRenderer } from "@/server/src/map/area-packs";
 import type { Clock, Repositories } from "@/server/src/server-context";
 
 import { serverModeBodySchema, type ServerMode } from "./dev-api";
 import { createInMemoryRepositories } from "./in-memory-repositories";
+import { createSampleAreaRenderer } from "./sample-area-renderer";
 
 /** Fixed, so that a development database stays readable across restarts. */
 const DEV_SECRET_KEY = Buffer.alloc(KEY_BYTES, "development");
@@ -19,6 +21,8 @@ const MAX_MESSAGE_COUNT = 50;
 
 interface DevServerOptions {
   repositories?: Repositories;
+  /** Renders the squares outside the sample town. */
+  importedAreas?: AreaRenderer;
   clock?: Clock;
   /** The latency of the "delay" mode. */
   delayMs?: number;
@@ -28,6 +32,7 @@ interface DevServerOptions {
 /** Returns the production routes plus CORS, `/dev/mail` and `/dev/mode`. It is not listening, so tests can `inject`. */
 export async function createDevServer({
   repositories = createInMemoryRepositories(),
+  importedAreas,
   clock = { getNow: () => new Date() },
   delayMs = DEFAULT_DELAY_MS,
   onMail,
@@ -40,7 +45,13 @@ export async function createDevServer({
     onMail?.(message);
   }
 
-  const server = await createServer({ repositories, mailer: { sendMail }, clock, secretKey: DEV_SECRET_KEY });
+  const server = await createServer({
+    repositories,
+    mailer: { sendMail },
+    areaRenderer: createSampleAreaRenderer(importedAreas),
+    clock,
+    secretKey: DEV_SECRET_KEY,
+  });
   await server.register(fastifyCors, { methods: ["GET", "POST", "PUT", "DELETE"], exposedHeaders: ["retry-after"] });
 
   server.addHook("onRequest", async (request) => {

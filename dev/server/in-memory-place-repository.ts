@@ -1,4 +1,8 @@
+import { sortBy } from "es-toolkit/array/sortBy";
+
+import { findNearest } from "@/server/src/places/nearest";
 import type { Address, PlaceRepository, SearchTerm, Street } from "@/server/src/places/place-repository";
+import { calculateDistanceMeters } from "@/utils/common/distance";
 
 interface StoredStreet {
   street: Street;
@@ -29,17 +33,23 @@ export function createInMemoryPlaceRepository(): PlaceRepository {
       });
       regions.set(regionId, { streets: storedStreets, vocabulary });
     },
-    findStreets: async (terms, limit) =>
-      listStreets()
+    async findStreets(terms, limit, position) {
+      const streets = listStreets()
         .filter(({ tokens }) => terms.every((term) => isTermMatch(tokens, term)))
-        .map(({ street }) => street)
-        .sort((left, right) => left.name.length - right.name.length || left.id - right.id)
-        .slice(0, limit),
+        .map(({ street }) => street);
+      const getRank = (street: Street): number =>
+        position ? calculateDistanceMeters(position, street) : street.name.length;
+      return sortBy(streets, [getRank, "id"]).slice(0, limit);
+    },
     findStreet: async (streetId) => listStreets().find(({ street }) => street.id === streetId)?.street,
     findAddresses: async (streetIds, baseNumber) =>
-      listAddresses().filter((address) => address.baseNumber === baseNumber && streetIds.includes(address.streetId)),
+      listAddresses().filter(
+        (address) =>
+          (baseNumber === undefined || address.baseNumber === baseNumber) && streetIds.includes(address.streetId),
+      ),
     findAddressesInBounds: async ({ west, south, east, north }) =>
       listAddresses().filter(({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east),
+    findNearestAddress: async (position) => findNearest(listAddresses(), position),
     async filterKnownPrefixes(prefixes) {
       const words = [...regions.values()].flatMap(({ vocabulary }) => vocabulary);
       return prefixes.filter((prefix) => words.some((word) => word.startsWith(prefix)));

@@ -4,6 +4,7 @@ import { MAX_BACKUPS_PER_ACCOUNT, type BackupRepository } from "@/server/src/bac
 import type { RateLimitCounter, RateLimitRepository } from "@/server/src/http/rate-limit-repository";
 import type { Repositories } from "@/server/src/server-context";
 
+import { createInMemoryMapCache } from "./in-memory-map-cache";
 import { createInMemoryPlaceRepository } from "./in-memory-place-repository";
 
 /** Each account's backups, newest first. An account exists when it has an entry. */
@@ -99,6 +100,7 @@ export function createInMemoryRepositories(): Repositories {
   return {
     auth: createAuthRepository(backupsByAccountId),
     backups: createBackupRepository(backupsByAccountId),
+    mapCache: createInMemoryMapCache(),
     places: createInMemoryPlaceRepository(),
     rateLimits: createRateLimitRepository(),
     checkHealth: async () => undefined,

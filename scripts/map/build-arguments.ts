@@ -4,9 +4,10 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 
 import { type Bounds, boundsSchema, MAX_REGION_NAME_LENGTH, tilePackMetadataSchema } from "@/schemas/tile-pack";
+import { deriveExtractName } from "@/server/src/map/import/extract-name";
+import { MapBuildError } from "@/server/src/map/import/map-build-error";
 
 import type { BuildRegionOptions } from "./build-region";
-import { MapBuildError } from "./map-build-error";
 
 const USAGE = "usage: npm run map:build -- EXTRACT.osm.pbf [--bounds W,S,E,N] [--output DIRECTORY] [--name NAME]";
 const DEFAULT_OUTPUT_DIRECTORY = "assets/map/region";
@@ -26,15 +27,6 @@ function parseBounds(text: string): Bounds {
   return bounds.data;
 }
 
-/** Returns "New York" for "new-york-latest.osm.pbf". */
-function deriveRegionName(extractPath: string): string {
-  return path
-    .basename(extractPath)
-    .replace(/(-latest)?(\.osm)?\.pbf$/, "")
-    .replace(/[-_]+/g, " ")
-    .replace(/(?<=^| )\p{Ll}/gu, (letter) => letter.toUpperCase());
-}
-
 export function parseBuildArguments(args: string[]): Omit<BuildRegionOptions, "reportProgress"> {
   // Strict mode would reject a value that starts with a dash, as a western longitude does.
   const { values, positionals } = parseArgs({
@@ -50,7 +42,7 @@ export function parseBuildArguments(args: string[]): Omit<BuildRegionOptions, "r
     throw new MapBuildError(`expected one extract path, got ${positionals.length}\n${USAGE}`);
   }
 
-  const { bounds, output, name = deriveRegionName(extractPath) } = options.data;
+  const { bounds, output, name = deriveExtractName(extractPath) } = options.data;
   if (!tilePackMetadataSchema.shape.name.safeParse(name).success) {
     throw new MapBuildError(`--name must have 1 to ${MAX_REGION_NAME_LENGTH} characters, got "${name}"`);
   }

@@ -1,34 +1,42 @@
+import assert from "node:assert";
 import { createHash } from "node:crypto";
-import { createWriteStream } from "node:fs";
-import { mkdir, rename, rm } from "node:fs/promises";
+import { appendFile, mkdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { pipeline } from "node:stream/promises";
+
+import { groupBy } from "es-toolkit/array/groupBy";
+import { range } from "es-toolkit/math/range";
 
 import type { AddressFileHeader } from "@/schemas/address-file";
+import { AREA_ZOOM } from "@/schemas/map-areas-api";
 import {
   type Bounds,
   MAX_TILE_COUNT,
+  OSM_ATTRIBUTION,
   REGION_MAX_ZOOM,
   REGION_MIN_ZOOM,
   type TilePackMetadata,
 } from "@/schemas/tile-pack";
+import { getDataCell } from "@/server/src/map/data-levels";
+import type { Chunk } from "@/server/src/map/feature-chunks";
+import { createFeature } from "@/server/src/map/features";
+import { getBoxCenter, projectBounds } from "@/server/src/map/geometry";
+import { isHouseNumberFirst } from "@/server/src/map/import/address-order";
+import { createChunkBuffer } from "@/server/src/map/import/chunk-buffer";
+import { convertExtract, type ConvertExtractOptions, formatBounds } from "@/server/src/map/import/convert-extract";
+import { MapBuildError } from "@/server/src/map/import/map-build-error";
+import { getLabelText } from "@/server/src/map/import/osm-tags";
+import { listTileBlocks, type RenderTask } from "@/server/src/map/render/render-pool";
+import type { PackDescription } from "@/server/src/map/render/write-tile-pack";
+import { countTiles, formatTileKey, listTilesInBox } from "@/server/src/map/tile-grid";
 
-import { isHouseNumberFirst } from "./address-order";
-import { generateAddressRows } from "./addresses";
 import { buildTiles, type BuildTilesOptions } from "./build-tiles";
-import { projectBounds } from "./geometry";
-import { MapBuildError } from "./map-build-error";
-import { type Extract, formatBounds, readExtract, type ReadExtractOptions } from "./read-extract";
-import { createRegionFeatures } from "./region-features";
-import { countTiles, getCoveredBox } from "./tile-grid";
-import { clipFeatures } from "./tile-scenes";
-import { loadWorldFeatures } from "./world-features";
-import type { PackDescription } from "./write-tile-pack";
 
-const OSM_ATTRIBUTION = "© OpenStreetMap contributors";
 const REGION_HASH_LENGTH = 12;
 
-export interface BuildRegionOptions extends ReadExtractOptions, Pick<BuildTilesOptions, "packPath" | "workerCount"> {
+export interface BuildRegionOptions
+  extends
+    Pick<ConvertExtractOptions, "extractPath" | "bounds" | "reportProgress">,
+    Pick<BuildTilesOptions, "packPath" | "workerCount"> {
   name: string;
   addressPath: string;
   attribution?: string;
@@ -49,28 +57,59 @@ function createRegionId(bounds: Bounds): string {
   return `region-${createHash("sha256").update(formatBounds(bounds)).digest("hex").slice(0, REGION_HASH_LENGTH)}`;
 }
 
-function* generateAddressLines(extract: Extract, { regionId, attribution }: PackDescription): Generator<string> {
-  const isNumberFirst = isHouseNumberFirst(extract.bounds);
-  const header: AddressFileHeader = { format: "doorleaf-addresses/1", regionId, attribution, isNumberFirst };
-  yield `${JSON.stringify(header)}\n`;
-  for (const row of generateAddressRows(extract)) yield `${JSON.stringify(row)}\n`;
+function formatJsonLines(values: object[]): string {
+  return values.map((value) => `${JSON.stringify(value)}\n`).join("");
 }
 
-/** Writes the address file and returns the input of the tile build. The extract is not retained, to save memory. */
-async function prepareRegion(
-  options: BuildRegionOptions,
-): Promise<Pick<BuildTilesOptions, "features" | "description">> {
+function createAddressHeader({ regionId, attribution, bounds }: PackDescription): AddressFileHeader {
+  const isNumberFirst = isHouseNumberFirst(projectBounds(bounds));
+  return { format: "doorleaf-addresses/1", regionId, attribution, isNumberFirst };
+}
+
+/** At low zooms a city's name marks the region. Without a city, the region's own name does. */
+function createNameChunks({ name, bounds }: PackDescription): Chunk[] {
+  const buffer = createChunkBuffer();
+  buffer.addFeature(createFeature("region", [[getBoxCenter(projectBounds(bounds))]], getLabelText({ name })));
+  return buffer.takeChunks();
+}
+
+function listRenderTasks(bounds: Bounds, chunks: Chunk[]): RenderTask[] {
+  const box = projectBounds(bounds);
+  const chunksByCellKey = groupBy(chunks, ({ cell }) => formatTileKey(cell));
+  const tiles = range(REGION_MIN_ZOOM, AREA_ZOOM + 1).flatMap((zoom) => listTilesInBox(box, zoom));
+  return tiles.flatMap((tile) => {
+    const contents = (chunksByCellKey[formatTileKey(getDataCell(tile))] ?? []).map(({ content }) => content);
+    return listTileBlocks(tile, box).map((block) => ({ block, chunks: contents }));
+  });
+}
+
+/** Writes the address file and returns the input of the tile build. */
+async function prepareRegion(options: BuildRegionOptions): Promise<Pick<BuildTilesOptions, "tasks" | "description">> {
   const { name, attribution = OSM_ATTRIBUTION, addressPath } = options;
   if (options.bounds) assertTileCount(options.bounds);
-  const extract = await readExtract(options);
-  const { bounds } = extract;
-  assertTileCount(bounds);
+  const chunkGroups: Chunk[][] = [];
+  let description: PackDescription | undefined;
 
-  const regionId = createRegionId(bounds);
-  const description = { regionId, name, attribution, bounds, minZoom: REGION_MIN_ZOOM, maxZoom: REGION_MAX_ZOOM };
-  await pipeline(generateAddressLines(extract, description), createWriteStream(addressPath));
-  const surroundings = clipFeatures(loadWorldFeatures("fine"), getCoveredBox(projectBounds(bounds), REGION_MIN_ZOOM));
-  return { description, features: [...surroundings, ...createRegionFeatures(extract, name)] };
+  for await (const batch of convertExtract({
+    ...options,
+    includesEmptySquares: true,
+    validateBounds: assertTileCount,
+  })) {
+    if (batch.type === "chunks") {
+      chunkGroups.push(batch.chunks);
+    } else if (batch.type === "bounds") {
+      const { bounds, hasCity } = batch;
+      const regionId = createRegionId(bounds);
+      description = { regionId, name, attribution, bounds, minZoom: REGION_MIN_ZOOM, maxZoom: REGION_MAX_ZOOM };
+      if (!hasCity) chunkGroups.push(createNameChunks(description));
+      await writeFile(addressPath, formatJsonLines([createAddressHeader(description)]));
+    } else {
+      await appendFile(addressPath, formatJsonLines(batch.addressRows));
+    }
+  }
+
+  assert(description, "convertExtract yielded no bounds");
+  return { description, tasks: listRenderTasks(description.bounds, chunkGroups.flat()) };
 }
 
 /** Writes a region's tile pack and address file. A build that fails leaves the previous files unchanged. */

@@ -1,60 +1,41 @@
-import { availableParallelism } from "node:os";
 import { Readable } from "node:stream";
 
-import { Piscina } from "piscina";
-
 import type { TilePackMetadata } from "@/schemas/tile-pack";
+import { projectBounds } from "@/server/src/map/geometry";
+import type { ReportProgress } from "@/server/src/map/import/progress";
+import { createRenderPool, DEFAULT_WORKER_COUNT, type RenderTask } from "@/server/src/map/render/render-pool";
+import { type PackDescription, type RenderedTile, writeTilePack } from "@/server/src/map/render/write-tile-pack";
+import { countTiles } from "@/server/src/map/tile-grid";
 
-import type { Feature } from "./features";
-import { registerFonts } from "./fonts";
-import { projectBounds } from "./geometry";
-import type { ReportProgress } from "./progress";
-import { countTiles } from "./tile-grid";
-import { generateTileScenes, type TileScene } from "./tile-scenes";
-import { type PackDescription, type RenderedTile, writeTilePack } from "./write-tile-pack";
-
-/** Each worker needs about 40 MB, and the main thread cannot prepare scenes for many more. */
-const MAX_WORKER_COUNT = 8;
-export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
-/** Keeps every worker busy while one slow tile delays the ordered output. */
-const PENDING_TILES_PER_WORKER = 8;
+/** Keeps every worker busy while one slow block delays the ordered output. */
+const PENDING_TASKS_PER_WORKER = 4;
 
 export interface BuildTilesOptions {
-  features: Feature[];
+  tasks: RenderTask[];
   description: PackDescription;
   packPath: string;
   workerCount?: number;
   reportProgress: ReportProgress;
 }
 
-/** Renders `features` into a tile pack. The output does not depend on `workerCount`. */
+/** Renders `tasks` into a tile pack. The output does not depend on `workerCount`. */
 export async function buildTiles(options: BuildTilesOptions): Promise<TilePackMetadata> {
-  const { features, description, packPath, workerCount = DEFAULT_WORKER_COUNT, reportProgress } = options;
+  const { tasks, description, packPath, workerCount = DEFAULT_WORKER_COUNT, reportProgress } = options;
   const tileCount = countTiles(projectBounds(description.bounds), description.minZoom, description.maxZoom);
-  registerFonts();
-  const pool = new Piscina<TileScene, Uint8Array>({
-    filename: require.resolve("./render-tile"),
-    name: "renderTile",
-    execArgv: ["--require", require.resolve("tsx/cjs")],
-    minThreads: workerCount,
-    maxThreads: workerCount,
-    // Canvas memory is freed only when a worker's event loop runs, which waiting on atomics prevents.
-    atomics: "disabled",
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
-  });
+  const pool = createRenderPool(workerCount);
 
   let renderedCount = 0;
-  async function renderScene(scene: TileScene): Promise<RenderedTile> {
-    const png = await pool.run(scene);
-    reportProgress(`Rendering ${tileCount} tiles`, ++renderedCount, tileCount);
-    return { tile: scene.tile, png };
+  async function runTask(task: RenderTask): Promise<RenderedTile[]> {
+    const tiles = await pool.renderBlock(task);
+    renderedCount += tiles.length;
+    reportProgress(`Rendering ${tileCount} tiles`, renderedCount, tileCount);
+    return tiles;
   }
 
   try {
-    const scenes = Readable.from(generateTileScenes(features, description));
-    const tiles = scenes.map(renderScene, { concurrency: workerCount * PENDING_TILES_PER_WORKER });
+    const tiles = Readable.from(tasks).flatMap(runTask, { concurrency: workerCount * PENDING_TASKS_PER_WORKER });
     return await writeTilePack(packPath, description, tiles);
   } finally {
-    await pool.destroy();
+    await pool.close();
   }
 }

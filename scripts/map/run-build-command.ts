@@ -1,10 +1,9 @@
 import { statSync } from "node:fs";
 
 import type { TilePackMetadata } from "@/schemas/tile-pack";
-
-import { MapBuildError } from "./map-build-error";
-import { createProgressReporter, type ReportProgress } from "./progress";
-import { formatBounds } from "./read-extract";
+import { formatBounds } from "@/server/src/map/import/convert-extract";
+import { MapBuildError } from "@/server/src/map/import/map-build-error";
+import { createProgressReporter, type ReportProgress } from "@/server/src/map/import/progress";
 
 interface BuildOutput {
   metadata: TilePackMetadata;

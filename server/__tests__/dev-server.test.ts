@@ -1,5 +1,8 @@
 import { SAMPLE_TOWN_CENTER } from "@/dev/sample-data/sample-town";
 import { createDevServer } from "@/dev/server/create-dev-server";
+import { AREA_GRID_SIZE } from "@/schemas/map-areas-api";
+import { projectToWorld } from "@/utils/map/web-mercator";
+import { openTilePack } from "@/utils/map-regions/tile-pack";
 
 import { createBearerHeaders } from "./support/api-client";
 import { EMAIL, getRejection } from "./support/contract";
@@ -67,4 +70,13 @@ test("the entry point serves the sample town's addresses without a database", as
   } finally {
     await stop();
   }
+});
+
+test("serves the sample town's square as a tile pack", async () => {
+  const { x, y } = projectToWorld(SAMPLE_TOWN_CENTER);
+  const response = await server.inject(
+    `/map/areas/${Math.floor(x * AREA_GRID_SIZE)}/${Math.floor(y * AREA_GRID_SIZE)}`,
+  );
+  const { pack } = await openTilePack(async (offset, length) => response.rawPayload.subarray(offset, offset + length));
+  expect(pack.metadata).toMatchObject({ name: "Wrenfield", minZoom: 6, maxZoom: 17 });
 });

@@ -8,6 +8,7 @@ import { ApiError, handleError } from "./http/api-error";
 import { createLoggerOptions, type LogStream } from "./http/logging";
 import { registerRateLimitPlugin } from "./http/rate-limits";
 import { deriveKeys } from "./keys";
+import { registerAreaRoutes } from "./map/area-routes";
 import { registerPlaceRoutes } from "./places/place-routes";
 import type { ServerContext } from "./server-context";
 
@@ -53,6 +54,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   registerAuthRoutes(server, context);
   registerBackupRoutes(server, context);
   registerPlaceRoutes(server, context);
+  registerAreaRoutes(server, context);
   scheduleCleanup(server, context);
   return server;
 }

@@ -3,11 +3,14 @@ import type { BackupRepository } from "./backups/backup-repository";
 import type { RateLimitRepository } from "./http/rate-limit-repository";
 import type { ServerKeys } from "./keys";
 import type { Mailer } from "./mail/mailer";
+import type { AreaRenderer } from "./map/area-packs";
+import type { MapCacheRepository } from "./map/map-repository";
 import type { PlaceRepository } from "./places/place-repository";
 
 export interface Repositories {
   auth: AuthRepository;
   backups: BackupRepository;
+  mapCache: MapCacheRepository;
   places: PlaceRepository;
   rateLimits: RateLimitRepository;
   /** Rejects when the storage is unreachable. */
@@ -22,6 +25,7 @@ export interface Clock {
 export interface ServerContext {
   repositories: Repositories;
   mailer: Mailer;
+  areaRenderer: AreaRenderer;
   clock: Clock;
   keys: ServerKeys;
 }

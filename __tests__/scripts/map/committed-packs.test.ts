@@ -5,8 +5,8 @@ import { MAP_PALETTE } from "@/constants/map-palette";
 import { createSeededRandom } from "@/dev/sample-data/random";
 import { SAMPLE_CALLS } from "@/dev/sample-data/sample-calls";
 import { LAND_TILE } from "@/schemas/tile-pack";
-import { containsPoint, projectBounds, projectCoordinates } from "@/scripts/map/geometry";
-import { PALETTE } from "@/scripts/map/indexed-png";
+import { containsPoint, projectBounds, projectCoordinates } from "@/server/src/map/geometry";
+import { PALETTE } from "@/server/src/map/render/indexed-png";
 
 const WORLD_PACK_PATH = "assets/map/world.pmtiles";
 const TOWN_PACK_PATH = "dev/sample-town/town.pmtiles";

@@ -1,5 +1,6 @@
 import { createFakeClock } from "@/dev/fakes/fake-clock";
 import { createInMemoryRepositories } from "@/dev/server/in-memory-repositories";
+import { createSampleAreaRenderer } from "@/dev/server/sample-area-renderer";
 import { createServer } from "@/server/src/create-server";
 import { openDatabase } from "@/server/src/postgres/database";
 import { createPostgresRepositories } from "@/server/src/postgres/postgres-repositories";
@@ -20,6 +21,7 @@ export async function createTestApi(repositories, options = {}) {
     repositories,
     mailer,
     clock,
+    areaRenderer: createSampleAreaRenderer(),
     secretKey: Buffer.alloc(32),
     logStream,
     ...options,

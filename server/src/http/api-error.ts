@@ -2,8 +2,11 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 
 import type { ApiErrorCode } from "@/schemas/backup-api";
+import type { MapAreaErrorCode } from "@/schemas/map-areas-api";
 
-const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
+type ErrorCode = ApiErrorCode | MapAreaErrorCode;
+
+const STATUS_BY_CODE: Record<ErrorCode, number> = {
   invalidRequest: 400,
   wrongCode: 400,
   expiredCode: 400,
@@ -14,12 +17,13 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   tooManyAttempts: 429,
   tooManyRequests: 429,
   serverError: 500,
+  serverBusy: 503,
 };
 
 /** An expected rejection. Its response is `{ error: code }`. */
 export class ApiError extends Error {
   constructor(
-    readonly code: ApiErrorCode,
+    readonly code: ErrorCode,
     readonly headers: Record<string, string | number> = {},
   ) {
     super(code);

@@ -20,7 +20,7 @@ interface Line {
 }
 
 /** PostgreSQL cannot store a NUL character. */
-const storableRowSchema = addressRowSchema.refine(
+export const storableRowSchema = addressRowSchema.refine(
   ({ street, houseNumber, locality, postcode }) => ![street, houseNumber, locality, postcode].join("").includes("\0"),
   "text must not contain U+0000",
 );

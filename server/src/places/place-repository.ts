@@ -1,6 +1,7 @@
 import type { Coordinates } from "@/schemas/call";
+import type { Bounds } from "@/schemas/tile-pack";
 
-/** One street in one locality. Its coordinates are a point on it. */
+/** One street in one locality, or the part of it that one import holds. Its coordinates are a point on it. */
 export interface Street extends Coordinates {
   id: number;
   name: string;
@@ -39,22 +40,18 @@ export interface SearchTerm {
   prefixes: string[];
 }
 
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
-
 /** Storage and index look-ups only. Parsing, typo correction and ranking are above this interface. */
 export interface PlaceRepository {
   /** Atomically replaces everything stored under `region.regionId`. */
   replaceRegion: (region: RegionIndex) => Promise<void>;
-  /** Returns the streets that match every term, shortest name first and then by id. */
-  findStreets: (terms: SearchTerm[], limit: number) => Promise<Street[]>;
+  /** Returns the streets that match every term, nearest to `position` first, or else shortest name first. */
+  findStreets: (terms: SearchTerm[], limit: number, position?: Coordinates) => Promise<Street[]>;
   findStreet: (streetId: number) => Promise<Street | undefined>;
-  findAddresses: (streetIds: number[], baseNumber: string) => Promise<Address[]>;
+  /** Without `baseNumber`, returns all addresses of the streets. */
+  findAddresses: (streetIds: number[], baseNumber?: string) => Promise<Address[]>;
   findAddressesInBounds: (bounds: Bounds) => Promise<Address[]>;
+  /** Returns the address that is nearest in degrees, at any distance. */
+  findNearestAddress: (position: Coordinates) => Promise<Address | undefined>;
   /** Returns those of `prefixes` that a word of the vocabulary starts with. */
   filterKnownPrefixes: (prefixes: string[]) => Promise<string[]>;
 }

@@ -7,14 +7,17 @@ const MAX_WORD_COUNT = 12;
 const MAX_NUMBER_CANDIDATES = 2;
 const MAX_HOUSE_NUMBER_LENGTH = 16;
 /** PostgreSQL rejects a search word of 2 KiB, and quotes the whole query in its error log. */
-const MAX_WORD_LENGTH = 300;
+export const MAX_WORD_LENGTH = 300;
 
-/** Excludes the compass letters: the "E" of "12 E Main Street" is not part of the number. */
-const NUMBER_SUFFIX_PATTERN = /^(?:(?![nsew])[a-z]|bis|ter)$/;
+const NUMBER_SUFFIX_PATTERN = /^(?:[a-z]{1,2}|bis|ter)$/;
+/** These can be a suffix, as in "Zuilenstraat 15 E", but are more often a word, as in "12 E Main Street". */
+const AMBIGUOUS_SUFFIX_PATTERN = /^(?:[nsew]|[a-z]{2})$/;
 
 /** One way to split a query into a house number and the words of a street, locality and postcode. */
 export interface ParsedQuery {
   houseNumber?: string;
+  /** True when this parse holds only for a street that has `houseNumber`. */
+  needsKnownNumber?: boolean;
   words: string[];
 }
 
@@ -26,6 +29,7 @@ function extractHouseNumber(words: string[], startIndex: number, wordCount: numb
   const endIndex = startIndex + wordCount;
   return {
     houseNumber: words.slice(startIndex, endIndex).join(" ").toUpperCase(),
+    needsKnownNumber: wordCount > 1 && AMBIGUOUS_SUFFIX_PATTERN.test(words[endIndex - 1] ?? ""),
     words: [...words.slice(0, startIndex), ...words.slice(endIndex)],
   };
 }

@@ -1,21 +1,11 @@
-import type { AddressRow } from "@/schemas/address-file";
+import type { AddressFileHeader, AddressRow } from "@/schemas/address-file";
 import type { Coordinates } from "@/schemas/call";
 
-import type { AddressFile } from "./address-file";
-import { getBaseNumber, listSearchWords, toAreaToken, toNumberToken } from "./address-tokens";
+import { getBaseNumber, listSearchWords, normalizeName, toAreaToken, toNumberToken } from "./address-tokens";
 import { findNearest } from "./nearest";
 import type { Address, IndexedStreet, RegionIndex } from "./place-repository";
 
 type StreetRows = [AddressRow, ...AddressRow[]];
-
-/** Ignores case, periods, spacing and Unicode form. Accents are kept, because they can distinguish two streets. */
-function normalizeName(name = ""): string {
-  return name
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[\s.]+/g, " ")
-    .trim();
-}
 
 function groupRowsByStreet(rows: readonly AddressRow[]): StreetRows[] {
   const groups = new Map<string, StreetRows>();
@@ -60,7 +50,13 @@ function indexStreet(rows: StreetRows, isNumberFirst: boolean): IndexedStreet & 
 }
 
 /** Groups addresses by street. Text search then scans streets, which are far fewer than addresses. */
-export function buildRegionIndex({ header, rows }: AddressFile): RegionIndex {
+export function buildRegionIndex({
+  header,
+  rows,
+}: {
+  header: Pick<AddressFileHeader, "regionId" | "isNumberFirst">;
+  rows: readonly AddressRow[];
+}): RegionIndex {
   const streets = groupRowsByStreet(rows).map((streetRows) => indexStreet(streetRows, header.isNumberFirst));
   return { regionId: header.regionId, streets, vocabulary: [...new Set(streets.flatMap(({ words }) => words))] };
 }

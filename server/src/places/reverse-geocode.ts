@@ -1,9 +1,10 @@
 import type { Coordinates } from "@/schemas/call";
-import type { Place } from "@/schemas/places-api";
+import type { Place, StreetPlace } from "@/schemas/places-api";
+import type { Bounds } from "@/schemas/tile-pack";
 
 import { findNearest } from "./nearest";
-import { createAddressPlace } from "./place-label";
-import type { Bounds, PlaceRepository } from "./place-repository";
+import { convertToStreetPlace, createAddressPlace } from "./place-label";
+import type { PlaceRepository } from "./place-repository";
 
 const MAX_ADDRESS_DISTANCE_METERS = 100;
 /** Rounded down, so that the bounds contain the whole search radius. */
@@ -23,12 +24,16 @@ function listSearchBounds({ lat, lng }: Coordinates): Bounds[] {
 }
 
 /** Returns the nearest house within `MAX_ADDRESS_DISTANCE_METERS`, or else the nearest street, or else null. */
-export async function reverseGeocode(repository: PlaceRepository, position: Coordinates): Promise<Place | null> {
+export async function reverseGeocode(
+  repository: PlaceRepository,
+  position: Coordinates,
+): Promise<{ place: Place | null; street: StreetPlace | null }> {
   const candidates = (await Promise.all(listSearchBounds(position).map(repository.findAddressesInBounds))).flat();
   const houses = candidates.filter(({ houseNumber }) => houseNumber !== "");
   const address =
     findNearest(houses, position, MAX_ADDRESS_DISTANCE_METERS) ??
     findNearest(candidates, position, MAX_ADDRESS_DISTANCE_METERS);
   const street = address && (await repository.findStreet(address.streetId));
-  return address && street ? createAddressPlace(street, address) : null;
+  if (!address || !street) return { place: null, street: null };
+  return { place: createAddressPlace(street, address), street: convertToStreetPlace(street) };
 }

@@ -1,5 +1,5 @@
 import { expandAbbreviation } from "./abbreviations";
-import { toAreaToken } from "./address-tokens";
+import { listJoinedWords, toAreaToken } from "./address-tokens";
 import type { SearchTerm } from "./place-repository";
 import type { ParsedQuery } from "./query-parser";
 import type { Corrections } from "./typo-correction";
@@ -11,6 +11,8 @@ const MIN_CORRECTED_PREFIX_LENGTH = 5;
 
 /** Returns one term per word. The first word must be in the street's name; the others can be in its area. */
 export function buildSearchTerms({ words, houseNumber }: ParsedQuery, corrections: Corrections): SearchTerm[] {
+  // The last two words can be the start of one word, as "oude gr" is of "Oudegracht".
+  const joinedEndings = listJoinedWords(words, words.length - 1).filter((word) => /\p{L}$/u.test(word));
   return words.map((word, index) => {
     const isLast = index === words.length - 1;
     const isNumeric = /^\d+$/.test(word);
@@ -19,9 +21,10 @@ export function buildSearchTerms({ words, houseNumber }: ParsedQuery, correction
     const correctedWords = corrections.get(word) ?? [];
     const correctedPrefixes = correctedWords.filter(({ length }) => isLast && length >= MIN_CORRECTED_PREFIX_LENGTH);
     const listTokens = (text: string): string[] => (index === 0 ? [text] : [text, toAreaToken(text)]);
+    const joinedPrefixes = index >= words.length - 2 ? joinedEndings : [];
     return {
-      tokens: [...expandAbbreviation(word), ...correctedWords].flatMap(listTokens),
-      prefixes: isPrefix ? [word, ...correctedPrefixes].flatMap(listTokens) : [],
+      tokens: [...expandAbbreviation(word), ...correctedWords, ...listJoinedWords(words, index)].flatMap(listTokens),
+      prefixes: [...(isPrefix ? [word, ...correctedPrefixes] : []), ...joinedPrefixes].flatMap(listTokens),
     };
   });
 }

@@ -1,4 +1,7 @@
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
+
+import type { Coordinates } from "@/schemas/call";
+import { RADIANS_PER_DEGREE } from "@/utils/common/distance";
 
 import { replaceRegion } from "./postgres-region-import";
 import type { Database } from "./tables";
@@ -16,16 +19,21 @@ function formatTsQuery(terms: SearchTerm[]): string {
     .join(" & ");
 }
 
+/** Grows with the distance from `position`, on a plane that is true to scale there. */
+function createDistanceExpression({ lat, lng }: Coordinates): RawBuilder<number> {
+  return sql`point((lng - ${lng}) * ${Math.cos(lat * RADIANS_PER_DEGREE)}, lat) <-> point(0, ${lat})`;
+}
+
 export function createPostgresPlaceRepository(database: Database): PlaceRepository {
   return {
     replaceRegion: (region) => replaceRegion(database, region),
 
-    findStreets: (terms, limit) =>
+    findStreets: (terms, limit, position) =>
       database
         .selectFrom("streets")
         .select(STREET_COLUMNS)
         .where(sql<boolean>`tokens @@ ${formatTsQuery(terms)}::tsquery`)
-        .orderBy(sql`length(name)`)
+        .orderBy(position ? createDistanceExpression(position) : sql`length(name)`)
         .orderBy("id")
         .limit(limit)
         .execute(),
@@ -38,7 +46,7 @@ export function createPostgresPlaceRepository(database: Database): PlaceReposito
         .selectFrom("addresses")
         .selectAll()
         .where(sql<boolean>`street_id = any(${streetIds})`)
-        .where("baseNumber", "=", baseNumber)
+        .$if(baseNumber !== undefined, (query) => query.where("baseNumber", "=", baseNumber ?? ""))
         .execute(),
 
     findAddressesInBounds: ({ west, south, east, north }) =>
@@ -47,6 +55,14 @@ export function createPostgresPlaceRepository(database: Database): PlaceReposito
         .selectAll()
         .where(sql<boolean>`point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`)
         .execute(),
+
+    findNearestAddress: ({ lat, lng }) =>
+      database
+        .selectFrom("addresses")
+        .selectAll()
+        .orderBy(sql`point(lng, lat) <-> point(${lng}, ${lat})`)
+        .limit(1)
+        .executeTakeFirst(),
 
     async filterKnownPrefixes(prefixes) {
       // One index probe per prefix: if any word starts with it, the first word at or after it does.

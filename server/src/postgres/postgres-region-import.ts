@@ -6,7 +6,7 @@ import type { IndexedStreet, RegionIndex } from "../places/place-repository";
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const STREET_BATCH_SIZE = 1000;
 
-async function deleteRegion(transaction: Database, regionId: string): Promise<void> {
+export async function deleteRegion(transaction: Database, regionId: string): Promise<void> {
   const streetIds = transaction.selectFrom("streets").select("id").where("regionId", "=", regionId);
   await transaction.deleteFrom("addresses").where("streetId", "in", streetIds).execute();
   await transaction.deleteFrom("streets").where("regionId", "=", regionId).execute();
@@ -42,25 +42,36 @@ async function insertStreets(
   `.execute(transaction);
 }
 
-export function replaceRegion(database: Database, { regionId, streets, vocabulary }: RegionIndex): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    // Blocks other imports, which would allocate the same ids. Searches continue on the old rows.
-    await sql`lock table streets in exclusive mode`.execute(transaction);
-    const lastStreet = await transaction
-      .selectFrom("streets")
-      .select("id")
-      .orderBy("id", "desc")
-      .limit(1)
-      .executeTakeFirst();
-    const firstId = (lastStreet?.id ?? 0) + 1;
+/** Blocks other imports, which would allocate the same ids. Searches continue on the old rows. */
+export async function lockImports(transaction: Database): Promise<void> {
+  await sql`lock table streets in exclusive mode`.execute(transaction);
+}
 
-    await deleteRegion(transaction, regionId);
-    for (let offset = 0; offset < streets.length; offset += STREET_BATCH_SIZE) {
-      await insertStreets(transaction, regionId, streets.slice(offset, offset + STREET_BATCH_SIZE), firstId + offset);
-    }
-    await sql`insert into vocabulary (word, region_id) select unnest(${vocabulary}::text[]), ${regionId}`.execute(
-      transaction,
-    );
+/** Adds to the rows that `region.regionId` already has. */
+export async function insertRegion(
+  transaction: Database,
+  { regionId, streets, vocabulary }: RegionIndex,
+): Promise<void> {
+  const lastStreet = await transaction
+    .selectFrom("streets")
+    .select("id")
+    .orderBy("id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  const firstId = (lastStreet?.id ?? 0) + 1;
+  for (let offset = 0; offset < streets.length; offset += STREET_BATCH_SIZE) {
+    await insertStreets(transaction, regionId, streets.slice(offset, offset + STREET_BATCH_SIZE), firstId + offset);
+  }
+  await sql`
+    insert into vocabulary (word, region_id) select unnest(${vocabulary}::text[]), ${regionId} on conflict do nothing
+  `.execute(transaction);
+}
+
+export function replaceRegion(database: Database, region: RegionIndex): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockImports(transaction);
+    await deleteRegion(transaction, region.regionId);
+    await insertRegion(transaction, region);
     await sql`analyze streets, addresses, vocabulary`.execute(transaction);
   });
 }

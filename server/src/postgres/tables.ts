@@ -1,11 +1,12 @@
 import type { Generated, Kysely } from "kysely";
 
+import type { MapTables } from "./map-tables";
 import type { Session, SignInCode } from "../auth/auth-repository";
 import type { RateLimitCounter } from "../http/rate-limit-repository";
 import type { Address, Street } from "../places/place-repository";
 
 /** The result of the migrations. Kysely converts these names to snake case. */
-export interface Tables {
+export interface Tables extends MapTables {
   accounts: { id: string };
   signInCodes: SignInCode & { attemptCount: number };
   sessions: Session;

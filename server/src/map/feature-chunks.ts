@@ -1,0 +1,89 @@
+// The stored form of features: Protocol Buffers varints, with each point as an offset on a grid.
+import Pbf from "pbf";
+
+import type { TileCoordinates } from "@/schemas/tile-pack";
+
+import { createFeature, FEATURE_KINDS, type Feature } from "./features";
+import { getPixelsPerUnit, intersectsBox, type Path, type Point } from "./geometry";
+
+const GRID_STEPS_PER_PIXEL = 2;
+const NO_ELEMENT_ID = 0;
+
+/** Some of the features of one cell. */
+export interface Chunk {
+  cell: TileCoordinates;
+  content: Buffer;
+}
+
+export function getGridSize(maxZoom: number): number {
+  return getPixelsPerUnit(maxZoom) * GRID_STEPS_PER_PIXEL;
+}
+
+/** Rounds each point to half a pixel of `maxZoom`. */
+export function encodeChunk(features: readonly Feature[], maxZoom: number): Buffer {
+  const gridSize = getGridSize(maxZoom);
+  const writer = new Pbf();
+  let [previousX, previousY] = [0, 0];
+  writer.writeVarint(gridSize);
+  for (const { kind, elementId = NO_ELEMENT_ID, name = "", paths } of features) {
+    writer.writeVarint(FEATURE_KINDS.indexOf(kind));
+    writer.writeVarint(elementId);
+    writer.writeString(name);
+    writer.writeVarint(paths.length);
+    for (const path of paths) {
+      writer.writeVarint(path.length);
+      for (const point of path) {
+        const x = Math.round(point[0] * gridSize);
+        const y = Math.round(point[1] * gridSize);
+        writer.writeSVarint(x - previousX);
+        writer.writeSVarint(y - previousY);
+        previousX = x;
+        previousY = y;
+      }
+    }
+  }
+  return Buffer.from(writer.finish());
+}
+
+function decodeChunk(content: Uint8Array): Feature[] {
+  const reader = new Pbf(content);
+  const gridSize = reader.readVarint();
+  let [x, y] = [0, 0];
+
+  function readList<Item>(readItem: () => Item): Item[] {
+    const items: Item[] = [];
+    for (let count = reader.readVarint(); count > 0; count--) items.push(readItem());
+    return items;
+  }
+
+  function readPoint(): Point {
+    x += reader.readSVarint();
+    y += reader.readSVarint();
+    return [x / gridSize, y / gridSize];
+  }
+
+  const readPath = (): Path => readList(readPoint);
+  const features: Feature[] = [];
+  while (reader.pos < reader.length) {
+    const kind = FEATURE_KINDS[reader.readVarint()];
+    const elementId = reader.readVarint() || undefined;
+    const name = reader.readString() || undefined;
+    const paths = readList(readPath);
+    // A newer version of the importer can have stored a kind that this version cannot draw.
+    if (kind) features.push(createFeature(kind, paths, name, elementId));
+  }
+  return features;
+}
+
+/** Returns the features of one cell. Of an element that overlapping extracts share, only the first copy is kept. */
+export function decodeChunks(contents: readonly Uint8Array[]): Feature[] {
+  const featuresByKey = new Map<number, Feature>();
+  return contents.flatMap(decodeChunk).filter((feature) => {
+    if (feature.elementId === undefined) return true;
+    const key = feature.elementId * FEATURE_KINDS.length + FEATURE_KINDS.indexOf(feature.kind);
+    const firstCopy = featuresByKey.get(key);
+    if (!firstCopy) featuresByKey.set(key, feature);
+    // Renumbered extracts use the same ids for different elements.
+    return !firstCopy || !intersectsBox(firstCopy.box, feature.box);
+  });
+}
