@@ -50,7 +50,8 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "tsconfig.json" } }, "import/ignore": ["node_modules"] },
     rules: {
       eqeqeq: "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The rule's search for strongly connected components is repeated for each file, and doubles the lint time.
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": [
         "error",

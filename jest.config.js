@@ -1,3 +1,4 @@
+const { escapeRegExp } = require("es-toolkit");
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 const sharedConfig = {
@@ -5,12 +6,24 @@ const sharedConfig = {
   modulePathIgnorePatterns: ["<rootDir>/dist/"],
 };
 
+/** The source that needs React Compiler or the worklets plugin. */
+const BABEL_SOURCE_PATTERN = `^${escapeRegExp(__dirname)}/(app|components|hooks|lib)/.*\\.tsx?$`;
+/** The package code that needs Expo's inlined variables or the worklets plugin. */
+const BABEL_PACKAGE_PATTERN = "/node_modules/(expo[^/]*/|.*/ReanimatedSwipeable/).*\\.[jt]sx?$";
+
+function createSwcTransform(parser) {
+  const transform = { react: { runtime: "automatic" }, useDefineForClassFields: false };
+  return ["@swc/jest", { jsc: { target: "es2022", parser, transform } }];
+}
+
 /** Runs the files that match `testPattern` under the Jest preset of `platform`, with React Compiler. */
 function createPlatformProject(platform, testPattern) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [babelPattern, [, babelOptions]] = Object.entries(preset.transform).find(
-    ([, value]) => value[0] === "babel-jest",
-  );
+  const { "\\.[jt]sx?$": babelTransform, ...assetTransforms } = preset.transform;
+  const babelOptions = {
+    caller: { ...babelTransform[1].caller, supportsReactCompiler: true },
+    presets: ["babel-preset-expo"],
+  };
   return {
     ...preset,
     ...sharedConfig,
@@ -26,16 +39,14 @@ function createPlatformProject(platform, testPattern) {
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/react-native-setup.ts"],
+    // The first match applies. SWC is far faster than Babel, which gets only the files that need it.
     transform: {
-      ...preset.transform,
-      [babelPattern]: [
-        "babel-jest",
-        {
-          ...babelOptions,
-          caller: { ...babelOptions.caller, supportsReactCompiler: true },
-          presets: ["babel-preset-expo"],
-        },
-      ],
+      ...assetTransforms,
+      [BABEL_SOURCE_PATTERN]: ["babel-jest", babelOptions],
+      [BABEL_PACKAGE_PATTERN]: ["babel-jest", babelOptions],
+      "\\.ts$": createSwcTransform({ syntax: "typescript" }),
+      "\\.tsx$": createSwcTransform({ syntax: "typescript", tsx: true }),
+      "\\.jsx?$": createSwcTransform({ syntax: "flow", jsx: true, enums: true, components: true }),
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("|expo|", "|expo|@noble|supercluster|kdbush|p-limit|yocto-queue|"),
@@ -69,7 +80,7 @@ const nodeProject = {
 module.exports = {
   maxWorkers: "100%",
   // A larger worker takes longer to exit than Jest waits.
-  workerIdleMemoryLimit: "700MB",
+  workerIdleMemoryLimit: "1GB",
   testTimeout: 60_000,
   projects: [
     {
