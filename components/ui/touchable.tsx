@@ -27,13 +27,13 @@ export function Touchable({
   role = "button",
   disabled,
   isDimmed = disabled,
-  isRepeatable = role === "checkbox",
+  isRepeatable,
   isDismissal,
   onPress,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
-  const runPress = usePress({ isRepeatable, isDismissal });
+  const runPress = usePress({ isRepeatable: isRepeatable ?? role === "checkbox", isDismissal });
   return (
     <Pressable
       role={role}
