@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-import { readCallFile, type CallFileResult } from "@/services/call-import";
+import { classifyFile, type ClassifiedFile } from "@/services/file-classification";
 
 import { useAdapters } from "./use-adapters";
 import { useShowSnackbar } from "./use-overlays";
@@ -12,14 +12,14 @@ interface FileRequest {
   uri: string;
 }
 
-/** Reads a call file, and returns undefined meanwhile. Each new `request` object reads again, even the same URI. */
-export function useCallFile(request: FileRequest): CallFileResult | undefined {
+/** Reads a file, and returns undefined meanwhile. Each new `request` object reads again, even the same URI. */
+export function useClassifiedFile(request: FileRequest): ClassifiedFile | undefined {
   const context = useServiceContext();
-  const [response, setResponse] = useState<{ request: FileRequest; result: CallFileResult }>();
+  const [response, setResponse] = useState<{ request: FileRequest; result: ClassifiedFile }>();
 
   useEffect(() => {
     let isCurrent = true;
-    void readCallFile(context, request.uri).then((result) => {
+    void classifyFile(context, request.uri).then((result) => {
       if (isCurrent) setResponse({ request, result });
     });
     return () => {

@@ -16,5 +16,7 @@ export const publicationSchema = z.object({
   title: z.string().min(1).max(MAX_PUBLICATION_TITLE_LENGTH),
   builtIn: z.boolean(),
   hidden: z.boolean(),
+  /** True for a custom publication that an imported call added. */
+  isReceived: z.boolean().optional(),
 });
 export type Publication = z.infer<typeof publicationSchema>;

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import backupFile from "@/__tests__/fixtures/v1/backup-file.json";
 import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-files";
 import { openFileWithApp, setPickedFile } from "@/__tests__/support/device-files";
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
@@ -121,4 +122,10 @@ test("deletes the temporary files at launch, except the one being opened", async
     },
   });
   expect([...adapters.files.contentsByUri.keys()]).toEqual(["file:///cache/opened.json"]);
+});
+
+test("asks for the password of a backup that is opened with the app", async () => {
+  await launchWithFile(JSON.stringify(backupFile));
+  await advanceTimers();
+  expect(screen.getByTestId("backup-unlock-input")).toBeOnTheScreen();
 });

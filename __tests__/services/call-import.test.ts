@@ -97,7 +97,7 @@ describe("publications", () => {
     const { visits } = await importCallFileContent(context, CALL_FILE_TEXT);
     const [id] = Object.keys(visits[2].placements);
     expect(listRecords(context.recordStore.getState().publications)).toEqual([
-      { id, kind: "book", title: "Bible in Italian", builtIn: false, hidden: false },
+      { id, kind: "book", title: "Bible in Italian", builtIn: false, hidden: false, isReceived: true },
     ]);
   });
 

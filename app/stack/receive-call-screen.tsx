@@ -1,22 +1,38 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 
+import { useBackupFlow } from "@/components/backup/use-backup-flow";
 import { InvalidCallFile } from "@/components/sharing/invalid-call-file";
+import { ReceiveFrame } from "@/components/sharing/receive-frame";
 import { ReceivedCall } from "@/components/sharing/received-call";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import { BackHeader } from "@/components/ui/screen-headers";
-import { useCallFile } from "@/hooks/use-call-file";
+import { useClassifiedFile } from "@/hooks/use-call-file";
 import { useTranslator } from "@/hooks/use-translator";
+import { restoreFileContent } from "@/services/backup/backup-file";
 import type { StackScreenProps } from "@/types/navigation";
 
-export function ReceiveCallScreen({ route }: StackScreenProps<"ReceiveCall">): ReactElement {
+/** Opens any file. It shows a call file itself, and gives way to the flow of another kind. */
+export function ReceiveCallScreen({ route, navigation }: StackScreenProps<"ReceiveCall">): ReactElement {
   const { t } = useTranslator();
-  const result = useCallFile(route.params);
+  const file = useClassifiedFile(route.params);
+  const { startFlow } = useBackupFlow();
+
+  const startRestore = useEffectEvent((content: unknown) => {
+    navigation.goBack();
+    startFlow((context) => restoreFileContent(context, content));
+  });
+  useEffect(() => {
+    if (file?.kind === "backup") startRestore(file.content);
+  }, [file]);
+
+  const result = file?.kind === "call" ? file.result : undefined;
+  if (result?.ok) return <ReceivedCall sharedCall={result.sharedCall} />;
   return (
-    <Screen header={<BackHeader title={t("sharing.receive.title")} />} testID="receive-call-screen">
-      {!result && <EmptyState illustration="page" message={t("sharing.receive.opening")} testID="call-file-loading" />}
-      {result?.ok === true && <ReceivedCall sharedCall={result.sharedCall} />}
-      {result?.ok === false && <InvalidCallFile failure={result} />}
-    </Screen>
+    <ReceiveFrame>
+      {result ? (
+        <InvalidCallFile failure={result} />
+      ) : (
+        <EmptyState illustration="page" message={t("sharing.receive.opening")} testID="call-file-loading" />
+      )}
+    </ReceiveFrame>
   );
 }

@@ -20,7 +20,7 @@ export function LibraryRow({ publication }: { publication: Publication }): React
   const context = useServiceContext();
   const openSheet = useOpenSheet();
   const showSnackbar = useShowSnackbar();
-  const { builtIn, hidden } = publication;
+  const { builtIn, hidden, isReceived } = publication;
   const title = getPublicationTitle(translator, publication);
 
   async function handleDelete(): Promise<void> {
@@ -43,7 +43,7 @@ export function LibraryRow({ publication }: { publication: Publication }): React
       title: t("common.delete"),
       icon: "trash-can-outline",
       isDestructive: true,
-      onPress: () => void handleDelete(),
+      onPress: handleDelete,
       testID: "publication-delete",
     },
   ];
@@ -54,7 +54,10 @@ export function LibraryRow({ publication }: { publication: Publication }): React
         icon={PUBLICATION_ICONS[publication.kind]}
         iconColor={hidden ? "textTertiary" : "accent"}
         title={title}
-        subtitle={[!builtIn && t("publications.custom"), hidden && t("publications.hidden")]
+        subtitle={[
+          !builtIn && t(isReceived ? "publications.received" : "publications.custom"),
+          hidden && t("publications.hidden"),
+        ]
           .filter(Boolean)
           .join(" · ")}
         testID="library-row"

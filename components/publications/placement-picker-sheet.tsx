@@ -14,7 +14,12 @@ import type { Placements } from "@/schemas/primitives";
 import type { Publication, PublicationKind } from "@/schemas/publication";
 import type { Visit } from "@/schemas/visit";
 import { setPlacementCount } from "@/utils/publications/placements";
-import { groupPublications, isOtherPublication, searchPublications } from "@/utils/publications/publication-text";
+import {
+  describeOwnership,
+  groupPublications,
+  isOtherPublication,
+  searchPublications,
+} from "@/utils/publications/publication-text";
 import { listUsedPublicationIds } from "@/utils/publications/publication-usage";
 
 import { NoPublicationMatch } from "./no-publication-match";
@@ -49,8 +54,10 @@ export function PlacementPickerSheet({
   const [query, setQuery] = useState("");
   const [usedIds] = useState(() => listUsedPublicationIds(recordStore.getState()));
 
+  // A search also finds hidden titles, which the user would otherwise be offered to add again.
   const offered = [...catalog.values()].filter(
-    ({ id, kind, hidden }) => kinds.includes(kind) && (!hidden || id in initialPlacements),
+    ({ id, kind, hidden }) =>
+      kinds.includes(kind) && (!hidden || query !== "" || id in initialPlacements || id in placements),
   );
   const kindSections = groupPublications(translator, searchPublications(translator, offered, query));
   const recent = usedIds.flatMap((id) =>
@@ -78,12 +85,6 @@ export function PlacementPickerSheet({
   function openLibrary(): void {
     closeSheet();
     navigation.navigate("PublicationLibrary");
-  }
-
-  function describeOwnership(publication: Publication): string | undefined {
-    if (isOtherPublication(publication) || !earlierVisits.some((visit) => publication.id in visit.placements))
-      return undefined;
-    return publication.kind === "video" ? t("publications.alreadyShown") : t("publications.alreadyHas");
   }
 
   return (
@@ -126,7 +127,11 @@ export function PlacementPickerSheet({
             <PlacementRow
               publication={publication}
               placements={placements}
-              subtitle={describeOwnership(publication)}
+              subtitle={
+                publication.hidden
+                  ? t("publications.hidden")
+                  : describeOwnership(translator, publication, earlierVisits)
+              }
               onChange={updatePlacements}
             />
           </PaddedRow>

@@ -18,6 +18,7 @@ import { getCallTitle } from "@/utils/calls/call-text";
 import { getPublicationTitle } from "@/utils/publications/publication-text";
 import { findDuplicateCall } from "@/utils/sharing/duplicate-call";
 
+import { ReceiveFrame } from "./receive-frame";
 import { SharedCallPreview } from "./shared-call-preview";
 
 /** Searches only the calls that existed at mount, so that the import's own result is not reported as a duplicate. */
@@ -47,8 +48,30 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
     showSnackbar({ message: t("sharing.receive.imported") });
   }
 
+  const actions = (
+    <Row
+      gap="sm"
+      isWrapping
+      style={[styles.actions, { marginBottom: -insets.bottom, paddingBottom: insets.bottom + SPACING.md }]}
+    >
+      <Button
+        label={t("sharing.receive.discard")}
+        variant="tonal"
+        isFlexible
+        onPress={() => navigation.goBack()}
+        testID="receive-discard"
+      />
+      <Button
+        label={t(duplicate ? "sharing.receive.importAnyway" : "sharing.receive.import")}
+        isFlexible
+        onPress={handleImport}
+        testID="receive-import"
+      />
+    </Row>
+  );
+
   return (
-    <>
+    <ReceiveFrame footer={actions}>
       <SharedCallPreview sharedCall={sharedCall}>
         {duplicate ? (
           <Banner
@@ -71,26 +94,7 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
           />
         )}
       </SharedCallPreview>
-      <Row
-        gap="sm"
-        isWrapping
-        style={[styles.actions, { marginBottom: -insets.bottom, paddingBottom: insets.bottom + SPACING.md }]}
-      >
-        <Button
-          label={t("sharing.receive.discard")}
-          variant="tonal"
-          isFlexible
-          onPress={() => navigation.goBack()}
-          testID="receive-discard"
-        />
-        <Button
-          label={t(duplicate ? "sharing.receive.importAnyway" : "sharing.receive.import")}
-          isFlexible
-          onPress={handleImport}
-          testID="receive-import"
-        />
-      </Row>
-    </>
+    </ReceiveFrame>
   );
 }
 

@@ -1,6 +1,7 @@
 import { OTHER_PUBLICATION_IDS } from "@/constants/built-in-publications";
 import type { Placements } from "@/schemas/primitives";
 import { PUBLICATION_KINDS, type Publication, type PublicationKind } from "@/schemas/publication";
+import type { Visit } from "@/schemas/visit";
 import type { ListSection } from "@/utils/common/list-sections";
 import { filterBySearchQuery, normalizeSearchText } from "@/utils/common/search-text";
 import type { Translator } from "@/utils/common/translator";
@@ -40,6 +41,20 @@ export function describePlacements(
     const title = getPublicationTitle(translator, publication);
     return [{ publication, count, text: count > 1 ? `${title} ×\u00A0${count}` : title }];
   });
+}
+
+/** Says that a person has received `publication` at one of `visits`. A magazine has new issues, so it gets a date. */
+export function describeOwnership(
+  { t, formatDate }: Translator,
+  publication: Publication,
+  visits: readonly Pick<Visit, "date" | "placements">[],
+): string | undefined {
+  const dates = visits.filter(({ placements }) => publication.id in placements).map(({ date }) => date);
+  const lastDate = dates.sort().at(-1);
+  if (lastDate === undefined || isOtherPublication(publication)) return undefined;
+  if (publication.kind === "magazine")
+    return t("publications.lastLeft", { date: formatDate(lastDate, "shortDateYear") });
+  return publication.kind === "video" ? t("publications.alreadyShown") : t("publications.alreadyHas");
 }
 
 export function searchPublications(

@@ -46,7 +46,7 @@ function matchPublications(
     let localId = catalog.get(id)?.builtIn ? id : publicationsByTitleKey.get(titleKey)?.id;
     if (localId === undefined) {
       localId = generateId();
-      const newPublication = { id: localId, kind, title, builtIn: false, hidden: false };
+      const newPublication = { id: localId, kind, title, builtIn: false, hidden: false, isReceived: true };
       publicationsByTitleKey.set(titleKey, newPublication);
       matches.newPublications.push(newPublication);
     }

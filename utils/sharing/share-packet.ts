@@ -34,6 +34,6 @@ export function createSharePacket(
     visits: sharedVisits,
     publications: [...catalog.values()]
       .filter(({ id }) => publicationIds.has(id))
-      .map((publication) => ({ ...publication, hidden: false })),
+      .map(({ id, kind, title, builtIn }) => ({ id, kind, title, builtIn, hidden: false })),
   };
 }

@@ -2,6 +2,7 @@ import { createPublicationFixture } from "@/__tests__/support/fixtures";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import {
+  describeOwnership,
   describePlacements,
   getPublicationTitle,
   groupPublications,
@@ -41,4 +42,13 @@ test("lists the user's own titles of a kind before its built-in ones", () => {
     ["book-bible", "other-tract", "custom-1"].map((id) => catalog.get(id)),
   );
   expect(books.items.map(({ id }) => id)).toEqual(["custom-1", "book-bible"]);
+});
+
+test.each([
+  ["book-bible", "Already has this"],
+  ["magazine-watchtower", "Last left on Dec 12, 2026"],
+  ["other-book", undefined],
+])("describes %s, left at two visits, as %j", (id, expectedText) => {
+  const visits = ["2026-12-12", "2026-03-01"].map((date) => ({ date, placements: { [id]: 1 } }));
+  expect(describeOwnership(ENGLISH_TRANSLATOR, catalog.get(id), visits)).toBe(expectedText);
 });
