@@ -11,6 +11,7 @@ import { withAndroidAccentColor } from "./plugins/with-android-accent-color";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
 import { withCallFileTypes } from "./plugins/with-call-file-types";
 import { withoutLaunchIntentReplay } from "./plugins/without-launch-intent-replay";
+import { withoutMapBackup } from "./plugins/without-map-backup";
 import { withoutPushEntitlement } from "./plugins/without-push-entitlement";
 import { LANGUAGES } from "./schemas/settings";
 
@@ -101,6 +102,7 @@ const localPlugins = [
   withAsyncStorageSize,
   withCallFileTypes,
   withoutLaunchIntentReplay,
+  withoutMapBackup,
   withoutPushEntitlement,
 ];
 

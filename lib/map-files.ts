@@ -23,8 +23,8 @@ function openPackFile(uri: string): PackFile {
 export const nativeMapFiles: MapFiles = {
   listBundledPacks: loadBundledPacks,
   openPackFile: (uri) => Promise.resolve(uri).then(openPackFile),
-  listDirectories: () => {
-    const directory = getMapDirectory();
+  listDirectory: (path) => {
+    const directory = new Directory(getMapDirectory(), path);
     return directory.exists ? directory.list().map(({ name }) => name) : [];
   },
   readText: (path) => {
@@ -35,6 +35,12 @@ export const nativeMapFiles: MapFiles = {
     const file = new File(getMapDirectory(), path);
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
+  },
+  moveFile: (sourcePath, targetPath) => {
+    const [source, target] = [new File(getMapDirectory(), sourcePath), new File(getMapDirectory(), targetPath)];
+    if (!source.exists) return;
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    source.moveSync(target, { overwrite: true });
   },
   deletePath: (path) => {
     const uri = Paths.join(getMapDirectory(), path);

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mapAreaSchema } from "./map-areas-api";
 import { idSchema, timestampSchema } from "./primitives";
 import { tilePackMetadataSchema } from "./tile-pack";
 
@@ -18,3 +19,9 @@ export const mapRegionSchema = tilePackMetadataSchema.extend({
   extractedAt: timestampSchema,
 });
 export type MapRegion = z.infer<typeof mapRegionSchema>;
+
+/** The manifest of a square of streets that was downloaded and installed completely. */
+export const downloadedAreaSchema = mapRegionSchema
+  .omit({ directoryName: true, isBundled: true })
+  .extend({ area: mapAreaSchema });
+export type DownloadedArea = z.infer<typeof downloadedAreaSchema>;

@@ -8,6 +8,7 @@ import { sortRegions } from "@/utils/map-regions/map-regions";
 import { openTilePack, type TilePack } from "@/utils/map-regions/tile-pack";
 
 import { deleteRegionDirectory, extractRegion, recoverRegions } from "./region-files";
+import { createStreetDownloads, type StreetDownloads } from "./street-downloads";
 
 export type InstallFailure = Failure<"unreadableFile" | "invalidPack" | "newerFormat" | "extractionFailed">;
 /** `isNew` is false when a region with the same tiles was already installed. */
@@ -24,7 +25,8 @@ export interface MapLibraryState {
 /** The installed map regions. Its operations run one at a time. */
 export interface MapLibrary {
   store: StoreApi<MapLibraryState>;
-  /** Reads the installed regions and extracts the bundled packs that are new. Does nothing once it has succeeded. */
+  streets: StreetDownloads;
+  /** Reads the installed regions and squares, and extracts the bundled packs that are new. Does nothing once it has succeeded. */
   loadRegions: () => Promise<void>;
   /** Installs the pack at `uri`. It replaces an added region with the same `regionId`. */
   addRegion: (uri: string) => Promise<InstallResult>;
@@ -34,6 +36,7 @@ export interface MapLibrary {
 export function createMapLibrary(adapters: Adapters): MapLibrary {
   const { mapFiles } = adapters;
   const enqueue = pLimit(1);
+  const streets = createStreetDownloads(adapters);
   const store = createStore<MapLibraryState>(() => ({ status: "loading", regions: [], extraction: undefined }));
 
   function deleteRegions(shouldDelete: (region: MapRegion) => boolean): void {
@@ -85,6 +88,7 @@ export function createMapLibrary(adapters: Adapters): MapLibrary {
     if (store.getState().status === "ready") return;
     try {
       store.setState({ status: "loading", regions: sortRegions(recoverRegions(mapFiles)) });
+      await streets.loadAreas();
       await installBundledPacks();
       store.setState({ status: "ready" });
     } catch {
@@ -103,6 +107,7 @@ export function createMapLibrary(adapters: Adapters): MapLibrary {
 
   return {
     store,
+    streets,
     loadRegions: () => enqueue(loadRegions),
     addRegion: (uri) => enqueue(() => addRegion(uri)),
     removeRegion: ({ directoryName }) =>

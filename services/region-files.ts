@@ -1,13 +1,19 @@
 import { THEMES, type Theme } from "@/constants/theme";
 import { mapRegionSchema, type MapRegion } from "@/schemas/map";
+import type { TileCoordinates } from "@/schemas/tile-pack";
 import type { Adapters } from "@/types/adapters";
 import type { MapFiles, TileLayer } from "@/types/adapters/map";
+import type { TaskOptions } from "@/types/task";
 import { parseJson } from "@/utils/common/parse-json";
-import { yieldToEventLoop } from "@/utils/common/task-progress";
+import { reportProgress, yieldToEventLoop } from "@/utils/common/task-progress";
 import type { TilePack } from "@/utils/map-regions/tile-pack";
 
 /** File writes are synchronous, so the extraction yields to rendering and input after this many tiles. */
-const TILES_PER_BATCH = 24;
+export const TILES_PER_BATCH = 24;
+/** Holds the downloaded squares. Every other directory is a region. */
+export const AREAS_DIRECTORY = "streets";
+
+export const formatTilePath = ({ z, x, y }: TileCoordinates): string => `${z}/${x}/${y}`;
 
 /** The manifest is written last and deleted first, so a directory that has one is complete. */
 const getManifestPath = (directoryName: string): string => `${directoryName}/region.json`;
@@ -15,7 +21,8 @@ const getThemePath = (directoryName: string, themeName: Theme["name"]): string =
 
 export function getTileLayer(mapFiles: MapFiles, region: MapRegion, themeName: Theme["name"]): TileLayer {
   const { directoryName, minZoom, maxZoom } = region;
-  return { directoryPath: mapFiles.getAbsolutePath(getThemePath(directoryName, themeName)), minZoom, maxZoom };
+  const directoryPath = mapFiles.getAbsolutePath(getThemePath(directoryName, themeName));
+  return { directoryPath, minZoom, maxZoom, isEnlarged: true };
 }
 
 export function deleteRegionDirectory(mapFiles: MapFiles, directoryName: string): void {
@@ -31,7 +38,7 @@ function parseManifest(manifestText: string | null): MapRegion | undefined {
 /** Returns the complete regions, and deletes what an interrupted extraction or removal left. */
 export function recoverRegions(mapFiles: MapFiles): MapRegion[] {
   const regions: MapRegion[] = [];
-  for (const directoryName of mapFiles.listDirectories()) {
+  for (const directoryName of mapFiles.listDirectory("").filter((name) => name !== AREAS_DIRECTORY)) {
     const region = parseManifest(mapFiles.readText(getManifestPath(directoryName)));
     if (region) regions.push(region);
     else deleteRegionDirectory(mapFiles, directoryName);
@@ -40,20 +47,20 @@ export function recoverRegions(mapFiles: MapFiles): MapRegion[] {
 }
 
 /** Writes every tile in both themes and returns their total size in bytes. */
-async function writeTiles(
+export async function writeTiles(
   mapFiles: MapFiles,
   pack: TilePack,
   directoryName: string,
-  onProgress: (fraction: number) => void,
+  taskOptions: TaskOptions,
 ): Promise<number> {
   const tiles = pack.listTiles();
   let sizeBytes = 0;
   for (const [index, tile] of tiles.entries()) {
     if (index % TILES_PER_BATCH === 0) {
-      onProgress(index / tiles.length);
+      reportProgress(taskOptions, index / tiles.length);
       await yieldToEventLoop();
     }
-    const tilePath = `${tile.z}/${tile.x}/${tile.y}`;
+    const tilePath = formatTilePath(tile);
     for (const { name: themeName } of Object.values(THEMES)) {
       const png = await pack.readTile(tile, themeName);
       if (!png) throw new Error(`pack ${pack.metadata.regionId} lists tile ${tilePath} but does not contain it`);
@@ -72,7 +79,7 @@ export async function extractRegion(
 ): Promise<MapRegion> {
   const directoryName = generateId();
   try {
-    const sizeBytes = await writeTiles(mapFiles, pack, directoryName, onProgress);
+    const sizeBytes = await writeTiles(mapFiles, pack, directoryName, { onProgress });
     const region = { ...pack.metadata, directoryName, isBundled, sizeBytes, extractedAt: clock.getNow().toISOString() };
     mapFiles.writeFile(getManifestPath(directoryName), JSON.stringify(region));
     return region;

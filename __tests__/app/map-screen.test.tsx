@@ -182,7 +182,7 @@ describe("states", () => {
     adapters.mapFiles.remainingWriteCount = Infinity;
     await pressElements("map-retry-button");
     expect(getMapProps().tileLayers).toEqual([
-      { directoryPath: expect.stringMatching(/\/light$/), minZoom: 6, maxZoom: 17 },
+      { directoryPath: expect.stringMatching(/\/light$/), minZoom: 6, maxZoom: 17, isEnlarged: true },
     ]);
   });
 

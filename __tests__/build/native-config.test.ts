@@ -1,9 +1,11 @@
 import { execFileSync } from "node:child_process";
 
 import { withoutLaunchIntentReplay } from "@/plugins/without-launch-intent-replay";
+import { withoutMapBackup } from "@/plugins/without-map-backup";
 
 const TEMPLATE_ARCHIVE_PATH = "node_modules/expo/template.tgz";
 const MAIN_ACTIVITY_PATH = "package/android/app/src/main/java/com/helloworld/MainActivity.kt";
+const APP_DELEGATE_PATH = "package/ios/HelloWorld/AppDelegate.swift";
 
 let android;
 let ios;
@@ -121,4 +123,11 @@ test("replaces a replayed launch intent before Expo's modules read it", async ()
     modResults: { contents },
   });
   expect(modResults.contents).toMatch(/fun onCreate.*makeMainActivity.*super\.onCreate/s);
+});
+
+test("keeps the map's tiles out of iCloud backups", async () => {
+  const contents = execFileSync("tar", ["-xzOf", TEMPLATE_ARCHIVE_PATH, APP_DELEGATE_PATH], { encoding: "utf8" });
+  const config = withoutMapBackup({});
+  const { modResults } = await config.mods.ios.appDelegate({ ...config, modRequest: {}, modResults: { contents } });
+  expect(modResults.contents).toMatch(/didFinishLaunching.*"map".*isExcludedFromBackup = true.*return super/s);
 });

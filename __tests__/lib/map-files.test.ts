@@ -5,12 +5,12 @@ import { nativeMapFiles } from "@/lib/map-files";
 afterEach(() => nativeMapFiles.deletePath("town"));
 
 test("lists no directory before the first extraction", () => {
-  expect(nativeMapFiles.listDirectories()).toEqual([]);
+  expect(nativeMapFiles.listDirectory("")).toEqual([]);
 });
 
 test("creates the parent directories of a file", () => {
   nativeMapFiles.writeFile("town/light/6/10/0", Uint8Array.of(1));
-  expect(nativeMapFiles.listDirectories()).toEqual(["town"]);
+  expect(nativeMapFiles.listDirectory("")).toEqual(["town"]);
 });
 
 test("reads a file back until its directory is deleted", () => {
@@ -32,4 +32,16 @@ test.each([
   nativeMapFiles.writeFile("town/pack", Uint8Array.of(1, 2, 3));
   const file = await nativeMapFiles.openPackFile(`${Paths.document.uri}map/town/pack`);
   expect([...(await file.readRange(offset, length))]).toEqual(expectedBytes);
+});
+
+test("moves a file over another", () => {
+  nativeMapFiles.writeFile("town/new", "new");
+  nativeMapFiles.writeFile("town/light/old", "old");
+  nativeMapFiles.moveFile("town/new", "town/light/old");
+  expect(["town/new", "town/light/old"].map(nativeMapFiles.readText)).toEqual([null, "new"]);
+});
+
+test("ignores the move of a missing file", () => {
+  nativeMapFiles.moveFile("town/missing", "town/light/target");
+  expect(nativeMapFiles.listDirectory("town")).toEqual([]);
 });

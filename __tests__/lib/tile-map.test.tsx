@@ -20,17 +20,23 @@ const createMarker = (key, overrides = {}) => ({
 });
 
 const getMapView = () => screen.UNSAFE_getByType(MapView);
+const spyOnAnimation = () =>
+  jest
+    .spyOn(getMapView().instance, Platform.select({ ios: "animateToRegion", android: "animateCamera" }))
+    .mockImplementation();
 const listProps = (type) => screen.UNSAFE_getAllByType(type).map(({ props }) => props);
 
-function renderTileMap(overrides = {}) {
+const reportMapReady = () => act(() => screen.UNSAFE_getByType(MapView).children[0].props.onMapReady());
+
+function renderTileMap({ isReady = true, ...overrides } = {}) {
   const props = {
     size: { width: 256, height: 512 },
     bottomInset: 0,
     camera: { center: { lat: 1, lng: 2 }, zoom: 3 },
     isMotionReduced: false,
     tileLayers: [
-      { directoryPath: "/map/world/dark", minZoom: 0, maxZoom: 5 },
-      { directoryPath: "/map/town/dark", minZoom: 6, maxZoom: 17 },
+      { directoryPath: "/map/world/dark", minZoom: 0, maxZoom: 5, isEnlarged: true },
+      { directoryPath: "/map/town/dark", minZoom: 6, maxZoom: 17, isEnlarged: true },
     ],
     theme: THEMES.dark,
     markers: [],
@@ -40,7 +46,7 @@ function renderTileMap(overrides = {}) {
     ...overrides,
   };
   render(<NativeTileMap {...props} />);
-  act(() => screen.root.props.onMapReady());
+  if (isReady) reportMapReady();
   return { ...props, updateProps: (changes) => screen.rerender(<NativeTileMap {...props} {...changes} />) };
 }
 
@@ -72,24 +78,59 @@ test("pads the map symmetrically by the covered height", () => {
   expect(getMapView().props.mapPadding).toEqual({ top: 180, bottom: 180, left: 0, right: 0 });
 });
 
+test("leaves a fifth of the height between the paddings", () => {
+  renderTileMap({ size: { width: 256, height: 500 }, bottomInset: 275 });
+  expect(getMapView().props.mapPadding).toMatchObject({ top: 200, bottom: 200 });
+});
+
+test("defers a change of the padding until the map is ready", () => {
+  const { updateProps } = renderTileMap({ isReady: false, bottomInset: 180 });
+  updateProps({ bottomInset: 100 });
+  expect(getMapView().props.mapPadding.bottom).toBe(180);
+  reportMapReady();
+  expect(getMapView().props.mapPadding.bottom).toBe(100);
+});
+
+test("covers the platform's map until the overlays are drawn", () => {
+  renderTileMap({ isReady: false });
+  expect(screen.getByTestId("map-cover")).toBeOnTheScreen();
+  reportMapReady();
+  expect(screen.queryByTestId("map-cover")).toBeNull();
+});
+
+test("draws a layer that is not enlarged only up to its highest zoom", () => {
+  renderTileMap({ tileLayers: [{ directoryPath: "/map/overview", minZoom: 6, maxZoom: 12, isEnlarged: false }] });
+  expect(listProps(UrlTile)).toMatchObject([{ urlTemplate: "file:///map/overview/{z}/{x}/{y}", maximumZ: 12 }]);
+});
+
 test("opens at the camera", () => {
   renderTileMap();
-  expect(getMapView().props.initialRegion).toMatchObject({ latitude: 1, longitude: 2, longitudeDelta: 45 });
+  expect(getMapView().props).toMatchObject(
+    Platform.select({
+      ios: { initialRegion: { latitude: 1, longitude: 2, longitudeDelta: 45 } },
+      android: { initialCamera: { center: { latitude: 1, longitude: 2 }, zoom: 3 } },
+    }),
+  );
 });
 
 test("animates to a new camera", () => {
   const { updateProps } = renderTileMap();
-  const animateToRegion = jest.spyOn(getMapView().instance, "animateToRegion").mockImplementation();
+  const animate = spyOnAnimation();
   updateProps({ camera: { center: { lat: 3, lng: 4 }, zoom: 4 } });
-  expect(animateToRegion.mock.calls).toMatchObject([[{ latitude: 3, longitude: 4, longitudeDelta: 22.5 }, 350]]);
+  expect(animate.mock.calls).toMatchObject([
+    Platform.select({
+      ios: [{ latitude: 3, longitude: 4, longitudeDelta: 22.5 }, 350],
+      android: [{ center: { latitude: 3, longitude: 4 }, zoom: 4 }, { duration: 350 }],
+    }),
+  ]);
 });
 
 test("does not animate to the camera that a gesture reported", () => {
   const { updateProps, onCameraChange } = renderTileMap();
-  const animateToRegion = jest.spyOn(getMapView().instance, "animateToRegion").mockImplementation();
+  const animate = spyOnAnimation();
   getMapView().props.onRegionChangeComplete({ latitude: 3, longitude: 4, longitudeDelta: 22.5 });
   updateProps({ camera: onCameraChange.mock.lastCall[0] });
-  expect(animateToRegion).not.toHaveBeenCalled();
+  expect(animate).not.toHaveBeenCalled();
 });
 
 test.each([22.5, -337.5])("reports a longitude span of %d as zoom 4", (longitudeDelta) => {

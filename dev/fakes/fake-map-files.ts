@@ -1,5 +1,8 @@
+import type { Unsubscribe } from "@/types/adapters/device";
 import type { Files } from "@/types/adapters/files";
 import type { MapFiles } from "@/types/adapters/map";
+
+import { createEventSource } from "./event-source";
 
 const MAP_DIRECTORY = "/documents/map/";
 
@@ -8,25 +11,40 @@ export interface FakeMapFiles extends MapFiles {
   readonly contentsByPath: Map<string, string | Uint8Array>;
   /** The number of writes that succeed before the disk is full. */
   remainingWriteCount: number;
+  /** `listener` receives the absolute path of each file that is written or deleted. */
+  subscribeToChanges: (listener: (absolutePath: string) => void) => Unsubscribe;
 }
 
 /** Packs are opened from `files`. */
 export function createFakeMapFiles(files: Files): FakeMapFiles {
   const contentsByPath = new Map<string, string | Uint8Array>();
   const getAbsolutePath = (path: string): string => MAP_DIRECTORY + path;
+  const changes = createEventSource<string>();
+
+  function setContent(absolutePath: string, content: string | Uint8Array | undefined): void {
+    if (content === undefined) contentsByPath.delete(absolutePath);
+    else contentsByPath.set(absolutePath, content);
+    changes.emit(absolutePath);
+  }
+
+  function listPathsUnder(directoryPath: string): string[] {
+    const prefix = getAbsolutePath(directoryPath).replace(/\/?$/, "/");
+    return [...contentsByPath.keys()]
+      .filter((path) => path.startsWith(prefix))
+      .map((path) => path.slice(prefix.length));
+  }
 
   const mapFiles: FakeMapFiles = {
     contentsByPath,
     remainingWriteCount: Infinity,
+    subscribeToChanges: changes.subscribe,
     getAbsolutePath,
     listBundledPacks: async () => [],
     openPackFile: async (uri) => {
       const bytes = await files.readBytes(uri);
       return { readRange: async (offset, length) => bytes.subarray(offset, offset + length), close: () => {} };
     },
-    listDirectories: () => [
-      ...new Set([...contentsByPath.keys()].flatMap((path) => path.slice(MAP_DIRECTORY.length).split("/", 1))),
-    ],
+    listDirectory: (path) => [...new Set(listPathsUnder(path).flatMap((childPath) => childPath.split("/", 1)))],
     readText: (path) => {
       const content = contentsByPath.get(getAbsolutePath(path));
       return typeof content === "string" ? content : null;
@@ -34,12 +52,17 @@ export function createFakeMapFiles(files: Files): FakeMapFiles {
     writeFile: (path, content) => {
       if (mapFiles.remainingWriteCount <= 0) throw new Error(`no space left to write ${path}`);
       mapFiles.remainingWriteCount -= 1;
-      contentsByPath.set(getAbsolutePath(path), content);
+      setContent(getAbsolutePath(path), content);
+    },
+    moveFile: (sourcePath, targetPath) => {
+      const content = contentsByPath.get(getAbsolutePath(sourcePath));
+      if (content === undefined) return;
+      setContent(getAbsolutePath(targetPath), content);
+      setContent(getAbsolutePath(sourcePath), undefined);
     },
     deletePath: (path) => {
-      for (const storedPath of contentsByPath.keys()) {
-        if (`${storedPath}/`.startsWith(`${getAbsolutePath(path)}/`)) contentsByPath.delete(storedPath);
-      }
+      if (contentsByPath.has(getAbsolutePath(path))) setContent(getAbsolutePath(path), undefined);
+      else for (const childPath of listPathsUnder(path)) setContent(getAbsolutePath(`${path}/${childPath}`), undefined);
     },
   };
   return mapFiles;

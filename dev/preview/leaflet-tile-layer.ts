@@ -4,13 +4,16 @@ import type { FakeMapFiles } from "@/dev/fakes/fake-map-files";
 import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
 import type { TileLayer } from "@/types/adapters/map";
 
-/** Draws extracted tiles as `UrlTile` does: above the layer's `maxZoom`, it scales up a part of an ancestor tile. */
+/** How many zooms `UrlTile` on Android goes up in search of an ancestor for a missing tile. */
+const MAX_FALLBACK_DEPTH = 3;
+
+/** Draws extracted tiles as `UrlTile` does: for a tile that it lacks, it scales up a part of an ancestor. */
 export class ExtractedTileLayer extends GridLayer {
   constructor(
     private readonly mapFiles: FakeMapFiles,
     private readonly tileLayer: TileLayer,
   ) {
-    super({ minZoom: tileLayer.minZoom });
+    super({ minZoom: tileLayer.minZoom, maxZoom: tileLayer.isEnlarged ? undefined : tileLayer.maxZoom });
   }
 
   protected override createTile(coords: Coords, onDone: DoneCallback): HTMLElement {
@@ -21,11 +24,14 @@ export class ExtractedTileLayer extends GridLayer {
   }
 
   private async drawTile(canvas: HTMLCanvasElement, { z, x, y }: Coords): Promise<void> {
-    const { directoryPath, maxZoom } = this.tileLayer;
-    const overzoom = Math.max(0, z - maxZoom);
+    const { directoryPath, maxZoom, isEnlarged } = this.tileLayer;
+    const readAncestor = (depth: number): unknown =>
+      this.mapFiles.contentsByPath.get(`${directoryPath}/${z - depth}/${x >> depth}/${y >> depth}`);
+    let overzoom = Math.max(0, z - maxZoom);
+    while (isEnlarged && overzoom < MAX_FALLBACK_DEPTH && !readAncestor(overzoom)) overzoom += 1;
     const scale = 2 ** overzoom;
     const cropSize = Math.floor(TILE_SIZE_PIXELS / scale);
-    const png = this.mapFiles.contentsByPath.get(`${directoryPath}/${z - overzoom}/${x >> overzoom}/${y >> overzoom}`);
+    const png = readAncestor(overzoom);
     if (!(png instanceof Uint8Array) || cropSize === 0) return;
 
     const blob = new Blob([png.slice()]);

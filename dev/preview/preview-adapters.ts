@@ -12,6 +12,7 @@ import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
 import { pickBrowserFile } from "./browser-file-picker";
 import { getBrowserLocale } from "./browser-locale";
+import { persistStreetFiles } from "./browser-map-files";
 import { browserSecureStorage } from "./browser-secure-storage";
 import { downloadPreviewPacks } from "./preview-packs";
 
@@ -58,6 +59,7 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
   adapters.secureStorage = browserSecureStorage;
   adapters.localization.deviceLocale = getBrowserLocale();
   adapters.files.pickFile = () => pickBrowserFile(adapters.files);
+  await persistStreetFiles(adapters.mapFiles);
   adapters.mapFiles.listBundledPacks = () => downloadPreviewPacks(adapters.files);
   if (seedName !== "empty") {
     adapters.notifications.permission.status = "granted";

@@ -17,11 +17,14 @@ export interface MapFiles {
   /** Resolves to the URIs of the packs that are part of the app. */
   listBundledPacks: () => Promise<string[]>;
   openPackFile: (uri: string) => Promise<PackFile>;
-  listDirectories: () => string[];
+  /** Returns the names of the entries of a directory, or none when it does not exist. */
+  listDirectory: (path: string) => string[];
   /** Returns null when the file does not exist. */
   readText: (path: string) => string | null;
   /** Creates missing parent directories. Throws when the disk is full. */
   writeFile: (path: string, content: string | Uint8Array) => void;
+  /** Replaces any file at `targetPath` and creates its parent directories. Does nothing when the source is missing. */
+  moveFile: (sourcePath: string, targetPath: string) => void;
   /** Deletes a file, or a directory with its contents, if it exists. */
   deletePath: (path: string) => void;
   getAbsolutePath: (path: string) => string;
@@ -43,8 +46,9 @@ export interface TileLayer {
   /** The absolute path of a directory of PNG files named `{z}/{x}/{y}`. */
   directoryPath: string;
   minZoom: number;
-  /** At a higher zoom, the tiles of this zoom are scaled up. */
   maxZoom: number;
+  /** Whether a part of an ancestor is drawn for a tile that is missing or above `maxZoom`. */
+  isEnlarged: boolean;
 }
 
 export interface MapMarker {
@@ -63,7 +67,7 @@ export interface MapMarker {
 
 export interface TileMapProps {
   size: Size;
-  /** The covered height at the bottom, less than half of `size.height`. The platform's logo is drawn above it. */
+  /** The covered height at the bottom. The platform's logo is drawn above it. */
   bottomInset: number;
   /** The map moves to this camera whenever it changes. */
   camera: MapCamera;

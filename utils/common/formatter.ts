@@ -22,8 +22,8 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 const METERS_PER_KILOMETER = 1000;
-const METERS_PER_MILE = 1609.344;
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_FOOT = 0.3048;
 /** From this many metres or feet on, a distance is shown in kilometres or miles. */
 const MAX_SHORT_DISTANCE = 1000;
 

@@ -1,6 +1,6 @@
 import type { Coordinates } from "@/schemas/call";
 import type { MapRegion } from "@/schemas/map";
-import { REGION_MIN_ZOOM, WORLD_MAX_ZOOM, type Bounds } from "@/schemas/tile-pack";
+import { REGION_MIN_ZOOM, WORLD_MAX_ZOOM, type Bounds, type TilePackMetadata } from "@/schemas/tile-pack";
 import type { MapCamera } from "@/types/adapters/map";
 import { compareValues } from "@/utils/common/compare-values";
 import type { Translator } from "@/utils/common/translator";
@@ -23,7 +23,7 @@ export function sortRegions(regions: readonly MapRegion[]): MapRegion[] {
   );
 }
 
-function containsPoint({ west, south, east, north }: Bounds, { lat, lng }: Coordinates): boolean {
+export function containsPoint({ west, south, east, north }: Bounds, { lat, lng }: Coordinates): boolean {
   return lat >= south && lat <= north && lng >= west && lng <= east;
 }
 
@@ -45,7 +45,11 @@ export function isMissingStreets(regions: readonly MapRegion[], camera: MapCamer
 }
 
 /** Returns the credits of the street regions in view, or that of the world map when there are none. */
-export function listAttributions(regions: readonly MapRegion[], camera: MapCamera, viewport: Viewport): string[] {
+export function listAttributions(
+  regions: readonly TilePackMetadata[],
+  camera: MapCamera,
+  viewport: Viewport,
+): string[] {
   const view = getCameraBounds(camera, viewport);
   const drawnRegions = regions.filter(
     ({ minZoom, bounds }) => minZoom <= Math.ceil(camera.zoom) && intersectsView(bounds, view),
@@ -55,7 +59,7 @@ export function listAttributions(regions: readonly MapRegion[], camera: MapCamer
 }
 
 /** Returns the camera for a map with nothing to show: the middle of the topmost street region, or the world. */
-export function getFallbackCamera(sortedRegions: readonly MapRegion[]): MapCamera {
+export function getFallbackCamera(sortedRegions: readonly TilePackMetadata[]): MapCamera {
   const region = sortedRegions.findLast(hasStreets);
   if (!region) return WORLD_CAMERA;
   const { west, south, east, north } = region.bounds;

@@ -3,11 +3,12 @@
 import { clear } from "idb-keyval";
 import type { ReactElement } from "react";
 
+import { MAP_FILE_STORE } from "../browser-map-files";
 import { RECORD_SEEDS } from "../preview-adapters";
 import { CheckboxControl, ControlGroup, type ControlProps } from "./control-inputs";
 
 async function resetStorage(seedName: string): Promise<void> {
-  await clear();
+  await Promise.all([clear(), clear(MAP_FILE_STORE)]);
   location.search = `?seed=${seedName}`;
 }
 
