@@ -25,6 +25,7 @@ async function visitEveryScreen(app) {
   await app.page.clock.runFor(1000);
   await app.tapElements(
     "save-button",
+    "pin-question-yes",
     "call-row",
     "add-visit-button",
     "save-button",

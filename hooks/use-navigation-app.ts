@@ -1,5 +1,4 @@
-import type { Coordinates } from "@/schemas/call";
-import { buildNavigationUrl, MAX_STOPS_PER_URL } from "@/utils/route/navigation-url";
+import { buildNavigationUrl, MAX_STOPS_PER_URL, type Destination } from "@/utils/route/navigation-url";
 
 import { useAdapters } from "./use-adapters";
 import { useShowSnackbar } from "./use-overlays";
@@ -9,22 +8,23 @@ import { useTranslator } from "./use-translator";
 interface NavigationLauncher {
   maxStopCount: number;
   /** Resolves to false, and tells the user, when no app handles the URL. */
-  openDirections: (stops: readonly Coordinates[]) => Promise<boolean>;
+  openDirections: (stops: readonly Destination[]) => Promise<boolean>;
 }
 
 /** Opens the phone's navigation app in the stored travel mode. */
 export function useNavigationApp(): NavigationLauncher {
   const { t } = useTranslator();
-  const { linking, navigationApp } = useAdapters();
+  const { linking, navigationApp, logError } = useAdapters();
   const showSnackbar = useShowSnackbar();
   const [travelMode] = useSetting("travelMode");
 
-  async function openDirections(stops: readonly Coordinates[]): Promise<boolean> {
+  async function openDirections(stops: readonly Destination[]): Promise<boolean> {
     const url = buildNavigationUrl(navigationApp, stops, travelMode);
     try {
       await linking.openUrl(url);
       return true;
-    } catch {
+    } catch (error) {
+      logError("openDirections", error);
       showSnackbar({ message: t("map.noNavigationApp") });
       return false;
     }

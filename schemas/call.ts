@@ -14,11 +14,16 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
+/** A call's position. An approximate pin is on the street, from an imprecise position, or from before an address change. */
+export const pinSchema = coordinatesSchema.extend({ isApproximate: z.boolean() });
+export type Pin = z.infer<typeof pinSchema>;
+
 export const callSchema = z.object({
   id: idSchema,
   name: z.string().max(MAX_NAME_LENGTH),
   address: z.string().max(MAX_ADDRESS_LENGTH),
   ...coordinatesSchema.partial().shape,
+  isPinApproximate: z.boolean().optional(),
   phoneNote: z.string().max(MAX_PHONE_NOTE_LENGTH).optional(),
   priority: z.enum(PRIORITIES),
   magazineRoute: z.boolean(),

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { timestampSchema } from "./primitives";
 import { recordCountsSchema } from "./record-counts";
+import { startedRouteSchema } from "./started-route";
 
 /** State that belongs to one install. It is never part of a backup. */
 export const deviceStateSchema = z.object({
@@ -9,6 +10,8 @@ export const deviceStateSchema = z.object({
   /** True after the user continued without an unreadable shard, until the next backup or restore. */
   hasQuarantinedData: z.boolean().default(false),
   isWelcomeDismissed: z.boolean().default(false),
+  isStreetOfferDismissed: z.boolean().default(false),
+  startedRoute: startedRouteSchema.optional(),
   /** Created before the first backup or secret. Secrets found without it belong to an earlier install. */
   installId: z.uuid().optional(),
   isBackupExplained: z.boolean().default(false),

@@ -33,6 +33,7 @@ const sharedDetailsSchema = callSchema
   .extend({
     lat: acceptNull(callSchema.shape.lat),
     lng: acceptNull(callSchema.shape.lng),
+    isPinApproximate: acceptNull(callSchema.shape.isPinApproximate),
     phoneNote: acceptNull(callSchema.shape.phoneNote),
     nextVisit: acceptNull(callSchema.shape.nextVisit),
   })

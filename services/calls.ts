@@ -1,4 +1,4 @@
-import type { Call, Coordinates } from "@/schemas/call";
+import type { Call } from "@/schemas/call";
 import type { CallFilter } from "@/schemas/call-list-view";
 import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
@@ -62,7 +62,7 @@ export function createCall(
   });
 }
 
-function changeCall(
+export function changeCall(
   { adapters, recordStore }: ServiceContext,
   callId: string,
   getChanges: (call: Call) => Partial<Call>,
@@ -81,32 +81,6 @@ function changeCall(
 
 export function updateCall(context: ServiceContext, callId: string, changes: Partial<CallInput>): Promise<CallResult> {
   return changeCall(context, callId, () => changes);
-}
-
-function hasCoordinates(call: Call, coordinates: Coordinates | null): boolean {
-  return call.lat === coordinates?.lat && call.lng === coordinates?.lng;
-}
-
-/** Stores a position that arrived after the call was saved with `savedCoordinates`, unless those have changed since. */
-export function applyDeferredPosition(
-  context: ServiceContext,
-  callId: string,
-  { lat, lng }: Coordinates,
-  savedCoordinates: Coordinates | null = null,
-): Promise<CallResult> {
-  return changeCall(context, callId, (call) => (hasCoordinates(call, savedCoordinates) ? { lat, lng } : {}));
-}
-
-/** Stores the `address` found for `coordinates` after the call was saved, if it is still there and has no address. */
-export function applyDeferredAddress(
-  context: ServiceContext,
-  callId: string,
-  address: string,
-  coordinates: Coordinates,
-): Promise<CallResult> {
-  return changeCall(context, callId, (call) =>
-    call.address === "" && hasCoordinates(call, coordinates) ? { address } : {},
-  );
 }
 
 /** Marks the call deleted. `purgeDeletedCalls` removes it once Undo is no longer offered. */

@@ -55,7 +55,8 @@ export function createMapLibrary(adapters: Adapters): MapLibrary {
       const region = await extractRegion(adapters, pack, { isBundled, onProgress });
       store.setState(({ regions }) => ({ regions: sortRegions([...regions, region]) }));
       return { ok: true, region, isNew: true };
-    } catch {
+    } catch (error) {
+      adapters.logError("extractRegion", error);
       return { ok: false, reason: "extractionFailed" };
     } finally {
       store.setState({ extraction: undefined });
@@ -91,7 +92,8 @@ export function createMapLibrary(adapters: Adapters): MapLibrary {
       await streets.loadAreas();
       await installBundledPacks();
       store.setState({ status: "ready" });
-    } catch {
+    } catch (error) {
+      adapters.logError("loadRegions", error);
       store.setState({ status: "failed" });
     }
   }

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { DownloadedArea } from "@/schemas/map";
@@ -6,7 +7,6 @@ import type { Adapters } from "@/types/adapters";
 import type { AreaDownloadFailure } from "@/types/adapters/places-api";
 import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
-import { createSerialQueue } from "@/utils/common/serial-queue";
 import { CancellationError } from "@/utils/common/task-progress";
 import { formatAreaId } from "@/utils/map-regions/area-tiles";
 import { openTilePack } from "@/utils/map-regions/tile-pack";
@@ -50,7 +50,7 @@ export interface StreetDownloads {
 
 export function createStreetDownloads(adapters: Adapters): StreetDownloads {
   const { mapFiles, placesApi } = adapters;
-  const enqueue = createSerialQueue();
+  const enqueue = pLimit(1);
   const store = createStore<StreetDownloadsState>(() => ({ areas: [], unavailableAreaIds: [], progress: undefined }));
   let controller = new AbortController();
 
@@ -62,7 +62,9 @@ export function createStreetDownloads(adapters: Adapters): StreetDownloads {
     try {
       await installArea(adapters, area, result.pack, options);
     } catch (error) {
-      return { ok: false, reason: error instanceof CancellationError ? "cancelled" : "diskFull" };
+      if (error instanceof CancellationError) return { ok: false, reason: "cancelled" };
+      adapters.logError("installArea", error);
+      return { ok: false, reason: "diskFull" };
     }
     refreshAreas();
     return { ok: true, changedCount: 1 };

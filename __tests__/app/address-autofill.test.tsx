@@ -143,6 +143,32 @@ test("does not look up an approximate position after its retry is cancelled", as
   expect(network.requests).toEqual([]);
 });
 
+test("keeps the automatic address when the pin is moved offline", async () => {
+  const { network } = await openNewCall();
+  await pressElements("address-lookup-accept");
+  network.isOffline = true;
+  await pressElements("edit-pin-button", "pin-confirm-button");
+  expect(getAddressInput()).toHaveDisplayValue(PLACE.label);
+});
+
+test.each([
+  [/offline/, { arrangeAdapters: ({ network }) => (network.isOffline = true) }],
+  [/server trouble/, { body: "<html></html>" }],
+  [/no addresses for this area/, { body: { place: null, places: [], hasData: false } }],
+])("explains a failed look-up as %s", async (expectedText, options) => {
+  await openNewCall(options);
+  await pressElements("address-lookup-accept");
+  await fillField("call-address-input", "7 Orch");
+  expect(screen.getByTestId("address-lookup-failure")).toHaveTextContent(expectedText);
+});
+
+test("shows the distance of a far suggestion", async () => {
+  await openNewCall();
+  await pressElements("address-lookup-accept");
+  await fillField("call-address-input", "7 Orch");
+  expect(screen.getByTestId("address-suggestion")).toHaveTextContent(/\d\smi away/);
+});
+
 describe("after Save", () => {
   const clearPosition = ({ location }) => location.setPosition(null);
 

@@ -117,3 +117,55 @@ test("names the display mode that limits its calls", async () => {
   await pressElements("map-mode-highOnly", "route-button");
   expect(screen.getByTestId("route-scope-all")).toHaveAccessibleName("High only, 2");
 });
+
+describe("a started route", () => {
+  test("survives Back", async () => {
+    const adapters = await openRoute();
+    await pressElements("start-route-button", "back-button", "route-button", "start-route-button");
+    expect(listOpenedLegs(adapters)[1]).toEqual(["Ana"]);
+  });
+
+  test("repeats no stop after a finished one is removed", async () => {
+    const adapters = await openRoute();
+    await pressElements("start-route-button", "drop-stop-button", "start-route-button");
+    expect(listOpenedLegs(adapters)[1]).toEqual(["Ana"]);
+  });
+
+  test("repeats no stop after the travel mode changes", async () => {
+    const { linking } = await openRoute({ arrangeAdapters: (adapters) => (adapters.navigationApp = "apple") });
+    await pressElements("travel-mode-walking", "start-route-button", "travel-mode-driving", "start-route-button");
+    expect(linking.openedUrls[1]).not.toContain(CALLS[0].lat.toFixed(6));
+  });
+
+  test("omits a stop that was ticked by hand", async () => {
+    const adapters = await openRoute();
+    await pressElements("route-scope-due", "start-route-button", "stop-checkbox", "start-route-button");
+    expect(listOpenedLegs(adapters)[1]).toEqual(["Ben"]);
+  });
+
+  test("returns with Undo after it was ended", async () => {
+    await openRoute();
+    await pressElements("start-route-button", "end-route-button", "undo-button");
+    expect(screen.getByTestId("route-progress")).toHaveTextContent("4 of 5 done");
+  });
+});
+
+describe("Due", () => {
+  test("covers the calls that the display mode hides", async () => {
+    const adapters = await openRoute({}, "map-mode-highOnly");
+    await pressElements("route-scope-due", "start-route-button");
+    expect(listOpenedLegs(adapters)).toEqual([["Dan", "Ben"]]);
+  });
+
+  test("navigates to a call without a pin by its address", async () => {
+    const { linking } = await openRoute({ calls: [createCallFixture({ address: "3 Mill Road", nextVisit: TODAY })] });
+    await pressElements("start-route-button");
+    expect(linking.openedUrls).toEqual([expect.stringContaining("destination=3%20Mill%20Road")]);
+  });
+
+  test("names a call that has neither a pin nor an address", async () => {
+    await openRoute({ calls: [...CALLS, createCallFixture({ name: "Flo", address: "", nextVisit: TODAY })] });
+    await pressElements("route-scope-due");
+    expect(screen.getByTestId("route-unreachable")).toHaveTextContent(/Flo/);
+  });
+});

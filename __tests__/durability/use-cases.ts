@@ -6,15 +6,8 @@ import { sharedCallSchema } from "@/schemas/share-packet";
 import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { replaceRecords } from "@/services/backup/restore";
 import { importCall } from "@/services/call-import";
-import {
-  applyDeferredAddress,
-  applyDeferredPosition,
-  createCall,
-  deleteCall,
-  purgeDeletedCalls,
-  updateCall,
-  updateCallFilter,
-} from "@/services/calls";
+import { applyDeferredAddress, replacePin } from "@/services/call-pins";
+import { createCall, deleteCall, purgeDeletedCalls, updateCall, updateCallFilter } from "@/services/calls";
 import { adjustDays, clearDay, saveDay } from "@/services/days";
 import { deleteNote, saveNote } from "@/services/notes";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
@@ -102,9 +95,9 @@ export const USE_CASES = {
   createCall: (context, { priority, placements }) =>
     createCall(context, { name: "Ana", address: "", priority, magazineRoute: false, notes: "" }, placements),
   updateCall: (context, { callId, priority }) => updateCall(context, callId, { priority }),
-  applyDeferredPosition: (context, { callId }) => applyDeferredPosition(context, callId, { lat: 1, lng: 2 }),
-  applyDeferredAddress: (context, { callId }) =>
-    applyDeferredAddress(context, callId, "9 Mill Road", { lat: 1, lng: 2 }),
+  replacePin: (context, { callRecord, amount, flag }) =>
+    replacePin(context, callRecord.call, { lat: 1, lng: amount / 10, isApproximate: flag }),
+  applyDeferredAddress: (context, { callRecord }) => applyDeferredAddress(context, callRecord.call, "9 Mill Road"),
   updateCallFilter: (context, { flag }) => updateCallFilter(context, (filter) => ({ ...filter, hasCoordinates: flag })),
   deleteCall: (context, { callId }) => deleteCall(context, callId),
   purgeDeletedCalls: (context) => purgeDeletedCalls(context),

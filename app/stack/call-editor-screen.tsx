@@ -49,7 +49,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
             testID="call-name-input"
           />
           <AddressField form={form} location={location} />
-          <LocationField control={control} location={location} />
+          <LocationField control={control} location={location} callId={callId} />
           {isNewCall && <AddressLookupPrompt />}
         </RuledPage>
         <Card>

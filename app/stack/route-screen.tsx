@@ -6,9 +6,9 @@ import { MapFrame } from "@/components/map/map-frame";
 import { RouteCallRow, type RouteListItem } from "@/components/route/route-call-row";
 import { RouteFooter } from "@/components/route/route-footer";
 import { RouteMap } from "@/components/route/route-map";
+import { RouteNotices } from "@/components/route/route-notices";
 import { RouteSummary } from "@/components/route/route-summary";
 import { useRoutePlanner } from "@/components/route/use-route-planner";
-import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column } from "@/components/ui/layout";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
@@ -16,31 +16,20 @@ import { BackHeader } from "@/components/ui/screen-headers";
 import { SectionList } from "@/components/ui/section-list";
 import { SPACING } from "@/constants/theme";
 import { useNativeViews } from "@/hooks/use-adapters";
-import { useActiveCalls } from "@/hooks/use-calls";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
-import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { StackScreenProps } from "@/types/navigation";
-import { isPinned } from "@/utils/common/distance";
-import { selectMapCalls } from "@/utils/map/map-calls";
 
 export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): ReactElement {
   const { t } = useTranslator();
   const { isNarrow } = useWidthClass();
   const { TileMap } = useNativeViews();
-  const calls = useActiveCalls();
-  const [displayMode] = useSetting("mapDisplayMode");
   const { position, failure, requestPosition } = usePositionOnFocus();
-  const callId = route.params?.callId;
-  const candidates =
-    callId === undefined
-      ? selectMapCalls(calls, displayMode, position).pinnedCalls
-      : calls.filter(isPinned).filter(({ id }) => id === callId);
-  const planner = useRoutePlanner(candidates, position);
+  const planner = useRoutePlanner(route.params?.callId, position);
   const header = <BackHeader title={t("route.title")} />;
 
-  if (candidates.length === 0) {
+  if (planner.stops.length + planner.otherCalls.length === 0) {
     return (
       <Screen header={header} testID="route-screen">
         <ScreenScrollView>
@@ -53,6 +42,7 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
               onPress: () => navigation.popTo("Tabs", { screen: "Map" }),
             }}
           />
+          {planner.unreachableCalls.length > 0 && <RouteNotices planner={planner} />}
         </ScreenScrollView>
       </Screen>
     );
@@ -83,9 +73,7 @@ export function RouteScreen({ route, navigation }: StackScreenProps<"Route">): R
           <Column gap="md" style={styles.listHeader}>
             <RouteSummary planner={planner} />
             {failure && <LocationBanner failure={failure} onRetry={requestPosition} />}
-            {planner.stops.length === 0 && (
-              <Banner tone="accent" message={planner.scope === "due" ? t("route.noneDue") : t("route.noneChosen")} />
-            )}
+            <RouteNotices planner={planner} />
           </Column>
         }
       />

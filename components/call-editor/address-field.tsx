@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { RuledList } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { Column } from "@/components/ui/layout";
@@ -9,10 +10,13 @@ import { ListRow } from "@/components/ui/list-row";
 import { FormTextField } from "@/components/ui/text-field";
 import { RADII, SPACING } from "@/constants/theme";
 import { useAddressSuggestions } from "@/hooks/use-address-suggestions";
+import { useDevicePosition } from "@/hooks/use-position";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { MAX_NEAR_DISTANCE_METERS } from "@/utils/call-editor/address-match";
 import type { AddressSuggestion } from "@/utils/call-editor/address-suggestions";
 import type { CallFormValues } from "@/utils/call-editor/call-form";
+import { calculateDistanceMeters } from "@/utils/common/distance";
 
 import type { CallLocation } from "./use-call-location";
 
@@ -30,19 +34,29 @@ export function AddressField({
   location: CallLocation;
 }): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslator();
+  const { t, formatDistance } = useTranslator();
+  const { position } = useDevicePosition();
   // Only typed text is a query. It outlives a blur, so the first tap on a suggestion reaches it.
   const [query, setQuery] = useState("");
-  const suggestions = useAddressSuggestions(query.trim());
+  const { suggestions, failureReason: suggestionFailureReason } = useAddressSuggestions(query.trim());
   const renderedAddress = useWatch({ control: form.control, name: "address" });
-  const { handleFocus, handleBlur } = location.addressFocusHandlers;
+  const { handleFocus, handleBlur } = location.automaticAddress.focusHandlers;
+  const failureReason = query === "" ? location.automaticAddress.failureReason : suggestionFailureReason;
 
-  function selectSuggestion({ address, coordinates }: AddressSuggestion): void {
+  function selectSuggestion(suggestion: AddressSuggestion): void {
     setQuery("");
     Keyboard.dismiss();
-    // New coordinates clear an automatic address, so they are set first.
-    if (coordinates) location.setCoordinates(coordinates);
-    form.setValue("address", address, { shouldDirty: true, shouldValidate: true });
+    location.applySuggestion(suggestion);
+  }
+
+  function describeSuggestion({ pin }: AddressSuggestion): string {
+    const distanceMeters = pin && position ? calculateDistanceMeters(position, pin) : 0;
+    return [
+      pin?.isApproximate && t("address.approximate"),
+      distanceMeters > MAX_NEAR_DISTANCE_METERS && t("address.distance", { distance: formatDistance(distanceMeters) }),
+    ]
+      .filter(Boolean)
+      .join(" · ");
   }
 
   return (
@@ -62,6 +76,11 @@ export function AddressField({
         onSubmitEditing={() => setQuery("")}
         testID="call-address-input"
       />
+      {failureReason && (
+        <AppText variant="secondary" color="textSecondary" aria-live="polite" testID="address-lookup-failure">
+          {t(`address.failure.${failureReason}`)}
+        </AppText>
+      )}
       {suggestions.length > 0 && (
         <Column role="group" aria-label={t("address.suggestions")} style={styles.suggestions}>
           <RuledList>
@@ -70,6 +89,7 @@ export function AddressField({
                 key={index}
                 icon={SOURCE_ICONS[suggestion.source]}
                 title={suggestion.address}
+                subtitle={describeSuggestion(suggestion)}
                 trailingIcon={null}
                 onPress={() => selectSuggestion(suggestion)}
                 testID="address-suggestion"

@@ -1,81 +1,57 @@
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
-import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { LocationBanner } from "@/components/calls/location-banner";
 import { PinSheet } from "@/components/map/pin-sheet";
-import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { useOpenSheet } from "@/hooks/use-overlays";
-import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { CallFormValues } from "@/utils/call-editor/call-form";
-import { formatCoordinates, MAX_PRECISE_ACCURACY_METERS } from "@/utils/common/distance";
+import { isPinConfirmed, selectPinToStore } from "@/utils/call-editor/pin-draft";
+import { describeImprecision, toPinFields } from "@/utils/map/pins";
 
+import { PinStatus } from "./pin-status";
 import type { CallLocation } from "./use-call-location";
 
-export function LocationField({
-  control,
-  location,
-}: {
+interface LocationFieldProps {
   control: Control<CallFormValues>;
   location: CallLocation;
-}): ReactElement {
-  const { t, formatDistance } = useTranslator();
-  const { colors } = useTheme();
+  /** Undefined for a new call. */
+  callId: string | undefined;
+}
+
+export function LocationField({ control, location, callId }: LocationFieldProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
   const openSheet = useOpenSheet();
-  const [coordinates, name, priority] = useWatch({ control, name: ["coordinates", "name", "priority"] });
-  const isPending = location.request === "pending";
-  const result = typeof location.request === "string" ? undefined : location.request;
+  const [pin, name, address, priority] = useWatch({ control, name: ["pin", "name", "address", "priority"] });
+  const { request, pinDraft } = location;
+  const result = typeof request === "string" ? undefined : request;
   const failure = result?.ok === false ? result : undefined;
-  const position = result?.ok ? result.position : undefined;
-  const pinnedText = position ? t("location.pinnedHere") : t("location.pinned");
+  const imprecision = result?.ok ? describeImprecision(translator, result.position) : undefined;
+  const isPinnedHere = result?.ok === true && isPinConfirmed(pinDraft, pin, address);
+
+  function openPinSheet(): void {
+    const call = { id: callId, name, address, priority, ...toPinFields(selectPinToStore(pinDraft, pin, address)) };
+    openSheet(<PinSheet call={call} onConfirm={location.setCoordinates} />);
+  }
 
   return (
     <Column gap="sm">
-      {(isPending || coordinates) && (
-        <Row isJustified isWrapping testID="location-status">
-          <Row gap="sm">
-            {isPending ? (
-              <ActivityIndicator aria-hidden color={colors.accent} />
-            ) : (
-              <Icon name="map-marker-check-outline" color="success" />
-            )}
-            <Column style={styles.status}>
-              <AppText weight="medium">{isPending ? t("location.locating") : pinnedText}</AppText>
-              {coordinates && !isPending && (
-                <AppText variant="secondary" color="textSecondary" isTabular testID="call-coordinates">
-                  {formatCoordinates(coordinates)}
-                </AppText>
-              )}
-            </Column>
-          </Row>
-          <Button
-            label={isPending ? t("common.cancel") : t("common.remove")}
-            variant="text"
-            onPress={isPending ? location.cancelRequest : () => location.setCoordinates(null)}
-            testID="remove-location-button"
-          />
-        </Row>
-      )}
-      {position && position.accuracyMeters > MAX_PRECISE_ACCURACY_METERS && (
+      <PinStatus location={location} pin={pin} address={address} />
+      {imprecision !== undefined && (
         <Banner
           tone="warning"
           icon="map-marker-question-outline"
-          message={
-            Number.isFinite(position.accuracyMeters)
-              ? t("location.approximateBy", { distance: formatDistance(position.accuracyMeters) })
-              : t("location.approximate")
-          }
-          actions={[{ label: t("common.retry"), onPress: location.requestPosition }]}
+          message={imprecision}
+          actions={[{ label: t("common.retry"), onPress: location.retryRequest }]}
           testID="approximate-banner"
         />
       )}
       <Row gap="sm" isWrapping>
-        {!isPending && !position && (
+        {request !== "pending" && !isPinnedHere && (
           <Button
             label={t("location.useMyLocation")}
             icon="crosshairs-gps"
@@ -87,21 +63,15 @@ export function LocationField({
           />
         )}
         <Button
-          label={coordinates ? t("map.pin.move") : t("map.pin.set")}
-          icon={coordinates ? "map-marker-radius-outline" : "map-marker-plus-outline"}
+          label={pin ? t("map.pin.move") : t("map.pin.set")}
+          icon={pin ? "map-marker-radius-outline" : "map-marker-plus-outline"}
           variant="tonal"
           isFlexible
-          onPress={() =>
-            openSheet(<PinSheet call={{ name, priority, ...coordinates }} onConfirm={location.setCoordinates} />)
-          }
+          onPress={openPinSheet}
           testID="edit-pin-button"
         />
       </Row>
-      {failure && <LocationBanner failure={failure} onRetry={location.requestPosition} />}
+      {failure && <LocationBanner failure={failure} onRetry={location.retryRequest} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexShrink: 1 },
-});

@@ -11,7 +11,10 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { createCall, updateCall, type CallInput } from "@/services/calls";
 import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-editor/call-form";
+import { selectPinToStore } from "@/utils/call-editor/pin-draft";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
+import { toPinFields } from "@/utils/map/pins";
+import { getCallRecord } from "@/utils/records/call-records";
 
 import { useCallLocation, type CallLocation } from "./use-call-location";
 
@@ -24,7 +27,7 @@ interface CallEditor {
 function toCallInput({
   name,
   address,
-  coordinates,
+  pin,
   phoneNote,
   priority,
   magazineRoute,
@@ -34,8 +37,7 @@ function toCallInput({
   return {
     name,
     address,
-    lat: coordinates?.lat,
-    lng: coordinates?.lng,
+    ...toPinFields(pin),
     phoneNote: phoneNote || undefined,
     priority,
     magazineRoute,
@@ -67,11 +69,11 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const location = useCallLocation(form, callId === undefined);
   const markSaved = useDiscardPrompt(form.formState.isDirty);
 
-  // The error for a call without a name, an address and coordinates is on `name`, but any of the three resolves it.
+  // The error for a call without a name, an address and a pin is on `name`, but any of the three resolves it.
   useEffect(
     () =>
       form.subscribe({
-        name: ["address", "coordinates"],
+        name: ["address", "pin"],
         formState: { values: true },
         callback: () => {
           if (form.getFieldState("name").invalid) void form.trigger("name");
@@ -81,14 +83,16 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   );
 
   function finishSave(savedCallId: string): void {
-    void location.applyDeferredResults(savedCallId);
+    const savedCall = getCallRecord(context.recordStore.getState(), savedCallId)?.call;
+    if (savedCall) void location.applyDeferredResults(savedCall);
     context.adapters.haptics.playFeedback("success");
     showSnackbar({ message: t("callEditor.saved") });
     markSaved();
     navigation.goBack();
   }
 
-  const saveCall = form.handleSubmit(async (values) => {
+  const saveCall = form.handleSubmit(async (formValues) => {
+    const values = { ...formValues, pin: selectPinToStore(location.pinDraft, formValues.pin, formValues.address) };
     if (callId !== undefined) {
       if ((await updateCall(context, callId, toCallChanges(values, initialValues))).ok) finishSave(callId);
       return;

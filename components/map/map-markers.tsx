@@ -2,7 +2,7 @@ import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import type { Coordinates } from "@/schemas/call";
 import type { MapMarker } from "@/types/adapters/map";
 import { getCallTitle } from "@/utils/calls/call-text";
-import type { PinnedCall } from "@/utils/common/distance";
+import { isPinned, type PinnedCall } from "@/utils/common/distance";
 import type { Translator } from "@/utils/common/translator";
 import type { PinCluster } from "@/utils/map/pin-clusters";
 import type { RouteStop } from "@/utils/route/route-plan";
@@ -42,15 +42,23 @@ export function createClusterMarker(
   };
 }
 
-export function createStopMarker(translator: Translator, { call, stopNumber }: RouteStop, isInLeg: boolean): MapMarker {
-  return {
-    ...ROUND_MARKER,
-    key: [call.id, stopNumber, isInLeg].join("/"),
-    coordinates: call,
-    element: <StopPin stopNumber={stopNumber} isInLeg={isInLeg} />,
-    label: translator.t("route.stopLabel", { stopNumber, name: getCallTitle(translator, call) }),
-    testID: "map-stop",
-  };
+/** Returns no marker for a stop without a pin. */
+export function createStopMarkers(
+  translator: Translator,
+  { call, stopNumber }: RouteStop,
+  isInLeg: boolean,
+): MapMarker[] {
+  if (!isPinned(call)) return [];
+  return [
+    {
+      ...ROUND_MARKER,
+      key: [call.id, stopNumber, isInLeg].join("/"),
+      coordinates: call,
+      element: <StopPin stopNumber={stopNumber} isInLeg={isInLeg} />,
+      label: translator.t("route.stopLabel", { stopNumber, name: getCallTitle(translator, call) }),
+      testID: "map-stop",
+    },
+  ];
 }
 
 /** Returns no marker when `position` is unknown. */

@@ -28,7 +28,7 @@ import { useIsMapDrawn } from "./use-is-map-drawn";
 const MIN_PIN_ZOOM = 12;
 
 interface PinSheetProps {
-  call: PinSubject & Partial<Coordinates>;
+  call: PinSubject & Partial<Coordinates> & { id?: string; address: string };
   onConfirm: (coordinates: Coordinates) => void;
 }
 

@@ -16,9 +16,10 @@ export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElemen
   const styles = useStyles();
   const { t } = useTranslator();
   const { isLargeText } = useWidthClass();
-  const { legStops, legIndex, legCount, selectLeg, startLeg } = planner;
-  const hasSeveralLegs = legCount > 1;
-  const isLastLeg = legIndex === legCount - 1;
+  const { legStops, legIndex, legCount, startLeg, skipLeg, reopenPreviousLeg, endRoute } = planner;
+  const isFinished = legCount > 0 && legStops.length === 0;
+  const hasSeveralLegs = legCount > 1 || isFinished;
+  const isLastLeg = legIndex >= legCount - 1;
   const stopRange = { first: legStops[0]?.stopNumber, last: legStops.at(-1)?.stopNumber };
   const legLabel = t(legStops.length === 1 ? "route.startStop" : "route.startLeg", stopRange);
 
@@ -30,32 +31,36 @@ export function RouteFooter({ planner }: { planner: RoutePlanner }): ReactElemen
             label={t("route.previousLeg")}
             icon="chevron-left"
             isDisabled={legIndex === 0}
-            onPress={() => selectLeg(legIndex - 1)}
+            onPress={reopenPreviousLeg}
             isRepeatable
             testID="previous-leg-button"
           />
         )}
         <Column isFlexible>
-          <Button
-            label={hasSeveralLegs ? legLabel : t("route.start")}
-            icon={hasSeveralLegs ? undefined : "navigation-variant"}
-            isDisabled={legCount === 0}
-            onPress={startLeg}
-            testID="start-route-button"
-          />
+          {isFinished ? (
+            <Button label={t("route.end")} icon="flag-checkered" onPress={endRoute} testID="finish-route-button" />
+          ) : (
+            <Button
+              label={hasSeveralLegs ? legLabel : t("route.start")}
+              icon={hasSeveralLegs ? undefined : "navigation-variant"}
+              isDisabled={legCount === 0}
+              onPress={startLeg}
+              testID="start-route-button"
+            />
+          )}
         </Column>
         {hasSeveralLegs && (
           <IconButton
             label={t("route.nextLeg")}
             icon="chevron-right"
             isDisabled={isLastLeg}
-            onPress={() => selectLeg(legIndex + 1)}
+            onPress={skipLeg}
             isRepeatable
             testID="next-leg-button"
           />
         )}
       </Row>
-      {hasSeveralLegs && (
+      {hasSeveralLegs && !isFinished && (
         <AppText variant="secondary" color="textSecondary" align="center">
           {t(isLastLeg || isLargeText ? "route.legPosition" : "route.legHint", { legNumber: legIndex + 1, legCount })}
         </AppText>

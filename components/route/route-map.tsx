@@ -2,10 +2,11 @@ import { useState, type ReactElement } from "react";
 
 import { MapCanvas } from "@/components/map/map-canvas";
 import { MapAttribution } from "@/components/map/map-controls";
-import { createPositionMarkers, createStopMarker } from "@/components/map/map-markers";
+import { createPositionMarkers, createStopMarkers } from "@/components/map/map-markers";
 import { useMapLibraryState } from "@/hooks/use-map-library";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapCamera, Size } from "@/types/adapters/map";
+import { isPinned } from "@/utils/common/distance";
 import { createViewport, fitCamera } from "@/utils/map/map-camera";
 import { getFallbackCamera } from "@/utils/map-regions/map-regions";
 
@@ -16,7 +17,7 @@ const MIN_AREA_PER_STOP = 5500;
 /** Keeps the stops below the top edge, and above the data's credit and the platform's logo. */
 const FIT_INSETS = { top: 10, bottom: 20 };
 
-/** The numbered stops, joined by straight lines. A change to the route fits the camera again. */
+/** The open stops, joined by straight lines. A change to the route fits the camera again. */
 export function RouteMap({
   planner: { origin, stops, legStops },
   size,
@@ -26,9 +27,9 @@ export function RouteMap({
 }): ReactElement {
   const translator = useTranslator();
   const regions = useMapLibraryState("regions");
-  const drawnStops = stops.length * MIN_AREA_PER_STOP <= size.width * size.height ? stops : legStops;
-  const startsAtOrigin = drawnStops[0] === stops[0];
-  const path = [...(origin && startsAtOrigin ? [origin] : []), ...drawnStops.map(({ call }) => call)];
+  const openStops = stops.filter(({ isFinished }) => !isFinished);
+  const drawnStops = openStops.length * MIN_AREA_PER_STOP <= size.width * size.height ? openStops : legStops;
+  const path = [...(origin ? [origin] : []), ...drawnStops.map(({ call }) => call).filter(isPinned)];
   const pathKey = path.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
 
   const viewport = createViewport(size);
@@ -37,7 +38,7 @@ export function RouteMap({
   const camera = userMove?.pathKey === pathKey ? userMove.camera : fittedCamera;
   const markers = [
     ...createPositionMarkers(translator, origin),
-    ...drawnStops.map((stop) => createStopMarker(translator, stop, legStops.includes(stop))),
+    ...drawnStops.flatMap((stop) => createStopMarkers(translator, stop, legStops.includes(stop))),
   ];
 
   return (

@@ -59,7 +59,7 @@ test("first call", async ({ app }) => {
     "call-address-input",
     "Apartment 14B, The Old Granary, 1280 North Station Terrace, second entrance",
   );
-  await app.tapElements("save-button");
+  await app.tapElements("save-button", "pin-question-yes");
   await captureScreen(app, "calls-long-text");
   await app.tapElements("call-row");
   await captureScreen(app, "call-long-text");

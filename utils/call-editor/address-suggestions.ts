@@ -1,9 +1,12 @@
-import type { Call, Coordinates } from "@/schemas/call";
+import type { Call, Pin } from "@/schemas/call";
 import { MAX_ADDRESS_LENGTH } from "@/schemas/limits";
 import { MIN_QUERY_LETTER_COUNT, type Place } from "@/schemas/places-api";
-import { getCallCoordinates } from "@/utils/common/distance";
+import type { LookupFailure, LookupResult } from "@/types/adapters/places-api";
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { filterBySearchQuery, normalizeSearchText } from "@/utils/common/search-text";
+import { getCallPin } from "@/utils/map/pins";
+
+import { isSameBuilding, splitUnit } from "./address-text";
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_OWN_SUGGESTION_COUNT = 3;
@@ -12,14 +15,23 @@ const HOUSE_NUMBER_PATTERN = /\b\d{1,5}[a-z]?\b/i;
 
 export interface AddressSuggestion {
   address: string;
-  coordinates?: Coordinates;
+  pin: Pin | null;
   source: "ownCall" | "address" | "street";
 }
 
-const getNormalizedAddress = memoizeByReference((call: Call) => normalizeSearchText(call.address));
+export type LookupFailureReason = LookupFailure["reason"] | "noData";
+
+const getBuilding = memoizeByReference((call: Call) => splitUnit(call.address).building);
+const getNormalizedBuilding = memoizeByReference((call: Call) => normalizeSearchText(getBuilding(call)));
 
 export function isAddressQuery(text: string): boolean {
   return text.length <= MAX_ADDRESS_LENGTH && (text.match(/\p{L}/gu)?.length ?? 0) >= MIN_QUERY_LETTER_COUNT;
+}
+
+/** Returns undefined when the server could answer, even if nothing matched. */
+export function getLookupFailureReason(result: LookupResult<{ hasData: boolean }>): LookupFailureReason | undefined {
+  if (!result.ok) return result.reason;
+  return result.hasData ? undefined : "noData";
 }
 
 /** Returns `address` from its street on, with `houseNumber`. Undefined when the street part has no number to replace. */
@@ -32,15 +44,21 @@ function replaceHouseNumber(address: string, streetQuery: string, houseNumber: s
     .trim();
 }
 
-/** Returns the addresses of `calls` on the street in `query`. A typed house number replaces the call's own. */
+/**
+ * Returns the buildings of `calls` on the street in `query`. A typed house number replaces the call's own.
+ * Once the user has typed a unit, only her own building is offered, for its pin.
+ */
 function listOwnSuggestions(calls: readonly Call[], query: string): AddressSuggestion[] {
-  const houseNumber = HOUSE_NUMBER_PATTERN.exec(query)?.[0];
-  const streetQuery = query.replace(HOUSE_NUMBER_PATTERN, "");
-  return filterBySearchQuery(calls, streetQuery, getNormalizedAddress).flatMap((call) => {
-    const address =
-      houseNumber === undefined ? call.address : replaceHouseNumber(call.address, streetQuery, houseNumber);
+  const { building: typedBuilding, unit } = splitUnit(query);
+  const houseNumber = HOUSE_NUMBER_PATTERN.exec(typedBuilding)?.[0];
+  const streetQuery = typedBuilding.replace(HOUSE_NUMBER_PATTERN, "");
+  return filterBySearchQuery(calls, streetQuery, getNormalizedBuilding).flatMap((call) => {
+    const building = getBuilding(call);
+    if (unit !== "")
+      return isSameBuilding(building, query) ? { address: query, pin: getCallPin(call), source: "ownCall" } : [];
+    const address = houseNumber === undefined ? building : replaceHouseNumber(building, streetQuery, houseNumber);
     if (address === undefined) return [];
-    return { address, coordinates: address === call.address ? getCallCoordinates(call) : undefined, source: "ownCall" };
+    return { address, pin: address === building ? getCallPin(call) : null, source: "ownCall" };
   });
 }
 
@@ -53,17 +71,17 @@ export function listAddressSuggestions(
   if (!isAddressQuery(query)) return [];
   const placeSuggestions = places.map(({ label, lat, lng, isExact }): AddressSuggestion => ({
     address: label,
-    coordinates: { lat, lng },
+    pin: { lat, lng, isApproximate: !isExact },
     source: isExact ? "address" : "street",
   }));
 
   const ownSuggestions = new Map<string, AddressSuggestion>();
   for (const suggestion of listOwnSuggestions(calls, query)) {
+    const { address, pin } = suggestion;
     const isRedundant =
-      places.some(({ label }) => label.startsWith(suggestion.address)) ||
-      (suggestion.address === query && !suggestion.coordinates);
-    if (!isRedundant && !ownSuggestions.get(suggestion.address)?.coordinates)
-      ownSuggestions.set(suggestion.address, suggestion);
+      places.some(({ label, isExact }) => label.startsWith(address) && (isExact || !pin)) ||
+      (address === query && !pin);
+    if (!isRedundant && !ownSuggestions.get(address)?.pin) ownSuggestions.set(address, suggestion);
   }
   return [...[...ownSuggestions.values()].slice(0, MAX_OWN_SUGGESTION_COUNT), ...placeSuggestions].slice(
     0,

@@ -1,16 +1,16 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
-import { coordinatesSchema, PRIORITIES, type Call, type Coordinates, type Priority } from "@/schemas/call";
+import { pinSchema, PRIORITIES, type Call, type Pin, type Priority } from "@/schemas/call";
 import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "@/schemas/limits";
 import { localDateSchema, placementsSchema, type LocalDate, type Placements } from "@/schemas/primitives";
-import { getCallCoordinates } from "@/utils/common/distance";
 import { createTextFieldSchema } from "@/utils/common/form-fields";
+import { getCallPin } from "@/utils/map/pins";
 
 export interface CallFormValues {
   name: string;
   address: string;
-  coordinates: Coordinates | null;
+  pin: Pin | null;
   phoneNote: string;
   priority: Priority;
   magazineRoute: boolean;
@@ -26,7 +26,7 @@ export function toCallFormValues(call: Call | undefined): CallFormValues {
   return {
     name: call?.name ?? "",
     address: call?.address ?? "",
-    coordinates: (call && getCallCoordinates(call)) ?? null,
+    pin: call ? getCallPin(call) : null,
     phoneNote: call?.phoneNote ?? "",
     priority: call?.priority ?? "medium",
     magazineRoute: call?.magazineRoute ?? false,
@@ -42,7 +42,7 @@ export function createCallFormSchema(t: TFunction): z.ZodType<CallFormValues, Ca
     .object({
       name: createTextFieldSchema(t, MAX_NAME_LENGTH),
       address: createTextFieldSchema(t, MAX_ADDRESS_LENGTH),
-      coordinates: coordinatesSchema.nullable(),
+      pin: pinSchema.nullable(),
       phoneNote: createTextFieldSchema(t, MAX_PHONE_NOTE_LENGTH),
       priority: z.enum(PRIORITIES),
       magazineRoute: z.boolean(),
@@ -51,7 +51,7 @@ export function createCallFormSchema(t: TFunction): z.ZodType<CallFormValues, Ca
       hasFirstCall: z.boolean(),
       placements: placementsSchema,
     })
-    .refine(({ name, address, coordinates }) => name !== "" || address !== "" || coordinates !== null, {
+    .refine(({ name, address, pin }) => name !== "" || address !== "" || pin !== null, {
       path: ["name"],
       error: t("callEditor.identityRequired"),
     });

@@ -8,13 +8,8 @@ import type { DownloadedArea, MapRegion } from "@/schemas/map";
 import { AREA_GRID_SIZE, type MapArea } from "@/schemas/map-areas-api";
 import type { MapCamera } from "@/types/adapters/map";
 import { calculateDistanceMeters } from "@/utils/common/distance";
-import {
-  getCameraBounds,
-  getVisibleCenter,
-  projectCoordinates,
-  unprojectPoint,
-  type Viewport,
-} from "@/utils/map/map-camera";
+import { getCameraBounds, getVisibleCenter, type Viewport } from "@/utils/map/map-camera";
+import { projectToWorld, unprojectFromWorld } from "@/utils/map/web-mercator";
 
 import { formatAreaId } from "./area-tiles";
 import { containsPoint, hasStreets } from "./map-regions";
@@ -33,14 +28,14 @@ export interface StreetCoverage {
 }
 
 export function getAreaAt(coordinates: Coordinates): MapArea {
-  const { x, y } = projectCoordinates(coordinates);
+  const { x, y } = projectToWorld(coordinates);
   const toIndex = (value: number): number => clamp(Math.floor(value * AREA_GRID_SIZE), 0, AREA_GRID_SIZE - 1);
   return { x: toIndex(x), y: toIndex(y) };
 }
 
 /** Returns the north-west corner of `area`. */
 function getAreaCorner({ x, y }: MapArea): Coordinates {
-  return unprojectPoint({ x: x / AREA_GRID_SIZE, y: y / AREA_GRID_SIZE });
+  return unprojectFromWorld({ x: x / AREA_GRID_SIZE, y: y / AREA_GRID_SIZE });
 }
 
 export function getAreaWidthMeters(area: MapArea): number {

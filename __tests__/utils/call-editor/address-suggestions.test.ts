@@ -20,16 +20,16 @@ test.each([
 });
 
 test.each([
-  ["7 orch", { lat: 1, lng: 2 }],
-  ["9 orch", undefined],
-])("reuses a call's coordinates only for the same house: %j", (query, expectedCoordinates) => {
-  expect(listAddressSuggestions(query, calls, [])[0].coordinates).toEqual(expectedCoordinates);
+  ["7 orch", { lat: 1, lng: 2, isApproximate: false }],
+  ["9 orch", null],
+])("reuses a call's pin only for the same house: %j", (query, expectedPin) => {
+  expect(listAddressSuggestions(query, calls, [])[0].pin).toEqual(expectedPin);
 });
 
 test("prefers the server's full address to the same address from a call", () => {
   const places = [{ label: "12 Orchard Lane, Wrenfield", lat: 3, lng: 4, isExact: true }];
   expect(listAddressSuggestions("12 orch", calls, places)).toEqual([
-    { address: "12 Orchard Lane, Wrenfield", coordinates: { lat: 3, lng: 4 }, source: "address" },
+    { address: "12 Orchard Lane, Wrenfield", pin: { lat: 3, lng: 4, isApproximate: false }, source: "address" },
   ]);
 });
 
@@ -48,4 +48,16 @@ test.each([
 ])("replaces only the street's own number in %j", (address, expectedAddresses) => {
   const suggestions = listAddressSuggestions("12 orch", [createCallFixture({ address })], []);
   expect(suggestions.map((suggestion) => suggestion.address)).toEqual(expectedAddresses);
+});
+
+test.each([
+  ["3 High Street Apt 5", "9 high", "9 High Street"],
+  ["Flat 5, 3 High Street", "high", "3 High Street"],
+  ["3 High Street, Unit B, Wrenfield", "3 high", "3 High Street, Wrenfield"],
+  ["Mariastraat 43-BS, Utrecht", "mariastraat 45", "Mariastraat 45, Utrecht"],
+  ["Zuilenstraat 15 E", "zuilenstraat 17", "Zuilenstraat 17"],
+  ["3 High Street #5", "3 High Street #6", "3 High Street #6"],
+])("does not carry over the unit of %j to %j", (address, query, expectedAddress) => {
+  const suggestions = listAddressSuggestions(query, [createCallFixture({ address, lat: 1, lng: 2 })], []);
+  expect(suggestions.map((suggestion) => suggestion.address)).toEqual([expectedAddress]);
 });

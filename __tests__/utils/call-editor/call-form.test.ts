@@ -2,7 +2,7 @@ import { createCallFixture } from "@/__tests__/support/fixtures";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { createCallFormSchema, toCallFormValues } from "@/utils/call-editor/call-form";
 
-const COORDINATES = { lat: 52, lng: 5 };
+const PIN = { lat: 52, lng: 5, isApproximate: false };
 
 function parseForm(values) {
   return createCallFormSchema(ENGLISH_TRANSLATOR.t).safeParse({ ...toCallFormValues(undefined), ...values });
@@ -12,7 +12,7 @@ test("a new call is blank, has medium priority and records a first call", () => 
   expect(toCallFormValues(undefined)).toEqual({
     name: "",
     address: "",
-    coordinates: null,
+    pin: null,
     phoneNote: "",
     priority: "medium",
     magazineRoute: false,
@@ -33,20 +33,17 @@ test("a stored call opens with its own values and records no first call", () => 
     notes: "Has a dog",
     nextVisit: "2027-01-28",
   };
-  expect(toCallFormValues(createCallFixture({ ...details, ...COORDINATES }))).toEqual({
+  expect(toCallFormValues(createCallFixture({ ...details, lat: PIN.lat, lng: PIN.lng }))).toEqual({
     ...details,
-    coordinates: COORDINATES,
+    pin: PIN,
     hasFirstCall: false,
     placements: {},
   });
 });
 
-test.each([{ name: "Ana" }, { address: "2 Quarry Hill" }, { coordinates: COORDINATES }])(
-  "accepts %j alone",
-  (values) => {
-    expect(parseForm(values).data).toMatchObject(values);
-  },
-);
+test.each([{ name: "Ana" }, { address: "2 Quarry Hill" }, { pin: PIN }])("accepts %j alone", (values) => {
+  expect(parseForm(values).data).toMatchObject(values);
+});
 
 test("rejects a call with a blank name, no address and no coordinates", () => {
   expect(parseForm({ name: "  " }).error.issues).toMatchObject([
@@ -62,11 +59,11 @@ describe.each([
 ])("the field %s", (fieldName, maxLength) => {
   test(`keeps ${maxLength} characters`, () => {
     const text = "n".repeat(maxLength);
-    expect(parseForm({ coordinates: COORDINATES, [fieldName]: text }).data[fieldName]).toBe(text);
+    expect(parseForm({ pin: PIN, [fieldName]: text }).data[fieldName]).toBe(text);
   });
 
   test("names its limit for one more character", () => {
-    expect(parseForm({ coordinates: COORDINATES, [fieldName]: "n".repeat(maxLength + 1) }).error.issues).toMatchObject([
+    expect(parseForm({ pin: PIN, [fieldName]: "n".repeat(maxLength + 1) }).error.issues).toMatchObject([
       { path: [fieldName], message: `That's too long. The limit is ${maxLength} characters.` },
     ]);
   });

@@ -41,3 +41,14 @@ test.each([
 ])("rejects a %s URL for %s with %i stops", (app, travelMode, stopCount) => {
   expect(() => buildNavigationUrl(app, createStops(stopCount), travelMode)).toThrow(RangeError);
 });
+
+test.each([
+  ["without a pin", { address: "3 Mill Road | rear & side" }, "3 Mill Road rear & side"],
+  ["with an approximate pin", { address: "3 Mill Road", lat: 1, lng: 2, isPinApproximate: true }, "3 Mill Road"],
+  ["with an exact pin", { address: "3 Mill Road", lat: 1, lng: 2 }, "1.000000,2.000000"],
+  ["with only an approximate pin", { address: "", lat: 1, lng: 2, isPinApproximate: true }, "1.000000,2.000000"],
+])("chooses the destination of a call %s", (_title, call, expectedDestination) => {
+  expect(new URL(buildNavigationUrl("google", [call], "walking")).searchParams.get("destination")).toBe(
+    expectedDestination,
+  );
+});

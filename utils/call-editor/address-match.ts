@@ -1,0 +1,42 @@
+import type { Coordinates } from "@/schemas/call";
+import type { Place } from "@/schemas/places-api";
+import { calculateDistanceMeters, MAX_PRECISE_ACCURACY_METERS } from "@/utils/common/distance";
+
+import { listAddressWords } from "./address-text";
+
+/** A place that is farther from the user is probably a namesake in another region. */
+export const MAX_NEAR_DISTANCE_METERS = 25_000;
+
+/** Returns whether `typedWord` is a short form of `word`, as "rd" is of "road" and "blvd" of "boulevard". */
+function isAbbreviation(typedWord: string, word: string): boolean {
+  const isShortForm = typedWord.length <= 3 || !/[aeiou]/.test(typedWord);
+  return isShortForm && new RegExp(`^${[...typedWord].join(".*")}`).test(word);
+}
+
+/** Returns whether the user wrote the street's name, so that the server neither completed nor corrected it. */
+function hasTypedStreet(typedWords: readonly string[], { label }: Place): boolean {
+  const typedText = typedWords.join("");
+  return listAddressWords(label).streetWords.every(
+    (word) => typedText.includes(word) || typedWords.some((typedWord) => isAbbreviation(typedWord, word)),
+  );
+}
+
+/**
+ * Returns the building that `address` names among the server's `places`, or undefined when that would be a guess:
+ * a street alone, another spelling, several buildings, or one far from `origin` whose locality was not typed.
+ */
+export function selectExactPlace(address: string, places: readonly Place[], origin?: Coordinates): Place | undefined {
+  const { streetWords, localityWords } = listAddressWords(address);
+  const typedWords = [...streetWords, ...localityWords];
+  const buildings = places.filter((place) => place.isExact && hasTypedStreet(typedWords, place));
+  const inTypedLocality = buildings.filter(({ label }) =>
+    listAddressWords(label).localityWords.some((word) => typedWords.includes(word)),
+  );
+  const near = (inTypedLocality.length > 0 ? inTypedLocality : buildings).filter(
+    (place) => !origin || calculateDistanceMeters(origin, place) <= MAX_NEAR_DISTANCE_METERS,
+  );
+  const [best, ...others] = near.length > 0 ? near : inTypedLocality;
+  return best && others.every((other) => calculateDistanceMeters(best, other) <= MAX_PRECISE_ACCURACY_METERS)
+    ? best
+    : undefined;
+}
