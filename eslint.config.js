@@ -20,7 +20,7 @@ const importZones = [
   createZone([...LAYERS, ...SHARED_DIRECTORIES], ["lib", "server"]),
   createZone(["lib"], ["app", "components", "hooks", "services", "stores", "server"]),
   createZone(["server/src"], ["app", "components", "hooks", "services", "stores", "types", "config", "locales", "lib"]),
-  { target: "./server/src", from: "./constants", except: ["./map-palette.ts"] },
+  { target: "./server/src", from: "./constants", except: ["./logo.ts", "./map-palette.ts", "./theme.ts"] },
   // The app and the server must measure distances, fold accents and number tiles identically.
   {
     target: "./server/src",

@@ -1,9 +1,8 @@
 import { createBackupFixture } from "./support/api-client";
-import { describeContract, EMAIL, getRejection, runConcurrently } from "./support/contract";
+import { describeContract, EMAIL, getRejection, getWrongCode, runConcurrently } from "./support/contract";
 
 const MINUTES_PER_DAY = 1440;
 
-const getWrongCode = (code) => (code === "00000000" ? "11111111" : "00000000");
 const countStatus = (responses, status) => responses.filter(({ statusCode }) => statusCode === status).length;
 
 describeContract((openApi) => {
@@ -32,15 +31,37 @@ describeContract((openApi) => {
       ["es", "es tu código de Doorleaf"],
       ["fr-CA", "est votre code Doorleaf"],
       ["it", "è il tuo codice Doorleaf"],
-      ["de", "is your Doorleaf code"],
+      ["pt-BR", "é o seu código do Doorleaf"],
+      ["de", "ist dein Doorleaf-Code"],
+      ["ja", "is your Doorleaf code"],
+      ["toString", "is your Doorleaf code"],
     ])("writes the sign-in mail for language %s", async (language, expectedSubject) => {
       await api.server.inject({ method: "POST", url: "/auth/codes", payload: { email: EMAIL, language } });
       expect(api.messages[0].subject).toContain(expectedSubject);
     });
 
-    test("mails at most 5 codes to one address, from any number of IP addresses", async () => {
-      await runConcurrently(8, (index) => api.requestCode(EMAIL, { remoteAddress: `192.0.2.${index}` }));
+    test("mails at most 5 codes an hour to one client", async () => {
+      await runConcurrently(8, () => api.requestCode());
       expect(api.messages).toHaveLength(5);
+    });
+
+    test("mails at most 10 codes a day to one client", async () => {
+      for (let hour = 0; hour < 3; hour += 1) {
+        await runConcurrently(5, () => api.requestCode());
+        api.clock.advanceMinutes(60);
+      }
+      expect(api.messages).toHaveLength(10);
+    });
+
+    test("mails at most 50 codes a day to one address, from any number of IP addresses", async () => {
+      await runConcurrently(52, (index) => api.requestCode(EMAIL, { remoteAddress: `192.0.2.${index}` }));
+      expect(api.messages).toHaveLength(50);
+    });
+
+    test("does not count a rejected request", async () => {
+      await runConcurrently(12, () => api.requestCode());
+      api.clock.advanceMinutes(60);
+      expect((await api.requestCode()).statusCode).toBe(202);
     });
 
     test("gives the remaining seconds of the window in Retry-After", async () => {
@@ -57,11 +78,11 @@ describeContract((openApi) => {
       expect((await api.requestCode()).statusCode).toBe(202);
     });
 
-    test("mails at most 60 codes for one IPv6 network", async () => {
-      await runConcurrently(62, (index) =>
+    test("mails at most 300 codes an hour for one IPv6 network", async () => {
+      await runConcurrently(302, (index) =>
         api.requestCode(`user${index}@example.org`, { remoteAddress: `2001:db8::${index}` }),
       );
-      expect(api.messages).toHaveLength(60);
+      expect(api.messages).toHaveLength(300);
     });
 
     test("keeps the previous code valid when delivery fails", async () => {
@@ -69,6 +90,13 @@ describeContract((openApi) => {
       api.mailer.sendMail.mockRejectedValue(new Error("timeout"));
       await api.requestCode();
       expect((await api.submitCode(code)).statusCode).toBe(201);
+    });
+
+    test("withdraws the code of a failed delivery", async () => {
+      api.mailer.sendMail.mockRejectedValue(new Error("connection rejected"));
+      await api.requestCode();
+      const [code] = api.mailer.sendMail.mock.lastCall[0].text.match(/\d{8}/);
+      expect(getRejection(await api.submitCode(code))).toEqual([400, "expiredCode"]);
     });
 
     test("does not count failed deliveries against the address", async () => {
@@ -150,13 +178,13 @@ describeContract((openApi) => {
       expect((await api.submitCode(await api.receiveCode())).statusCode).toBe(201);
     });
 
-    test("rejects an address after 20 failures, even with a new code", async () => {
-      await runConcurrently(20, (index) => api.submitCode("00000000", EMAIL, { remoteAddress: `192.0.2.${index}` }));
+    test("rejects a client after 20 failures, even with a new code", async () => {
+      await runConcurrently(20, () => api.submitCode("00000000"));
       expect(getRejection(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
     });
 
-    test("rejects an IP address after 60 failures", async () => {
-      await runConcurrently(60, (index) => api.submitCode("00000000", `user${index}@example.org`));
+    test("rejects an IP address after 300 failures", async () => {
+      await runConcurrently(300, (index) => api.submitCode("00000000", `user${index}@example.org`));
       expect(getRejection(await api.submitCode(await api.receiveCode()))).toEqual([429, "tooManyRequests"]);
     });
 
@@ -174,6 +202,7 @@ describeContract((openApi) => {
       ["GET", "/backups/latest"],
       ["GET", "/backups/1"],
       ["DELETE", "/auth/sessions/current"],
+      ["DELETE", "/auth/sessions/others"],
       ["DELETE", "/account"],
     ])("%s %s needs a token", async (method, url) => {
       expect(getRejection(await api.server.inject({ method, url }))).toEqual([401, "unauthorized"]);
@@ -209,6 +238,19 @@ describeContract((openApi) => {
       const [headers, otherHeaders] = [await api.signIn(), await api.signIn()];
       await api.server.inject({ method: "DELETE", url: "/auth/sessions/current", headers });
       expect(await api.getJson("/backups", headers)).toEqual({ error: "unauthorized" });
+      expect(await api.getJson("/backups", otherHeaders)).toEqual({ backups: [] });
+    });
+
+    test("signing out other phones revokes every token but the current one", async () => {
+      const [headers, otherHeaders] = [await api.signIn(), await api.signIn()];
+      await api.server.inject({ method: "DELETE", url: "/auth/sessions/others", headers });
+      expect(await api.getJson("/backups", headers)).toEqual({ backups: [] });
+      expect(await api.getJson("/backups", otherHeaders)).toEqual({ error: "unauthorized" });
+    });
+
+    test("signing out other phones does not affect another account", async () => {
+      const [headers, otherHeaders] = [await api.signIn(), await api.signIn("other@example.org")];
+      await api.server.inject({ method: "DELETE", url: "/auth/sessions/others", headers });
       expect(await api.getJson("/backups", otherHeaders)).toEqual({ backups: [] });
     });
 

@@ -49,6 +49,14 @@ describeContract((openApi) => {
     expect(await api.getJson(`/backups/${backup.meta.id}`, headers)).toEqual(backup);
   });
 
+  test("answers 500 for a backup whose stored content is corrupt", async () => {
+    await api.uploadBackup(headers, createBackupFixture());
+    jest
+      .spyOn(api.repositories.backups, "readContent")
+      .mockImplementation(async (_account, _id, _offset, byteCount) => Buffer.alloc(byteCount));
+    expect(getRejection(await api.server.inject({ url: "/backups/latest", headers }))).toEqual([500, "serverError"]);
+  });
+
   test("stores one backup when an upload is retried concurrently", async () => {
     const backup = createBackupFixture();
     const responses = await runConcurrently(3, () => api.uploadBackup(headers, backup));

@@ -19,17 +19,17 @@ describeContract((openApi) => {
 
   test("deletes only expired codes", async () => {
     const { auth } = api.repositories;
-    await auth.saveCode({ accountId: "expired", codeHash: "hash", expiresAt: new Date(1000) });
-    await auth.saveCode({ accountId: "valid", codeHash: "hash", expiresAt: new Date(3000) });
+    await auth.saveCode({ accountId: "expired", codeHash: "first", clientHash: "client", expiresAt: new Date(1000) });
+    await auth.saveCode({ accountId: "valid", codeHash: "second", clientHash: "client", expiresAt: new Date(3000) });
     await auth.deleteExpired(new Date(2000));
-    expect(await auth.incrementCodeAttempts("expired", new Date(0))).toBeUndefined();
-    expect(await auth.incrementCodeAttempts("valid", new Date(0))).toBe(1);
+    expect(await auth.incrementCodeAttempts("expired", "client", new Date(0))).toHaveLength(0);
+    expect(await auth.incrementCodeAttempts("valid", "client", new Date(0))).toHaveLength(1);
   });
 
   test("deletes only expired sessions", async () => {
     const { auth } = api.repositories;
-    await auth.createSession({ tokenHash: "expired", accountId: "account", expiresAt: new Date(1000) });
-    await auth.createSession({ tokenHash: "valid", accountId: "account", expiresAt: new Date(3000) });
+    await auth.createSession({ tokenHash: "expired", accountId: "account", expiresAt: new Date(1000) }, new Date(0));
+    await auth.createSession({ tokenHash: "valid", accountId: "account", expiresAt: new Date(3000) }, new Date(0));
     await auth.deleteExpired(new Date(2000));
     expect(await auth.findAccountId("expired", new Date(0))).toBeUndefined();
     expect(await auth.findAccountId("valid", new Date(0))).toBe("account");

@@ -23,11 +23,11 @@ test("forbids caching of responses", async () => {
 });
 
 test.each([
-  ["uses X-Forwarded-For from a trusted proxy", "10.0.0.1", 61],
-  ["ignores X-Forwarded-For from any other client", "192.0.2.1", 60],
+  ["uses X-Forwarded-For from a trusted proxy", "10.0.0.1", 6],
+  ["ignores X-Forwarded-For from any other client", "192.0.2.1", 5],
 ])("%s", async (_title, remoteAddress, expectedMessageCount) => {
-  await runConcurrently(61, (index) =>
-    api.requestCode(`user${index}@example.org`, {
+  await runConcurrently(6, (index) =>
+    api.requestCode(EMAIL, {
       remoteAddress,
       headers: { "x-forwarded-for": `198.51.100.${index}` },
     }),

@@ -29,6 +29,8 @@ test.each([
   ["MAIL_FROM", "Doorleaf"],
   ["SECRET_KEY", Buffer.alloc(16).toString("base64")],
   ["PORT", "70000"],
+  ["ACCOUNT_QUOTA_MB", "0"],
+  ["NEW_ACCOUNTS_PER_IP", "many"],
   ["TRUSTED_PROXIES", "true"],
 ])("rejects %s=%s", (name, value) => {
   expect(() => readWithOverrides({ [name]: value })).toThrow(`${name} is invalid: it must be`);

@@ -6,7 +6,7 @@ export interface ServerKeys {
   /** The AES-256 key of stored backups. */
   backupKey: Buffer;
   /** Returns the HMAC under which `value` is stored. The database holds no such value in plain text. */
-  hashValue: (purpose: "email" | "code" | "token" | "rateLimit", value: string) => string;
+  hashValue: (purpose: "email" | "code" | "token" | "rateLimit" | "client" | "content", value: string) => string;
 }
 
 export function deriveKeys(secretKey: Buffer): ServerKeys {

@@ -18,6 +18,11 @@ runMain(async () => {
     clock: { getNow: () => new Date() },
     secretKey: settings.SECRET_KEY,
     trustedProxies: settings.TRUSTED_PROXIES,
+    quotas: {
+      accountMegabytes: settings.ACCOUNT_QUOTA_MB,
+      newAccountMegabytesPerIp: settings.NEW_ACCOUNT_QUOTA_MB_PER_IP,
+      newAccountsPerIp: settings.NEW_ACCOUNTS_PER_IP,
+    },
     logStream: process.stdout,
   });
   server.addHook("onClose", () => Promise.all([renderPool.close(), database.destroy()]));

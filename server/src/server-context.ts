@@ -1,11 +1,13 @@
 import type { AuthRepository } from "./auth/auth-repository";
 import type { BackupRepository } from "./backups/backup-repository";
+import type { UploadLimits } from "./backups/upload-limits";
 import type { RateLimitRepository } from "./http/rate-limit-repository";
 import type { ServerKeys } from "./keys";
 import type { Mailer } from "./mail/mailer";
 import type { AreaRenderer } from "./map/area-packs";
 import type { MapCacheRepository } from "./map/map-repository";
 import type { PlaceRepository } from "./places/place-repository";
+import type { Quotas } from "./quotas";
 
 export interface Repositories {
   auth: AuthRepository;
@@ -28,4 +30,7 @@ export interface ServerContext {
   areaRenderer: AreaRenderer;
   clock: Clock;
   keys: ServerKeys;
+  quotas: Quotas;
+  /** Replaces the default limits on the uploads in progress. */
+  uploadLimits?: UploadLimits;
 }

@@ -1,6 +1,20 @@
 import { z } from "zod";
 
 import { KEY_BYTES } from "./keys";
+import { DEFAULT_QUOTAS } from "./quotas";
+
+/** In kilobytes, the largest quota still fits the 32-bit counters of the rate limits. */
+const MAX_QUOTA = 1_000_000;
+
+function createIntegerSchema(min: number, max: number, defaultValue: number): z.ZodType<number> {
+  return z
+    .string()
+    .regex(/^\d+$/)
+    .transform(Number)
+    .pipe(z.int().min(min).max(max))
+    .default(defaultValue)
+    .describe(`an integer in [${min}, ${max}]`);
+}
 
 /** Each description completes the sentence "NAME must be ...". */
 export const serverSettingsSchema = z.object({
@@ -16,19 +30,16 @@ export const serverSettingsSchema = z.object({
     .refine((key) => key.length === KEY_BYTES)
     .describe(`${KEY_BYTES} bytes in base64, such as the output of \`openssl rand -base64 ${KEY_BYTES}\``),
   HOST: z.string().min(1).default("127.0.0.1").describe("the address to listen on"),
-  PORT: z
-    .string()
-    .regex(/^\d+$/)
-    .transform(Number)
-    .pipe(z.int().max(65_535))
-    .default(3000)
-    .describe("an integer in [0, 65535]"),
+  PORT: createIntegerSchema(0, 65_535, 3000),
   TRUSTED_PROXIES: z
     .string()
     .transform((text) => text.match(/[^\s,]+/g) ?? ([] as string[]))
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([])
     .describe("comma-separated IP addresses or CIDR ranges"),
+  ACCOUNT_QUOTA_MB: createIntegerSchema(1, MAX_QUOTA, DEFAULT_QUOTAS.accountMegabytes),
+  NEW_ACCOUNT_QUOTA_MB_PER_IP: createIntegerSchema(1, MAX_QUOTA, DEFAULT_QUOTAS.newAccountMegabytesPerIp),
+  NEW_ACCOUNTS_PER_IP: createIntegerSchema(1, MAX_QUOTA, DEFAULT_QUOTAS.newAccountsPerIp),
 });
 
 /** Throws an error that names every missing or invalid variable. Values are secret, so it quotes none. */

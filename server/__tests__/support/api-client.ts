@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { Agent, request, type ClientRequest, type OutgoingHttpHeaders } from "node:http";
 
 import { sessionResponseSchema, type Backup, type BackupMeta } from "@/schemas/backup-api";
@@ -18,6 +18,14 @@ export function createBackupFixture(body: Backup["body"] = { calls: [] }, meta: 
     },
     body,
   };
+}
+
+/** Returns a backup that the server stores in about `storedBytes`, because its body does not compress. */
+export function createIncompressibleBackup(storedBytes: number, meta: Partial<BackupMeta> = {}): Backup {
+  return createBackupFixture(
+    { ciphertext: randomBytes(storedBytes).toString("base64") },
+    { sizeBytes: storedBytes, ...meta },
+  );
 }
 
 export function createBearerHeaders(token: string): Record<string, string> {
@@ -48,8 +56,9 @@ export function startUpload(url: string, headers: OutgoingHttpHeaders): ClientRe
 export async function signInOverHttp(
   { url, smtp }: ProductionServer,
   email = `${randomUUID()}@example.org`,
+  headers: Record<string, string> = {},
 ): Promise<Record<string, string>> {
-  await postJson(`${url}/auth/codes`, { email });
-  const response = await postJson(`${url}/auth/sessions`, { email, code: smtp.getSignInCode(email) });
+  await postJson(`${url}/auth/codes`, { email }, headers);
+  const response = await postJson(`${url}/auth/sessions`, { email, code: smtp.getSignInCode(email) }, headers);
   return createBearerHeaders(sessionResponseSchema.parse(await response.json()).token);
 }

@@ -38,8 +38,8 @@ export async function createTestApi(repositories, options = {}) {
       server.inject({ method: "POST", url: "/auth/codes", payload: { email }, ...request }),
     submitCode: (code, email = EMAIL, request = {}) =>
       server.inject({ method: "POST", url: "/auth/sessions", payload: { email, code }, ...request }),
-    async receiveCode(email = EMAIL) {
-      await api.requestCode(email);
+    async receiveCode(email = EMAIL, request = {}) {
+      await api.requestCode(email, request);
       return messages.at(-1).text.match(/\d{8}/)[0];
     },
     /** Returns the headers that authenticate a request. */
@@ -55,7 +55,7 @@ export async function createTestApi(repositories, options = {}) {
 
 /** Defines the same tests for both sets of repositories. `openApi` returns a server with empty storage. */
 export function describeContract(defineTests) {
-  describe("in memory", () => defineTests(() => createTestApi(createInMemoryRepositories())));
+  describe("in memory", () => defineTests((options) => createTestApi(createInMemoryRepositories(), options)));
 
   describe("on PostgreSQL", () => {
     let temporaryDatabase;
@@ -71,9 +71,9 @@ export function describeContract(defineTests) {
       await temporaryDatabase.drop();
     });
 
-    defineTests(async () => {
+    defineTests(async (options) => {
       for (const { name } of await database.introspection.getTables()) await database.deleteFrom(name).execute();
-      return createTestApi(createPostgresRepositories(database));
+      return createTestApi(createPostgresRepositories(database), options);
     });
   });
 }
@@ -82,6 +82,8 @@ export function describeContract(defineTests) {
 export function getRejection(response) {
   return [response.statusCode, response.json().error];
 }
+
+export const getWrongCode = (code) => (code === "00000000" ? "11111111" : "00000000");
 
 export function runConcurrently(count, runOperation) {
   return Promise.all(Array.from({ length: count }, (_, index) => runOperation(index)));

@@ -9,14 +9,17 @@ export interface ProductionServer {
   url: string;
   database: TemporaryDatabase;
   smtp: SmtpReceiver;
-  /** Starts another process with the same settings. */
-  startInstance: () => Promise<ServerProcess>;
+  /** Starts another process with the same settings, except for `overrides`. */
+  startInstance: (overrides?: Record<string, string>) => Promise<ServerProcess>;
   /** Stops every process and the SMTP receiver, and drops the database. */
   stop: () => Promise<void>;
 }
 
 /** Starts the production entry point on a temporary database, with its mail going to a loopback SMTP receiver. */
-export async function startProductionServer(command?: ServerCommand): Promise<ProductionServer> {
+export async function startProductionServer(
+  command?: ServerCommand,
+  settings: Record<string, string> = {},
+): Promise<ProductionServer> {
   const database = await createTemporaryDatabase();
   const smtp = await startSmtpReceiver();
   const environment = {
@@ -24,11 +27,12 @@ export async function startProductionServer(command?: ServerCommand): Promise<Pr
     SMTP_URL: smtp.url,
     MAIL_FROM: "Doorleaf <backup@doorleaf.example>",
     SECRET_KEY: randomBytes(32).toString("base64"),
+    ...settings,
   };
   const instances: ServerProcess[] = [];
 
-  async function startInstance(): Promise<ServerProcess> {
-    const instance = await startServerProcess(environment, command);
+  async function startInstance(overrides: Record<string, string> = {}): Promise<ServerProcess> {
+    const instance = await startServerProcess({ ...environment, ...overrides }, command);
     instances.push(instance);
     return instance;
   }

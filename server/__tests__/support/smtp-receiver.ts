@@ -19,12 +19,15 @@ export interface SmtpReceiver {
   getSignInCode: (email: string) => string;
   /** With false, rejects every connection. */
   setAvailable: (isAvailable: boolean) => void;
+  /** Delays the confirmation of each message to `email`. The message is in `messages` at once. */
+  delayConfirmation: (email: string, delayMs: number) => void;
   stop: () => Promise<void>;
 }
 
 /** Starts an SMTP server without TLS on a free loopback port. */
 export async function startSmtpReceiver(): Promise<SmtpReceiver> {
   const messages: ReceivedMail[] = [];
+  const delaysMsByEmail = new Map<string, number>();
   let isAccepting = true;
   const receiver = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -32,8 +35,9 @@ export async function startSmtpReceiver(): Promise<SmtpReceiver> {
     onConnect: (_session, done) => done(isAccepting ? undefined : new Error("Service unavailable")),
     onData(stream, { envelope }, done) {
       text(stream).then((source) => {
-        messages.unshift({ recipients: envelope.rcptTo.map(({ address }) => address), source });
-        done();
+        const recipients = envelope.rcptTo.map(({ address }) => address);
+        messages.unshift({ recipients, source });
+        setTimeout(() => done(), delaysMsByEmail.get(recipients.join()) ?? 0);
       }, done);
     },
   });
@@ -49,6 +53,9 @@ export async function startSmtpReceiver(): Promise<SmtpReceiver> {
     },
     setAvailable(isAvailable) {
       isAccepting = isAvailable;
+    },
+    delayConfirmation(email, delayMs) {
+      delaysMsByEmail.set(email, delayMs);
     },
     stop: () => new Promise((resolve) => receiver.close(resolve)),
   };

@@ -24,11 +24,15 @@ function hashBearerToken({ keys }: ServerContext, request: FastifyRequest): stri
 /** Returns the bearer token of a new session. */
 export async function startSession({ repositories, clock, keys }: ServerContext, accountId: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString("base64url");
-  await repositories.auth.createSession({
-    tokenHash: keys.hashValue("token", token),
-    accountId,
-    expiresAt: new Date(clock.getNow().getTime() + SESSION_LIFETIME_MS),
-  });
+  const now = clock.getNow();
+  await repositories.auth.createSession(
+    {
+      tokenHash: keys.hashValue("token", token),
+      accountId,
+      expiresAt: new Date(now.getTime() + SESSION_LIFETIME_MS),
+    },
+    now,
+  );
   return token;
 }
 

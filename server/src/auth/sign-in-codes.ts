@@ -4,40 +4,57 @@ import { SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
 
 import { MINUTE_MS } from "../durations";
 import { ApiError } from "../http/api-error";
-import { composeSignInMail } from "../mail/sign-in-mail";
 import type { ServerContext } from "../server-context";
+import type { SignInCode } from "./auth-repository";
 
-const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MINUTES = 10;
 const MAX_CODE_ATTEMPTS = 5;
 
-export async function sendSignInCode(
-  { repositories, mailer, clock, keys }: ServerContext,
-  email: string,
-  language: string | undefined,
-): Promise<void> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
-  // The mail goes first, so that a failed delivery leaves the previous code valid.
-  await mailer.sendMail({ to: email, ...composeSignInMail(code, CODE_LIFETIME_MINUTES, language) });
-  await repositories.auth.saveCode({
-    accountId: keys.hashValue("email", email),
-    codeHash: keys.hashValue("code", `${email}:${code}`),
-    expiresAt: new Date(clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS),
-  });
+/** An e-mail address as used from one IP address. Each client has its own code, attempts and limits. */
+export interface Client {
+  email: string;
+  ip: string;
 }
 
-/** Consumes `code` and returns the account id of `email`. */
-export async function redeemSignInCode(
-  { repositories, clock, keys }: ServerContext,
-  email: string,
-  code: string,
-): Promise<string> {
-  const accountId = keys.hashValue("email", email);
-  // The attempt is counted before the comparison, so that concurrent guesses cannot exceed the limit.
-  const attemptCount = await repositories.auth.incrementCodeAttempts(accountId, clock.getNow());
-  if (attemptCount === undefined) throw new ApiError("expiredCode");
-  if (attemptCount > MAX_CODE_ATTEMPTS) throw new ApiError("tooManyAttempts");
+export function formatClient({ email, ip }: Client): string {
+  return `${email}:${ip}`;
+}
 
-  const isConsumed = await repositories.auth.consumeCode(accountId, keys.hashValue("code", `${email}:${code}`));
-  if (!isConsumed) throw new ApiError(attemptCount === MAX_CODE_ATTEMPTS ? "tooManyAttempts" : "wrongCode");
-  return accountId;
+function hashCode({ keys }: ServerContext, client: Client, code: string): Omit<SignInCode, "expiresAt"> {
+  return {
+    accountId: keys.hashValue("email", client.email),
+    codeHash: keys.hashValue("code", `${client.email}:${code}`),
+    clientHash: keys.hashValue("client", formatClient(client)),
+  };
+}
+
+/** Generates and stores a code. The client's earlier codes stay valid. */
+export async function createCode(
+  context: ServerContext,
+  client: Client,
+): Promise<{ code: string; record: SignInCode }> {
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
+  const expiresAt = new Date(context.clock.getNow().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
+  const record = { ...hashCode(context, client, code), expiresAt };
+  await context.repositories.auth.saveCode(record);
+  return { code, record };
+}
+
+/**
+ * Consumes `code` and returns the account id. Another client's code is accepted too, because a phone's IP address
+ * can change, but an attempt at it never counts against the client that requested it.
+ */
+export async function redeemCode(context: ServerContext, client: Client, code: string): Promise<string> {
+  const { auth } = context.repositories;
+  const { accountId, codeHash, clientHash } = hashCode(context, client, code);
+  // The attempt is counted before the comparison, so that concurrent guesses cannot exceed the limit.
+  const attempts = await auth.incrementCodeAttempts(accountId, clientHash, context.clock.getNow());
+  if (attempts.length === 0) throw new ApiError("expiredCode");
+
+  const isMatch = attempts.some(
+    (attempt) => attempt.codeHash === codeHash && attempt.attemptCount <= MAX_CODE_ATTEMPTS,
+  );
+  if (isMatch && (await auth.deleteCode(accountId, codeHash))) return accountId;
+  const hasAttemptsLeft = attempts.some(({ attemptCount }) => attemptCount < MAX_CODE_ATTEMPTS);
+  throw new ApiError(hasAttemptsLeft ? "wrongCode" : "tooManyAttempts");
 }

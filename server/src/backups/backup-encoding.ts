@@ -1,20 +1,27 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
+import { pipeline, Readable } from "node:stream";
 import { promisify } from "node:util";
-import { gunzip, gzip } from "node:zlib";
+import { createGunzip, gzip } from "node:zlib";
 
 const ALGORITHM = "aes-256-gcm";
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 /** zlib returns to the event loop after each chunk, and its default of 16 KiB makes that the main cost. */
-const ZLIB_OPTIONS = { chunkSize: 1024 * 1024 };
+const ZLIB_OPTIONS = { chunkSize: 256 * 1024 };
+const READ_BYTES = 512 * 1024;
 
 const compressBuffer = promisify(gzip);
-const decompressBuffer = promisify(gunzip);
 
 /** Authenticated with the content, so that content copied to another row does not decrypt. */
 interface BackupIdentity {
   accountId: string;
   backupId: string;
+}
+
+/** The result of `encodeBackup`, which is too large to read at once. */
+export interface EncodedContent {
+  byteCount: number;
+  readRange: (offset: number, byteCount: number) => Promise<Buffer>;
 }
 
 function getAssociatedData({ accountId, backupId }: BackupIdentity): Buffer {
@@ -29,11 +36,22 @@ export async function encodeBackup(key: Buffer, identity: BackupIdentity, json: 
   return Buffer.concat([nonce, cipher.update(compressed), cipher.final(), cipher.getAuthTag()]);
 }
 
-/** Reverses `encodeBackup`. Rejects when `key`, `identity` or `content` has changed. */
-export async function decodeBackup(key: Buffer, identity: BackupIdentity, content: Buffer): Promise<Buffer> {
-  const decipher = createDecipheriv(ALGORITHM, key, content.subarray(0, NONCE_BYTES))
+/** Throws instead of yielding the last chunk when the content is not authentic. */
+async function* decryptChunks(key: Buffer, identity: BackupIdentity, content: EncodedContent): AsyncGenerator<Buffer> {
+  const tagOffset = content.byteCount - TAG_BYTES;
+  const decipher = createDecipheriv(ALGORITHM, key, await content.readRange(0, NONCE_BYTES))
     .setAAD(getAssociatedData(identity))
-    .setAuthTag(content.subarray(-TAG_BYTES));
-  const compressed = Buffer.concat([decipher.update(content.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
-  return decompressBuffer(compressed, ZLIB_OPTIONS);
+    .setAuthTag(await content.readRange(tagOffset, TAG_BYTES));
+  for (let offset = NONCE_BYTES; offset < tagOffset; offset += READ_BYTES) {
+    const chunk = decipher.update(await content.readRange(offset, Math.min(READ_BYTES, tagOffset - offset)));
+    if (offset + READ_BYTES >= tagOffset) decipher.final();
+    yield chunk;
+  }
+}
+
+/** Reverses `encodeBackup` in constant memory. The stream fails before its end if `key`, `identity` or `content` has changed. */
+export function decodeBackup(key: Buffer, identity: BackupIdentity, content: EncodedContent): Readable {
+  const compressed = Readable.from(decryptChunks(key, identity, content), { objectMode: false });
+  // `pipeline` destroys the returned stream with any error, so its consumer receives it.
+  return pipeline(compressed, createGunzip(ZLIB_OPTIONS), () => undefined);
 }

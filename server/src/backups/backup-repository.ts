@@ -1,16 +1,35 @@
 import type { BackupMeta } from "@/schemas/backup-api";
 
-export const MAX_BACKUPS_PER_ACCOUNT = 10;
+export interface StoredBackup {
+  meta: BackupMeta;
+  /** When the server first received this content. A phone's clock, and so `meta.createdAt`, can be wrong. */
+  receivedAt: Date;
+  /** The size of the request body. Null for a backup that server 1.0 stored. */
+  uploadBytes: number | null;
+  /** The size after the server's compression and encryption. */
+  storedBytes: number;
+  /** Equal for two uploads of the same content from one install. Null for a backup that server 1.0 stored. */
+  contentHash: string | null;
+  /** Whether the next backup was much smaller. */
+  isBeforeDrop: boolean;
+}
+
+export type SavePlan =
+  | { outcome: "added"; added: StoredBackup; retained: StoredBackup[]; deletedIds: string[] }
+  | { outcome: "repeated"; stored: StoredBackup }
+  | { outcome: "quotaExceeded" };
 
 /** Backups, keyed by account and `meta.id`. Every method is atomic. */
 export interface BackupRepository {
-  /**
-   * Stores a backup unless the account has one with `meta.id`, and keeps the newest `MAX_BACKUPS_PER_ACCOUNT`.
-   * Returns the metadata stored under that id, or undefined when the account does not exist.
-   */
-  saveBackup: (accountId: string, meta: BackupMeta, content: Buffer) => Promise<BackupMeta | undefined>;
-  /** Most recently received first: a phone's clock, and so `createdAt`, can be wrong. */
-  listBackups: (accountId: string) => Promise<BackupMeta[]>;
-  /** Without `backupId`, returns the most recently received. */
-  findBackup: (accountId: string, backupId?: string) => Promise<{ id: string; content: Buffer } | undefined>;
+  /** Applies and returns the result of `planSave`. Returns undefined when the account does not exist. */
+  saveBackup: (
+    accountId: string,
+    upload: StoredBackup,
+    content: Buffer,
+    quotaBytes: number,
+  ) => Promise<SavePlan | undefined>;
+  /** Most recently received first. */
+  listBackups: (accountId: string) => Promise<StoredBackup[]>;
+  /** Returns a range of a backup's content, or undefined when the backup does not exist. */
+  readContent: (accountId: string, backupId: string, offset: number, byteCount: number) => Promise<Buffer | undefined>;
 }

@@ -1,13 +1,15 @@
 import type { FastifyInstance, FastifyReply } from "fastify";
 
-import { backupMetaSchema, backupSchema, type BackupMeta } from "@/schemas/backup-api";
+import { backupMetaSchema } from "@/schemas/backup-api";
 
 import { createAuthenticationHook } from "../auth/sessions";
 import { HOUR_MS } from "../durations";
 import { ApiError, parseInput } from "../http/api-error";
-import { createRateLimiter, type RateLimit } from "../http/rate-limits";
+import { createRateLimiter, getClientIp, type RateLimit } from "../http/rate-limits";
 import type { ServerContext } from "../server-context";
-import { decodeBackup, encodeBackup } from "./backup-encoding";
+import { decodeBackup } from "./backup-encoding";
+import { createDownloadLimitHook } from "./download-limits";
+import { storeUpload } from "./store-upload";
 import { createUploadCapacity, MAX_UPLOAD_BYTES } from "./upload-limits";
 
 const TRANSFER_LIMIT: RateLimit = {
@@ -19,58 +21,57 @@ const TRANSFER_LIMIT: RateLimit = {
 
 const backupParamsSchema = backupMetaSchema.pick({ id: true });
 
-/** Validates a whole upload and returns its metadata. */
-function parseUpload(json: Buffer): BackupMeta {
-  try {
-    return backupSchema.parse(JSON.parse(json.toString())).meta;
-  } catch {
-    throw new ApiError("invalidRequest");
-  }
-}
-
 function addRoutes(scope: FastifyInstance, context: ServerContext): void {
   const { backups } = context.repositories;
   const { backupKey } = context.keys;
   const authenticateRequest = createAuthenticationHook(context);
   const transferHooks = [authenticateRequest, createRateLimiter(scope, [TRANSFER_LIMIT]).consumeQuota];
-  const { reserveCapacity, extendReservation } = createUploadCapacity();
+  const downloadHooks = [...transferHooks, createDownloadLimitHook()];
+  const { meterUpload, holdUpload } = createUploadCapacity(context.uploadLimits);
 
-  async function storeUpload(accountId: string, body: Buffer): Promise<BackupMeta> {
-    const meta = parseUpload(body);
-    const content = await encodeBackup(backupKey, { accountId, backupId: meta.id }, body);
-    const storedMeta = await backups.saveBackup(accountId, meta, content);
-    // The account was deleted during the upload.
-    if (!storedMeta) throw new ApiError("unauthorized");
-    return storedMeta;
-  }
-
-  async function sendBackup(response: FastifyReply, accountId: string, backupId?: string): Promise<FastifyReply> {
-    const backup = await backups.findBackup(accountId, backupId);
+  /** Without `requestedId`, sends the most recently received backup. */
+  async function sendBackup(response: FastifyReply, accountId: string, requestedId?: string): Promise<FastifyReply> {
+    const backup = (await backups.listBackups(accountId)).find(({ meta }) => !requestedId || meta.id === requestedId);
     if (!backup) throw new ApiError("notFound");
-    const json = await decodeBackup(backupKey, { accountId, backupId: backup.id }, backup.content);
+    const backupId = backup.meta.id;
+
+    async function readRange(offset: number, byteCount: number): Promise<Buffer> {
+      const range = await backups.readContent(accountId, backupId, offset, byteCount);
+      // The backup was deleted during the download.
+      if (!range) throw new ApiError("notFound");
+      return range;
+    }
+
+    const json = decodeBackup(backupKey, { accountId, backupId }, { byteCount: backup.storedBytes, readRange });
+    if (backup.uploadBytes !== null) response.header("content-length", backup.uploadBytes);
     return response.type("application/json; charset=utf-8").send(json);
   }
 
   scope.post<{ Body: Buffer }>(
     "/backups",
-    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: [...transferHooks, reserveCapacity] },
+    { bodyLimit: MAX_UPLOAD_BYTES, onRequest: transferHooks, preParsing: meterUpload },
     async (request, response) => {
-      const processing = storeUpload(request.accountId, request.body);
-      extendReservation(request, processing);
+      const uploader = {
+        accountId: request.accountId,
+        ip: getClientIp(request),
+        isDisconnected: () => request.socket.destroyed,
+      };
+      const processing = storeUpload(context, uploader, request.body);
+      holdUpload(request, processing);
       const meta = await processing;
       return response.code(201).send({ meta });
     },
   );
 
   scope.get("/backups", { onRequest: authenticateRequest }, async ({ accountId }) => ({
-    backups: await backups.listBackups(accountId),
+    backups: (await backups.listBackups(accountId)).map(({ meta }) => meta),
   }));
 
-  scope.get("/backups/latest", { onRequest: transferHooks }, async ({ accountId }, response) =>
+  scope.get("/backups/latest", { onRequest: downloadHooks }, async ({ accountId }, response) =>
     sendBackup(response, accountId),
   );
 
-  scope.get("/backups/:id", { onRequest: transferHooks }, async ({ accountId, params }, response) =>
+  scope.get("/backups/:id", { onRequest: downloadHooks }, async ({ accountId, params }, response) =>
     sendBackup(response, accountId, parseInput(backupParamsSchema, params).id),
   );
 }

@@ -4,7 +4,9 @@ import type { z } from "zod";
 import type { ApiErrorCode } from "@/schemas/backup-api";
 import type { MapAreaErrorCode } from "@/schemas/map-areas-api";
 
-type ErrorCode = ApiErrorCode | MapAreaErrorCode;
+export type ErrorCode = ApiErrorCode | MapAreaErrorCode;
+
+const BUSY_RETRY_SECONDS = 60;
 
 const STATUS_BY_CODE: Record<ErrorCode, number> = {
   invalidRequest: 400,
@@ -30,6 +32,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Rejects a transfer for which this instance has no capacity at present. */
+export function createBusyError(): ApiError {
+  return new ApiError("tooManyRequests", { "retry-after": BUSY_RETRY_SECONDS });
+}
+
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (!result.success) throw new ApiError("invalidRequest");
@@ -41,8 +48,14 @@ function convertError({ statusCode = 500 }: FastifyError): ApiError {
   return new ApiError(statusCode < 500 ? "invalidRequest" : "serverError");
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, response: FastifyReply): void {
+/** Sets the status and the headers of the response to `error`, and returns its code. Logs an unexpected error. */
+export function prepareErrorResponse(error: FastifyError, request: FastifyRequest, response: FastifyReply): ErrorCode {
   const { code, headers } = error instanceof ApiError ? error : convertError(error);
   if (code === "serverError") request.log.error({ err: error }, "request failed");
-  response.code(STATUS_BY_CODE[code]).headers(headers).send({ error: code });
+  response.code(STATUS_BY_CODE[code]).headers(headers);
+  return code;
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, response: FastifyReply): void {
+  response.send({ error: prepareErrorResponse(error, request, response) });
 }

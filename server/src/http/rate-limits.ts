@@ -15,7 +15,7 @@ export interface RateLimit {
 }
 
 interface RateLimiter {
-  /** Counts `request`. Throws `tooManyRequests` at the first limit that it exceeds. */
+  /** Counts `request`. If it exceeds a limit, throws `tooManyRequests` and counts it against none. */
   consumeQuota: (request: FastifyRequest) => Promise<void>;
   /** Reverses `consumeQuota`. */
   refundQuota: (request: FastifyRequest) => Promise<void>;
@@ -67,9 +67,10 @@ export function createRateLimiter(server: FastifyInstance, limits: readonly Rate
   );
   return {
     async consumeQuota(request) {
-      for (const applyLimit of limiters) {
+      for (const [index, applyLimit] of limiters.entries()) {
         const status = await applyLimit(request);
         if (!status.isAllowed && status.isExceeded) {
+          for (const appliedLimit of limiters.slice(0, index + 1)) await appliedLimit(request, { refund: true });
           throw new ApiError("tooManyRequests", { "retry-after": status.ttlInSeconds });
         }
       }

@@ -5,12 +5,18 @@ import { describeError } from "../process-lifecycle";
 import { BACKUPS_MIGRATION } from "./migrations/001-backups";
 import { PLACES_MIGRATION } from "./migrations/002-places";
 import { MAP_MIGRATION } from "./migrations/003-map";
+import { RETENTION_MIGRATION } from "./migrations/004-retention";
 import type { Database, Tables } from "./tables";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
 /** Applied in key order. A released migration is never edited. */
-const MIGRATIONS = { "001-backups": BACKUPS_MIGRATION, "002-places": PLACES_MIGRATION, "003-map": MAP_MIGRATION };
+const MIGRATIONS = {
+  "001-backups": BACKUPS_MIGRATION,
+  "002-places": PLACES_MIGRATION,
+  "003-map": MAP_MIGRATION,
+  "004-retention": RETENTION_MIGRATION,
+};
 
 function createPool(databaseUrl: string): Pool {
   const pool = new Pool({

@@ -1,29 +1,53 @@
+import { sql } from "kysely";
+
 import type { Database } from "./tables";
 import type { AuthRepository } from "../auth/auth-repository";
 
 export function createPostgresAuthRepository(database: Database): AuthRepository {
   return {
     async saveCode(code) {
-      const row = { ...code, attemptCount: 0 };
+      await database.insertInto("signInCodes").values(code).execute();
+    },
+
+    async deleteEarlierCodes({ accountId, clientHash, codeHash }) {
+      const codeId = database
+        .selectFrom("signInCodes")
+        .select(({ fn }) => fn.max("id").as("id"))
+        .where("accountId", "=", accountId)
+        .where("codeHash", "=", codeHash);
       await database
-        .insertInto("signInCodes")
-        .values(row)
-        .onConflict((conflict) => conflict.column("accountId").doUpdateSet(row))
+        .deleteFrom("signInCodes")
+        .where("accountId", "=", accountId)
+        .where("clientHash", "=", clientHash)
+        .where("id", "<", codeId)
         .execute();
     },
 
-    async incrementCodeAttempts(accountId, now) {
-      const row = await database
-        .updateTable("signInCodes")
-        .set((expression) => ({ attemptCount: expression("attemptCount", "+", 1) }))
+    incrementCodeAttempts(accountId, clientHash, now) {
+      const isRequester = sql`(client_hash = ${clientHash})`;
+      // Concurrent attempts lock the rows in the same order, so that they cannot deadlock.
+      const codeIds = database
+        .selectFrom("signInCodes")
+        .select("id")
         .where("accountId", "=", accountId)
         .where("expiresAt", ">", now)
-        .returning("attemptCount")
-        .executeTakeFirst();
-      return row?.attemptCount;
+        .orderBy("id")
+        .forUpdate();
+      return database
+        .updateTable("signInCodes")
+        .set({
+          attemptCount: sql`attempt_count + ${isRequester}::integer`,
+          otherAttemptCount: sql`other_attempt_count + (not ${isRequester})::integer`,
+        })
+        .where("id", "in", codeIds)
+        .returning([
+          "codeHash",
+          sql<number>`case when ${isRequester} then attempt_count else other_attempt_count end`.as("attemptCount"),
+        ])
+        .execute();
     },
 
-    async consumeCode(accountId, codeHash) {
+    async deleteCode(accountId, codeHash) {
       const { numDeletedRows } = await database
         .deleteFrom("signInCodes")
         .where("accountId", "=", accountId)
@@ -32,16 +56,19 @@ export function createPostgresAuthRepository(database: Database): AuthRepository
       return numDeletedRows > 0;
     },
 
-    async createSession(session) {
+    async createSession(session, now) {
       await database.transaction().execute(async (transaction) => {
         await transaction
           .insertInto("accounts")
-          .values({ id: session.accountId })
+          .values({ id: session.accountId, createdAt: now })
           .onConflict((conflict) => conflict.doNothing())
           .execute();
         await transaction.insertInto("sessions").values(session).execute();
       });
     },
+
+    findAccount: (accountId) =>
+      database.selectFrom("accounts").select("createdAt").where("id", "=", accountId).executeTakeFirst(),
 
     async findAccountId(tokenHash, now) {
       const row = await database

@@ -5,14 +5,14 @@ import type { RateLimitRepository } from "../http/rate-limit-repository";
 
 export function createPostgresRateLimitRepository(database: Database): RateLimitRepository {
   return {
-    incrementCounter(key, now, windowMs) {
+    incrementCounter(key, now, windowMs, amount = 1) {
       const isExpired = sql`rate_limits.expires_at <= ${now}`;
       return database
         .insertInto("rateLimits")
-        .values({ key, count: 1, expiresAt: new Date(now.getTime() + windowMs) })
+        .values({ key, count: amount, expiresAt: new Date(now.getTime() + windowMs) })
         .onConflict((conflict) =>
           conflict.column("key").doUpdateSet({
-            count: sql`case when ${isExpired} then 1 else rate_limits.count + 1 end`,
+            count: sql`case when ${isExpired} then 0 else rate_limits.count end + excluded.count`,
             expiresAt: sql`case when ${isExpired} then excluded.expires_at else rate_limits.expires_at end`,
           }),
         )
@@ -20,12 +20,11 @@ export function createPostgresRateLimitRepository(database: Database): RateLimit
         .executeTakeFirstOrThrow();
     },
 
-    async decrementCounter(key) {
+    async decrementCounter(key, amount = 1) {
       await database
         .updateTable("rateLimits")
-        .set((expression) => ({ count: expression("count", "-", 1) }))
+        .set({ count: sql`greatest(count - ${amount}, 0)` })
         .where("key", "=", key)
-        .where("count", ">", 0)
         .execute();
     },
 
