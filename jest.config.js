@@ -80,7 +80,8 @@ const nodeProject = {
 module.exports = {
   maxWorkers: "100%",
   // A larger worker takes longer to exit than Jest waits.
-  workerIdleMemoryLimit: "1GB",
+  workerIdleMemoryLimit: "700MB",
+  testSequencer: "<rootDir>/__tests__/support/test-sequencer.js",
   testTimeout: 60_000,
   projects: [
     {

@@ -24,7 +24,7 @@ export default defineConfig({
   outputDir: "dist/test-results",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: "100%",
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",

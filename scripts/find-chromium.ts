@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell is first because it starts no browser interface for each test. */
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium executable on `PATH`. */
 export function findChromium(): string {

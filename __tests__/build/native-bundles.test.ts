@@ -1,8 +1,5 @@
-import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-
-const BUILD_TIMEOUT_MS = 15 * 60_000;
 
 function listBundledSources(platform) {
   const bundleDirectory = path.join("dist/native/_expo/static/js", platform);
@@ -11,9 +8,8 @@ function listBundledSources(platform) {
 }
 
 beforeAll(() => {
-  const env = { ...process.env, NODE_ENV: "production", JEST_WORKER_ID: undefined };
-  execFileSync("npm", ["run", "build:native"], { env, stdio: "pipe" });
-}, BUILD_TIMEOUT_MS);
+  if (!existsSync("dist/native")) throw new Error("dist/native does not exist: run `npm run build:native` first");
+});
 
 describe.each(["ios", "android"])("the %s Hermes bundle", (platform) => {
   test("contains the native adapters", () => {
