@@ -22,12 +22,9 @@ export function TapShield(): ReactElement | null {
 
   if (!position) return null;
   return (
-    <View
-      aria-hidden
-      collapsable={false}
-      testID="tap-shield"
-      style={[styles.spot, { left: position.x, top: position.y }]}
-    />
+    <View aria-hidden pointerEvents="box-none" style={styles.viewport}>
+      <View collapsable={false} testID="tap-shield" style={[styles.spot, { left: position.x, top: position.y }]} />
+    </View>
   );
 }
 
@@ -37,6 +34,7 @@ export function SubmissionShield(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  viewport: { position: "absolute", inset: 0, overflow: "hidden" },
   spot: {
     position: "absolute",
     width: 2 * REPEATED_TAP_DISTANCE,
