@@ -16,7 +16,7 @@ import type { ServiceContext } from "./service-context";
 /** The fields of a call that the user edits. */
 export type CallInput = Omit<Call, "id" | "lastVisit" | "createdAt" | "updatedAt" | "deleted">;
 
-type CallResult<Value = unknown> = Success<Value> | typeof NOT_FOUND | WriteFailure;
+export type CallResult<Value = unknown> = Success<Value> | typeof NOT_FOUND | WriteFailure;
 
 function putCallFilter(records: Records, callFilter: CallFilter): Records {
   return { ...records, settings: { ...records.settings, callFilter } };
@@ -56,12 +56,14 @@ export function createCall(
       placements: firstCallPlacements,
       countAsReturnVisit: false,
       nextVisit: input.nextVisit,
+      appointment: input.appointment,
     };
     const result = putVisit(updatedRecords, { id: adapters.generateId(), callId }, firstCall, now);
     return result.ok ? { ...result, callId } : result;
   });
 }
 
+/** Stores the changes that `getChanges` derives from the call as it is after all pending writes. */
 export function changeCall(
   { adapters, recordStore }: ServiceContext,
   callId: string,

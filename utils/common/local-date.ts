@@ -72,3 +72,7 @@ export function listMonthDates(month: MonthKey): LocalDate[] {
   const dayCount = getDaysInMonth(parseLocalDate(getFirstDateOfMonth(month)));
   return Array.from({ length: dayCount }, (_, index) => `${month}-${String(index + 1).padStart(2, "0")}`);
 }
+
+export function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
+}

@@ -1,3 +1,4 @@
+import type { Appointment } from "@/schemas/appointment";
 import type { LocalDate, Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Visit, VisitContribution, VisitOutcome } from "@/schemas/visit";
@@ -21,8 +22,14 @@ export interface VisitInput {
   notes: string;
   placements: Placements;
   countAsReturnVisit: boolean;
-  /** Null clears the call's next visit. Undefined clears it only if it was due. */
+  dayPart?: Visit["dayPart"];
+  lesson?: number;
+  /** Null clears the call's next visit. Undefined leaves it to `resolveSchedule`. */
   nextVisit?: LocalDate | null;
+  /** The details of `nextVisit`, when that is a date. */
+  appointment?: Appointment;
+  /** Sets the lesson of the call's study. */
+  nextLesson?: number;
 }
 
 export function canCountAsReturnVisit(outcome: VisitOutcome): boolean {

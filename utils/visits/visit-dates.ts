@@ -3,8 +3,6 @@ import type { CallRecord } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import { compareValues } from "@/utils/common/compare-values";
 
-import type { VisitInput } from "./visit-contribution";
-
 /** Returns `visits` by descending date. Within a date, the one added last is first. */
 export function sortVisitsNewestFirst<Item extends Pick<Visit, "date">>(visits: readonly Item[]): Item[] {
   return [...visits].sort((left, right) => compareValues(left.date, right.date)).reverse();
@@ -14,25 +12,23 @@ export function findLatestVisitNotes(visits: readonly Visit[]): string | undefin
   return sortVisitsNewestFirst(visits).find(({ notes }) => notes !== "")?.notes;
 }
 
-/** Returns the latest date on which the person was at home. */
-export function getLastVisitDate(visits: readonly Pick<Visit, "date" | "outcome">[]): LocalDate | undefined {
-  return sortVisitsNewestFirst(visits).find((visit) => visit.outcome !== "notAtHome")?.date;
+type DatedVisit = Pick<Visit, "date" | "outcome" | "isImported">;
+
+/**
+ * Returns the visits at which the person was at home, newest first. Imported ones count only until the user has made
+ * one, because another phone's clock may have dated them in the future.
+ */
+export function listAnsweredVisits<Item extends DatedVisit>(visits: readonly Item[]): Item[] {
+  const answeredVisits = visits.filter(({ outcome }) => outcome !== "notAtHome");
+  const ownVisits = answeredVisits.filter(({ isImported }) => !isImported);
+  return sortVisitsNewestFirst(ownVisits.length > 0 ? ownVisits : answeredVisits);
 }
 
-/** Returns whether a visit may set the call's next visit: it was answered, and no other answered visit is later. */
-export function isNewestVisit(
-  { visits }: CallRecord,
-  visitId: string | undefined,
-  { date, outcome }: Pick<Visit, "date" | "outcome">,
-): boolean {
-  const lastOtherDate = getLastVisitDate(visits.filter(({ id }) => id !== visitId));
-  return outcome !== "notAtHome" && (lastOtherDate === undefined || date >= lastOtherDate);
+export function getLastVisitDate(visits: readonly DatedVisit[]): LocalDate | undefined {
+  return listAnsweredVisits(visits)[0]?.date;
 }
 
-/** Returns the call's `nextVisit` after saving `input` as the visit `visitId`. */
-export function resolveNextVisit(callRecord: CallRecord, visitId: string, input: VisitInput): LocalDate | undefined {
-  const { nextVisit } = callRecord.call;
-  if (!isNewestVisit(callRecord, visitId, input)) return nextVisit;
-  if (input.nextVisit !== undefined) return input.nextVisit ?? undefined;
-  return nextVisit !== undefined && nextVisit > input.date ? nextVisit : undefined;
+/** Returns whether `visit` may set the call's next visit: it was answered, and no other answered visit is later. */
+export function isNewestVisit({ visits }: CallRecord, visitId: string | undefined, visit: DatedVisit): boolean {
+  return listAnsweredVisits([...visits.filter(({ id }) => id !== visitId), visit])[0] === visit;
 }

@@ -2,27 +2,28 @@ import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import type { Failure, Success } from "@/types/result";
 import { toLocalDate } from "@/utils/common/local-date";
-import { upsertById } from "@/utils/common/upsert-by-id";
 import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { negateDelta } from "@/utils/day-editor/day-figures";
 import { filterPlacements, hasUnknownPublication } from "@/utils/publications/placements";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { getCallRecord, NOT_FOUND, putCallRecord } from "@/utils/records/call-records";
 
+import { putVisitWithPlan, reapplyPlanChange, revertPlanChange } from "./plan-changes";
 import { getContributionFields, isContributionChanged, type VisitInput } from "./visit-contribution";
-import { getLastVisitDate, resolveNextVisit } from "./visit-dates";
+import { getLastVisitDate } from "./visit-dates";
 import { addVisitReferences, removeVisitReferences } from "./visit-references";
 
 export type VisitKey = Pick<Visit, "id" | "callId">;
-export type VisitFailure = DayLimitFailure | Failure<"futureDate"> | typeof NOT_FOUND;
+export type VisitFailure = DayLimitFailure | Failure<"futureDate" | "earlyNextVisit"> | typeof NOT_FOUND;
 
-/** A deleted visit, with the deltas that restore what its deletion subtracted. */
+/** A deleted visit, with its index and the deltas that restore what its deletion subtracted. */
 interface RemovedVisit {
   visit: Visit;
+  index: number;
   inverseDeltas: DatedDelta[];
 }
 
-function putVisits(records: Records, { call }: Pick<CallRecord, "call">, visits: readonly Visit[], now: Date): Records {
+function putVisits(records: Records, { call, visits }: CallRecord, now: Date): Records {
   return putCallRecord(records, {
     call: { ...call, lastVisit: getLastVisitDate(visits), updatedAt: now.toISOString() },
     visits,
@@ -44,6 +45,7 @@ export function putVisit(
   if (!callRecord) return NOT_FOUND;
   const storedVisit = callRecord.visits.find(({ id }) => id === key.id);
   if (input.date > toLocalDate(now) && input.date !== storedVisit?.date) return { ok: false, reason: "futureDate" };
+  if (input.nextVisit && input.nextVisit < input.date) return { ok: false, reason: "earlyNextVisit" };
 
   const catalog = getPublicationCatalog(records.publications);
   const isRecounted = isContributionChanged(input, storedVisit);
@@ -54,11 +56,12 @@ export function putVisit(
     date: input.date,
     outcome: input.outcome,
     notes: input.notes,
+    dayPart: input.outcome === "notAtHome" ? input.dayPart : undefined,
+    lesson: input.outcome === "study" ? input.lesson : undefined,
     placements: filterPlacements(input.placements, catalog),
     ...(isRecounted && getContributionFields(input, catalog)),
   };
-  const call = { ...callRecord.call, nextVisit: resolveNextVisit(callRecord, key.id, input) };
-  let updatedRecords = putVisits(records, { call }, upsertById(callRecord.visits, visit), now);
+  let updatedRecords = putVisits(records, putVisitWithPlan(callRecord, visit, input), now);
   if (!isRecounted) return { ok: true, records: updatedRecords };
 
   if (storedVisit) updatedRecords = removeVisitReferences(updatedRecords, storedVisit);
@@ -70,7 +73,7 @@ export function putVisit(
   );
 }
 
-/** Deletes the visit `key` and subtracts its contribution from its day, never below 0. */
+/** Deletes the visit `key`, reverses what it changed in its call, and subtracts its contribution from its day, never below 0. */
 export function removeVisit(
   records: Records,
   key: VisitKey,
@@ -80,21 +83,24 @@ export function removeVisit(
   const visit = callRecord?.visits.find(({ id }) => id === key.id);
   if (!callRecord || !visit) return NOT_FOUND;
 
-  const remainingVisits = callRecord.visits.filter((other) => other !== visit);
-  const updatedRecords = removeVisitReferences(putVisits(records, callRecord, remainingVisits, now), visit);
+  const { call, visits } = revertPlanChange(callRecord, visit);
+  const remainingVisits = visits.filter(({ id }) => id !== visit.id);
+  const updatedRecords = removeVisitReferences(putVisits(records, { call, visits: remainingVisits }, now), visit);
   const result = applyDayDeltas(updatedRecords, listReversalDeltas(visit), now);
-  return result.ok ? { ...result, visit } : result;
+  return result.ok ? { ...result, visit, index: callRecord.visits.indexOf(visit) } : result;
 }
 
 /** Reverses `removeVisit`, unless its call or one of its publications has been deleted since. */
 export function restoreVisit(
   records: Records,
-  { visit, inverseDeltas }: RemovedVisit,
+  { visit, index, inverseDeltas }: RemovedVisit,
   now: Date,
 ): Success<{ records: Records }> | VisitFailure {
   const callRecord = getCallRecord(records, visit.callId);
   const catalog = getPublicationCatalog(records.publications);
   if (!callRecord || hasUnknownPublication(visit.placements, catalog)) return NOT_FOUND;
-  const updatedRecords = putVisits(records, callRecord, upsertById(callRecord.visits, visit), now);
+  const otherVisits = callRecord.visits.filter(({ id }) => id !== visit.id);
+  const visits = [...otherVisits.slice(0, index), visit, ...otherVisits.slice(index)];
+  const updatedRecords = putVisits(records, reapplyPlanChange({ ...callRecord, visits }, visit), now);
   return applyDayDeltas(addVisitReferences(updatedRecords, visit), inverseDeltas, now);
 }

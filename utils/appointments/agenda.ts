@@ -1,0 +1,111 @@
+import { countBy } from "es-toolkit/array/countBy";
+import { partition } from "es-toolkit/array/partition";
+
+import type { CalendarNote } from "@/schemas/calendar-note";
+import { PRIORITIES, type Call } from "@/schemas/call";
+import type { LocalDate, LocalTime, MonthKey } from "@/schemas/primitives";
+import type { CallRecord } from "@/schemas/records";
+import type { Visit } from "@/schemas/visit";
+import { compareValues } from "@/utils/common/compare-values";
+import { getFirstDateOfMonth, getLaterDate, shiftDate, shiftMonth } from "@/utils/common/local-date";
+import { memoizeByReference } from "@/utils/common/memoize-by-reference";
+
+import { getCurrentOccurrence, listOccurrences, type Occurrence } from "./occurrences";
+
+export interface PlannedVisit {
+  call: Call;
+  occurrence: Occurrence;
+}
+
+export type AgendaItem = { key: string; time: LocalTime | undefined } & (
+  | { type: "note"; note: CalendarNote }
+  | ({ type: "planned" } & PlannedVisit)
+  /** A call that is linked to the day, with its last answered visit on it. */
+  | { type: "linked"; call: Call; visit: Visit | undefined }
+);
+
+const listScheduledCalls = memoizeByReference((calls: readonly Call[]) =>
+  calls.filter(({ nextVisit }) => nextVisit !== undefined),
+);
+
+/** Returns the visits planned for `date`, one for each call. Today has the overdue ones, and a past day has none. */
+export function listPlannedVisits(calls: readonly Call[], date: LocalDate, today: LocalDate): PlannedVisit[] {
+  if (date < today) return [];
+  return listScheduledCalls(calls).flatMap((call) => {
+    const occurrence = date === today ? getCurrentOccurrence(call, today) : listOccurrences(call, date, date)[0];
+    return occurrence && occurrence.date <= date ? [{ call, occurrence }] : [];
+  });
+}
+
+export function countDueCalls(calls: readonly Call[], today: LocalDate): number {
+  return listScheduledCalls(calls).filter(({ nextVisit = today }) => nextVisit <= today).length;
+}
+
+/** Returns the length of `listPlannedVisits` for each date of `month` that has any. */
+export function countPlannedVisits(
+  calls: readonly Call[],
+  month: MonthKey,
+  today: LocalDate,
+): Record<LocalDate, number> {
+  const startDate = getLaterDate(getFirstDateOfMonth(month), shiftDate(today, 1));
+  const endDate = shiftDate(getFirstDateOfMonth(shiftMonth(month, 1)), -1);
+  const occurrences = listScheduledCalls(calls).flatMap((call) => listOccurrences(call, startDate, endDate));
+  return { ...countBy(occurrences, ({ date }) => date), [today]: countDueCalls(calls, today) };
+}
+
+function createLinkedItem({ call, visits }: CallRecord, date: LocalDate): AgendaItem {
+  const visit = visits.findLast((other) => other.date === date && other.outcome !== "notAtHome");
+  const fulfilled = visit?.planChange && getCurrentOccurrence(visit.planChange.before, date);
+  return {
+    type: "linked",
+    key: `linked/${call.id}`,
+    time: fulfilled?.date === date ? fulfilled.time : undefined,
+    call,
+    visit,
+  };
+}
+
+function compareItems(left: AgendaItem, right: AgendaItem): number {
+  const [leftCall, rightCall] = [left, right].map((item) => (item.type === "note" ? undefined : item.call));
+  return (
+    compareValues(left.time, right.time) ||
+    compareValues(
+      leftCall && PRIORITIES.indexOf(leftCall.priority),
+      rightCall && PRIORITIES.indexOf(rightCall.priority),
+    ) ||
+    compareValues(leftCall?.name, rightCall?.name)
+  );
+}
+
+interface AgendaSources {
+  date: LocalDate;
+  plannedVisits: readonly PlannedVisit[];
+  notes: readonly CalendarNote[];
+  linkedCallRecords: readonly CallRecord[];
+  /** The call whose visit was just recorded. Its linked item keeps the position of its planned one. */
+  recordedCallId?: string;
+}
+
+/**
+ * Returns the items of one day: the timed ones by time, then untimed and overdue visits by priority, untimed notes,
+ * and linked calls.
+ */
+export function buildAgenda({
+  date,
+  plannedVisits,
+  notes,
+  linkedCallRecords,
+  recordedCallId,
+}: AgendaSources): AgendaItem[] {
+  const plannedItems = plannedVisits.map(({ call, occurrence }): AgendaItem => {
+    const time = occurrence.date === date ? occurrence.time : undefined;
+    return { type: "planned", key: `planned/${call.id}`, time, call, occurrence };
+  });
+  const noteItems = notes.map((note): AgendaItem => ({ type: "note", key: `note/${note.id}`, time: note.time, note }));
+  const [recordedRecords, otherRecords] = partition(linkedCallRecords, ({ call }) => call.id === recordedCallId);
+  const toLinkedItem = (callRecord: CallRecord): AgendaItem => createLinkedItem(callRecord, date);
+  return [
+    ...[...plannedItems, ...recordedRecords.map(toLinkedItem), ...noteItems].sort(compareItems),
+    ...otherRecords.map(toLinkedItem),
+  ];
+}
