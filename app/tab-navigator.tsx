@@ -1,13 +1,24 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { TimerBar } from "@/components/timer/timer-bar";
 import { CompactText } from "@/components/ui/compact-text";
+import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { useAdapters } from "@/hooks/use-adapters";
+import { useRecords } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { TabParamList } from "@/types/navigation";
+import { countDueCalls } from "@/utils/appointments/agenda";
+import { listActiveCalls } from "@/utils/records/call-records";
 
 import { CalendarScreen } from "./tabs/calendar-screen";
 import { CallsScreen } from "./tabs/calls-screen";
@@ -17,25 +28,43 @@ import { SettingsScreen } from "./tabs/settings-screen";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 49;
+
+/** The tabs, below the timer bar. That bar belongs to Calendar, and shows on every tab while the timer runs. */
+function TabBar(props: BottomTabBarProps): ReactElement {
+  const isCalendar = props.state.routes[props.state.index]?.name === "Calendar";
+  const hasTimerBar = useRecords(({ timer, settings }) => timer.running || (isCalendar && settings.isTimerBarEnabled));
+  return (
+    <>
+      {hasTimerBar && <TimerBar />}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslator();
   const { haptics } = useAdapters();
   const insets = useSafeAreaInsets();
+  const today = useToday();
+  const dueCallCount = useRecords((records) => countDueCalls(listActiveCalls(records), today));
 
   function getTabOptions(
     name: Lowercase<keyof TabParamList>,
     icon: IconName,
     focusedIcon: IconName,
+    dueCount = 0,
   ): BottomTabNavigationOptions {
     const title = t(`common.tabs.${name}`);
     return {
       title,
-      tabBarAccessibilityLabel: title,
+      tabBarAccessibilityLabel: dueCount > 0 ? `${title}, ${t("agenda.dueCount", { count: dueCount })}` : title,
       tabBarButtonTestID: `tab-${name}`,
       tabBarIcon: ({ focused }) => (
-        <Icon name={focused ? focusedIcon : icon} size={25} color={focused ? "accent" : "textSecondary"} />
+        <>
+          <Icon name={focused ? focusedIcon : icon} size={25} color={focused ? "accent" : "textSecondary"} />
+          {dueCount > 0 && <CountBadge count={dueCount} />}
+        </>
       ),
       tabBarLabel: ({ focused }) => (
         <CompactText
@@ -54,6 +83,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: "below-icon",
@@ -69,7 +99,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Calls"
         component={CallsScreen}
-        options={getTabOptions("calls", "account-multiple-outline", "account-multiple")}
+        options={getTabOptions("calls", "account-multiple-outline", "account-multiple", dueCallCount)}
       />
       <Tab.Screen name="Map" component={MapScreen} options={getTabOptions("map", "map-outline", "map")} />
       <Tab.Screen

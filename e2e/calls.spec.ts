@@ -41,7 +41,8 @@ test("acceptance 8: a custom book appears in the placement picker under Books", 
 test("a due visit is recorded in two taps from Calendar", async ({ app }) => {
   await app.openApp({ seed: "sample" });
   await expect(app.getElement("day-summary")).toContainText("1 return visit");
-  await app.tapElements("due-visit-button", "save-button");
+  await app.getElement("agenda-main-button").nth(1).tap();
+  await app.tapElements("save-button");
   await expect(app.getElement("day-summary")).toContainText("2 return visits");
 });
 

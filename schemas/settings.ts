@@ -17,6 +17,7 @@ export const settingsSchema = z.object({
   language: z.enum(["system", ...LANGUAGES]).default("system"),
   weekStart: z.enum(WEEK_STARTS).default("system"),
   isShakeToClearEnabled: z.boolean().default(true),
+  isTimerBarEnabled: z.boolean().default(true),
   reminderLeadMinutes: dayMinutesSchema.default(30),
   addressLookup: z.enum(["unasked", "on", "off"]).default("unasked"),
   callSortOrder: z.enum(CALL_SORT_ORDERS).default("nextVisit"),

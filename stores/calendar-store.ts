@@ -6,7 +6,6 @@ import { getFirstDateOfMonth, getMonthKey, shiftMonth } from "@/utils/common/loc
 export interface CalendarState {
   visibleMonth: MonthKey;
   selectedDate: LocalDate;
-  selectDate: (date: LocalDate) => void;
   /** Selects `date` and shows its month. */
   showDate: (date: LocalDate) => void;
   /** Moves by `monthCount` months, and selects `today` if it is in that month, otherwise the first day. */
@@ -17,7 +16,6 @@ export function createCalendarStore(initialDate: LocalDate): StoreApi<CalendarSt
   return createStore<CalendarState>((set, get) => ({
     visibleMonth: getMonthKey(initialDate),
     selectedDate: initialDate,
-    selectDate: (date) => set({ selectedDate: date }),
     showDate: (date) => set({ visibleMonth: getMonthKey(date), selectedDate: date }),
     shiftVisibleMonth: (monthCount, today) => {
       const month = shiftMonth(get().visibleMonth, monthCount);

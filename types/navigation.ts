@@ -9,7 +9,8 @@ import type { ReportPeriod } from "./report-period";
 export type TabParamList = {
   /** `date` selects that day. */
   Calendar: { date: LocalDate } | undefined;
-  Calls: undefined;
+  /** `query` replaces the text in the search field. */
+  Calls: { query: string } | undefined;
   /** `callId` selects that call's pin. */
   Map: { callId: string } | undefined;
   /** `unit` defaults to the month and `date` to today. */

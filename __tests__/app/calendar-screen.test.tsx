@@ -120,8 +120,15 @@ test("stops offering Undo after 5 seconds", async () => {
   expect(screen.queryByTestId("undo-button")).toBeNull();
 });
 
-test("selects the new today when the app returns on a later date", async () => {
+test("shows the month of a grey day that is tapped", async () => {
+  await renderApp();
+  await pressElements("day-cell-2026-12-30");
+  expect(screen.getByTestId("month-label")).toHaveTextContent("December 2026");
+});
+
+test("selects today when the app returns on a later date", async () => {
   const { adapters } = await renderApp();
+  await pressElements("day-cell-2027-01-20");
   adapters.clock.setNow("2027-02-01T07:00");
   await emitDeviceEvent(adapters.lifecycle.enterForeground);
   expect(screen.getByTestId("day-cell-2027-02-01")).toBeSelected();
@@ -136,7 +143,7 @@ test("selects the new today when midnight passes in the foreground", async () =>
 
 test("lists an overdue call under today", async () => {
   await renderApp({ records: createRecordsFixture({ calls: [createCallFixture({ nextVisit: "2027-01-19" })] }) });
-  expect(screen.getByTestId("due-calls")).toHaveTextContent(/Nadia Haddad.*2 days ago/);
+  expect(screen.getByTestId("agenda-row")).toHaveTextContent(/Nadia Haddad.*2 days overdue/);
 });
 
 test("renders two cells when a day is selected", async () => {

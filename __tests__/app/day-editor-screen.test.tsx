@@ -126,7 +126,7 @@ test("stores a placement under its chosen title", async () => {
 test("shows a linked call on Calendar", async () => {
   await openEditor({ calls: [createCallFixture()] });
   await pressElements("link-call-button", "call-picker-row", "save-button");
-  expect(screen.getByTestId("day-linked-calls")).toHaveTextContent(/Nadia Haddad/);
+  expect(screen.getByTestId("agenda-linked-row")).toHaveTextContent(/Nadia Haddad/);
 });
 
 test("keeps the input when a failed write is not retried", async () => {

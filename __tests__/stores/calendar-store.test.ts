@@ -1,10 +1,10 @@
 import { TODAY } from "@/__tests__/support/test-context";
 import { createCalendarStore } from "@/stores/calendar-store";
 
-test("selecting a date of an adjacent month keeps the visible month", () => {
+test("selecting a date of an adjacent month shows that month", () => {
   const { getState } = createCalendarStore(TODAY);
-  getState().selectDate("2027-02-02");
-  expect(getState()).toMatchObject({ visibleMonth: "2027-01", selectedDate: "2027-02-02" });
+  getState().showDate("2027-02-02");
+  expect(getState()).toMatchObject({ visibleMonth: "2027-02", selectedDate: "2027-02-02" });
 });
 
 test("moving to another month selects its first day", () => {

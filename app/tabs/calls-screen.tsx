@@ -1,7 +1,8 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 
 import { CallList } from "@/components/calls/call-list";
 import { CallSearchBar } from "@/components/calls/call-search-bar";
+import { useCallQuery } from "@/components/calls/use-call-query";
 import { ImportCallButton } from "@/components/sharing/import-call-controls";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -50,16 +51,11 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
   );
 }
 
-export function CallsScreen({ navigation }: TabScreenProps<"Calls">): ReactElement {
+export function CallsScreen({ navigation, route: { params } }: TabScreenProps<"Calls">): ReactElement {
   const { t } = useTranslator();
   const callCount = useActiveCalls().length;
-  const [query, setQuery] = useState("");
-
-  function openNewCall(): void {
-    // The query could hide the new call.
-    setQuery("");
-    navigation.navigate("CallEditor");
-  }
+  const [query, setQuery] = useCallQuery(params);
+  const openNewCall = (): void => navigation.navigate("CallEditor");
 
   return (
     <Screen

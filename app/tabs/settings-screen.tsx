@@ -4,7 +4,7 @@ import { SettingsBackupCard } from "@/components/backup/backup-card";
 import { AddressLookupRow } from "@/components/call-editor/address-lookup-consent";
 import { NameAndGoalRow } from "@/components/goals/name-and-goal-row";
 import { LeadTimeRow } from "@/components/notes/lead-time-row";
-import { AppearanceRow, LanguageRow, ShakeRow, WeekStartRow } from "@/components/settings/preference-rows";
+import { AppearanceRow, LanguageRow, ShakeRow, TimerBarRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
 import { ImportCallRow } from "@/components/sharing/import-call-controls";
 import { ListRow } from "@/components/ui/list-row";
@@ -38,6 +38,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             testID="reminders-link"
           />
           <WeekStartRow />
+          <TimerBarRow />
           <ShakeRow />
         </SettingsSection>
         <SettingsSection title={t("settings.section.map")}>

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { DueReportPrompt } from "@/components/reports/due-report-prompt";
 import { Column } from "@/components/ui/layout";
 import { ScreenScrollView, useContentPadding } from "@/components/ui/screen";
 import { SPACING } from "@/constants/theme";
@@ -14,14 +13,18 @@ import type { TabParamList } from "@/types/navigation";
 
 import { MonthCard } from "./month-card";
 import { SelectedDayPage } from "./selected-day-page";
-import { WelcomeCard } from "./welcome-card";
+import { useCalendarPrompt } from "./use-calendar-prompt";
 
 /** The gap above the selected day's page plus that page's top padding. */
-const SUMMARY_MARGIN = SPACING.md + SPACING.sm;
+const SUMMARY_MARGIN = SPACING.sm + SPACING.xs;
+
+/** The height of the two rows of the agenda that are visible at launch. */
+const FIRST_ROWS_HEIGHT = 102;
 
 /** Calendar's cards. It scrolls to the selected day's summary when that is off screen or under the snackbar. */
 export function CalendarContent({ params }: { params: TabParamList["Calendar"] }): ReactElement {
   const calendarStore = useCalendarStore();
+  const prompt = useCalendarPrompt();
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
   const snackbarInset = useContentPadding().paddingBottom;
@@ -39,7 +42,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
       const inset = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
       if (inset >= minimumInset || !navigation.isFocused()) return;
       scrollViewRef.current?.scrollTo({
-        y: scrollOffset + snackbarInset - inset,
+        y: scrollOffset + Math.max(minimumInset, snackbarInset) - inset,
         animated: !isMotionReduced,
       });
     }, DOUBLE_TAP_TIMEOUT_MS);
@@ -71,15 +74,18 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
       onLayout={({ nativeEvent }) => (metrics.current.viewportHeight = nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (metrics.current.scrollOffset = nativeEvent.contentOffset.y)}
     >
-      <Column gap="md" onLayout={({ nativeEvent }) => (metrics.current.upperCardsHeight = nativeEvent.layout.height)}>
-        <WelcomeCard />
-        <DueReportPrompt />
-        <MonthCard />
+      <Column gap="sm">
+        <Column gap="sm" onLayout={({ nativeEvent }) => (metrics.current.upperCardsHeight = nativeEvent.layout.height)}>
+          {prompt?.position === "aboveMonth" && prompt.element}
+          <MonthCard />
+        </Column>
+        <SelectedDayPage
+          onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}
+          onTimeAdded={() => scrollToSummary(snackbarInset)}
+          onStudied={() => scrollToSummary(snackbarInset + FIRST_ROWS_HEIGHT)}
+        />
+        {prompt?.position === "belowSelectedDay" && prompt.element}
       </Column>
-      <SelectedDayPage
-        onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}
-        onTimeAdded={() => scrollToSummary(snackbarInset)}
-      />
     </ScreenScrollView>
   );
 }

@@ -4,23 +4,25 @@ import { StyleSheet } from "react-native";
 import { CompactText } from "@/components/ui/compact-text";
 import { InlineIcon, type IconName } from "@/components/ui/icon";
 import type { ColorName } from "@/constants/theme";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { DayFigures } from "@/schemas/day-entry";
 import { formatDuration } from "@/utils/common/duration";
 import { sumPlacements } from "@/utils/publications/placements";
 
-/** The number of digits that fit beside two icons in the narrowest cell. */
-const MAX_DIGITS_WITH_ICONS = 3;
-const HAIR_SPACE = "\u200A";
+const MAX_MARK_COUNT = 2;
+const THIN_SPACE = "\u2009";
 
 interface CellMark {
   icon: IconName;
   text: string;
 }
 
+function createMarks(icon: IconName, amount: number, text = String(amount)): CellMark[] {
+  return amount > 0 ? [{ icon, text }] : [];
+}
+
 /** Returns the placements and return visits or, when the day has neither, its first other figure. */
-function listCellMarks({ placements, returnVisits, studies, videos, creditMinutes }: DayFigures): CellMark[] {
-  const createMarks = (icon: IconName, amount: number, text = String(amount)): CellMark[] =>
-    amount > 0 ? [{ icon, text }] : [];
+function listFigureMarks({ placements, returnVisits, studies, videos, creditMinutes }: DayFigures): CellMark[] {
   const primaryMarks = [
     ...createMarks("book-open", sumPlacements(placements)),
     ...createMarks("account", returnVisits),
@@ -33,36 +35,48 @@ function listCellMarks({ placements, returnVisits, studies, videos, creditMinute
   ].slice(0, 1);
 }
 
-export function DayCellFigures({ figures, color }: { figures: DayFigures; color: ColorName }): ReactElement {
-  const marks = listCellMarks(figures);
-  const markTexts = marks.map((mark) => mark.text);
-  const hasRoomForIcons = marks.length < 2 || markTexts.join("").length <= MAX_DIGITS_WITH_ICONS;
-  const textProps = { color, numberOfLines: 1, adjustsFontSizeToFit: true };
+/** The middle line of a day cell. */
+export function DayCellDuration({ minutes, color }: { minutes: number; color: ColorName }): ReactElement {
   return (
-    <>
-      {figures.minutes > 0 && (
-        <CompactText {...textProps} weight="bold" style={styles.duration}>
-          {formatDuration(figures.minutes)}
-        </CompactText>
-      )}
-      {marks.length > 0 && (
-        <CompactText {...textProps} weight="semibold" style={styles.marks}>
-          {hasRoomForIcons
-            ? marks.map(({ icon, text }, index) => (
-                <Fragment key={icon}>
-                  {index > 0 && " "}
-                  <InlineIcon name={icon} />
-                  {HAIR_SPACE + text}
-                </Fragment>
-              ))
-            : markTexts.join("·")}
-        </CompactText>
-      )}
-    </>
+    <CompactText color={color} weight="bold" numberOfLines={1} adjustsFontSizeToFit style={styles.duration}>
+      {formatDuration(minutes)}
+    </CompactText>
+  );
+}
+
+interface DayCellMarksProps {
+  figures: DayFigures | undefined;
+  plannedVisitCount: number;
+  color: ColorName;
+}
+
+/** The last line of a day cell: its counts and, where they leave room, its planned visits. */
+export function DayCellMarks({ figures, plannedVisitCount, color }: DayCellMarksProps): ReactElement | null {
+  const { isNarrow } = useWidthClass();
+  const marks = [
+    ...(figures ? listFigureMarks(figures) : []),
+    ...createMarks("account-clock-outline", plannedVisitCount),
+  ].slice(0, MAX_MARK_COUNT);
+  if (marks.length === 0) return null;
+
+  const markTexts = marks.map((mark) => mark.text);
+  const hasRoomForIcons = marks.length === 1 || markTexts.join("").length <= (isNarrow ? 2 : 3);
+  return (
+    <CompactText color={color} weight="semibold" numberOfLines={1} adjustsFontSizeToFit style={styles.marks}>
+      {hasRoomForIcons
+        ? marks.map(({ icon, text }, index) => (
+            <Fragment key={icon}>
+              {index > 0 && (isNarrow ? THIN_SPACE : " ")}
+              <InlineIcon name={icon} />
+              {THIN_SPACE + text}
+            </Fragment>
+          ))
+        : markTexts.join("·")}
+    </CompactText>
   );
 }
 
 const styles = StyleSheet.create({
-  duration: { fontSize: 13.5, lineHeight: 16, letterSpacing: -0.3 },
-  marks: { marginVertical: "auto", fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
+  duration: { fontSize: 13, lineHeight: 14, letterSpacing: -0.2 },
+  marks: { marginVertical: "auto", fontSize: 9.5, lineHeight: 12 },
 });

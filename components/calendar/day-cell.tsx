@@ -4,9 +4,8 @@ import { View } from "react-native";
 
 import { CompactText } from "@/components/ui/compact-text";
 import { Touchable } from "@/components/ui/touchable";
-import { RADII, type ColorName } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII, type ColorName } from "@/constants/theme";
 import { useCalendar } from "@/hooks/use-calendar";
-import { useDoubleTap } from "@/hooks/use-double-tap";
 import { useRecords } from "@/hooks/use-records";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
@@ -18,18 +17,21 @@ import { getDayEntry } from "@/utils/day-editor/day-entries";
 import { describeDuration, describeFigures } from "@/utils/day-editor/day-text";
 import { listGroup } from "@/utils/records/collections";
 
-import { DayCellFigures } from "./day-cell-figures";
+import { DayCellDuration, DayCellMarks } from "./day-cell-figures";
+import type { DayTapHandler } from "./use-day-tap";
 
-const CELL_MARGIN = 1.5;
+const CELL_MARGIN = 1;
 
 interface DayCellProps {
   date: LocalDate;
   /** False for a day of an adjacent month, which shows no figures. */
   isInMonth: boolean;
+  plannedVisitCount?: number;
+  onTap: DayTapHandler;
 }
 
 /** One day of the grid. It subscribes to its own entry and selection, so a change renders only the cells it affects. */
-export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
+export function DayCell({ date, isInMonth, plannedVisitCount = 0, onTap }: DayCellProps): ReactElement {
   const styles = useStyles();
   const translator = useTranslator();
   const { t, formatDate } = translator;
@@ -37,17 +39,14 @@ export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
   const month = getMonthKey(date);
   const isToday = useToday() === date;
   const isSelected = useCalendar((state) => state.selectedDate === date);
-  const selectDate = useCalendar((state) => state.selectDate);
   const entry = useRecords((records) => (isInMonth ? getDayEntry(records, date) : undefined));
   const hasNote = useRecords((records) => listGroup(records, "notes", month).some((note) => note.date === date));
-
-  const openEditor = (): void => navigation.navigate("DayEditor", { date });
-  const handlePress = useDoubleTap(openEditor, () => selectDate(date));
 
   const labelParts = [
     isToday && t("common.today"),
     formatDate(date, "weekdayDate"),
     ...(entry ? describeFigures(translator, entry, (minutes) => describeDuration(translator, minutes)) : []),
+    plannedVisitCount > 0 && t("agenda.plannedVisitCount", { count: plannedVisitCount }),
     hasNote && t("calendar.hasNote"),
   ];
   const plainTextColor: ColorName = isInMonth ? "text" : "textTertiary";
@@ -58,8 +57,8 @@ export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
       label={labelParts.filter(Boolean).join(", ")}
       accessibilityState={{ selected: isSelected }}
       accessibilityActions={[{ name: "edit", label: t("calendar.editDay") }]}
-      onAccessibilityAction={openEditor}
-      onPress={handlePress}
+      onAccessibilityAction={() => navigation.navigate("DayEditor", { date })}
+      onPress={({ timeStamp }) => onTap(date, timeStamp)}
       isRepeatable
       testID={`day-cell-${date}`}
       hitSlop={CELL_MARGIN}
@@ -68,7 +67,14 @@ export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
       <CompactText weight={isInMonth ? "semibold" : "medium"} color={textColor} style={styles.dayNumber}>
         {getDayOfMonth(date)}
       </CompactText>
-      {entry && <DayCellFigures figures={entry} color={textColor} />}
+      {entry && entry.minutes > 0 && <DayCellDuration minutes={entry.minutes} color={textColor} />}
+      {(entry || plannedVisitCount > 0) && (
+        <DayCellMarks
+          figures={entry}
+          plannedVisitCount={plannedVisitCount}
+          color={entry || isToday ? textColor : "accent"}
+        />
+      )}
       {hasNote && <View testID="note-dot" style={[styles.noteDot, isToday && styles.todayNoteDot]} />}
       {isSelected && !isToday && <View style={styles.selectionOutline} />}
     </Touchable>
@@ -78,10 +84,10 @@ export function DayCell({ date, isInMonth }: DayCellProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   cell: {
     alignSelf: "stretch",
-    minHeight: 50,
+    minHeight: MIN_TOUCH_SIZE,
     margin: CELL_MARGIN,
     alignItems: "center",
-    paddingTop: 2.5,
+    paddingTop: 2,
     borderRadius: RADII.cell,
   },
   shade1: { backgroundColor: colors.accentTint1 },
@@ -95,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.cell + 1,
     borderColor: colors.accent,
   },
-  dayNumber: { fontSize: 12, lineHeight: 15 },
+  dayNumber: { fontSize: 12, lineHeight: 14 },
   noteDot: {
     position: "absolute",
     top: 5,

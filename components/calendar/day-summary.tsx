@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -28,7 +27,7 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
 
   const description = (
     <>
-      <AppText role="heading" variant="rowTitle">
+      <AppText role="heading" weight="semibold">
         {headingParts.map(capitalizeFirstLetter).join(" · ")}
       </AppText>
       <AppText variant="secondary" color="textSecondary" testID="day-summary">
@@ -38,9 +37,9 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
   );
 
   return (
-    <Column style={styles.summary}>
+    <Column>
       <Row gap="sm" isJustified>
-        <AppText variant="dayNumber" color="accent">
+        <AppText variant="title" color="accent">
           {getDayOfMonth(date)}
         </AppText>
         {!isLargeText && <Column isFlexible>{description}</Column>}
@@ -58,7 +57,3 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { paddingBottom: 2 },
-});

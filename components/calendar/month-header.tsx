@@ -65,7 +65,7 @@ export function MonthHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.xs, paddingTop: 6 },
+  header: { paddingHorizontal: SPACING.xs },
   center: { justifyContent: "center" },
   label: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: "center" },
 });

@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-around",
     gap: 6,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 10,
+    paddingVertical: SPACING.xs,
   },
   wrappedStrip: { columnGap: SPACING.md },
-  figure: { alignItems: "center", gap: 2 },
+  figure: { alignItems: "center" },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type LayoutChangeEvent } from "react-native";
 
-import { DayCalls } from "@/components/calls/day-calls";
-import { DayNotes } from "@/components/notes/day-notes";
+import { DayAgenda } from "@/components/agenda/day-agenda";
 import { Divider, RuledPage } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
@@ -16,25 +15,25 @@ interface SelectedDayPageProps {
   /** Receives the layout of the heading and the time presets. */
   onSummaryLayout: (event: LayoutChangeEvent) => void;
   onTimeAdded: () => void;
+  onStudied: () => void;
 }
 
-export function SelectedDayPage({ onSummaryLayout, onTimeAdded }: SelectedDayPageProps): ReactElement {
+export function SelectedDayPage({ onSummaryLayout, onTimeAdded, onStudied }: SelectedDayPageProps): ReactElement {
   const today = useToday();
   const date = useCalendar((state) => state.selectedDate);
 
   return (
     <RuledPage testID="selected-day" style={styles.page}>
-      <Column gap="xs" onLayout={onSummaryLayout}>
+      <Column onLayout={onSummaryLayout}>
         <DaySummary date={date} />
         <Divider isAccent />
         {date <= today && <DayPresets date={date} onTimeAdded={onTimeAdded} />}
       </Column>
-      <DayNotes date={date} />
-      <DayCalls date={date} />
+      <DayAgenda date={date} onStudied={onStudied} />
     </RuledPage>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  page: { gap: 0, paddingTop: SPACING.xs, paddingRight: SPACING.md, paddingBottom: 0 },
 });

@@ -26,11 +26,11 @@ export function WeekdayHeader(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: "row", marginTop: -7, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
-  column: { flex: 1, alignItems: "center", gap: 7 },
+  row: { flexDirection: "row", marginTop: -7, paddingHorizontal: SPACING.xs, paddingBottom: 2 },
+  column: { flex: 1, alignItems: "center", gap: 3 },
   ring: {
     width: 6,
-    height: 16,
+    height: 15,
     borderRadius: RADII.note,
     borderLeftWidth: 1.5,
     borderColor: colors.binderRingHighlight,

@@ -27,5 +27,5 @@ export function MonthGoal({ month }: { month: MonthKey }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg, paddingBottom: 10 },
+  container: { paddingHorizontal: SPACING.lg, paddingBottom: 6 },
 });

@@ -39,6 +39,20 @@ export function ShakeRow(): ReactElement {
   );
 }
 
+export function TimerBarRow(): ReactElement {
+  const { t } = useTranslator();
+  const [isEnabled, setIsEnabled] = useSetting("isTimerBarEnabled");
+  return (
+    <SwitchRow
+      icon="timer-outline"
+      title={t("settings.timerBar")}
+      isOn={isEnabled}
+      onChange={setIsEnabled}
+      testID="timer-bar-switch"
+    />
+  );
+}
+
 export function AppearanceRow(): ReactElement {
   const { t } = useTranslator();
   const [appearance, setAppearance] = useSetting("appearance");

@@ -70,7 +70,7 @@ export function TimerBar(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -33,6 +33,8 @@ export interface ButtonProps {
   isLoading?: boolean;
   /** Shares the width of a wrapping `Row` with its siblings. */
   isFlexible?: boolean;
+  /** Has less padding, for a button inside a row of a list. */
+  isCompact?: boolean;
   testID?: string;
 }
 
@@ -46,6 +48,7 @@ export function Button({
   isDisabled,
   isLoading,
   isFlexible,
+  isCompact,
   testID,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -61,6 +64,7 @@ export function Button({
         styles.button,
         background && [styles.contained, { backgroundColor: colors[background] }],
         isFlexible && styles.flexible,
+        isCompact && styles.compact,
         isLabelHidden && styles.iconOnly,
       ]}
     >
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
   contained: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADII.control },
   // The label keeps its space under the spinner, so the button does not change its width.
   loadingLabel: { opacity: 0 },
+  compact: { paddingHorizontal: 10 },
   iconOnly: { paddingHorizontal: 0 },
   flexible: { flexGrow: 1, minWidth: "45%" },
 });

@@ -1,12 +1,14 @@
 import type { Call } from "@/schemas/call";
 import type { VisitOutcome } from "@/schemas/visit";
 
-type SampleVisit = [daysAgo: number, outcome: VisitOutcome, notes?: string, publicationId?: string];
+type SampleVisit = [daysAgo: number, outcome: VisitOutcome, notes?: string, publicationId?: string, lesson?: number];
 
 export interface SampleCall
   extends
     Pick<Call, "name" | "address" | "priority">,
-    Partial<Pick<Call, "lat" | "lng" | "phoneNote" | "notes" | "magazineRoute">> {
+    Partial<
+      Pick<Call, "lat" | "lng" | "phoneNote" | "notes" | "magazineRoute" | "appointment" | "study" | "isArchived">
+    > {
   /** Days from today. */
   nextVisitOffset?: number;
   /** Oldest first. */
@@ -24,11 +26,13 @@ export const SAMPLE_CALLS: SampleCall[] = [
     phoneNote: "555-0142, after 3",
     notes: "Nurse on early shifts. Use the side door.",
     nextVisitOffset: 0,
+    appointment: { time: "16:00", topic: "Why there are so many translations", remind: true, intervalWeeks: 1 },
+    study: { publicationId: "book-enjoy-life", lesson: 12 },
     visits: [
       [33, "firstCall", "Recently lost her father.", "tract-prayers"],
       [14, "returnVisit", "Agreed to try a lesson next week.", "book-enjoy-life"],
       [12, "notAtHome"],
-      [7, "study", "Finished lesson 11. She asked why there are so many translations."],
+      [7, "study", "She asked why there are so many translations.", undefined, 11],
     ],
   },
   {
@@ -65,6 +69,7 @@ export const SAMPLE_CALLS: SampleCall[] = [
     lng: -119.069461,
     priority: "medium",
     nextVisitOffset: 2,
+    appointment: { time: "10:00", topic: "What the Kingdom will do" },
     visits: [[5, "firstCall", "Walks the dog around ten.", "tract-kingdom"]],
   },
   {
@@ -89,10 +94,12 @@ export const SAMPLE_CALLS: SampleCall[] = [
     phoneNote: "555-0177",
     notes: "Prefers Spanish. Two children at school.",
     nextVisitOffset: 5,
+    appointment: { time: "10:30", intervalWeeks: 1 },
+    study: { publicationId: "brochure-enjoy-life", lesson: 2 },
     visits: [
       [23, "firstCall", "", "brochure-family"],
       [16, "returnVisit", "Asked how to teach her children to pray.", "brochure-enjoy-life"],
-      [2, "study", "Lesson 2."],
+      [2, "study", "Stopped halfway.", undefined, 2],
     ],
   },
   {
@@ -103,6 +110,7 @@ export const SAMPLE_CALLS: SampleCall[] = [
     priority: "low",
     magazineRoute: true,
     nextVisitOffset: 6,
+    appointment: { intervalWeeks: 4 },
     visits: [
       [43, "firstCall"],
       [15, "returnVisit", "Recovering from a knee operation.", "magazine-watchtower"],
@@ -147,6 +155,7 @@ export const SAMPLE_CALLS: SampleCall[] = [
     lat: 40.869901,
     lng: -119.068101,
     priority: "low",
+    study: { publicationId: "brochure-enjoy-life", lesson: 1, pausedSchedule: {} },
     visits: [
       [61, "firstCall", "", "tract-meeting"],
       [40, "notAtHome"],
@@ -159,5 +168,13 @@ export const SAMPLE_CALLS: SampleCall[] = [
     priority: "medium",
     phoneNote: "555-0119, text first",
     visits: [[16, "firstCall", "Runs the fruit stall on Saturdays.", "tract-contact-card"]],
+  },
+  {
+    name: "Harold Finch",
+    address: "",
+    priority: "low",
+    notes: "Moved to live with his daughter.",
+    isArchived: true,
+    visits: [[90, "firstCall"]],
   },
 ];

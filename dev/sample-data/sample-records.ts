@@ -62,7 +62,7 @@ function addSampleCall(
   };
 
   return visits.reduce(
-    (updated, [daysAgo, outcome, notes = "", publicationId]) => {
+    (updated, [daysAgo, outcome, notes = "", publicationId, lesson]) => {
       const placements = publicationId ? { [publicationId]: 1 } : {};
       const input = {
         date: shiftDate(today, -daysAgo),
@@ -71,6 +71,9 @@ function addSampleCall(
         placements,
         countAsReturnVisit: true,
         nextVisit,
+        appointment: fields.appointment,
+        lesson,
+        dayPart: "morning" as const,
       };
       return unwrapRecords(putVisit(updated, { id: random.drawId(), callId }, input, now));
     },
@@ -85,7 +88,7 @@ export function createSampleRecords(now: Date): Records {
   const notes: Omit<CalendarNote, "id">[] = [
     { date: shiftDate(today, -14), text: "Territory 14: finished the east side of Mill Road", remind: false },
     { date: shiftDate(today, -7), text: "Pick up more invitations", remind: false },
-    { date: today, time: "16:00", text: "Study with Nadia, lesson 12", remind: true },
+    { date: today, text: "Bring the large-print Bible", remind: false },
     { date: shiftDate(today, 2), time: "09:30", text: "Meet the group at the Kingdom Hall", remind: true },
     { date: shiftDate(today, 7), time: "10:00", text: "Cart at the station with Ruth", remind: true },
   ];

@@ -6,7 +6,7 @@ test("note with a reminder", async ({ app }) => {
   await app.page.evaluate(() => {
     window.doorleaf.notifications.openExactAlarmSettings = window.doorleaf.linking.openAppSettings;
   });
-  await app.tapElements("sticky-note");
+  await app.tapElements("day-cell-2027-01-23", "sticky-note");
   await captureScreen(app, "note-edit");
   await app.tapElements("note-remind", "note-remind");
   await captureScreen(app, "note-exact-alarm");

@@ -1,5 +1,6 @@
 import about from "./about.json";
 import address from "./address.json";
+import agenda from "./agenda.json";
 import backup from "./backup.json";
 import calendar from "./calendar.json";
 import callEditor from "./call-editor.json";
@@ -20,6 +21,7 @@ import route from "./route.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import startup from "./startup.json";
+import studies from "./studies.json";
 import timer from "./timer.json";
 import validation from "./validation.json";
 import visits from "./visits.json";
@@ -27,6 +29,7 @@ import visits from "./visits.json";
 export const en = {
   about,
   address,
+  agenda,
   backup,
   calendar,
   callEditor,
@@ -47,6 +50,7 @@ export const en = {
   settings,
   sharing,
   startup,
+  studies,
   timer,
   validation,
   visits,

@@ -4,11 +4,14 @@ import { partition } from "es-toolkit/array/partition";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import { PRIORITIES, type Call } from "@/schemas/call";
 import type { LocalDate, LocalTime, MonthKey } from "@/schemas/primitives";
-import type { CallRecord } from "@/schemas/records";
+import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import { compareValues } from "@/utils/common/compare-values";
-import { getFirstDateOfMonth, getLaterDate, shiftDate, shiftMonth } from "@/utils/common/local-date";
+import { getFirstDateOfMonth, getLaterDate, getMonthKey, shiftDate, shiftMonth } from "@/utils/common/local-date";
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
+import { listLinkedCallIds } from "@/utils/records/call-links";
+import { getCallRecord } from "@/utils/records/call-records";
+import { listGroup } from "@/utils/records/collections";
 
 import { getCurrentOccurrence, listOccurrences, type Occurrence } from "./occurrences";
 
@@ -41,7 +44,7 @@ export function countDueCalls(calls: readonly Call[], today: LocalDate): number 
   return listScheduledCalls(calls).filter(({ nextVisit = today }) => nextVisit <= today).length;
 }
 
-/** Returns the length of `listPlannedVisits` for each date of `month` that has any. */
+/** Returns the length of `listPlannedVisits` for today and each later date of `month` that has any. */
 export function countPlannedVisits(
   calls: readonly Call[],
   month: MonthKey,
@@ -50,7 +53,15 @@ export function countPlannedVisits(
   const startDate = getLaterDate(getFirstDateOfMonth(month), shiftDate(today, 1));
   const endDate = shiftDate(getFirstDateOfMonth(shiftMonth(month, 1)), -1);
   const occurrences = listScheduledCalls(calls).flatMap((call) => listOccurrences(call, startDate, endDate));
-  return { ...countBy(occurrences, ({ date }) => date), [today]: countDueCalls(calls, today) };
+  const laterCounts = countBy(occurrences, ({ date }) => date);
+  return getMonthKey(today) === month ? { ...laterCounts, [today]: countDueCalls(calls, today) } : laterCounts;
+}
+
+/** Returns the calls that are linked to `date` and not deleted. */
+export function listLinkedCallRecords(records: Records, date: LocalDate): CallRecord[] {
+  return listLinkedCallIds(listGroup(records, "callLinks", getMonthKey(date)), date)
+    .flatMap((callId) => getCallRecord(records, callId) ?? [])
+    .filter(({ call }) => !call.deleted);
 }
 
 function createLinkedItem({ call, visits }: CallRecord, date: LocalDate): AgendaItem {
@@ -108,4 +119,15 @@ export function buildAgenda({
     ...[...plannedItems, ...recordedRecords.map(toLinkedItem), ...noteItems].sort(compareItems),
     ...otherRecords.map(toLinkedItem),
   ];
+}
+
+/** Omits the planned visits without a time that follow the first `limit` of them. */
+export function limitUntimedVisits(items: readonly AgendaItem[], limit: number): AgendaItem[] {
+  const omittedItems = new Set(items.filter(({ type, time }) => type === "planned" && time === undefined).slice(limit));
+  return items.filter((item) => !omittedItems.has(item));
+}
+
+export function hasReminder(item: AgendaItem): boolean {
+  if (item.type === "note") return item.note.remind;
+  return item.type === "planned" && item.time !== undefined && item.call.appointment?.remind === true;
 }

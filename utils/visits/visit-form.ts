@@ -9,7 +9,7 @@ import { createTextFieldSchema } from "@/utils/common/form-fields";
 
 import { isCountedAsReturnVisit, type VisitInput } from "./visit-contribution";
 
-export type VisitFormValues = Required<VisitInput>;
+export type VisitFormValues = Required<Omit<VisitInput, "dayPart" | "lesson" | "appointment" | "nextLesson">>;
 
 /** Returns the values of `visit`, or the defaults of a new visit today. A next visit that is due is not carried over. */
 export function toVisitFormValues({ call }: CallRecord, visit: Visit | undefined, today: LocalDate): VisitFormValues {

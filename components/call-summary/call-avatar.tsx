@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PRIORITY_TONES } from "@/components/call-summary/priority";
 import { CompactText } from "@/components/ui/compact-text";
 import { Icon } from "@/components/ui/icon";
 import { RADII, TONES } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import type { Call } from "@/schemas/call";
 import { getInitials } from "@/utils/calls/call-text";
+
+import { PRIORITY_TONES } from "./priority";
 
 const DIAMETERS = { row: 36, page: 52 };
 
