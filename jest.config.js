@@ -88,10 +88,14 @@ module.exports = {
       ...nodeProject,
       displayName: "unit",
       testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
-      testPathIgnorePatterns: ["<rootDir>/__tests__/(app|components|lib|build)/"],
+      testPathIgnorePatterns: ["<rootDir>/__tests__/(app|components|lib|build|end-to-end)/"],
     },
     { ...nodeProject, displayName: "build", testMatch: ["<rootDir>/__tests__/build/*.test.ts"] },
-    { ...nodeProject, displayName: "server", testMatch: ["<rootDir>/server/__tests__/**/*.test.ts"] },
+    {
+      ...nodeProject,
+      displayName: "server",
+      testMatch: ["<rootDir>/server/__tests__/**/*.test.ts", "<rootDir>/__tests__/end-to-end/*.test.ts"],
+    },
     createPlatformProject("ios", "{app,components,lib}"),
     // Only the native adapters differ between the platforms.
     createPlatformProject("android", "lib"),

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { useStartRestore } from "@/components/backup/use-backup-flow";
+import { useAutomaticBackup } from "@/hooks/use-automatic-backup";
 import { useIncomingFiles } from "@/hooks/use-incoming-files";
 import { useServiceContext } from "@/hooks/use-records";
 import { useReminderTaps } from "@/hooks/use-reminder-taps";
@@ -17,6 +18,7 @@ export function AppEffects({ shouldRestore }: LaunchOptions): null {
 
   useIncomingFiles();
   useReminderTaps();
+  useAutomaticBackup();
 
   const startRestore = useEffectEvent(useStartRestore());
   useEffect(() => {

@@ -7,6 +7,7 @@ import { loadIconFont } from "@/components/ui/icon";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { ServicesContext } from "@/hooks/use-records";
+import { addChangeTracking } from "@/services/backup/change-tracking";
 import { openRecordStore, type LoadResult, type ShouldRetryWrite } from "@/stores/record-store";
 
 import type { LaunchOptions } from "./app-effects";
@@ -43,7 +44,7 @@ export function AppLoader(): ReactElement | null {
   if (!loadResult) return null;
   if (loadResult.ok) {
     return (
-      <ServicesContext value={{ adapters, recordStore: loadResult.recordStore }}>
+      <ServicesContext value={{ adapters, recordStore: addChangeTracking(loadResult.recordStore, adapters.clock) }}>
         <LoadedApp shouldRestore={loadResult.shouldRestore} onCrash={(error) => void handleCrash(error)} />
       </ServicesContext>
     );

@@ -28,6 +28,7 @@ const noContentSchema = z.literal("").transform(() => ({}));
 type ApiRequest = Pick<AxiosRequestConfig, "method" | "url" | "data"> & { token?: string };
 
 function classifyErrorResponse({ status, data, headers }: AxiosResponse<unknown>): ApiFailure {
+  if (status >= HttpStatusCode.InternalServerError) return { ...OFFLINE, isServerError: true };
   const reason = apiErrorSchema.safeParse(data).data?.error ?? ERROR_CODES_BY_STATUS[status];
   if (reason === undefined || reason === "serverError") return OFFLINE;
   return { ok: false, reason, retryAfterSeconds: Number(headers["retry-after"]) || undefined };
@@ -60,6 +61,8 @@ export function createBackupApi(httpClient: AxiosInstance): BackupApi {
     createSession: (email, code) =>
       sendRequest({ method: "POST", url: "/auth/sessions", data: { email, code } }, sessionResponseSchema),
     deleteSession: (token) => sendRequest({ method: "DELETE", url: "/auth/sessions/current", token }, noContentSchema),
+    deleteOtherSessions: (token, options) =>
+      sendRequest({ method: "DELETE", url: "/auth/sessions/others", token }, noContentSchema, options),
     deleteAccount: (token, options) =>
       sendRequest({ method: "DELETE", url: "/account", token }, noContentSchema, options),
     listBackups: (token, options) => sendRequest({ url: "/backups", token }, backupListSchema, options),

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { timestampSchema } from "./primitives";
-import { recordCountsSchema } from "./record-counts";
+import { backupStateSchema } from "./backup-state";
 import { startedRouteSchema } from "./started-route";
 
 /** State that belongs to one install. It is never part of a backup. */
@@ -12,16 +11,6 @@ export const deviceStateSchema = z.object({
   isWelcomeDismissed: z.boolean().default(false),
   isStreetOfferDismissed: z.boolean().default(false),
   startedRoute: startedRouteSchema.optional(),
-  /** Created before the first backup or secret. Secrets found without it belong to an earlier install. */
-  installId: z.uuid().optional(),
-  isBackupExplained: z.boolean().default(false),
-  /** The signed-in address. */
-  backupEmail: z.string().optional(),
-  /** Absent until the user has been offered a password. */
-  backupProtection: z.enum(["password", "none"]).optional(),
-  /** The server backup that this install last made or restored. */
-  lastBackup: z.object({ id: z.uuid(), createdAt: timestampSchema, counts: recordCountsSchema }).optional(),
-  /** An upload whose response has not arrived, with the digest of its content. */
-  unconfirmedUpload: z.object({ id: z.uuid(), digest: z.string() }).optional(),
+  ...backupStateSchema.shape,
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;

@@ -44,6 +44,13 @@ function storeNotificationIds(records: Records, plan: readonly PlannedReminder[]
     .reduce(putNote, records);
 }
 
+/** Returns whether any reminder would be scheduled if notifications were allowed. */
+export function hasUpcomingReminders({ adapters, recordStore }: ServiceContext): boolean {
+  const now = adapters.clock.getNow();
+  const records = recordStore.getState();
+  return planReminders(listNotesFrom(records, toLocalDate(now)), records.settings.reminderLeadMinutes, now).length > 0;
+}
+
 /**
  * Makes the system's pending notifications equal to the plan. It is idempotent; calls must not overlap.
  *

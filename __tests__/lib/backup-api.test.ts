@@ -66,5 +66,5 @@ test.each([
   [404, '{"error":"notFound"}', "notFound"],
 ])("classifies status %d with body %j as %s", async (status, data, reason) => {
   const api = createApi(async () => ({ status, data, headers: {} }));
-  expect(await api.listBackups("token-1")).toEqual({ ok: false, reason });
+  expect(await api.listBackups("token-1")).toEqual({ ok: false, reason, isServerError: status >= 500 || undefined });
 });

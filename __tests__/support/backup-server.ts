@@ -41,6 +41,7 @@ export async function createBackupServer() {
     clock,
     /** The mailed codes, oldest first. */
     codes,
+    getSignInCode: () => codes.at(-1),
     pendingResponses,
     setMode: (mode) => routes.inject({ method: "PUT", url: "/dev/mode", body: { mode } }),
     /** Answers the next request to `route`, such as "POST /backups", with `interceptor(forwardRequest, config)`. */

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardController, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
+import { ReportBackupOffer } from "@/components/backup/backup-prompt";
 import { TodayButton } from "@/components/calendar/today-button";
 import { PeriodReport } from "@/components/reports/period-report";
 import { useDeliverReport } from "@/components/reports/use-report-delivery";
@@ -75,6 +76,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
             )}
           </PeriodStepper>
         </View>
+        <ReportBackupOffer />
         <PeriodReport period={period} onSelectPeriod={showPeriod} />
       </ScreenScrollView>
     </Screen>

@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { BackupPrompts, Session, SignInPurpose } from "@/services/backup/backup-context";
+import { findUsableCode } from "@/services/backup/session";
+import type { ServiceContext } from "@/services/service-context";
 import type { SheetStore } from "@/stores/sheet-store";
 import { CancellationError } from "@/utils/common/task-progress";
 
@@ -17,7 +19,12 @@ import { RestoreSheet } from "./restore-sheet";
 import { UnlockSheet } from "./unlock-sheet";
 
 /** Returns the prompts of one run of a flow, each shown as a sheet. The user's Cancel aborts `controller`. */
-export function createBackupPrompts(sheetStore: SheetStore, controller: AbortController, t: TFunction): BackupPrompts {
+export function createBackupPrompts(
+  context: ServiceContext,
+  sheetStore: SheetStore,
+  controller: AbortController,
+  t: TFunction,
+): Omit<BackupPrompts, "enableReminders"> {
   const { openSheet, closeSheet } = sheetStore.getState();
   const { startStage, endStage } = createProgressPresenter(sheetStore, controller);
 
@@ -39,6 +46,10 @@ export function createBackupPrompts(sheetStore: SheetStore, controller: AbortCon
     const email = await askInSheet<string>((submit) => (
       <EmailSheet purpose={purpose} initialEmail={initialEmail} onCodeSent={submit} />
     ));
+    return askCode(purpose, email);
+  }
+
+  async function askCode(purpose: SignInPurpose, email: string): Promise<Session> {
     const session = await askInSheet<Session | null>((submit) => (
       <CodeSheet email={email} onSignedIn={submit} onChangeEmail={() => submit(null)} />
     ));
@@ -49,7 +60,11 @@ export function createBackupPrompts(sheetStore: SheetStore, controller: AbortCon
     startStage,
     endStage,
     explainBackup: () => askInSheet((submit) => <IntroSheet onContinue={submit} />),
-    signIn: (purpose) => askEmailAndCode(purpose, ""),
+    signIn: (purpose) => {
+      const sentCode = findUsableCode(context);
+      if (sentCode) return askCode(purpose, sentCode.email);
+      return askEmailAndCode(purpose, context.recordStore.getState().device.backupEmail ?? "");
+    },
     renewSession: (email) => askInSheet((submit) => <CodeSheet email={email} isRenewal onSignedIn={submit} />),
     confirmIncompleteBackup: () =>
       askInSheet((submit) => (
@@ -61,12 +76,22 @@ export function createBackupPrompts(sheetStore: SheetStore, controller: AbortCon
         />
       )),
     resolveConflict: (conflict) => askInSheet((submit) => <ConflictSheet {...conflict} onChoose={submit} />),
-    offerPassword: () =>
-      askInSheet((submit) => <NewPasswordSheet purpose="offer" onSubmit={submit} onDecline={() => submit(null)} />),
+    offerPassword: (offer) =>
+      askInSheet((submit) => <NewPasswordSheet purpose={offer} onSubmit={submit} onDecline={() => submit(null)} />),
     choosePassword: (purpose) => askInSheet((submit) => <NewPasswordSheet purpose={purpose} onSubmit={submit} />),
     askPassword: (meta, isRetry) =>
       askInSheet((submit) => <UnlockSheet meta={meta} isRetry={isRetry} onSubmit={submit} />),
     chooseBackup: (backups) => askInSheet((submit) => <BackupListSheet backups={backups} onChoose={submit} />),
-    confirmRestore: (preview) => askInSheet((submit) => <RestoreSheet {...preview} onConfirm={submit} />),
+    confirmRestore: (preview) => askInSheet((submit) => <RestoreSheet {...preview} onChoose={submit} />),
+    confirmAccountDeletion: (email) =>
+      askInSheet((submit) => (
+        <ConfirmSheet
+          title={t("backup.account.deleteTitle")}
+          message={t("backup.account.deleteMessage", { email })}
+          confirmLabel={t("common.delete")}
+          isDestructive
+          onConfirm={submit}
+        />
+      )),
   };
 }

@@ -7,25 +7,37 @@ import { ListRow } from "@/components/ui/list-row";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { deleteAccount, signIn, signOut, signOutOtherPhones } from "@/services/backup/account";
 import { restoreBackupFile, saveBackupFile } from "@/services/backup/backup-file";
 import { removeBackupPassword, setBackupPassword } from "@/services/backup/password";
 import { restoreEarlierBackup } from "@/services/backup/restore";
-import { deleteBackups, signOut } from "@/services/backup/session";
 
 import type { BackupFlowRunner } from "./use-backup-flow";
 
 type SectionProps = Pick<BackupFlowRunner, "startFlow">;
 
-export function ServerSection({ email, startFlow }: SectionProps & { email: string | undefined }): ReactElement {
+export function AccountSection({ startFlow }: SectionProps): ReactElement {
   const { t } = useTranslator();
+  const email = useRecords((records) => records.device.backupEmail);
+  const isSessionRejected = useRecords((records) => records.device.isSessionRejected);
   return (
     <SettingsSection title={t("backup.account.title")}>
-      <ListRow
-        icon={email ? "account-check-outline" : "account-outline"}
-        title={email ? t("backup.account.signedInAs") : t("backup.account.signedOut")}
-        subtitle={email ?? t("backup.account.signedOutDetail")}
-        testID="backup-account-row"
-      />
+      {email && !isSessionRejected ? (
+        <ListRow
+          icon="account-check-outline"
+          title={t("backup.account.signedInAs")}
+          subtitle={email}
+          testID="backup-account-row"
+        />
+      ) : (
+        <ListRow
+          icon="account-outline"
+          title={email ? t("backup.account.signInAgain") : t("backup.account.signedOut")}
+          subtitle={email ?? t("backup.account.signedOutDetail")}
+          onPress={() => startFlow(signIn)}
+          testID="backup-account-row"
+        />
+      )}
       <ListRow
         icon="history"
         title={t("backup.earlier.title")}
@@ -92,9 +104,10 @@ export function FileSection({ startFlow }: SectionProps): ReactElement {
   );
 }
 
-export function AccountActions({ email, startFlow }: SectionProps & { email: string }): ReactElement {
+export function AccountActions({ startFlow }: SectionProps): ReactElement {
   const { t } = useTranslator();
   const openSheet = useOpenSheet();
+  const isSignedIn = useRecords((records) => records.device.backupEmail !== undefined);
   const signOutSheet = (
     <ConfirmSheet
       title={t("backup.account.signOutTitle")}
@@ -103,30 +116,41 @@ export function AccountActions({ email, startFlow }: SectionProps & { email: str
       onConfirm={() => startFlow(signOut)}
     />
   );
-  const deletionSheet = (
+  const otherPhonesSheet = (
     <ConfirmSheet
-      title={t("backup.account.deleteTitle")}
-      message={t("backup.account.deleteMessage", { email })}
-      confirmLabel={t("common.delete")}
-      isDestructive
-      onConfirm={() => startFlow(deleteBackups)}
+      title={t("backup.account.signOutOthersTitle")}
+      message={t("backup.account.signOutOthersMessage")}
+      confirmLabel={t("backup.account.signOutOthersConfirm")}
+      onConfirm={() => startFlow(signOutOtherPhones)}
     />
   );
   return (
     <ListCard>
-      <ListRow
-        icon="logout"
-        title={t("backup.account.signOut")}
-        trailingIcon={null}
-        onPress={() => openSheet(signOutSheet)}
-        testID="backup-sign-out-row"
-      />
+      {isSignedIn && (
+        <ListRow
+          icon="cellphone-remove"
+          title={t("backup.account.signOutOthers")}
+          subtitle={t("backup.account.signOutOthersDetail")}
+          trailingIcon={null}
+          onPress={() => openSheet(otherPhonesSheet)}
+          testID="backup-sign-out-others-row"
+        />
+      )}
+      {isSignedIn && (
+        <ListRow
+          icon="logout"
+          title={t("backup.account.signOut")}
+          trailingIcon={null}
+          onPress={() => openSheet(signOutSheet)}
+          testID="backup-sign-out-row"
+        />
+      )}
       <ListRow
         icon="trash-can-outline"
         title={t("backup.account.delete")}
         isDestructive
         trailingIcon={null}
-        onPress={() => openSheet(deletionSheet)}
+        onPress={() => startFlow(deleteAccount)}
         testID="backup-delete-row"
       />
     </ListCard>

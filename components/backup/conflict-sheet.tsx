@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Divider } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
+import { useCloseSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { BackupConflict } from "@/services/backup/backup-context";
 import { describeCounts, describeCreationTime, describeOrigin } from "@/utils/backup/backup-text";
@@ -15,7 +16,7 @@ interface ConflictSheetProps extends BackupConflict {
   onChoose: (choice: "restore" | "backUp") => void;
 }
 
-/** Shows the server's latest backup beside this phone's records, and offers Restore first. */
+/** Shows the server's latest backup beside this phone's records. An empty phone can only restore. */
 export function ConflictSheet({
   cause,
   latest,
@@ -25,28 +26,38 @@ export function ConflictSheet({
 }: ConflictSheetProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
+  const closeSheet = useCloseSheet();
+  const isRestoreAdvised = cause !== "smallerOtherInstall";
+  const backUpButton = (
+    <Button
+      label={isRestoreAdvised ? t("backup.conflict.backUp") : t("backup.conflict.backUpThisPhone")}
+      variant={isRestoreAdvised ? "tonal" : "filled"}
+      isFlexible
+      onPress={() => onChoose("backUp")}
+      testID="backup-conflict-back-up"
+    />
+  );
+  const cancelButton = <Button label={t("common.cancel")} variant="tonal" isFlexible onPress={closeSheet} />;
+  const restoreButton = (
+    <Button
+      label={cause === "emptyPhone" ? t("backup.restore") : t("backup.conflict.restore")}
+      isFlexible
+      onPress={() => onChoose("restore")}
+      testID="backup-conflict-restore"
+    />
+  );
   return (
     <Sheet
-      title={t("backup.conflict.title")}
+      title={t(`backup.conflict.${cause}.title`)}
+      testID={`backup-conflict-${cause}`}
       footer={
         <>
-          <Button
-            label={t("backup.conflict.backUp")}
-            variant="tonal"
-            isFlexible
-            onPress={() => onChoose("backUp")}
-            testID="backup-conflict-back-up"
-          />
-          <Button
-            label={t("backup.conflict.restore")}
-            isFlexible
-            onPress={() => onChoose("restore")}
-            testID="backup-conflict-restore"
-          />
+          {isRestoreAdvised && cause !== "emptyPhone" ? backUpButton : cancelButton}
+          {isRestoreAdvised ? restoreButton : backUpButton}
         </>
       }
     >
-      <AppText color="textSecondary">{t(`backup.conflict.${cause}`)}</AppText>
+      <AppText color="textSecondary">{t(`backup.conflict.${cause}.message`)}</AppText>
       <Divider />
       <IconSummary
         icon="cloud-check-outline"

@@ -6,9 +6,10 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
-import { useAdapters } from "@/hooks/use-adapters";
+import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SignInPurpose } from "@/services/backup/backup-context";
+import { ensureCodeSent } from "@/services/backup/session";
 import type { ApiFailure } from "@/types/adapters/backup-api";
 import { createEmailFormSchema } from "@/utils/backup/backup-forms";
 
@@ -22,7 +23,7 @@ interface EmailSheetProps {
 
 export function EmailSheet({ purpose, initialEmail, onCodeSent }: EmailSheetProps): ReactElement {
   const { t, locale } = useTranslator();
-  const { backupApi } = useAdapters();
+  const context = useServiceContext();
   const [failure, setFailure] = useState<ApiFailure>();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createEmailFormSchema(t)),
@@ -31,7 +32,7 @@ export function EmailSheet({ purpose, initialEmail, onCodeSent }: EmailSheetProp
 
   const submitForm = handleSubmit(async ({ email }) => {
     setFailure(undefined);
-    const result = await backupApi.requestCode(email, locale.language);
+    const result = await ensureCodeSent(context, email, locale.language);
     if (result.ok) onCodeSent(email);
     else setFailure(result);
   });

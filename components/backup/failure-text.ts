@@ -29,6 +29,7 @@ export function describeFailure(
   if (failure.reason === "tooManyRequests" && failure.retryAfterSeconds) {
     return { title, message: describeRetryDelay(translator, failure.retryAfterSeconds) };
   }
+  if (failure.reason === "offline" && failure.isServerError) return { title, message: t("backup.failure.serverError") };
   const limit = describeSize(translator, MAX_SNAPSHOT_BYTES);
   return { title, message: t(`backup.failure.${textKey}.message`, { email, limit }) };
 }

@@ -8,13 +8,13 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { FormTextField } from "@/components/ui/text-field";
 import { useTranslator } from "@/hooks/use-translator";
-import type { PasswordPurpose } from "@/services/backup/backup-context";
+import type { PasswordOffer, PasswordPurpose } from "@/services/backup/backup-context";
 import { createNewPasswordFormSchema } from "@/utils/backup/backup-forms";
 
 import { usePasswordVisibility } from "./use-password-visibility";
 
 interface NewPasswordSheetProps {
-  purpose: PasswordPurpose | "offer";
+  purpose: PasswordPurpose | PasswordOffer;
   onSubmit: (password: string) => void;
   onDecline?: () => void;
 }

@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 
-import type { BackupPrompts, BackupStage } from "@/services/backup/backup-context";
+import { isCancellableStage, type BackupPrompts, type BackupStage } from "@/services/backup/backup-context";
 import { findTopSheet, type SheetStore } from "@/stores/sheet-store";
 import type { TaskOptions } from "@/types/task";
 
@@ -42,7 +42,7 @@ export function createProgressPresenter(
     progressStore.setState({ stage, percent: 0 });
     if (openTimeout === undefined) scheduleSheet();
     return {
-      signal: controller.signal,
+      signal: isCancellableStage(stage) ? controller.signal : undefined,
       onProgress: (fraction) => progressStore.setState({ percent: Math.round(fraction * 100) }),
     };
   }

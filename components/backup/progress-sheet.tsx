@@ -10,7 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { BackupStage } from "@/services/backup/backup-context";
+import { isCancellableStage, type BackupStage } from "@/services/backup/backup-context";
 
 export interface Progress {
   stage: BackupStage;
@@ -28,7 +28,7 @@ export function ProgressSheet({ progressStore, onCancel }: ProgressSheetProps): 
   const stage = useStore(progressStore, (progress) => progress.stage);
   const percent = useStore(progressStore, (progress) => progress.percent);
   const title = t(`backup.stage.${stage}.title`);
-  const isCancellable = stage !== "restoring";
+  const isCancellable = isCancellableStage(stage);
   useAnnouncement(title);
 
   function handleDismiss(): void {
@@ -41,14 +41,9 @@ export function ProgressSheet({ progressStore, onCancel }: ProgressSheetProps): 
       onDismiss={handleDismiss}
       testID={`backup-progress-${stage}`}
       footer={
-        <Button
-          label={t("common.cancel")}
-          variant="tonal"
-          isFlexible
-          isDisabled={!isCancellable}
-          onPress={onCancel}
-          testID="backup-cancel"
-        />
+        isCancellable && (
+          <Button label={t("common.cancel")} variant="tonal" isFlexible onPress={onCancel} testID="backup-cancel" />
+        )
       }
     >
       <Row gap="md">

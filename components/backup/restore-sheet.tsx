@@ -12,13 +12,14 @@ import { useCloseSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import { recordCountsSchema } from "@/schemas/record-counts";
 import type { RestorePreview } from "@/services/backup/backup-context";
+import { describeCreationTime, describeOrigin } from "@/utils/backup/backup-text";
 
 import { BackupSummary } from "./backup-summary";
 
 const COUNTED_SECTIONS = recordCountsSchema.keyof().options;
 const COUNT_COLUMN_WIDTH = "30%";
 
-function CountTable({ localCounts, backupCounts }: Omit<RestorePreview, "meta">): ReactElement {
+function CountTable({ localCounts, backupCounts }: Pick<RestorePreview, "localCounts" | "backupCounts">): ReactElement {
   const { t, formatNumber } = useTranslator();
   return (
     <RuledList>
@@ -59,10 +60,26 @@ function CountTable({ localCounts, backupCounts }: Omit<RestorePreview, "meta">)
   );
 }
 
-export function RestoreSheet({ meta, onConfirm, ...counts }: RestorePreview & { onConfirm: () => void }): ReactElement {
-  const { t } = useTranslator();
+interface RestoreSheetProps extends RestorePreview {
+  onChoose: (choice: "restore" | "openFuller") => void;
+}
+
+export function RestoreSheet({
+  meta,
+  isMuchSmaller,
+  fullerBackup,
+  isPasswordAdopted,
+  onChoose,
+  ...counts
+}: RestoreSheetProps): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
   const closeSheet = useCloseSheet();
   const hasLocalRecords = COUNTED_SECTIONS.some((section) => counts.localCounts[section] > 0);
+  const consequences = [
+    t("backup.confirmation.warning"),
+    isPasswordAdopted && t("backup.confirmation.passwordAdopted"),
+  ];
   return (
     <Sheet
       title={t("backup.confirmation.title")}
@@ -73,15 +90,34 @@ export function RestoreSheet({ meta, onConfirm, ...counts }: RestorePreview & { 
             label={t("backup.restore")}
             variant={hasLocalRecords ? "destructive" : "filled"}
             isFlexible
-            onPress={onConfirm}
+            onPress={() => onChoose("restore")}
             testID="restore-confirm"
           />
         </>
       }
     >
       <BackupSummary meta={meta} icon="backup-restore" />
+      {fullerBackup && (
+        <Banner
+          tone="warning"
+          icon="history"
+          title={t("backup.confirmation.fullerTitle")}
+          message={`${describeCreationTime(translator, fullerBackup)} · ${describeOrigin(translator, fullerBackup)}`}
+          actions={[
+            {
+              label: t("backup.confirmation.openFuller"),
+              onPress: () => onChoose("openFuller"),
+              testID: "restore-fuller",
+            },
+          ]}
+        />
+      )}
       <CountTable {...counts} />
-      <Banner tone={hasLocalRecords ? "warning" : "accent"} message={t("backup.confirmation.warning")} />
+      <Banner
+        tone={hasLocalRecords ? "warning" : "accent"}
+        title={isMuchSmaller ? t("backup.confirmation.muchSmaller") : undefined}
+        message={consequences.filter(Boolean).join(" ")}
+      />
     </Sheet>
   );
 }

@@ -3,12 +3,19 @@ import { useState } from "react";
 import { useOpenSheet, useOverlayStores, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
-import type { BackupContext, BackupFailure, BackupFlow, BackupResult } from "@/services/backup/backup-context";
+import type {
+  BackupContext,
+  BackupFailure,
+  BackupFlow,
+  BackupOutcome,
+  BackupResult,
+} from "@/services/backup/backup-context";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { CancellationError } from "@/utils/common/task-progress";
 
 import { createBackupPrompts } from "./backup-prompts";
 import { FailureSheet } from "./failure-sheet";
+import { useCloseScreensOnUndo, useEnableReminders } from "./use-restore-effects";
 
 export interface BackupFlowRunner {
   runningFlow: BackupFlow | undefined;
@@ -16,13 +23,17 @@ export interface BackupFlowRunner {
   startFlow: (flow: BackupFlow) => void;
 }
 
-/** Resolves to null when the user cancelled. A rejection by the file system or the keychain becomes `unexpected`. */
-async function runFlow(flow: BackupFlow, context: BackupContext, signal: AbortSignal): Promise<BackupResult | null> {
+const CANCELLED: BackupResult = { ok: true, outcome: "cancelled" };
+/** The outcomes that are not what the user asked for. */
+const NEUTRAL_OUTCOMES: readonly BackupOutcome[] = ["cancelled", "unconfirmedCancel", "finishedBeforeCancel"];
+
+/** A dismissed question has no outcome. A rejection by the file system or the keychain becomes `unexpected`. */
+async function runFlow(flow: BackupFlow, context: BackupContext, signal: AbortSignal): Promise<BackupResult> {
   try {
     const result = await flow(context);
-    return !result.ok && signal.aborted ? null : result;
+    return !result.ok && signal.aborted ? CANCELLED : result;
   } catch (error) {
-    if (error instanceof CancellationError) return null;
+    if (error instanceof CancellationError) return signal.aborted ? CANCELLED : { ok: true };
     context.adapters.logError("backupFlow", error);
     return { ok: false, reason: "unexpected" };
   } finally {
@@ -37,6 +48,8 @@ export function useBackupFlow(): BackupFlowRunner {
   const { sheetStore } = useOverlayStores();
   const openSheet = useOpenSheet();
   const showSnackbar = useShowSnackbar();
+  const enableReminders = useEnableReminders();
+  const closeScreensOnUndo = useCloseScreensOnUndo();
   const [runningFlow, setRunningFlow] = useState<BackupFlow>();
 
   /** Resolves to the flow that the user chooses next, such as a retry. */
@@ -52,15 +65,16 @@ export function useBackupFlow(): BackupFlowRunner {
   /** Runs `flow` and shows its result. Resolves to the flow to run next, if any. */
   async function presentFlow(flow: BackupFlow): Promise<BackupFlow | undefined> {
     const controller = new AbortController();
-    const prompts = createBackupPrompts(sheetStore, controller, t);
+    const prompts = { ...createBackupPrompts(context, sheetStore, controller, t), enableReminders };
     setRunningFlow(() => flow);
     const result = await runFlow(flow, { ...context, prompts, language: locale.language }, controller.signal);
     setRunningFlow(undefined);
 
-    if (result?.ok === false && result.reason !== "writeFailed") return showFailure(result, flow);
-    if (result?.ok && result.outcome) {
-      context.adapters.haptics.playFeedback("success");
-      showSnackbar({ message: t(`backup.outcome.${result.outcome}`), undo: result.undo });
+    if (!result.ok && result.reason !== "writeFailed") return showFailure(result, flow);
+    if (result.ok && result.outcome) {
+      if (!NEUTRAL_OUTCOMES.includes(result.outcome)) context.adapters.haptics.playFeedback("success");
+      const undo = result.undo && result.outcome === "restored" ? closeScreensOnUndo(result.undo) : result.undo;
+      showSnackbar({ message: t(`backup.outcome.${result.outcome}`), undo });
     }
     return undefined;
   }

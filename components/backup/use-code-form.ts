@@ -2,12 +2,15 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 
-import { useAdapters } from "@/hooks/use-adapters";
+import { MS_PER_SECOND } from "@/constants/time";
 import { useCountdown } from "@/hooks/use-countdown";
 import { usePress, type PressAction } from "@/hooks/use-press";
+import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { SIGN_IN_CODE_LENGTH } from "@/schemas/backup-api";
 import type { Session } from "@/services/backup/backup-context";
+import { findUsableCode, redeemCode, sendNewCode } from "@/services/backup/session";
+import type { ServiceContext } from "@/services/service-context";
 import type { ApiResult } from "@/types/adapters/backup-api";
 import { createCodeFormSchema, extractCode } from "@/utils/backup/backup-forms";
 
@@ -30,12 +33,20 @@ interface CodeForm {
   resendCode: PressAction;
 }
 
+/** A reopened sheet continues the delay of the code that was already sent. */
+function calculateResendDelaySeconds(context: ServiceContext): number {
+  const sentCode = findUsableCode(context);
+  const ageMs = sentCode ? context.adapters.clock.getNow().getTime() - Date.parse(sentCode.sentAt) : 0;
+  return Math.max(0, RESEND_DELAY_SECONDS - Math.floor(ageMs / MS_PER_SECOND));
+}
+
 export function useCodeForm(email: string, onSignedIn: (session: Session) => void): CodeForm {
   const { t, locale } = useTranslator();
-  const { backupApi, haptics } = useAdapters();
+  const context = useServiceContext();
   const runPress = usePress();
   const [requestResult, setRequestResult] = useState<ApiResult>();
-  const [resendDelaySeconds, startResendDelay] = useCountdown(RESEND_DELAY_SECONDS);
+  const [initialDelaySeconds] = useState(() => calculateResendDelaySeconds(context));
+  const [resendDelaySeconds, startResendDelay] = useCountdown(initialDelaySeconds);
   const { control, handleSubmit, setError, clearErrors, reset, formState } = useForm({
     resolver: zodResolver(createCodeFormSchema(t)),
     defaultValues: { code: "" },
@@ -45,11 +56,11 @@ export function useCodeForm(email: string, onSignedIn: (session: Session) => voi
 
   const submitCode = handleSubmit(async ({ code }) => {
     setRequestResult(undefined);
-    const result = await backupApi.createSession(email, code);
+    const result = await redeemCode(context, email, code);
     if (result.ok) {
       onSignedIn({ email, token: result.token });
     } else if (isCodeRejection(result.reason)) {
-      haptics.playFeedback("warning");
+      context.adapters.haptics.playFeedback("warning");
       setError("code", { type: result.reason, message: t(`backup.signInFailure.${result.reason}`) });
       if (result.reason !== "wrongCode") startResendDelay(0);
     } else {
@@ -59,7 +70,7 @@ export function useCodeForm(email: string, onSignedIn: (session: Session) => voi
 
   async function resendCode(): Promise<void> {
     startResendDelay(RESEND_DELAY_SECONDS);
-    const result = await backupApi.requestCode(email, locale.language);
+    const result = await sendNewCode(context, email, locale.language);
     setRequestResult(result);
     if (result.ok) reset();
     else startResendDelay(0);

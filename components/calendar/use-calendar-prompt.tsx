@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { BackupPrompt, useBackupPromptKind } from "@/components/backup/backup-prompt";
 import { DueReportPrompt } from "@/components/reports/due-report-prompt";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
@@ -18,9 +19,11 @@ export function useCalendarPrompt(): CalendarPrompt | undefined {
   const today = useToday();
   const isReportDue = useRecords((records) => findDueReportMonth(records, today) !== undefined);
   const isWelcomeDue = useRecords((records) => !records.device.isWelcomeDismissed);
+  const backupPromptKind = useBackupPromptKind();
 
   const prompts: CalendarPrompt[] = [
     { isDue: isReportDue, position: "aboveMonth", element: <DueReportPrompt /> },
+    { isDue: backupPromptKind !== undefined, position: "aboveMonth", element: <BackupPrompt /> },
     { isDue: isWelcomeDue, position: "belowSelectedDay", element: <WelcomeCard /> },
   ];
   return prompts.find(({ isDue }) => isDue);

@@ -93,7 +93,7 @@ export function createSampleRecords(now: Date): Records {
     { date: shiftDate(today, 7), time: "10:00", text: "Cart at the station with Ruth", remind: true },
   ];
 
-  const device = { ...EMPTY_RECORDS.device, isWelcomeDismissed: true };
+  const device = { ...EMPTY_RECORDS.device, isWelcomeDismissed: true, firstChangeAt: now.toISOString() };
   const recordsWithDays = addSampleDays({ ...EMPTY_RECORDS, device }, random, now);
   const recordsWithCalls = SAMPLE_CALLS.reduce(
     (records, call) => addSampleCall(records, call, random, now),

@@ -3,10 +3,13 @@ import { z } from "zod";
 import { backupSchema, MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { encryptedVersionSchema } from "@/schemas/encrypted-snapshot";
 import { readJsonFile } from "@/services/json-file";
+import { updateDeviceState } from "@/services/settings";
+import type { Undo } from "@/types/result";
 import { toLocalDate } from "@/utils/common/local-date";
 
-import { collectBackupContent, createBackup } from "./backup-content";
+import { collectBackupContent, createBackup, createBackupCopy } from "./backup-content";
 import type { BackupContext, BackupResult } from "./backup-context";
+import { updateStateInBackground } from "./backup-state";
 import { createBackupKey, readBackupKey } from "./password";
 import { restoreBackup } from "./restore";
 
@@ -18,16 +21,25 @@ const fileSignatureSchema = z.object({ body: encryptedVersionSchema });
 /** Opens the share sheet with an encrypted backup. Without a backup password, it asks for one for this file. */
 export async function saveBackupFile(context: BackupContext, dialogTitle: string): Promise<BackupResult> {
   const { adapters, prompts } = context;
+  const { hasQuarantinedData, lastFileBackup } = context.recordStore.getState().device;
+  if (hasQuarantinedData) await prompts.confirmIncompleteBackup();
+  const key = (await readBackupKey(context)) ?? (await createBackupKey(context, await prompts.choosePassword("file")));
   const content = await collectBackupContent(context);
   if (!content.ok) return content;
-  const key = (await readBackupKey(context)) ?? (await createBackupKey(context, await prompts.choosePassword("file")));
-  const backup = await createBackup(context, adapters.generateId(), content, key);
+  const backup = await createBackup(context, content, {
+    id: adapters.generateId(),
+    key,
+    startStage: prompts.startStage,
+  });
 
   const fileName = `doorleaf-backup-${toLocalDate(adapters.clock.getNow())}.json`;
   const uri = await adapters.files.writeTemporaryFile(fileName, JSON.stringify(backup));
   prompts.endStage();
   await adapters.sharing.shareFile({ uri, mimeType: "application/json", dialogTitle });
-  return { ok: true };
+  await updateStateInBackground(context, (records) => ({ lastFileBackup: createBackupCopy(content, records) }));
+  // The share sheet does not report a cancellation, so the user can take the claim back.
+  const undo: Undo = () => updateDeviceState(context, { lastFileBackup });
+  return { ok: true, outcome: "fileCreated", undo };
 }
 
 export async function restoreBackupFile(context: BackupContext): Promise<BackupResult> {
@@ -48,6 +60,6 @@ export function isBackupFile(value: unknown): boolean {
 /** Restores `value`, the parsed JSON of a file. */
 export async function restoreFileContent(context: BackupContext, value: unknown): Promise<BackupResult> {
   const backup = backupSchema.safeParse(value);
-  if (backup.success) return restoreBackup(context, backup.data, "file");
+  if (backup.success) return restoreBackup(context, backup.data);
   return { ok: false, reason: isBackupFile(value) ? "corrupt" : "notBackup" };
 }

@@ -2,20 +2,22 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 
 import type { BackupMeta } from "@/schemas/backup-api";
 import { backupKeySchema, SALT_BYTES, type BackupKey, type EncryptedSnapshot } from "@/schemas/encrypted-snapshot";
-import { updateDeviceState } from "@/services/settings";
+import type { ServiceContext } from "@/services/service-context";
 import { deriveBackupKey } from "@/utils/backup/snapshot-encryption";
 
 import type { BackupContext, BackupResult } from "./backup-context";
+import { updateStateOrCancel } from "./backup-state";
 import { deleteSecret, readSecret, writeSecret } from "./secrets";
 
-export async function readBackupKey(context: BackupContext): Promise<BackupKey | null> {
+/** Returns the key of the password that the user chose, or null when there is none or the keychain withholds it. */
+export async function readBackupKey(context: ServiceContext): Promise<BackupKey | null> {
+  if (context.recordStore.getState().device.backupProtection !== "password") return null;
   const json = await readSecret(context, "backupKey");
   return json === null ? null : backupKeySchema.parse(JSON.parse(json));
 }
 
-export async function storeBackupKey(context: BackupContext, key: BackupKey): Promise<void> {
-  await writeSecret(context, "backupKey", JSON.stringify(key));
-  await updateDeviceState(context, { backupProtection: "password" });
+export function writeBackupKey(context: ServiceContext, key: BackupKey): Promise<void> {
+  return writeSecret(context, "backupKey", JSON.stringify(key));
 }
 
 export function createBackupKey({ adapters, prompts }: BackupContext, password: string): Promise<BackupKey> {
@@ -23,19 +25,17 @@ export function createBackupKey({ adapters, prompts }: BackupContext, password: 
   return deriveBackupKey(password, salt, prompts.startStage("derivingKey"));
 }
 
-/** Returns the key for an upload, or null when the user declined a password. A lost key is asked for again. */
-export async function resolveUploadKey(context: BackupContext): Promise<BackupKey | null> {
-  const storedKey = await readBackupKey(context);
-  if (storedKey || context.recordStore.getState().device.backupProtection === "none") return storedKey;
+/** Sets the password of later backups, or removes it when `password` is null. Earlier backups keep theirs. */
+async function storePassword(context: BackupContext, password: string | null): Promise<void> {
+  if (password !== null) await writeBackupKey(context, await createBackupKey(context, password));
+  await updateStateOrCancel(context, { backupProtection: password === null ? "none" : "password" });
+  if (password === null) await deleteSecret(context, "backupKey");
+}
 
-  const password = await context.prompts.offerPassword();
-  if (password === null) {
-    await updateDeviceState(context, { backupProtection: "none" });
-    return null;
-  }
-  const key = await createBackupKey(context, password);
-  await storeBackupKey(context, key);
-  return key;
+/** Asks for a password or the choice of none, when an upload has no usable key. */
+export async function chooseProtection(context: BackupContext): Promise<void> {
+  const isFirstOffer = context.recordStore.getState().device.backupProtection === undefined;
+  await storePassword(context, await context.prompts.offerPassword(isFirstOffer ? "offer" : "renewal"));
 }
 
 /** Returns the key of an encrypted snapshot: the stored key if it matches, else one from the user's password. */
@@ -55,16 +55,12 @@ export async function resolveDecryptionKey(
   return key;
 }
 
-/** Sets the password of later backups. Earlier backups keep theirs. */
 export async function setBackupPassword(context: BackupContext): Promise<BackupResult> {
-  const password = await context.prompts.choosePassword("backups");
-  await storeBackupKey(context, await createBackupKey(context, password));
+  await storePassword(context, await context.prompts.choosePassword("backups"));
   return { ok: true, outcome: "passwordSet" };
 }
 
 export async function removeBackupPassword(context: BackupContext): Promise<BackupResult> {
-  const result = await updateDeviceState(context, { backupProtection: "none" });
-  if (!result.ok) return result;
-  await deleteSecret(context, "backupKey");
+  await storePassword(context, null);
   return { ok: true, outcome: "passwordRemoved" };
 }

@@ -3,7 +3,13 @@ import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
 
 /** `offline` covers no connection, a stalled or aborted transfer, a 5xx status, and a response from another server. */
-export type ApiFailure = Failure<"offline" | Exclude<ApiErrorCode, "serverError">, { retryAfterSeconds?: number }>;
+export type ApiFailure = Failure<
+  "offline" | Exclude<ApiErrorCode, "serverError">,
+  {
+    retryAfterSeconds?: number;
+    /** True for a 5xx status, which the phone's connection did not cause. */ isServerError?: boolean;
+  }
+>;
 
 export type ApiResult<Value = unknown> = Success<Value> | ApiFailure;
 
@@ -15,6 +21,7 @@ export interface BackupApi {
   requestCode: (email: string, language: string, options?: TaskOptions) => Promise<ApiResult>;
   createSession: (email: string, code: string) => Promise<ApiResult<{ token: string }>>;
   deleteSession: (token: string) => Promise<ApiResult>;
+  deleteOtherSessions: (token: string, options?: TaskOptions) => Promise<ApiResult>;
   deleteAccount: (token: string, options?: TaskOptions) => Promise<ApiResult>;
   listBackups: (token: string, options?: TaskOptions) => Promise<ApiResult<{ backups: BackupMeta[] }>>;
   uploadBackup: (token: string, backup: Backup, options?: TaskOptions) => Promise<ApiResult<{ meta: BackupMeta }>>;

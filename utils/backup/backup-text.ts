@@ -26,7 +26,11 @@ export function calculateBackupAgeDays(createdAt: string, today: LocalDate): num
   return Math.max(0, countDaysBetween(toLocalDate(new Date(createdAt)), today));
 }
 
-export function describeBackupAge({ t }: Translator, ageDays: number): string {
-  if (ageDays === 0) return t("backup.status.today");
-  return ageDays === 1 ? t("backup.status.yesterday") : t("backup.status.daysAgo", { count: ageDays });
+export function describeBackupAge(
+  { t }: Translator,
+  ageDays: number,
+  group: "status" | "fileStatus" = "status",
+): string {
+  if (ageDays === 0) return t(`backup.${group}.today`);
+  return ageDays === 1 ? t(`backup.${group}.yesterday`) : t(`backup.${group}.daysAgo`, { count: ageDays });
 }

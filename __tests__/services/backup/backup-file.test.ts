@@ -49,6 +49,12 @@ test("does not count a restored file as a backup on the server", async () => {
   expect(context.recordStore.getState().device.lastBackup).toBeUndefined();
 });
 
+test("saves a file while the storage is full", async () => {
+  const context = await createBackupContext(undefined, { records: RECORDS });
+  context.adapters.storage.shouldFailWrite = () => true;
+  expect(JSON.parse(await saveFile(context)).body).toHaveProperty("ciphertext");
+});
+
 test("reports nothing when the picker is cancelled", async () => {
   expect(await restoreBackupFile(await createBackupContext())).toEqual({ ok: true });
 });

@@ -1,9 +1,15 @@
-import { createBackupContext, downloadLatestBackup, getUserRecords, RECORDS } from "@/__tests__/support/backup-context";
+import {
+  changeRecords,
+  createBackupContext,
+  downloadLatestBackup,
+  getUserRecords,
+  RECORDS,
+} from "@/__tests__/support/backup-context";
 import { createBackupServer, PASSWORD } from "@/__tests__/support/backup-server";
+import { backUpToServer } from "@/services/backup/manual-backup";
 import { removeBackupPassword, setBackupPassword } from "@/services/backup/password";
 import { restoreLatestBackup } from "@/services/backup/restore";
 import { deleteSecret } from "@/services/backup/secrets";
-import { backUpToServer } from "@/services/backup/upload";
 
 let server;
 let context;
@@ -24,6 +30,7 @@ test("sends the server only the encrypted envelope", async () => {
 
 test("encrypts a later backup with the stored key and a new nonce", async () => {
   const firstBody = await downloadLatestBody();
+  await changeRecords(context);
   await backUpToServer(context);
   const secondBody = await downloadLatestBody();
   expect(secondBody.keyId).toBe(firstBody.keyId);
@@ -47,6 +54,7 @@ test("keeps encrypting on a new phone after a restore", async () => {
   const { keyId } = await downloadLatestBody();
   const newContext = await createBackupContext(server);
   await restoreLatestBackup(newContext);
+  await changeRecords(newContext);
   expect(await backUpToServer(newContext)).toMatchObject({ outcome: "backedUp" });
   expect(await downloadLatestBody()).toMatchObject({ keyId });
 });

@@ -18,7 +18,7 @@ async function restoreWithWriteLimit(platform, body, allowedWriteCount) {
   const { storage } = context.adapters;
   const initialWriteCount = storage.writeCount;
   rejectWritesAfter(storage, allowedWriteCount);
-  const result = await restoreBackup(context, { meta: backupFile.meta, body }, "server");
+  const result = await restoreBackup(context, { meta: backupFile.meta, body }, [backupFile.meta]);
   return {
     isReportedComplete: result.ok,
     writeCount: storage.writeCount - initialWriteCount,

@@ -12,8 +12,8 @@ import { createNoteFixture, createRecordsFixture } from "@/__tests__/support/fix
 import { NOW, restartContext } from "@/__tests__/support/test-context";
 import { generateRecords } from "@/dev/sample-data/generated-records";
 import { SCHEMA_VERSION } from "@/schemas/records";
+import { backUpToServer } from "@/services/backup/manual-backup";
 import { restoreEarlierBackup, restoreLatestBackup } from "@/services/backup/restore";
-import { backUpToServer } from "@/services/backup/upload";
 import { saveNote } from "@/services/notes";
 import { updateDeviceState } from "@/services/settings";
 import { startTimer } from "@/services/timer";
@@ -56,6 +56,13 @@ test("keeps a running timer", async () => {
   await startTimer(context);
   expect(await restoreLatestBackup(context)).toMatchObject({ outcome: "restored" });
   expect(context.recordStore.getState().timer.running).toBe(true);
+});
+
+test("dismisses the welcome card", async () => {
+  await backUpFromOtherPhone();
+  await updateDeviceState(context, { isWelcomeDismissed: false });
+  await restoreLatestBackup(context);
+  expect(context.recordStore.getState().device.isWelcomeDismissed).toBe(true);
 });
 
 test("resets hasQuarantinedData", async () => {

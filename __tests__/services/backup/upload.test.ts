@@ -1,7 +1,9 @@
 import {
+  changeRecords,
   createBackupContext,
   dismissPrompt,
   downloadLatestBackup,
+  getDeviceState,
   getUserRecords,
   listServerBackups,
   RECORDS,
@@ -10,8 +12,8 @@ import { createBackupServer, EMAIL, respondWithCaptivePortal } from "@/__tests__
 import { createCallFixture, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { NOW, restartContext } from "@/__tests__/support/test-context";
 import { MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
+import { backUpToServer } from "@/services/backup/manual-backup";
 import { restoreLatestBackup } from "@/services/backup/restore";
-import { backUpToServer } from "@/services/backup/upload";
 import { deleteCall } from "@/services/calls";
 import { saveNote } from "@/services/notes";
 import { updateDeviceState } from "@/services/settings";
@@ -28,8 +30,6 @@ beforeEach(async () => {
   context = await createBackupContext(server, { records: RECORDS });
 });
 
-const getDeviceState = () => context.recordStore.getState().device;
-
 async function backUpWithLostResponse() {
   server.interceptOnce("POST /backups", (forwardRequest) =>
     forwardRequest().then(() => Promise.reject(new Error("ECONNRESET"))),
@@ -39,7 +39,7 @@ async function backUpWithLostResponse() {
 
 test("stores the time and counts of a completed backup", async () => {
   await backUpToServer(context);
-  expect(getDeviceState().lastBackup).toMatchObject({
+  expect(getDeviceState(context).lastBackup).toMatchObject({
     createdAt: new Date(NOW).toISOString(),
     counts: { calls: 1, visits: 1, days: 2, notes: 1 },
   });
@@ -81,10 +81,11 @@ describe("without a connection", () => {
     "keeps the last backup when a captive portal answers %s",
     async (route) => {
       await backUpToServer(context);
-      const { lastBackup } = getDeviceState();
+      await changeRecords(context);
+      const { lastBackup } = getDeviceState(context);
       server.interceptOnce(route, respondWithCaptivePortal);
       expect(await backUpToServer(context)).toEqual(OFFLINE);
-      expect(getDeviceState().lastBackup).toBe(lastBackup);
+      expect(getDeviceState(context).lastBackup).toBe(lastBackup);
     },
   );
 });
@@ -105,9 +106,11 @@ describe("after a lost response", () => {
 
   test("becomes the latest backup although another phone backed up in between", async () => {
     await backUpWithLostResponse();
-    await backUpToServer(await createBackupContext(server));
+    const otherContext = await createBackupContext(server);
+    await changeRecords(otherContext);
+    await backUpToServer(otherContext);
     await backUpToServer(context);
-    expect((await downloadLatestBackup(context)).meta.installId).toBe(getDeviceState().installId);
+    expect((await downloadLatestBackup(context)).meta.installId).toBe(getDeviceState(context).installId);
   });
 });
 
@@ -151,7 +154,7 @@ describe("the conflict check against the latest backup", () => {
 
   test("asks again after that restore was undone", async () => {
     await backUpToServer(context);
-    const newContext = await createBackupContext(server);
+    const newContext = await createBackupContext(server, { records: RECORDS });
     await (await restoreLatestBackup(newContext)).undo();
     await backUpToServer(newContext);
     expect(newContext.prompts.resolveConflict).toHaveBeenCalledWith(expect.objectContaining({ cause: "otherInstall" }));
@@ -159,7 +162,9 @@ describe("the conflict check against the latest backup", () => {
 
   test("asks when the latest backup is over twice the size", async () => {
     const call = createCallFixture({ notes: "x".repeat(5000) });
-    context = await createBackupContext(server, { records: createRecordsFixture({ calls: [call] }) });
+    context = await createBackupContext(server, {
+      records: createRecordsFixture({ calls: [call], notes: [createNoteFixture()] }),
+    });
     await backUpToServer(context);
     await deleteCall(context, call.id);
     await backUpToServer(context);
