@@ -73,6 +73,11 @@ test("shares the limits of the sign-in route", async () => {
   expect((await submitForm({ email: EMAIL })).body).toContain("Too many tries");
 });
 
+test("keeps the code field when a new code cannot be sent", async () => {
+  await runConcurrently(5, receiveCode);
+  expect((await submitForm({ email: EMAIL, resend: "" })).body).toMatch(/8-digit code.*Too many tries/s);
+});
+
 test("shows a failed delivery on the page", async () => {
   api.mailer.sendMail.mockRejectedValue(new Error("connection rejected"));
   expect((await submitForm({ email: EMAIL })).body).toContain("Something went wrong on our side");

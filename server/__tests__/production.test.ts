@@ -2,6 +2,7 @@
 import { spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -105,6 +106,13 @@ test("finishes an upload in progress after SIGTERM, then exits with code 0", asy
   const [response] = await once(upload, "response");
   expect([response.statusCode, await exitCode]).toEqual([201, 0]);
 });
+
+test("does not wait for an unused connection after SIGTERM", async () => {
+  const instance = await server.startInstance();
+  await once(connect(Number(new URL(instance.url).port), "127.0.0.1"), "connect");
+  await getHealthStatus(instance.url);
+  expect(await instance.stop()).toBe(0);
+}, 30_000);
 
 describe("the address importer", () => {
   function runImporter(rows) {

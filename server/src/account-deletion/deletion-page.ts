@@ -60,7 +60,7 @@ function renderStep(language: Language, { step, email, error }: PageState): stri
           <p class="note">${texts.warning}</p>
         </form>
         <div class="alternatives">
-          <form method="post">${hiddenEmail}<button class="link">${texts.resendCode}</button></form>
+          <form method="post">${hiddenEmail}<button class="link" name="resend">${texts.resendCode}</button></form>
           ${restartLink}
         </div>`;
     case "deleted":

@@ -20,7 +20,7 @@ const PAGE_HEADERS = {
 
 const querySchema = z.object({ lang: z.string().catch("") });
 /** Without `code`, the form asks for one. */
-const formSchema = z.object({ email: z.string(), code: z.string().optional() });
+const formSchema = z.object({ email: z.string(), code: z.string().optional(), isResend: z.boolean() });
 
 function getLanguage({ query, headers }: FastifyRequest): Language {
   return selectLanguage([querySchema.parse(query).lang, ...(headers["accept-language"]?.split(",") ?? [])]);
@@ -33,7 +33,11 @@ function sendPage(response: FastifyReply, state: PageState): FastifyReply {
 function parseForm(body: string): z.infer<typeof formSchema> {
   const fields = new URLSearchParams(body);
   // A code that is pasted from the mail can contain spaces.
-  return { email: fields.get("email") ?? "", code: fields.get("code")?.replace(/\s/g, "") };
+  return {
+    email: fields.get("email") ?? "",
+    code: fields.get("code")?.replace(/\s/g, ""),
+    isResend: fields.has("resend"),
+  };
 }
 
 function selectPageError(errorCode: ErrorCode, step: "email" | "code"): PageError {
@@ -55,7 +59,8 @@ function selectPageError(errorCode: ErrorCode, step: "email" | "code"): PageErro
 /** Shows the submitted form again, with its error. */
 function handleFormError(error: FastifyError, request: FastifyRequest, response: FastifyReply): void {
   const form = formSchema.safeParse(request.body).data;
-  const step = form?.code === undefined ? "email" : "code";
+  // When a new code cannot be sent, the previous one may still be valid.
+  const step = form?.code !== undefined || form?.isResend ? "code" : "email";
   const errorCode = prepareErrorResponse(error, request, response);
   sendPage(response, { step, email: form?.email ?? "", error: selectPageError(errorCode, step) });
 }

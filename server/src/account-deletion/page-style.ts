@@ -41,6 +41,8 @@ a { display: inline-flex; align-items: center; justify-content: center; min-heig
 button:hover, a:hover { opacity: 0.88; }
 button:active, a:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
+input:focus-visible { outline-offset: -2px; }
+input[aria-invalid]:focus-visible { outline-color: var(--error); }
 .alternatives { display: grid; padding-top: 8px; margin-bottom: -12px; border-top: 1px solid var(--border); }
 .note { font-size: 0.875rem; text-align: center; }
 .error { padding: 8px 12px; border-radius: 10px; background: var(--error-tint); color: var(--error); font-size: 0.875rem; }

@@ -21,7 +21,7 @@ export const FRENCH_TEXTS: Texts = {
     deletedItems: "Votre compte et toutes ses sauvegardes. Tous les téléphones sont déconnectés.",
     keptHeading: "Conservé",
     keptItems: "Les données de votre téléphone et les sauvegardes enregistrées dans un fichier.",
-    codeTitle: "Consultez vos e-mails",
+    codeTitle: "Consultez votre messagerie",
     codeSentTo: "Saisissez le code envoyé à",
     codeLabel: "Code à 8 chiffres",
     deleteAccount: "Supprimer le compte et les sauvegardes",
