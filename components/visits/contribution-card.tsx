@@ -29,7 +29,7 @@ export function ContributionCard({ editor, visit }: { editor: VisitEditor; visit
 
   const input: VisitInput = { date, outcome, placements, countAsReturnVisit, notes: "" };
   const contribution = isContributionChanged(input, visit)
-    ? getContributionFields(input, catalog).contribution
+    ? getContributionFields(input, catalog, visit).contribution
     : visit?.contribution;
   const emptyText = visit?.isImported ? t("visits.receivedHint") : t("visits.addsNothing");
 

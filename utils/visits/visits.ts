@@ -2,6 +2,7 @@ import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import type { Failure, Success } from "@/types/result";
 import { toLocalDate } from "@/utils/common/local-date";
+import { revertDayCorrection, transferContribution, type DayCorrection } from "@/utils/day-editor/day-corrections";
 import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { negateDelta } from "@/utils/day-editor/day-figures";
 import { filterPlacements, hasUnknownPublication } from "@/utils/publications/placements";
@@ -21,6 +22,8 @@ interface RemovedVisit {
   visit: Visit;
   index: number;
   inverseDeltas: DatedDelta[];
+  /** The part of its contribution that passed to other visits. */
+  correction: DayCorrection;
 }
 
 function putVisits(records: Records, { call, visits }: CallRecord, now: Date): Records {
@@ -59,18 +62,16 @@ export function putVisit(
     dayPart: input.outcome === "notAtHome" ? input.dayPart : undefined,
     lesson: input.outcome === "study" ? input.lesson : undefined,
     placements: filterPlacements(input.placements, catalog),
-    ...(isRecounted && getContributionFields(input, catalog)),
+    ...(isRecounted && getContributionFields(input, catalog, storedVisit)),
   };
   let updatedRecords = putVisits(records, putVisitWithPlan(callRecord, visit, input), now);
   if (!isRecounted) return { ok: true, records: updatedRecords };
 
   if (storedVisit) updatedRecords = removeVisitReferences(updatedRecords, storedVisit);
   updatedRecords = addVisitReferences(updatedRecords, visit);
-  return applyDayDeltas(
-    updatedRecords,
-    [...listReversalDeltas(storedVisit), { date: visit.date, delta: visit.contribution ?? {} }],
-    now,
-  );
+  const deltas = [...listReversalDeltas(storedVisit), { date: visit.date, delta: visit.contribution ?? {} }];
+  const result = applyDayDeltas(updatedRecords, deltas, now);
+  return result.ok && storedVisit ? transferContribution(result.records, storedVisit, visit, now) : result;
 }
 
 /** Deletes the visit `key`, reverses what it changed in its call, and subtracts its contribution from its day, never below 0. */
@@ -87,13 +88,15 @@ export function removeVisit(
   const remainingVisits = visits.filter(({ id }) => id !== visit.id);
   const updatedRecords = removeVisitReferences(putVisits(records, { call, visits: remainingVisits }, now), visit);
   const result = applyDayDeltas(updatedRecords, listReversalDeltas(visit), now);
-  return result.ok ? { ...result, visit, index: callRecord.visits.indexOf(visit) } : result;
+  if (!result.ok) return result;
+  const transfer = transferContribution(result.records, visit, undefined, now);
+  return transfer.ok ? { ...result, ...transfer, visit, index: callRecord.visits.indexOf(visit) } : transfer;
 }
 
 /** Reverses `removeVisit`, unless its call or one of its publications has been deleted since. */
 export function restoreVisit(
   records: Records,
-  { visit, index, inverseDeltas }: RemovedVisit,
+  { visit, index, inverseDeltas, correction }: RemovedVisit,
   now: Date,
 ): Success<{ records: Records }> | VisitFailure {
   const callRecord = getCallRecord(records, visit.callId);
@@ -102,5 +105,6 @@ export function restoreVisit(
   const otherVisits = callRecord.visits.filter(({ id }) => id !== visit.id);
   const visits = [...otherVisits.slice(0, index), visit, ...otherVisits.slice(index)];
   const updatedRecords = putVisits(records, reapplyPlanChange({ ...callRecord, visits }, visit), now);
-  return applyDayDeltas(addVisitReferences(updatedRecords, visit), inverseDeltas, now);
+  const result = applyDayDeltas(addVisitReferences(updatedRecords, visit), inverseDeltas, now);
+  return result.ok ? revertDayCorrection(result.records, correction, now) : result;
 }
