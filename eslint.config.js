@@ -50,8 +50,7 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "tsconfig.json" } }, "import/ignore": ["node_modules"] },
     rules: {
       eqeqeq: "error",
-      // The rule's search for strongly connected components is repeated for each file, and doubles the lint time.
-      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": [
         "error",
@@ -103,6 +102,11 @@ module.exports = defineConfig([
     // A fake implements an asynchronous interface synchronously, and the preview's controls mutate the fakes.
     files: ["dev/**"],
     rules: { "@typescript-eslint/require-await": "off", "react-hooks/immutability": "off" },
+  },
+  {
+    // Nothing imports these files, so they cannot be in a cycle, and the rule walks all their imports for each one.
+    files: ["**/*.{test,spec}.{ts,tsx}", "benchmarks/{app,map,screens,server}/**"],
+    rules: { "import/no-cycle": "off" },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

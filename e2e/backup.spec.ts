@@ -93,7 +93,7 @@ for (const { name, backup, expectedMessage } of [
     expectedMessage: "Update Doorleaf first",
   },
 ]) {
-  test(`a backup with ${name} is refused with its cause and changes no data`, async ({ app, productionServer }) => {
+  test(`a backup with ${name} is rejected with its cause and changes no data`, async ({ app, productionServer }) => {
     await postJson(`${productionServer.url}/backups`, backup, await signInOverHttp(productionServer, EMAIL));
     await app.openApp({ seed: "sample", api: productionServer.url });
     const expectedShards = await readRecordShards(app);

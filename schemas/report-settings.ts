@@ -28,7 +28,7 @@ const creditCapHoursSchema = z.int().min(1).max(MAX_GOAL_HOURS);
 export const reportSettingsSchema = z.object({
   ...planSettingsSchema.shape,
   publisherName: z.string().max(MAX_NAME_LENGTH).default(""),
-  /** Absent until the user has chosen how to hand in her report. */
+  /** Absent until the user has chosen how to submit the report. */
   reportChannel: z.enum(REPORT_CHANNELS).optional(),
   /** The recipient's e-mail address. */
   reportRecipient: z.union([z.literal(""), z.email().max(MAX_EMAIL_LENGTH)]).default(""),
