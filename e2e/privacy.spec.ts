@@ -60,6 +60,9 @@ test("with address look-up off, the only requests are those of the backup that t
   await app.openApp({ api: devServer.url });
 
   await visitEveryScreen(app);
+  await app.openApp({ api: devServer.url, now: "2027-02-20T09:41:00-08:00" });
+  await app.page.evaluate(() => window.doorleaf.lifecycle.enterForeground());
+  await app.tapElements("tab-settings");
   expect(requests).toEqual([]);
 
   await app.tapElements("backup-now-button", "backup-intro-continue");

@@ -1,9 +1,13 @@
-import { getRandomValues } from "expo-crypto";
+import { aesEncryptAsync, getRandomValues } from "expo-crypto";
 import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 
 import { nativeCryptography, nativeSecureStorage } from "@/lib/security";
 
-jest.mock("expo-crypto", () => ({ getRandomValues: jest.fn((bytes) => bytes.fill(7)) }));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: jest.fn((bytes) => bytes.fill(7)),
+  AESEncryptionKey: { import: async (secret) => secret },
+  aesEncryptAsync: jest.fn(),
+}));
 jest.mock("expo-secure-store", () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
   getItemAsync: jest.fn(),
@@ -24,4 +28,14 @@ test("restricts keychain items to this device", async () => {
 test("takes random bytes from getRandomValues", () => {
   expect([...nativeCryptography.generateRandomBytes(3)]).toEqual([7, 7, 7]);
   expect(getRandomValues).toHaveBeenCalledTimes(1);
+});
+
+test("returns the ciphertext and tag without the nonce that precedes them in the sealed data", async () => {
+  const nonce = new Uint8Array(12).fill(1);
+  const ciphertextWithTag = Buffer.alloc(20, 2);
+  aesEncryptAsync.mockImplementation(async (_plaintext, _key, options) => ({
+    combined: async (encoding) => Buffer.concat([options.nonce.bytes, ciphertextWithTag]).toString(encoding),
+  }));
+  const ciphertext = await nativeCryptography.encryptBytes(new Uint8Array(4), new Uint8Array(32), nonce);
+  expect(ciphertext).toBe(ciphertextWithTag.toString("base64"));
 });

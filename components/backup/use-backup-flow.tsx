@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useOpenSheet, useOverlayStores, useShowSnackbar } from "@/hooks/use-overlays";
@@ -46,6 +47,7 @@ export function useBackupFlow(): BackupFlowRunner {
   const context = useServiceContext();
   const { t, locale } = useTranslator();
   const { sheetStore } = useOverlayStores();
+  const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const showSnackbar = useShowSnackbar();
   const enableReminders = useEnableReminders();
@@ -71,6 +73,7 @@ export function useBackupFlow(): BackupFlowRunner {
     setRunningFlow(undefined);
 
     if (!result.ok && result.reason !== "writeFailed") return showFailure(result, flow);
+    if (result.ok && result.callFileUri) navigation.navigate("ReceiveCall", { uri: result.callFileUri });
     if (result.ok && result.outcome) {
       if (!NEUTRAL_OUTCOMES.includes(result.outcome)) context.adapters.haptics.playFeedback("success");
       const undo = result.undo && result.outcome === "restored" ? closeScreensOnUndo(result.undo) : result.undo;

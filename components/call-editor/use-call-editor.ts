@@ -94,7 +94,9 @@ export function useCallEditor(callId: string | undefined): CallEditor {
   const saveCall = form.handleSubmit(async (formValues) => {
     const values = { ...formValues, pin: selectPinToStore(location.pinDraft, formValues.pin, formValues.address) };
     if (callId !== undefined) {
-      if ((await updateCall(context, callId, toCallChanges(values, initialValues))).ok) finishSave(callId);
+      const update = await updateCall(context, callId, toCallChanges(values, initialValues));
+      if (update.ok) finishSave(callId);
+      else if (update.reason === "notFound") showSnackbar({ message: t("visits.failure.notFound") });
       return;
     }
     const result = await createCall(context, toCallInput(values), values.hasFirstCall ? values.placements : undefined);

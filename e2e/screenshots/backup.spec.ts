@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
 
+import { postJson } from "@/server/__tests__/support/api-client";
+
 import { test } from "../support/api-server";
 import { expect } from "../support/app-page";
 import {
@@ -59,8 +61,10 @@ test("first backup", async ({ app, devServer }) => {
   await captureScreen(app, "backup-signed-in");
   await app.tapElements("earlier-backups-row");
   await captureState(app, "backup-list-row", "backup-list");
-  await app.tapElements("sheet-close", "backup-delete-row");
-  await captureScreen(app, "backup-delete");
+  await app.tapElements("sheet-close", "backup-sign-out-others-row");
+  await captureState(app, "confirm-accept", "backup-sign-out-others");
+  await app.tapElements("confirm-cancel", "backup-delete-row");
+  await captureState(app, "confirm-accept", "backup-delete");
 });
 
 test("restore on a new install", async ({ app, devServer }) => {
@@ -68,14 +72,51 @@ test("restore on a new install", async ({ app, devServer }) => {
   await reinstallApp(app, devServer);
   await app.tapElements("backup-now-button", "backup-intro-continue");
   await signIn(app, devServer);
-  await captureState(app, "backup-conflict-restore", "backup-conflict");
+  await captureState(app, "backup-conflict-restore", "backup-empty-phone");
   await app.tapElements("backup-conflict-restore");
   await enterPassword(app, "another password");
   await captureFieldError(app, "restore-password-wrong");
   await enterPassword(app);
   await captureState(app, "restore-confirm", "restore-confirmation");
+  await app.page.evaluate(() => (window.doorleaf.notifications.permission.promptResponse = "blocked"));
   await app.tapElements("restore-confirm");
+  await captureState(app, "restore-reminders-off", "restore-reminders-off");
+  await app.tapElements("sheet-close");
   await captureState(app, "undo-button", "restore-undo");
+});
+
+test("backup rows on Calendar", async ({ app, devServer }) => {
+  const openAppOn = (date) => app.openApp({ seed: "sample", api: devServer.url, now: `${date}T09:41:00-08:00` });
+  await openAppOn("2027-01-12");
+  await openAppOn("2027-01-19");
+  await captureState(app, "backup-prompt", "backup-prompt");
+  await app.tapElements("backup-prompt", "backup-intro-continue");
+  await signIn(app, devServer);
+  await app.tapElements("backup-password-decline");
+  await captureState(app, "automatic-backup-offer", "backup-automatic-offer");
+  await app.tapElements("automatic-backup-offer", "edit-day-button", "editor-preset-60", "save-button");
+  await expect(app.getElement("day-editor-screen")).toBeHidden();
+
+  await devServer.setMode("refuse");
+  await openAppOn("2027-01-21");
+  await captureState(app, "backup-prompt", "backup-automatic-failure");
+  await app.tapElements("tab-settings", "backup-link");
+  await captureScreen(app, "backup-session-rejected");
+});
+
+test("a much smaller backup", async ({ app, devServer }) => {
+  await makeFirstBackup(app, devServer);
+  const token = await app.page.evaluate(() => window.doorleaf.secureStorage.getItem("doorleaf.session-token"));
+  const meta = { ...readFixture("backup-file").meta, createdAt: "2027-01-21T17:50:00.000Z" };
+  await postJson(
+    `${devServer.url}/backups`,
+    { meta, body: readFixture("snapshot") },
+    { authorization: `Bearer ${token}` },
+  );
+  await app.tapElements("backup-now-button");
+  await captureState(app, "backup-conflict-back-up", "backup-conflict");
+  await app.tapElements("sheet-close", "restore-button");
+  await captureState(app, "restore-fuller", "restore-fuller");
 });
 
 test("backup server states", async ({ app, devServer }) => {

@@ -102,7 +102,8 @@ export type BackupOutcome =
   | "passwordSet"
   | "passwordRemoved";
 
-/** `outcome` is absent when there is nothing to report, as after a dismissed file picker. */
-export type BackupResult = Success<{ outcome?: BackupOutcome; undo?: Undo }> | BackupFailure | WriteFailure;
+/** `outcome` is absent when there is nothing to report. `callFileUri` is a chosen file that holds a shared call. */
+export type BackupResult =
+  Success<{ outcome?: BackupOutcome; undo?: Undo; callFileUri?: string }> | BackupFailure | WriteFailure;
 
 export type BackupFlow = (context: BackupContext) => Promise<BackupResult>;

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { backupSchema, MAX_SNAPSHOT_BYTES } from "@/schemas/backup-api";
 import { encryptedVersionSchema } from "@/schemas/encrypted-snapshot";
+import { packetVersionSchema } from "@/schemas/share-packet";
 import { readJsonFile } from "@/services/json-file";
 import { updateDeviceState } from "@/services/settings";
 import type { Undo } from "@/types/result";
@@ -49,6 +50,7 @@ export async function restoreBackupFile(context: BackupContext): Promise<BackupR
   context.prompts.startStage("reading");
   const file = await readJsonFile(files, pickedFile.uri, MAX_SNAPSHOT_BYTES);
   if (!file.ok) return { ok: false, reason: READ_FAILURE_REASONS[file.reason] };
+  if (packetVersionSchema.safeParse(file.value).success) return { ok: true, callFileUri: pickedFile.uri };
   return restoreFileContent(context, file.value);
 }
 

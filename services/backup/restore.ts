@@ -148,6 +148,7 @@ export async function restoreBackup(
     isWelcomeDismissed: true,
   });
   if (!result.ok) return result;
+  prompts.endStage();
   await prompts.enableReminders();
   return { ...result, outcome: "restored" };
 }

@@ -55,6 +55,13 @@ test("saves a file while the storage is full", async () => {
   expect(JSON.parse(await saveFile(context)).body).toHaveProperty("ciphertext");
 });
 
+test("hands a call file on to its own flow", async () => {
+  expect((await restoreFile('{"format":"call-share/1"}')).result).toEqual({
+    ok: true,
+    callFileUri: expect.any(String),
+  });
+});
+
 test("reports nothing when the picker is cancelled", async () => {
   expect(await restoreBackupFile(await createBackupContext())).toEqual({ ok: true });
 });
@@ -62,7 +69,7 @@ test("reports nothing when the picker is cancelled", async () => {
 test.each([
   ["an empty file", "", "notBackup"],
   ["a truncated file", FILE_JSON.slice(0, 900), "notBackup"],
-  ["a call file", '{"format":"call-share/1"}', "notBackup"],
+  ["other JSON", '{"name":"Ana"}', "notBackup"],
   ["invalid metadata", JSON.stringify({ ...backupFile, meta: {} }), "corrupt"],
   ["a modified ciphertext", FILE_JSON.replace('"ciphertext": "', '"ciphertext": "AAAA'), "corrupt"],
   ["a file over the limit", new Uint8Array(MAX_SNAPSHOT_BYTES + 1), "tooLarge"],
