@@ -102,6 +102,12 @@ describeContract((openApi) => {
       expect(await listIds()).toEqual([id]);
     });
 
+    test("is not assumed for encrypted bodies without a digest", async () => {
+      await uploadBackup({}, { format: "doorleaf-encrypted", ciphertext: "first" });
+      await uploadBackup({}, { format: "doorleaf-encrypted", ciphertext: "second" });
+      expect(await listIds()).toHaveLength(2);
+    });
+
     test("displaces no earlier backup", async () => {
       const earlierIds = await uploadBackups(9);
       const [latestId] = await uploadBackups(3, { contentDigest: "digest" });

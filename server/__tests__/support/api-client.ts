@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { Agent, request, type ClientRequest, type OutgoingHttpHeaders } from "node:http";
 
 import { sessionResponseSchema, type Backup, type BackupMeta } from "@/schemas/backup-api";
+import { ENCRYPTED_FORMAT } from "@/schemas/encrypted-snapshot";
 
 import type { ProductionServer } from "./production-server";
 
@@ -23,7 +24,7 @@ export function createBackupFixture(body: Backup["body"] = { calls: [] }, meta: 
 /** Returns a backup that the server stores in about `storedBytes`, because its body does not compress. */
 export function createIncompressibleBackup(storedBytes: number, meta: Partial<BackupMeta> = {}): Backup {
   return createBackupFixture(
-    { ciphertext: randomBytes(storedBytes).toString("base64") },
+    { format: ENCRYPTED_FORMAT, ciphertext: randomBytes(storedBytes).toString("base64") },
     { sizeBytes: storedBytes, ...meta },
   );
 }

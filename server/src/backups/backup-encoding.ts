@@ -1,7 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 import { pipeline, Readable } from "node:stream";
-import { promisify } from "node:util";
-import { createGunzip, gzip } from "node:zlib";
+import { createGunzip, createGzip } from "node:zlib";
 
 const ALGORITHM = "aes-256-gcm";
 const NONCE_BYTES = 12;
@@ -9,8 +8,6 @@ const TAG_BYTES = 16;
 /** zlib returns to the event loop after each chunk, and its default of 16 KiB makes that the main cost. */
 const ZLIB_OPTIONS = { chunkSize: 256 * 1024 };
 const READ_BYTES = 512 * 1024;
-
-const compressBuffer = promisify(gzip);
 
 /** Authenticated with the content, so that content copied to another row does not decrypt. */
 interface BackupIdentity {
@@ -30,10 +27,12 @@ function getAssociatedData({ accountId, backupId }: BackupIdentity): Buffer {
 
 /** Compresses and encrypts `json`. The result is the nonce, the ciphertext and the authentication tag. */
 export async function encodeBackup(key: Buffer, identity: BackupIdentity, json: Buffer): Promise<Buffer> {
-  const compressed = await compressBuffer(json, ZLIB_OPTIONS);
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(getAssociatedData(identity));
-  return Buffer.concat([nonce, cipher.update(compressed), cipher.final(), cipher.getAuthTag()]);
+  const chunks: Buffer[] = [nonce];
+  // Chunk by chunk, so that other requests are answered in between.
+  for await (const chunk of createGzip(ZLIB_OPTIONS).end(json)) chunks.push(cipher.update(chunk as Buffer));
+  return Buffer.concat([...chunks, cipher.final(), cipher.getAuthTag()]);
 }
 
 /** Throws instead of yielding the last chunk when the content is not authentic. */

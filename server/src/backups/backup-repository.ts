@@ -8,7 +8,7 @@ export interface StoredBackup {
   uploadBytes: number | null;
   /** The size after the server's compression and encryption. */
   storedBytes: number;
-  /** Equal for two uploads of the same content from one install. Null for a backup that server 1.0 stored. */
+  /** Equal for two uploads of the same content from one install. Null when the content is unknown. */
   contentHash: string | null;
   /** Whether the next backup was much smaller. */
   isBeforeDrop: boolean;

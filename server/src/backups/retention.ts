@@ -41,7 +41,7 @@ export function planSave(backups: readonly StoredBackup[], upload: StoredBackup,
 
   // Unchanged content replaces the latest backup and stays in its month.
   const [latest] = backups;
-  const isUnchanged = latest?.contentHash === upload.contentHash;
+  const isUnchanged = upload.contentHash !== null && latest?.contentHash === upload.contentHash;
   const added = isUnchanged ? { ...upload, receivedAt: latest.receivedAt } : upload;
   const earlierBackups = markDrops(isUnchanged ? backups.slice(1) : backups, added);
   const retainedIds = selectRetainedIds([added, ...earlierBackups]);

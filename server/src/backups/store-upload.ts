@@ -1,4 +1,5 @@
 import { backupSchema, type Backup, type BackupMeta } from "@/schemas/backup-api";
+import { ENCRYPTED_FORMAT } from "@/schemas/encrypted-snapshot";
 import { BYTES_PER_KILOBYTE, BYTES_PER_MEGABYTE } from "@/schemas/limits";
 
 import { DAY_MS, SECOND_MS } from "../durations";
@@ -24,9 +25,10 @@ function parseBackup(json: Buffer): Backup {
 }
 
 /** Validates a whole upload. The parsed body is not returned, so that its memory is released at once. */
-function inspectUpload({ keys }: ServerContext, json: Buffer): { meta: BackupMeta; contentHash: string } {
+function inspectUpload({ keys }: ServerContext, json: Buffer): { meta: BackupMeta; contentHash: string | null } {
   const { meta, body } = parseBackup(json);
   // An encrypted body differs every time, so only the phone's digest can show that its content is unchanged.
+  if (!meta.contentDigest && body.format === ENCRYPTED_FORMAT) return { meta, contentHash: null };
   const contentDigest = meta.contentDigest ?? keys.hashValue("content", JSON.stringify(body));
   return { meta, contentHash: keys.hashValue("content", `${meta.installId}:${contentDigest}`) };
 }
