@@ -6,6 +6,7 @@ import { useIncomingFiles } from "@/hooks/use-incoming-files";
 import { useServiceContext } from "@/hooks/use-records";
 import { useReminderTaps } from "@/hooks/use-reminder-taps";
 import { purgeDeletedCalls } from "@/services/calls";
+import { recordFirstUse } from "@/services/submission";
 
 export interface LaunchOptions {
   /** True when the user chose to restore a backup after a corrupt load. */
@@ -27,6 +28,7 @@ export function AppEffects({ shouldRestore }: LaunchOptions): null {
 
   useEffect(() => {
     void purgeDeletedCalls(context);
+    void recordFirstUse(context);
   }, [context]);
 
   return null;

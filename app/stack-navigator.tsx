@@ -10,6 +10,7 @@ import { CallDetailScreen } from "./stack/call-detail-screen";
 import { CallEditorScreen } from "./stack/call-editor-screen";
 import { DayEditorScreen } from "./stack/day-editor-screen";
 import { MapRegionsScreen } from "./stack/map-regions-screen";
+import { MyWeekScreen } from "./stack/my-week-screen";
 import { NameAndGoalScreen } from "./stack/name-and-goal-screen";
 import { PrivacyScreen } from "./stack/privacy-screen";
 import { PublicationLibraryScreen } from "./stack/publication-library-screen";
@@ -34,6 +35,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="NameAndGoal" component={NameAndGoalScreen} />
+      <Stack.Screen name="MyWeek" component={MyWeekScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
       <Stack.Screen name="MapRegions" component={MapRegionsScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />

@@ -20,13 +20,13 @@ test("acceptance 9: a Month edit from 10:00 to 12:00 adds 2 hours to the chosen 
   await expect(app.getElement("month-minutes")).toHaveText("12:00");
 });
 
-test("September entered in February as 52:00 is previewed, then distributed over its days", async ({ app }) => {
-  await app.openApp({ now: "2027-02-15T09:00:00-08:00" });
-  await app.tapElements("tab-reports", "report-unit-year", "small-month-2026-09");
+test("September entered as 52:00, then 2:00 logged on the 5th, is 54:00 with one day filled", async ({ app }) => {
+  await app.openApp({ now: "2026-10-15T09:00:00-07:00" });
+  await app.tapElements("tab-reports", "report-period-previous");
   await submitFigure(app, "report-hours", "52:00");
-  await expect(app.getElement("distribution-day-2026-09-01")).toContainText("+1:45");
-  await app.tapElements("distribution-confirm");
-  await expect(app.getElement("report-hours")).toHaveText("52:00");
+  await app.tapElements("edit-day-none", "tab-calendar", "previous-month", "day-cell-2026-09-05", "day-preset-120");
+  await expect(app.getElement("month-minutes")).toHaveText("54:00");
+  await expect(app.getElement("day-cell-2026-09-06")).toHaveText("6");
 });
 
 test("a tap on a bar opens its month, then its day", async ({ app }) => {
@@ -38,48 +38,53 @@ test("a tap on a bar opens its month, then its day", async ({ app }) => {
   await expect(app.getElement("report-period-label")).toHaveText("Wed, Oct 14, 2026");
 });
 
-test("last month's report opens from Calendar, and is no longer offered once it is sent", async ({ app, page }) => {
-  await app.openApp({ seed: "sample", now: "2027-01-03T09:00:00-08:00" });
-  await app.tapElements("due-report", "report-send", "confirm-accept");
-  expect(await page.evaluate(() => window.doorleaf.mail.drafts)).toMatchObject([
-    { recipients: ["secretary@example.org"], subject: "Field service report: December 2026 (Miriam Castell)" },
-  ]);
-  await app.tapElements("tab-calendar");
-  await expect(page.getByTestId("due-report")).toHaveCount(0);
+test("a publisher with an empty February ticks and sends, and March then takes two taps", async ({ app, page }) => {
+  await app.openApp({ now: "2027-02-10T09:00:00-08:00" });
+  await app.tapElements("welcome-publisher");
+  await app.fillField("publisher-name-input", "Ruth Abara");
+  await app.tapElements("sheet-save");
+  await expect(app.getElement("month-shared")).toBeVisible();
+
+  await page.clock.setSystemTime(new Date("2027-03-01T09:00:00-08:00"));
+  await app.restartApp();
+  await app.tapElements("report-card-shared", "report-card-send", "report-channel-text");
+  await app.fillField("recipient-phone-input", "555 0142");
+  await app.tapElements("sheet-save", "confirm-accept");
+  await expect(page.getByTestId("report-card")).toHaveCount(0);
+
+  await page.clock.setSystemTime(new Date("2027-04-01T09:00:00-07:00"));
+  await app.restartApp();
+  await app.tapElements("report-card-shared", "report-card-send");
+  await expect
+    .poll(() => page.evaluate(() => window.doorleaf.textMessages.drafts))
+    .toEqual([
+      {
+        recipients: ["555 0142"],
+        body: "Field service report: March 2027\nName: Ruth Abara\n\nShared in the ministry: Yes\nBible studies: 0",
+      },
+    ]);
 });
 
-test("a goal set in Settings shows its progress on Calendar", async ({ app }) => {
+test("a week planned from the goal bar shows where the month leads", async ({ app }) => {
   await app.openApp();
-  await app.tapElements("day-preset-120", "tab-settings", "name-and-goal-link");
-  await app.tapElements("change-role", "option-regularPioneer", "sheet-save", "back-button", "tab-calendar");
-  await expect(app.getElement("month-goal")).toHaveText("2:00 of 50 hours31:52 behind");
+  await app.tapElements("welcome-goal", "sheet-save", "month-goal-link");
+  await app.tapElements("week-plan-6-increment", "week-plan-6-increment", "back-button");
+  await expect(app.getElement("month-forecast")).toHaveText("Plan reaches 2:00");
 });
 
-test("a pioneer who installs in January hands in timed hours with the minutes carried from 2026", async ({
-  app,
-  page,
-}) => {
+test("a pioneer who starts in January hands in her hours with the minutes carried from 2026", async ({ app, page }) => {
   await app.openApp({ now: "2027-01-24T19:00:00-08:00" });
-  await app.tapElements("welcome-goal", "change-role", "option-regularPioneer", "role-backdate", "sheet-save");
-  await app.tapElements("back-button", "tab-reports", "report-unit-year", "empty-month-open");
-  for (const monthTotal of ["52", "48:30", "50", "51:15"]) {
-    await submitFigure(app, "report-hours", monthTotal);
-    await app.tapElements("distribution-confirm", "report-period-next");
-  }
-
-  await app.tapElements("tab-calendar");
-  for (const date of ["2027-01-25", "2027-01-27", "2027-01-30"]) {
-    await page.clock.setSystemTime(new Date(`${date}T09:00:00-08:00`));
-    await app.tapElements("timer-start");
-    await expect(app.getElement("timer-stop")).toBeVisible();
-    await page.clock.setSystemTime(new Date(`${date}T12:30:00-08:00`));
-    await app.tapElements("timer-stop");
-    await expect(app.getElement("timer-start")).toBeVisible();
-  }
+  await app.tapElements("welcome-goal");
+  await app.fillField("publisher-name-input", "Ruth Abara");
+  const monthTotals = { "2026-09": "52", "2026-10": "48:30", "2026-11": "50", "2026-12": "51:15" };
+  for (const [month, total] of Object.entries(monthTotals)) await app.fillField(`month-total-${month}-minutes`, total);
+  await app.tapElements("sheet-save", "day-preset-90");
+  await expect(app.getElement("month-minutes")).toHaveText("1:30");
 
   await page.clock.setSystemTime(new Date("2027-02-01T08:00:00-08:00"));
   await app.restartApp();
-  await app.tapElements("due-report", "report-send", "confirm-accept");
+  await expect(app.getElement("report-card-hours")).toHaveText("2");
+  await app.tapElements("report-card-send", "sheet-save", "confirm-accept");
   const [draft] = await page.evaluate(() => window.doorleaf.mail.drafts);
-  expect(draft.body).toContain("Regular pioneer\nShared in the ministry: Yes\nBible studies: 0\nHours: 11\n");
+  expect(draft.body).toMatch(/Regular pioneer\nShared in the ministry: Yes\nBible studies: 0\nHours: 2$/);
 });

@@ -1,7 +1,11 @@
 import { z } from "zod";
 
 import { backupStateSchema } from "./backup-state";
+import { createArraySchema } from "./fail-fast";
 import { startedRouteSchema } from "./started-route";
+
+const gestureNameSchema = z.enum(["doubleTap", "swipe"]);
+export type GestureName = z.infer<typeof gestureNameSchema>;
 
 /** State that belongs to one install. It is never part of a backup. */
 export const deviceStateSchema = z.object({
@@ -9,6 +13,7 @@ export const deviceStateSchema = z.object({
   /** True after the user continued without an unreadable shard, until the next backup or restore. */
   hasQuarantinedData: z.boolean().default(false),
   isWelcomeDismissed: z.boolean().default(false),
+  shownGestureHints: createArraySchema(gestureNameSchema).default([]),
   isStreetOfferDismissed: z.boolean().default(false),
   startedRoute: startedRouteSchema.optional(),
   ...backupStateSchema.shape,

@@ -1,73 +1,63 @@
-import type { MonthKey } from "@/schemas/primitives";
-import type { Records } from "@/schemas/records";
-import type { SharedText } from "@/types/adapters/sharing";
-import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
-import { toDatedDelta, type DayEdit } from "@/utils/reports/report-edit";
+import type { Success, Undo, WriteFailure } from "@/types/result";
+import { correctDays, revertDayCorrection } from "@/utils/day-editor/day-corrections";
 import {
-  applyReportChanges,
-  createAnswerChanges,
-  createSubmissionChanges,
-  type ReportAnswers,
-  type ReportChanges,
-} from "@/utils/reports/submission-report";
+  applyMonthChanges,
+  createMonthChange,
+  type MonthChange,
+  type MonthTotalsEdit,
+} from "@/utils/reports/month-totals";
+import { createEditDelta, type FigureEdit } from "@/utils/reports/report-edit";
+import { applyUndatedDeltas } from "@/utils/reports/undated-figures";
 
-import { adjustDays, type DayChangeResult } from "./days";
+import type { DayChangeResult } from "./days";
 import type { ServiceContext } from "./service-context";
 
-type ReportChangeResult = Success<{ undo: Undo }> | WriteFailure;
-type DeliveryResult = Success | Failure<"shareUnavailable">;
-
-/** Writes `edits` to their day entries in one commit. */
-export function applyDayEdits(context: ServiceContext, edits: readonly DayEdit[]): Promise<DayChangeResult> {
-  const records = context.recordStore.getState();
-  const deltas = edits.map((edit) => toDatedDelta(records, edit));
-  return adjustDays(context, deltas);
+/** Writes `edits` to their day entries and undated figures in one commit. */
+export async function applyFigureEdits(
+  { adapters, recordStore }: ServiceContext,
+  edits: readonly FigureEdit[],
+): Promise<DayChangeResult> {
+  const result = await recordStore.commitChange((records) => {
+    const deltas = edits.map((edit) => ({ ...edit, delta: createEditDelta(records, edit) }));
+    const undatedResult = applyUndatedDeltas(
+      records,
+      deltas.filter((delta) => "month" in delta),
+    );
+    const dayResult = correctDays(
+      undatedResult.records,
+      deltas.filter((delta) => "date" in delta),
+      adapters.clock.getNow(),
+    );
+    return dayResult.ok ? { ...dayResult, inverseUndatedDeltas: undatedResult.inverseDeltas } : dayResult;
+  });
+  if (!result.ok) return result;
+  const undo: Undo = () =>
+    recordStore.commitChange((records) => {
+      const undatedResult = applyUndatedDeltas(records, result.inverseUndatedDeltas);
+      return revertDayCorrection(undatedResult.records, result.correction, adapters.clock.getNow());
+    });
+  return { ok: true, undo };
 }
 
-async function updateReport(
+async function changeMonths(
   context: ServiceContext,
-  month: MonthKey,
-  createChanges: (records: Records) => ReportChanges,
-): Promise<ReportChangeResult> {
+  changes: readonly MonthChange[],
+): Promise<Success<{ undo: Undo }> | WriteFailure> {
   const result = await context.recordStore.commitChange((records) => ({
     ok: true as const,
-    ...applyReportChanges(records, month, createChanges(records)),
+    ...applyMonthChanges(records, changes),
   }));
-  return result.ok ? { ok: true, undo: () => updateReport(context, month, () => result.inverseChanges) } : result;
+  return result.ok ? { ok: true, undo: () => changeMonths(context, result.inverseChanges) } : result;
 }
 
-export function saveReportAnswers(
+/** Gives each month the totals of its edit, in one commit. No day entry changes. */
+export function saveMonthTotals(
   context: ServiceContext,
-  month: MonthKey,
-  answers: ReportAnswers,
-): Promise<ReportChangeResult> {
-  return updateReport(context, month, (records) => createAnswerChanges(records, month, answers));
-}
-
-export function setReportSent(context: ServiceContext, month: MonthKey, isSent: boolean): Promise<ReportChangeResult> {
-  return updateReport(context, month, (records) =>
-    isSent ? createSubmissionChanges(records, month, context.adapters.clock.getNow()) : { submission: undefined },
+  edits: readonly MonthTotalsEdit[],
+): Promise<Success<{ undo: Undo }> | WriteFailure> {
+  const records = context.recordStore.getState();
+  return changeMonths(
+    context,
+    edits.map((edit) => createMonthChange(records, edit)),
   );
-}
-
-/** Opens the share sheet. Success does not mean that the user sent `message`. */
-export async function shareReport({ adapters }: ServiceContext, message: SharedText): Promise<DeliveryResult> {
-  try {
-    await adapters.sharing.shareText(message);
-    return { ok: true };
-  } catch {
-    return { ok: false, reason: "shareUnavailable" };
-  }
-}
-
-/** Opens a draft to the saved recipient, or the share sheet when the phone has no mail account. */
-export async function mailReport(context: ServiceContext, message: SharedText): Promise<DeliveryResult> {
-  const { reportRecipient } = context.recordStore.getState().settings;
-  const recipients = reportRecipient ? [reportRecipient] : [];
-  try {
-    await context.adapters.mail.composeMail({ ...message, recipients, attachmentUris: [] });
-    return { ok: true };
-  } catch {
-    return shareReport(context, message);
-  }
 }

@@ -14,3 +14,10 @@ export async function changeRole(
   const result = await updateSettings(context, { roleChanges: applyRoleChange(roleChanges, change, scope) });
   return result.ok ? { ok: true, undo: () => updateSettings(context, { roleChanges }) } : result;
 }
+
+/** Turns the credit cap off, or on again with the value that it last had. */
+export function setCreditCapEnabled(context: ServiceContext, isEnabled: boolean): Promise<Success | WriteFailure> {
+  const { creditCapHours, previousCreditCapHours } = context.recordStore.getState().settings;
+  const capHours = creditCapHours ?? previousCreditCapHours;
+  return updateSettings(context, { creditCapHours: isEnabled ? capHours : null, previousCreditCapHours: capHours });
+}

@@ -30,6 +30,7 @@ export type StackParamList = {
   VisitEditor: { callId: string; visitId?: string };
   Backup: undefined;
   NameAndGoal: undefined;
+  MyWeek: undefined;
   /** Without `callId`, routes the calls of the map's display mode. */
   Route: { callId: string } | undefined;
   MapRegions: undefined;

@@ -67,3 +67,9 @@ test("backdates a first pioneer role to September", async () => {
   await pressElements("change-role", "option-regularPioneer", "role-backdate", "sheet-save");
   expect(screen.getByTestId("year-goal")).toHaveTextContent("Goal for this service year: 600 hours");
 });
+
+test("choosing Auxiliary pioneer after Since September starts in the current month", async () => {
+  const loadSettings = await renderNameAndGoal();
+  await pressElements("change-role", "option-regularPioneer", "role-backdate", "option-auxiliaryPioneer", "sheet-save");
+  expect((await loadSettings()).roleChanges).toEqual([createRoleChange("2027-01", "auxiliaryPioneer", 30)]);
+});

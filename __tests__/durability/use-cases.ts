@@ -12,19 +12,19 @@ import { adjustDays, clearDay, saveDay } from "@/services/days";
 import { deleteNote, saveNote } from "@/services/notes";
 import { deletePublication, saveCustomPublication, setPublicationHidden } from "@/services/publications";
 import { reconcileReminders } from "@/services/reminders";
-import { applyDayEdits, saveReportAnswers, setReportSent } from "@/services/reports";
-import { changeRole } from "@/services/roles";
 import { updateDeviceState, updateSettings } from "@/services/settings";
 import { addTimerMinutes, startTimer, stopTimer, stopTimerWithParts } from "@/services/timer";
 import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/visits";
 import { convertSnapshotToRecords } from "@/utils/backup/snapshot";
-import { getMonthKey, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { getDayDraft } from "@/utils/day-editor/day-draft";
 import { listNotesFrom } from "@/utils/notes/reminder-plan";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { listActiveCallRecords } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";
 import { createSharePacket } from "@/utils/sharing/share-packet";
+
+import { REPORT_USE_CASES } from "./report-use-cases";
 
 const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits: [] };
 
@@ -112,20 +112,7 @@ export const USE_CASES = {
   deletePublication: (context, { publication }) => deletePublication(context, publication),
   updateSettings: (context, { amount }) => updateSettings(context, { reminderLeadMinutes: amount }),
   updateDeviceState: (context, { flag }) => updateDeviceState(context, { isWelcomeDismissed: flag }),
-  applyDayEdits: (context, { date, otherDate, amount }) =>
-    applyDayEdits(context, [
-      { date, figure: "minutes", difference: amount },
-      { date: otherDate, figure: "tract", difference: 1 },
-    ]),
-  saveReportAnswers: (context, { date, amount, flag }) =>
-    saveReportAnswers(context, getMonthKey(date), { hasParticipated: flag, bibleStudies: amount, comments: "" }),
-  setReportSent: (context, { date, flag }) => setReportSent(context, getMonthKey(date), flag),
-  changeRole: (context, { date, flag }) =>
-    changeRole(
-      context,
-      { month: getMonthKey(date), role: "regularPioneer", goalHours: 50 },
-      flag ? "onward" : "singleMonth",
-    ),
+  ...REPORT_USE_CASES,
   importCall: (context, { records, callRecord }) => {
     const packet = createSharePacket(callRecord, getPublicationCatalog(records.publications), { includesNotes: true });
     return importCall(context, sharedCallSchema.parse(packet));

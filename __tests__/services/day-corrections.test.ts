@@ -4,7 +4,7 @@ import { CALL_ID, createCallFixture, createRecordsFixture, createVisitInput } fr
 import { createTestContext, getStoredFigures, NOW, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { adjustDays, clearDay, saveDay } from "@/services/days";
-import { applyDayEdits } from "@/services/reports";
+import { applyFigureEdits } from "@/services/reports";
 import { addVisit, deleteVisit, updateVisit } from "@/services/visits";
 import { sumVisitContributions } from "@/utils/day-editor/day-contributions";
 import { getDayDraft } from "@/utils/day-editor/day-draft";
@@ -70,7 +70,7 @@ describe("two return visits lowered to 1 by hand", () => {
 
 test("a report edit lowers what the visits added", async () => {
   const context = await createVisitContext([{}, {}]);
-  await applyDayEdits(context, [{ date: TODAY, figure: "returnVisits", difference: -1 }]);
+  await applyFigureEdits(context, [{ date: TODAY, figure: "returnVisits", difference: -1 }]);
   await deleteVisit(context, toKey("visit-1"));
   expect(getReturnVisits(context)).toBe(1);
 });

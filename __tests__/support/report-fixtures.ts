@@ -1,4 +1,6 @@
 import { calculateGoalProgress } from "@/utils/goals/goal-progress";
+import { applyReportChanges } from "@/utils/records/monthly-reports";
+import { buildSubmissionReport, createSubmissionChanges } from "@/utils/reports/submission-report";
 
 import { createRecordsFixture } from "./fixtures";
 import { TODAY } from "./test-context";
@@ -33,4 +35,16 @@ export function createPioneerRecords(totalsByMonth = {}, settings = {}) {
 /** Returns a regular pioneer's progress in January 2027, whose figures add up to `totals`. */
 export function calculateJanuaryProgress(totals, { settings, today = TODAY } = {}) {
   return calculateGoalProgress(createPioneerRecords({ "2027-01": totals }, settings), ["2027-01"], today);
+}
+
+/** Tuesday 2:30, Wednesday 3:00, Thursday 2:00 and Saturday 4:00. */
+export const WEEK_PLAN_MINUTES = [0, 0, 150, 180, 120, 0, 240];
+
+export function changeReport(records, month, changes) {
+  return applyReportChanges(records, month, changes).records;
+}
+
+export function markSent(records, month, sentAt = "2027-01-02T12:00") {
+  const { figures } = buildSubmissionReport(records, month);
+  return changeReport(records, month, createSubmissionChanges(figures, new Date(sentAt)));
 }

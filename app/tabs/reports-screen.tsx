@@ -5,7 +5,9 @@ import { KeyboardController, type KeyboardAwareScrollViewRef } from "react-nativ
 import { ReportBackupOffer } from "@/components/backup/backup-prompt";
 import { TodayButton } from "@/components/calendar/today-button";
 import { PeriodReport } from "@/components/reports/period-report";
-import { useDeliverReport } from "@/components/reports/use-report-delivery";
+import { useOpenEdit } from "@/components/reports/use-open-edit";
+import { useSendTotals } from "@/components/reports/use-send-totals";
+import { PendingReportLink } from "@/components/submission/pending-report-link";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { IndexTabs } from "@/components/ui/index-tabs";
@@ -13,21 +15,24 @@ import { PeriodStepper } from "@/components/ui/period-stepper";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
 import { SPACING } from "@/constants/theme";
+import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
-import { useWidthClass } from "@/hooks/use-width-class";
 import type { TabScreenProps } from "@/types/navigation";
 import type { ReportPeriod } from "@/types/report-period";
-import { isDateInPeriod } from "@/utils/common/report-period";
+import { getMonthKey } from "@/utils/common/local-date";
+import { getMonthPeriod, isDateInPeriod } from "@/utils/common/report-period";
+import { findPendingReportMonth } from "@/utils/reports/due-report";
 
 const PERIOD_UNITS = ["day", "month", "year"] as const;
 
 export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<"Reports">): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
-  const { isLargeText } = useWidthClass();
+  const pendingMonth = useRecords((records) => findPendingReportMonth(records, today));
+  const { editorRef, runAfterEdit } = useOpenEdit();
   const period: ReportPeriod = { unit: params?.unit ?? "month", date: params?.date ?? today };
-  const deliverReport = useDeliverReport(period);
+  const sendTotals = useSendTotals(period);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   useEffect(() => {
     // A closing keyboard restores the previous scroll offset, so it must close first.
@@ -42,16 +47,16 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
     <>
       <TabHeader title={t("common.tabs.reports")}>
         <IconButton
-          label={t("reports.share")}
+          label={t("reports.shareTotals")}
           icon="share-variant-outline"
-          onPress={() => deliverReport("share")}
+          onPress={() => runAfterEdit(() => sendTotals("share"))}
           testID="report-share"
         />
         <Button
-          label={t("reports.send")}
-          icon="send-outline"
-          isLabelHidden={isLargeText}
-          onPress={() => deliverReport("mail")}
+          label={t("reports.sendTotals")}
+          icon="email-outline"
+          variant="tonal"
+          onPress={() => runAfterEdit(() => sendTotals("mail"))}
           testID="report-send"
         />
       </TabHeader>
@@ -77,7 +82,10 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
           </PeriodStepper>
         </View>
         <ReportBackupOffer />
-        <PeriodReport period={period} onSelectPeriod={showPeriod} />
+        {pendingMonth && period.unit === "month" && pendingMonth < getMonthKey(period.date) && (
+          <PendingReportLink month={pendingMonth} onPress={() => showPeriod(getMonthPeriod(pendingMonth))} />
+        )}
+        <PeriodReport period={period} editorRef={editorRef} runAfterEdit={runAfterEdit} onSelectPeriod={showPeriod} />
       </ScreenScrollView>
     </Screen>
   );

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { MonthGoal } from "@/components/goals/month-goal";
+import { UndatedNote } from "@/components/reports/undated-note";
+import { MonthSharedRow } from "@/components/submission/month-shared-row";
 import { Card, Divider } from "@/components/ui/card";
 import { SPACING } from "@/constants/theme";
 import { useCalendar } from "@/hooks/use-calendar";
@@ -21,11 +23,14 @@ export function MonthCard(): ReactElement {
       <MonthGrid month={month} onSwipe={(monthCount) => shiftVisibleMonth(monthCount, today)} />
       <Divider />
       <MonthSummary month={month} />
+      <UndatedNote months={[month]} align="center" style={styles.note} />
       <MonthGoal month={month} />
+      <MonthSharedRow month={month} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, marginTop: SPACING.sm },
+  note: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import { BackupPrompt, useBackupPromptKind } from "@/components/backup/backup-prompt";
-import { DueReportPrompt } from "@/components/reports/due-report-prompt";
+import { ReportCard } from "@/components/submission/report-card";
+import { WelcomeCard } from "@/components/welcome/welcome-card";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
-import { findDueReportMonth } from "@/utils/reports/submission-report";
-
-import { WelcomeCard } from "./welcome-card";
+import { getMonthKey, shiftMonth } from "@/utils/common/local-date";
+import { findDueReportMonth } from "@/utils/reports/due-report";
 
 interface CalendarPrompt {
   isDue: boolean;
@@ -22,7 +22,7 @@ export function useCalendarPrompt(): CalendarPrompt | undefined {
   const backupPromptKind = useBackupPromptKind();
 
   const prompts: CalendarPrompt[] = [
-    { isDue: isReportDue, position: "aboveMonth", element: <DueReportPrompt /> },
+    { isDue: isReportDue, position: "aboveMonth", element: <ReportCard month={shiftMonth(getMonthKey(today), -1)} /> },
     { isDue: backupPromptKind !== undefined, position: "aboveMonth", element: <BackupPrompt /> },
     { isDue: isWelcomeDue, position: "belowSelectedDay", element: <WelcomeCard /> },
   ];

@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui/banner";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 
-/** Links to a past month whose missing hours put the year behind its goal. */
+/** Names a past month whose missing hours put the year behind its goal. */
 export function EmptyMonthPrompt({ month, onOpen }: { month: MonthKey; onOpen: () => void }): ReactElement {
   const { t, formatMonth } = useTranslator();
   const values = { month: formatMonth(month, "month") };
@@ -12,7 +12,7 @@ export function EmptyMonthPrompt({ month, onOpen }: { month: MonthKey; onOpen: (
     <Banner
       tone="accent"
       message={t("goals.emptyMonth.message", values)}
-      actions={[{ label: t("goals.emptyMonth.action", values), onPress: onOpen, testID: "empty-month-open" }]}
+      actions={[{ label: t("goals.emptyMonth.action"), onPress: onOpen, testID: "empty-month-open" }]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -7,26 +7,50 @@ import { Column, Row } from "@/components/ui/layout";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { SPACING, TONES } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
-import type { GoalProgress } from "@/utils/goals/goal-progress";
-import { describeGoalProgress, describePace } from "@/utils/goals/goal-text";
+import { getCountedCreditMinutes, type GoalProgress } from "@/utils/goals/goal-progress";
+import { describeGoalProgress, type TonedText } from "@/utils/goals/goal-text";
+import type { GoalForecast } from "@/utils/plan/goal-forecast";
+
+export function GoalStatus({
+  status,
+  testID,
+}: {
+  status: TonedText | undefined;
+  testID?: string;
+}): ReactElement | null {
+  if (!status) return null;
+  return (
+    <AppText variant="secondary" weight="bold" color={TONES[status.tone].foreground} testID={testID}>
+      {status.text}
+    </AppText>
+  );
+}
 
 interface GoalBarProps {
   progress: GoalProgress;
+  forecast: GoalForecast | undefined;
   caption: string;
   testID: string;
 }
 
-/** Field time and counted credit as parts of the goal, above `caption` and the time ahead or behind. */
-export function GoalBar({ progress, caption, testID }: GoalBarProps): ReactElement {
+/** Field time, counted credit and the plan as parts of the goal. `children` are rendered beside `caption`. */
+export function GoalBar({
+  progress,
+  forecast,
+  caption,
+  testID,
+  children,
+}: PropsWithChildren<GoalBarProps>): ReactElement {
   const translator = useTranslator();
-  const { goalMinutes, fieldMinutes, countedMinutes } = progress;
-  const pace = describePace(translator, progress);
+  const { goalMinutes, countedMinutes } = progress;
+  const creditMinutes = getCountedCreditMinutes(progress);
   return (
-    <Column gap="sm" testID={testID}>
+    <Column testID={testID} style={styles.container}>
       <ProgressBar
         label={describeGoalProgress(translator, progress)}
-        fraction={fieldMinutes / goalMinutes}
-        secondaryFraction={(countedMinutes - fieldMinutes) / goalMinutes}
+        fraction={(countedMinutes - creditMinutes) / goalMinutes}
+        secondaryFraction={creditMinutes / goalMinutes}
+        plannedFraction={forecast && (forecast.projectedMinutes - countedMinutes) / goalMinutes}
       />
       <Row isJustified isWrapping style={styles.captions}>
         <Row gap="xs">
@@ -35,16 +59,13 @@ export function GoalBar({ progress, caption, testID }: GoalBarProps): ReactEleme
             {caption}
           </AppText>
         </Row>
-        {pace && (
-          <AppText variant="secondary" weight="bold" color={TONES[pace.tone].foreground}>
-            {pace.text}
-          </AppText>
-        )}
+        {children}
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: 6 },
   captions: { columnGap: SPACING.sm },
 });

@@ -11,8 +11,8 @@ interface GoalHoursFieldProps {
   role: "auxiliaryPioneer" | "personalGoal";
   text: string;
   onChangeText: (text: string) => void;
-  error: string | undefined;
-  autoFocus: boolean;
+  error?: string;
+  autoFocus?: boolean;
 }
 
 /** The monthly goal of a role that leaves a choice. */

@@ -1,41 +1,57 @@
 import type { ReactElement } from "react";
 
+import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
-import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import { formatDuration } from "@/utils/common/duration";
-import type { GoalProgress } from "@/utils/goals/goal-progress";
+import { calculateCountedMinutes, type GoalMonth, type GoalProgress } from "@/utils/goals/goal-progress";
 import { describeGoalProgress } from "@/utils/goals/goal-text";
+
+function sumLoggedMinutes({ fieldMinutes, carriedMinutes, creditMinutes }: GoalMonth | GoalProgress): number {
+  return fieldMinutes + carriedMinutes + creditMinutes;
+}
 
 interface GoalNotesProps {
   progress: GoalProgress;
-  /** The field time of the whole period, including months without a goal. */
-  periodMinutes: number;
+  /** True when the period has field time in a month without a goal. */
+  hasTimeWithoutGoal: boolean;
 }
 
-/** Explains each reason for which logged time does not count toward the goal. */
-export function GoalNotes({ progress, periodMinutes }: GoalNotesProps): ReactElement {
+/** Explains each reason for which the time that counts toward the goal differs from the logged time. */
+export function GoalNotes({ progress, hasTimeWithoutGoal }: GoalNotesProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const [creditCapHours] = useSetting("creditCapHours");
-  const { fieldMinutes, creditMinutes, countedMinutes } = progress;
-  const totalMinutes = fieldMinutes + creditMinutes;
+  const { goalMonths, carriedMinutes, countedMinutes, futureMinutes } = progress;
+  const cappedMonth = goalMonths.find((goalMonth) => calculateCountedMinutes(goalMonth) < sumLoggedMinutes(goalMonth));
   return (
     <>
-      {fieldMinutes < periodMinutes && (
+      {carriedMinutes > 0 && (
+        <AppText variant="secondary" color="textSecondary" testID="goal-carry-note">
+          {t("goals.carryNote", { duration: formatDuration(carriedMinutes) })}
+        </AppText>
+      )}
+      {hasTimeWithoutGoal && (
         <Banner
           tone="accent"
           message={t("goals.goalMonthsOnly", { progress: describeGoalProgress(translator, progress) })}
           testID="goal-months-note"
         />
       )}
-      {creditCapHours !== null && countedMinutes < totalMinutes && (
+      {futureMinutes > 0 && (
+        <Banner
+          tone="accent"
+          message={t("goals.futureNote", { duration: formatDuration(futureMinutes) })}
+          testID="goal-future-note"
+        />
+      )}
+      {cappedMonth && (
         <Banner
           tone="accent"
           message={t("goals.cap.applied", {
             counted: formatDuration(countedMinutes),
-            total: formatDuration(totalMinutes),
-            count: creditCapHours,
+            total: formatDuration(sumLoggedMinutes(progress)),
+            count: cappedMonth.capMinutes / MINUTES_PER_HOUR,
           })}
           testID="credit-cap-note"
         />

@@ -20,7 +20,7 @@ import { changeRole } from "@/services/roles";
 import { getMonthKey } from "@/utils/common/local-date";
 import { getMonthPeriod, getServiceYearBounds } from "@/utils/common/report-period";
 import { describeRoleGoal } from "@/utils/goals/goal-text";
-import { DEFAULT_GOAL_HOURS, getMonthRole, ROLE_SCOPES } from "@/utils/goals/roles";
+import { DEFAULT_GOAL_HOURS, getMonthRole, isFullTimeRole, ROLE_SCOPES, type RoleScope } from "@/utils/goals/roles";
 import { createRoleFormSchema } from "@/utils/reports/report-forms";
 
 import { GoalHoursField } from "./goal-hours-field";
@@ -49,8 +49,20 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
   const goalHoursController = useController({ control, name: "goalHours" });
   const { value: goalHours, onChange: setGoalHours } = goalHoursController.field;
 
+  // A pioneer who installs the app during a service year has usually held the role since its start.
+  const { firstMonth } = getServiceYearBounds(initialMonth);
+  const canBackdate =
+    isFullTimeRole(role) && scope === "onward" && roleChanges.length === 0 && initialMonth !== firstMonth;
+  const isBackdated = canBackdate && month <= firstMonth;
+
+  function selectScope(selectedScope: RoleScope): void {
+    if (isBackdated && selectedScope !== scope) setMonth(initialMonth);
+    setScope(selectedScope);
+  }
+
   function selectRole(selectedRole: Role): void {
     if (selectedRole === role) return;
+    if (isBackdated && !isFullTimeRole(selectedRole)) setMonth(initialMonth);
     setRole(selectedRole);
     setGoalHours(String(DEFAULT_GOAL_HOURS[selectedRole]));
   }
@@ -76,15 +88,11 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
     />
   );
 
-  // A pioneer who installs the app during a service year has usually held the role since its start.
-  const { firstMonth } = getServiceYearBounds(initialMonth);
-  const isFullTimeRole = role === "regularPioneer" || role === "specialPioneer";
-  const canBackdate = isFullTimeRole && scope === "onward" && roleChanges.length === 0 && initialMonth !== firstMonth;
   const backdateField = canBackdate && (
     <SwitchRow
       title={t("goals.backdate.title")}
       subtitle={t("goals.backdate.hint")}
-      isOn={month <= firstMonth}
+      isOn={isBackdated}
       onChange={(isOn) => setMonth(isOn ? firstMonth : initialMonth)}
       testID="role-backdate"
     />
@@ -104,7 +112,7 @@ export function RoleSheet({ initialMonth }: { initialMonth: MonthKey }): ReactEl
           label={t("goals.section.months")}
           options={ROLE_SCOPES.map((value) => ({ value, label: t(`goals.scope.${value}`) }))}
           selectedValue={scope}
-          onSelect={setScope}
+          onSelect={selectScope}
           testID="role-scope"
         />
       </Column>

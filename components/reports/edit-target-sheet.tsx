@@ -5,42 +5,54 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
-import type { PlacementKind } from "@/schemas/publication";
+import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { ReportPeriod } from "@/types/report-period";
-import { getMonthKey, listMonthDates } from "@/utils/common/local-date";
+import { getMonthKey } from "@/utils/common/local-date";
 import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
-import { canApplyFigureEdit, canApplyTotalEdit, distributeEdit, type TotalEdit } from "@/utils/reports/report-edit";
+import {
+  canApplyDifference,
+  distributeDecrease,
+  listMonthTargets,
+  listTotalFigures,
+  type FigureEdit,
+  type TotalEdit,
+} from "@/utils/reports/report-edit";
 import { describeDifference, describePeriod } from "@/utils/reports/report-text";
 
 import { DayTargets, DistributionPreview } from "./day-targets";
 import { KindTargets, MonthTargets } from "./edit-targets";
-import { useSaveDayEdits } from "./use-save-day-edits";
+import { useSaveEdits } from "./use-save-edits";
 
 interface EditTargetSheetProps {
   period: ReportPeriod;
   edit: TotalEdit;
-  onDone: () => void;
+  onSaved: () => void;
 }
 
-/** Asks, in turn, for the month, the placement kind and the day that `edit` leaves open, then saves it. */
-export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps): ReactElement {
+/**
+ * Asks, in turn, for the month, the placement kind and the day that `edit` leaves open, then saves it.
+ * A decrease that no single kind or day can take is previewed and taken from several.
+ */
+export function EditTargetSheet({ period, edit, onSaved }: EditTargetSheetProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const today = useToday();
+  const context = useServiceContext();
   // A snapshot, so that the saved edit does not change the sheet during its exit animation.
-  const [records] = useState(useServiceContext().recordStore.getState);
+  const [records] = useState(context.recordStore.getState);
   const closeSheet = useCloseSheet();
-  const saveDayEdits = useSaveDayEdits(() => {
-    closeSheet();
-    onDone();
-  });
+  const saveEdits = useSaveEdits();
   const [selectedMonth, setSelectedMonth] = useState<MonthKey>();
   const [selectedKind, setSelectedKind] = useState<PlacementKind>();
 
+  async function submitEdits(edits: readonly FigureEdit[]): Promise<void> {
+    if (await saveEdits(edits)) onSaved();
+    closeSheet();
+  }
+
   const { totalName, difference } = edit;
+  const figures = selectedKind ? [selectedKind] : listTotalFigures(totalName);
   const targetPeriod = selectedMonth ? getMonthPeriod(selectedMonth) : period;
   const subtitle = [
     describeDifference(translator, selectedKind ?? totalName, difference),
@@ -56,20 +68,19 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
     />
   );
 
-  const renderRejection = (message: string): ReactElement => (
-    <Sheet
-      title={t("reports.edit.rejectedTitle")}
-      subtitle={subtitle}
-      footer={<Button label={t("common.close")} variant="tonal" isFlexible onPress={closeSheet} />}
-    >
-      <Banner tone="error" message={message} />
-    </Sheet>
-  );
-
   if (targetPeriod.unit === "year") {
     const months = listPeriodMonths(period);
-    const availableMonths = months.filter((month) => canApplyTotalEdit(records, listMonthDates(month), edit));
-    if (availableMonths.length === 0) return renderRejection(t("reports.edit.noMonthFits"));
+    const availableMonths = months.filter((month) =>
+      canApplyDifference(records, listMonthTargets(month), figures, difference),
+    );
+    if (availableMonths.length === 0) {
+      const closeButton = <Button label={t("common.close")} variant="tonal" isFlexible onPress={closeSheet} />;
+      return (
+        <Sheet title={t("reports.edit.rejectedTitle")} subtitle={subtitle} footer={closeButton}>
+          <Banner tone="error" message={t("reports.edit.noMonthFits")} />
+        </Sheet>
+      );
+    }
     return (
       <Sheet title={t("reports.edit.whichMonth")} subtitle={subtitle}>
         <MonthTargets
@@ -84,54 +95,49 @@ export function EditTargetSheet({ period, edit, onDone }: EditTargetSheetProps):
   }
 
   const month = getMonthKey(targetPeriod.date);
-  const dates = period.unit === "day" ? [period.date] : listMonthDates(month);
+  const targets = period.unit === "day" ? [{ date: period.date }] : listMonthTargets(month);
   const figure = totalName === "placements" ? selectedKind : totalName;
-  if (!figure) {
-    if (!canApplyTotalEdit(records, dates, edit)) return renderRejection(t("reports.edit.noKindFits"));
+
+  if (!figure && PLACEMENT_KINDS.some((kind) => canApplyDifference(records, targets, [kind], difference))) {
     const selectKind = (kind: PlacementKind): unknown =>
-      period.unit === "day" ? saveDayEdits([{ date: period.date, figure: kind, difference }]) : setSelectedKind(kind);
+      period.unit === "day" ? submitEdits([{ date: period.date, figure: kind, difference }]) : setSelectedKind(kind);
     return (
       <Sheet title={t("reports.edit.whichKind")} subtitle={subtitle} footer={backButton}>
-        <KindTargets records={records} dates={dates} edit={edit} onSelect={selectKind} />
+        <KindTargets records={records} targets={targets} edit={edit} onSelect={selectKind} />
       </Sheet>
     );
   }
 
-  const figureEdit = { figure, difference };
-  const availableDates = dates.filter((date) => canApplyFigureEdit(records, [date], figureEdit));
-  const dayEdits = availableDates.length === 0 ? distributeEdit(records, dates, figureEdit, today) : undefined;
-  if (dayEdits) {
-    const footer = (
-      <>
-        {backButton}
-        <Button
-          label={t("reports.edit.spreadAction", { count: dayEdits.length })}
-          isFlexible
-          onPress={() => saveDayEdits(dayEdits)}
-          testID="distribution-confirm"
-        />
-      </>
-    );
+  if (figure && targets.some((target) => canApplyDifference(records, [target], figures, difference))) {
     return (
-      <Sheet title={t("reports.edit.spreadTitle")} subtitle={subtitle} footer={footer}>
-        <Banner tone="accent" message={t("reports.edit.spreadMessage")} />
-        <DistributionPreview month={month} dayEdits={dayEdits} />
+      <Sheet title={t("reports.edit.whichDay")} subtitle={subtitle} footer={backButton}>
+        <DayTargets
+          records={records}
+          month={month}
+          figure={figure}
+          difference={difference}
+          onSelect={(target) => submitEdits([{ ...target, figure, difference }])}
+        />
       </Sheet>
     );
   }
 
-  return (
-    <Sheet title={t("reports.edit.whichDay")} subtitle={subtitle} footer={backButton}>
-      <DayTargets
-        records={records}
-        month={month}
-        figure={figure}
-        availableDates={availableDates}
-        onSelect={(date) => saveDayEdits([{ ...figureEdit, date }])}
+  const edits = distributeDecrease(records, targets, figures, -difference);
+  const footer = (
+    <>
+      {backButton}
+      <Button
+        label={t("reports.edit.decreaseAction")}
+        isFlexible
+        onPress={() => submitEdits(edits)}
+        testID="distribution-confirm"
       />
-      {availableDates.length < dates.length && (
-        <Banner tone="neutral" message={t("reports.edit.someDaysUnavailable")} />
-      )}
+    </>
+  );
+  return (
+    <Sheet title={t("reports.edit.decreaseTitle")} subtitle={subtitle} footer={footer}>
+      <Banner tone="accent" message={figure ? t("reports.edit.severalDays") : t("reports.edit.severalKinds")} />
+      <DistributionPreview month={month} totalName={totalName} edits={edits} />
     </Sheet>
   );
 }

@@ -8,12 +8,12 @@ import { Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/list-row";
 import { Touchable } from "@/components/ui/touchable";
 import { useTranslator } from "@/hooks/use-translator";
-import type { LocalDate, MonthKey } from "@/schemas/primitives";
+import type { MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
-import { canApplyFigureEdit, getFigureValue, type TotalEdit } from "@/utils/reports/report-edit";
+import { canApplyDifference, getFigureValue, type EditTarget, type TotalEdit } from "@/utils/reports/report-edit";
 import { describeFigureValue, formatFigure } from "@/utils/reports/report-text";
 
 import { TargetCell } from "./target-cell";
@@ -65,13 +65,13 @@ export function MonthTargets({
   );
 }
 
-/** The placement kinds with their counts over `dates`. Those that cannot take `edit` are disabled. */
+/** The placement kinds with their counts over `targets`. Those that cannot take `edit` are disabled. */
 export function KindTargets({
   records,
-  dates,
+  targets,
   edit,
   onSelect,
-}: TargetsProps<PlacementKind> & { dates: readonly LocalDate[] }): ReactElement {
+}: TargetsProps<PlacementKind> & { targets: readonly EditTarget[] }): ReactElement {
   const { t } = useTranslator();
 
   return (
@@ -81,8 +81,8 @@ export function KindTargets({
           key={kind}
           icon={PUBLICATION_ICONS[kind]}
           title={t(`figures.name.${kind}`)}
-          value={String(sum(dates.map((date) => getFigureValue(records, date, kind))))}
-          disabled={!canApplyFigureEdit(records, dates, { figure: kind, difference: edit.difference })}
+          value={String(sum(targets.map((target) => getFigureValue(records, target, kind))))}
+          disabled={!canApplyDifference(records, targets, [kind], edit.difference)}
           onPress={() => onSelect(kind)}
           testID={`edit-kind-${kind}`}
         />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { BarChart } from "react-native-chart-kit/v2";
+import { BarChart, type BarChartRenderBarProps } from "react-native-chart-kit/v2";
+import { Rect } from "react-native-svg";
 
 import { FONT_FAMILY, SPACING, TEXT_VARIANTS } from "@/constants/theme";
 import { DAYS_PER_WEEK } from "@/constants/time";
@@ -19,6 +20,29 @@ const MIN_AXIS_HOURS = 2;
 /** A longer axis ends at a multiple of this. */
 const LARGE_AXIS_STEP_HOURS = 20;
 
+/** Draws a planned segment as a dashed outline, and leaves the others to the library. */
+function renderPlannedBar({ bar, fill, radius }: BarChartRenderBarProps): ReactElement | undefined {
+  if (bar.seriesKey !== "plannedHours") return undefined;
+  return (
+    <Rect
+      x={bar.x + 0.5}
+      y={bar.y + 0.5}
+      width={Math.max(0, bar.width - 1)}
+      height={Math.max(0, bar.height - 1)}
+      rx={radius}
+      fill="none"
+      stroke={fill}
+      strokeDasharray="3 2"
+      testID={`planned-bar-${bar.dataIndex}`}
+    />
+  );
+}
+
+/** Returns null for 0, for which the library then draws no segment. */
+function toSegmentHours(minutes: number): number | null {
+  return minutes > 0 ? minutes / MINUTES_PER_HOUR : null;
+}
+
 interface HoursChartProps {
   period: ReportPeriod;
   bars: readonly ChartBar[];
@@ -33,24 +57,34 @@ export function HoursChart({ period, bars, onSelect }: HoursChartProps): ReactEl
   // BarChart keeps a tapped bar selected and dims the others. A new key clears that state.
   const [selectionCount, setSelectionCount] = useState(0);
 
-  const maxHours = Math.max(MIN_AXIS_HOURS, ...bars.map(({ minutes }) => minutes / MINUTES_PER_HOUR));
+  const maxHours = Math.max(
+    MIN_AXIS_HOURS,
+    ...bars.map((bar) => (bar.minutes + bar.plannedMinutes) / MINUTES_PER_HOUR),
+  );
   const axisStep = maxHours > LARGE_AXIS_STEP_HOURS ? LARGE_AXIS_STEP_HOURS : 1;
   const axisHours = Math.ceil(maxHours / axisStep) * axisStep;
   const rows = bars.map((bar, index) => {
-    const hours = bar.minutes / MINUTES_PER_HOUR;
     const isInPeriod = period.unit !== "day" || bar.period.date === period.date;
+    // The other days of a day's week and a month's undated time are drawn in the lighter colour.
+    const lightMinutes = isInPeriod ? bar.undatedMinutes : bar.minutes;
     return {
       index,
-      hours: isInPeriod && hours > 0 ? hours : null,
-      otherDayHours: !isInPeriod && hours > 0 ? hours : null,
+      hours: toSegmentHours(bar.minutes - lightMinutes),
+      lightHours: toSegmentHours(lightMinutes),
+      plannedHours: toSegmentHours(bar.plannedMinutes),
       // A transparent segment above each bar makes its whole column the touch target.
-      padding: axisHours - hours,
+      padding: axisHours - (bar.minutes + bar.plannedMinutes) / MINUTES_PER_HOUR,
     };
   });
   const barDescriptions = bars
-    .filter(({ minutes }) => minutes > 0)
-    .map(({ period: { unit, date }, minutes }) => {
-      return `${formatDate(date, unit === "day" ? "shortDate" : "month")}, ${describeDuration(translator, minutes)}.`;
+    .filter(({ minutes, plannedMinutes }) => minutes + plannedMinutes > 0)
+    .map(({ period: { unit, date }, minutes, plannedMinutes }) => {
+      const phrases = [
+        formatDate(date, unit === "day" ? "shortDate" : "month"),
+        minutes > 0 && describeDuration(translator, minutes),
+        plannedMinutes > 0 && t("plan.plannedAmount", { duration: describeDuration(translator, plannedMinutes) }),
+      ];
+      return `${phrases.filter(Boolean).join(", ")}.`;
     });
   const axisLabels = bars.map(({ period: { date } }, index) => {
     if (period.unit === "month") return index % DAYS_PER_WEEK === 0 ? String(getDayOfMonth(date)) : "";
@@ -81,9 +115,11 @@ export function HoursChart({ period, bars, onSelect }: HoursChartProps): ReactEl
           mode="stacked"
           series={[
             { yKey: "hours", color: colors.accent },
-            { yKey: "otherDayHours", color: colors.accentTint3 },
+            { yKey: "lightHours", color: colors.accentTint3 },
+            { yKey: "plannedHours", color: colors.accent },
             { yKey: "padding", color: "transparent" },
           ]}
+          renderBar={renderPlannedBar}
           legend={false}
           barRadius={4}
           yDomain={[0, axisHours]}

@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { EmptyMonthPrompt } from "@/components/goals/empty-month-prompt";
-import { GoalBar } from "@/components/goals/goal-bar";
+import { GoalBar, GoalStatus } from "@/components/goals/goal-bar";
 import { GoalNotes } from "@/components/goals/goal-notes";
+import { ForecastLink } from "@/components/plan/forecast-link";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { RuledPage } from "@/components/ui/card";
@@ -12,22 +13,27 @@ import { Illustration } from "@/components/ui/illustration";
 import { Column, Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING } from "@/constants/theme";
+import { useOpenSheet } from "@/hooks/use-overlays";
 import { useReportRecords } from "@/hooks/use-report-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { ReportPeriod } from "@/types/report-period";
 import { formatDuration } from "@/utils/common/duration";
-import { getMonthPeriod, listPeriodMonths } from "@/utils/common/report-period";
+import { listPeriodMonths } from "@/utils/common/report-period";
 import { describeDuration } from "@/utils/day-editor/day-text";
-import { listDayEntries } from "@/utils/day-editor/totals";
+import { calculateMonthTotals, listDayEntries } from "@/utils/day-editor/totals";
 import { calculateGoalProgress, findEmptyGoalMonth } from "@/utils/goals/goal-progress";
-import { describeRemainingTime } from "@/utils/goals/goal-text";
+import { describePace, describeRemainingTime } from "@/utils/goals/goal-text";
+import { calculateGoalForecast } from "@/utils/plan/goal-forecast";
 import { listChartBars } from "@/utils/reports/report-chart";
 
+import { ChartLegend } from "./chart-legend";
+import { EarlierMonthsSheet } from "./earlier-months-sheet";
 import { EditableValue } from "./editable-value";
 import { HoursChart } from "./hours-chart";
 import { TOTAL_TEST_IDS } from "./total-editor";
+import { UndatedNote } from "./undated-note";
 
 const MIN_MESSAGE_WIDTH = 140;
 
@@ -61,11 +67,17 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
   const translator = useTranslator();
   const { t, locale } = translator;
   const records = useReportRecords();
-  const months = listPeriodMonths(period);
   const today = useToday();
+  const openSheet = useOpenSheet();
+  const months = listPeriodMonths(period);
   const progress = calculateGoalProgress(records, months, today);
+  const forecast = progress && calculateGoalForecast(records, progress, today);
   const emptyMonth = period.unit === "year" ? findEmptyGoalMonth(records, months, today) : undefined;
-  const bars = listChartBars(records, period, locale.firstWeekday);
+  const bars = listChartBars(records, period, locale.firstWeekday, today);
+  const hasBars = period.unit === "day" || bars.some((bar) => bar.minutes + bar.plannedMinutes > 0);
+  const goalMonthMinutes = sum(
+    progress?.goalMonths.map(({ month }) => calculateMonthTotals(records, month).minutes) ?? [],
+  );
   // The goal stands beside the figure only when all of that time counts toward it.
   const goalText =
     progress?.fieldMinutes === minutes
@@ -101,19 +113,32 @@ export function HoursPage({ period, minutes, editor, onEdit, onSelectPeriod }: H
         </Touchable>
       )}
       {progress && (
-        <GoalBar progress={progress} caption={describeRemainingTime(translator, progress)} testID="report-goal" />
+        <GoalBar
+          progress={progress}
+          forecast={forecast}
+          caption={describeRemainingTime(translator, progress)}
+          testID="report-goal"
+        >
+          <GoalStatus status={describePace(translator, progress)} />
+        </GoalBar>
       )}
-      {progress && <GoalNotes progress={progress} periodMinutes={minutes} />}
-      {emptyMonth && <EmptyMonthPrompt month={emptyMonth} onOpen={() => onSelectPeriod(getMonthPeriod(emptyMonth))} />}
+      {progress && <GoalNotes progress={progress} hasTimeWithoutGoal={goalMonthMinutes < minutes} />}
+      <UndatedNote months={months} />
+      {emptyMonth && (
+        <EmptyMonthPrompt month={emptyMonth} onOpen={() => openSheet(<EarlierMonthsSheet date={period.date} />)} />
+      )}
+      {progress && forecast && (
+        <ForecastLink progress={progress} forecast={forecast} testID={`${period.unit}-forecast`} />
+      )}
       {activityText !== undefined && (
         <AppText variant="secondary" color="textSecondary">
           {activityText}
         </AppText>
       )}
-      {period.unit === "day" || minutes > 0 ? (
-        <HoursChart period={period} bars={bars} onSelect={onSelectPeriod} />
-      ) : (
-        !editor && !emptyMonth && <NoHoursMessage unit={period.unit} onEdit={onEdit} />
+      {hasBars && <HoursChart period={period} bars={bars} onSelect={onSelectPeriod} />}
+      <ChartLegend bars={bars} />
+      {period.unit !== "day" && !hasBars && minutes === 0 && !editor && !emptyMonth && (
+        <NoHoursMessage unit={period.unit} onEdit={onEdit} />
       )}
     </RuledPage>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useImperativeHandle, type ReactElement, type Ref } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Platform, StyleSheet } from "react-native";
 import { z } from "zod";
@@ -20,7 +20,7 @@ import { createTotalFieldSchema } from "@/utils/reports/report-forms";
 import { formatDifference, formatFigure } from "@/utils/reports/report-text";
 
 import { EditTargetSheet } from "./edit-target-sheet";
-import { useSaveDayEdits } from "./use-save-day-edits";
+import { useSaveEdits } from "./use-save-edits";
 
 export const TOTAL_TEST_IDS: Record<TotalName, string> = {
   minutes: "report-hours",
@@ -32,9 +32,15 @@ export const TOTAL_TEST_IDS: Record<TotalName, string> = {
 };
 
 /** No number pad has a colon. Android's password keyboard adds a row of digits and offers no suggestions. */
-const DURATION_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "visible-password";
+export const DURATION_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "visible-password";
+
+export interface TotalEditorHandle {
+  /** Saves the typed value as Save does. Resolves to false when it is invalid or the user cancels. */
+  saveEdit: () => Promise<boolean>;
+}
 
 interface TotalEditorProps {
+  editorRef: Ref<TotalEditorHandle>;
   period: ReportPeriod;
   totalName: TotalName;
   storedValue: number;
@@ -42,10 +48,10 @@ interface TotalEditorProps {
 }
 
 /** The inline form for one total. It stays open, with its text, until the edit is saved or cancelled. */
-export function TotalEditor({ period, totalName, storedValue, onClose }: TotalEditorProps): ReactElement {
+export function TotalEditor({ editorRef, period, totalName, storedValue, onClose }: TotalEditorProps): ReactElement {
   const { t } = useTranslator();
   const openSheet = useOpenSheet();
-  const saveDayEdits = useSaveDayEdits(onClose);
+  const saveEdits = useSaveEdits();
   const totalSchema = createTotalFieldSchema(t, totalName, period);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ total: totalSchema })),
@@ -57,18 +63,28 @@ export function TotalEditor({ period, totalName, storedValue, onClose }: TotalEd
   } = useController({ control, name: "total" });
   const { frameStyle, focusHandlers } = useFieldFrame(error !== undefined);
 
-  async function saveTotal({ total }: { total: number }): Promise<void> {
+  async function saveTotal(total: number): Promise<boolean> {
     const difference = total - storedValue;
     // Unedited text must not revert a write that was made while the editor was open.
-    if (!isDirty || difference === 0) {
-      onClose();
-    } else if (period.unit === "day" && totalName !== "placements") {
-      await saveDayEdits([{ date: period.date, figure: totalName, difference }]);
-    } else {
-      openSheet(<EditTargetSheet period={period} edit={{ totalName, difference }} onDone={onClose} />);
+    if (!isDirty || difference === 0) return true;
+    if (period.unit === "day" && totalName !== "placements") {
+      return saveEdits([{ date: period.date, figure: totalName, difference }]);
     }
+    return new Promise((resolve) => {
+      const sheet = <EditTargetSheet period={period} edit={{ totalName, difference }} onSaved={() => resolve(true)} />;
+      openSheet(sheet, () => resolve(false));
+    });
   }
-  const submitForm = handleSubmit(saveTotal);
+
+  async function submitForm(): Promise<boolean> {
+    let isSaved = false;
+    await handleSubmit(async ({ total }) => {
+      isSaved = await saveTotal(total);
+    })();
+    if (isSaved) onClose();
+    return isSaved;
+  }
+  useImperativeHandle(editorRef, () => ({ saveEdit: submitForm }));
 
   function describeTypedValue(): string {
     const total = totalSchema.safeParse(text).data;

@@ -9,12 +9,14 @@ import { useSheetDiscardPrompt } from "./use-discard-prompt";
 
 interface FormSheetProps extends Pick<SheetProps, "title" | "subtitle"> {
   hasUnsavedChanges: boolean;
+  saveLabel?: string;
   onSave: PressAction;
 }
 
 /** A sheet with a Save button. It asks before a dismissal discards unsaved changes. */
 export function FormSheet({
   hasUnsavedChanges,
+  saveLabel,
   onSave,
   ...sheetProps
 }: PropsWithChildren<FormSheetProps>): ReactElement {
@@ -24,7 +26,7 @@ export function FormSheet({
     <Sheet
       {...sheetProps}
       onDismiss={dismissSheet}
-      footer={<Button label={t("common.save")} isFlexible onPress={onSave} testID="sheet-save" />}
+      footer={<Button label={saveLabel ?? t("common.save")} isFlexible onPress={onSave} testID="sheet-save" />}
     />
   );
 }

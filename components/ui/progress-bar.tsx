@@ -1,9 +1,12 @@
 import { clamp } from "es-toolkit/math/clamp";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Line, Svg } from "react-native-svg";
 
 import { RADII } from "@/constants/theme";
-import { createThemedStyles } from "@/hooks/use-theme";
+import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+
+const TRACK_HEIGHT = 8;
 
 interface ProgressBarProps {
   /** Accessibility label. */
@@ -12,6 +15,8 @@ interface ProgressBarProps {
   fraction: number;
   /** A further completed part, drawn after `fraction` in a lighter colour. */
   secondaryFraction?: number;
+  /** A part that is not completed yet, drawn hatched after the others. */
+  plannedFraction?: number;
   testID?: string;
 }
 
@@ -19,8 +24,15 @@ function toPercent(fraction: number): number {
   return clamp(fraction, 0, 1) * 100;
 }
 
-export function ProgressBar({ label, fraction, secondaryFraction = 0, testID }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  label,
+  fraction,
+  secondaryFraction = 0,
+  plannedFraction = 0,
+  testID,
+}: ProgressBarProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const totalPercent = toPercent(fraction + secondaryFraction);
   return (
     <View
@@ -33,6 +45,28 @@ export function ProgressBar({ label, fraction, secondaryFraction = 0, testID }: 
       testID={testID}
       style={styles.track}
     >
+      {plannedFraction > 0 && (
+        <View
+          style={[
+            styles.fill,
+            styles.plannedFill,
+            { width: `${toPercent(fraction + secondaryFraction + plannedFraction)}%` },
+          ]}
+        >
+          <Svg width="100%" height={TRACK_HEIGHT}>
+            <Line
+              x1={0}
+              y1={TRACK_HEIGHT / 2}
+              x2="110%"
+              y2={TRACK_HEIGHT / 2}
+              stroke={colors.accent}
+              strokeWidth={TRACK_HEIGHT}
+              strokeDasharray="2 3"
+              transform="skewX(-35)"
+            />
+          </Svg>
+        </View>
+      )}
       <View style={[styles.fill, styles.secondaryFill, { width: `${totalPercent}%` }]} />
       <View style={[styles.fill, { width: `${toPercent(fraction)}%` }]} />
     </View>
@@ -40,7 +74,8 @@ export function ProgressBar({ label, fraction, secondaryFraction = 0, testID }: 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { height: 8, overflow: "hidden", borderRadius: RADII.full, backgroundColor: colors.border },
+  track: { height: TRACK_HEIGHT, overflow: "hidden", borderRadius: RADII.full, backgroundColor: colors.border },
   fill: { position: "absolute", top: 0, bottom: 0, left: 0, backgroundColor: colors.accent },
+  plannedFill: { overflow: "hidden", backgroundColor: colors.surface },
   secondaryFill: { backgroundColor: colors.accentTint3 },
 }));

@@ -18,11 +18,22 @@ import { useFieldFrame } from "./use-field-frame";
 
 const DIGIT_WIDTH = 14;
 const MAX_VISIBLE_DIGITS = 5;
+const SCALE_TEXT_WIDTH = 50;
+
+/** How a stepper moves and shows a value that is not a plain count. */
+interface StepperScale {
+  step: number;
+  max: number;
+  text: string;
+  incrementLabel: string;
+  decrementLabel: string;
+}
 
 interface StepperProps {
   /** The name of what is counted, for screen readers. */
   label: string;
   count: number;
+  scale?: StepperScale;
   onChange: (count: number) => void;
   /** The prefix of the `-decrement`, `-input` and `-increment` test ids. */
   testID: string;
@@ -32,6 +43,7 @@ function StepButton({
   direction,
   label,
   count,
+  scale,
   onChange,
   testID,
 }: StepperProps & { direction: "increment" | "decrement" }): ReactElement {
@@ -39,16 +51,18 @@ function StepButton({
   const { t } = useTranslator();
   const { haptics } = useAdapters();
   const isIncrement = direction === "increment";
+  const { step, max } = scale ?? { step: 1, max: MAX_COUNT };
 
   function handlePress(): void {
     haptics.playFeedback("selection");
-    onChange(clamp(count + (isIncrement ? 1 : -1), 0, MAX_COUNT));
+    const stepCount = isIncrement ? Math.floor(count / step) + 1 : Math.ceil(count / step) - 1;
+    onChange(clamp(stepCount * step, 0, max));
   }
 
   return (
     <Touchable
-      label={t(`common.${direction}`, { name: label })}
-      disabled={isIncrement ? count >= MAX_COUNT : count <= 0}
+      label={scale?.[`${direction}Label`] ?? t(`common.${direction}`, { name: label })}
+      disabled={isIncrement ? count >= max : count <= 0}
       onPress={handlePress}
       isRepeatable
       testID={`${testID}-${direction}`}
@@ -61,14 +75,25 @@ function StepButton({
   );
 }
 
-/** A count in `[0, MAX_COUNT]` between a minus and a plus button. */
+/** A count in `[0, MAX_COUNT]`, or a value on `scale`, between a minus and a plus button. */
 export function Stepper(props: StepperProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { count, scale, testID } = props;
+  const isOff = scale !== undefined && count === 0;
   return (
     <Row>
       <StepButton {...props} direction="decrement" />
-      <AppText variant="rowTitle" align="center" isTabular style={styles.count}>
-        {props.count}
+      <AppText
+        aria-live="polite"
+        variant={isOff ? "rowLabel" : "rowTitle"}
+        color={isOff ? "textSecondary" : "text"}
+        align="center"
+        isTabular
+        testID={`${testID}-value`}
+        style={scale ? { minWidth: SCALE_TEXT_WIDTH * fontScale } : styles.count}
+      >
+        {scale?.text ?? count}
       </AppText>
       <StepButton {...props} direction="increment" />
     </Row>

@@ -5,7 +5,7 @@ import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
-import { listDates, shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { getMonthKey, listDates, shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { addFigures, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 import { createCollections } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
@@ -121,5 +121,10 @@ export function generateRecords(datasetName: DatasetName, now: Date, seed: numbe
     visits,
     callLinks: visits.map(({ date, callId }) => ({ date, callId, isManual: false })),
   });
-  return { ...EMPTY_RECORDS, ...collections };
+  // No report is due, so that Calendar is measured without a prompt.
+  return {
+    ...EMPTY_RECORDS,
+    ...collections,
+    settings: { ...EMPTY_RECORDS.settings, firstUseMonth: getMonthKey(today) },
+  };
 }

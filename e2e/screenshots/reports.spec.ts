@@ -30,22 +30,9 @@ test("editing a total", async ({ app }) => {
   await app.tapElements("sheet-close");
   await submitFigure(app, "report-hours", "0");
   await captureScreen(app, "reports-edit-refused");
-});
-
-test("handing in a report", async ({ app }) => {
-  await app.openApp({ seed: "sample", now: "2027-01-06T09:41:00-08:00" });
-  await captureScreen(app, "calendar-report-due");
-  await app.tapElements("due-report", "report-send");
-  await captureScreen(app, "reports-confirm-sent");
-  await app.tapElements("confirm-accept");
-  await captureScreen(app, "reports-sent", { height: 1100 });
-  await app.tapElements("hand-in-edit", "bible-studies-increment");
-  await app.fillField("report-comments-input", "Credit is for Kingdom Hall maintenance.");
-  await captureScreen(app, "reports-hand-in-editor");
-  await app.tapElements("sheet-save");
-  await submitFigure(app, "report-credit", "20");
-  await app.tapElements("edit-day-2026-12-07");
-  await captureScreen(app, "reports-changed-and-capped", { height: 1200 });
+  await app.tapElements("sheet-close", "report-unit-month");
+  await submitFigure(app, "report-placements", "0");
+  await captureScreen(app, "reports-edit-decrease");
 });
 
 test("a publisher's reports", async ({ app }) => {
@@ -58,8 +45,8 @@ test("a publisher's reports", async ({ app }) => {
   await captureScreen(app, "reports-year-empty");
   await submitFigure(app, "report-hours", "26");
   await app.tapElements("edit-month-2026-09");
-  await captureScreen(app, "reports-edit-spread");
-  await app.tapElements("distribution-confirm");
+  await captureScreen(app, "reports-edit-undated");
+  await app.tapElements("edit-day-none");
   await captureScreen(app, "reports-year-publisher", { height: 1100 });
   await app.tapElements("small-month-2026-09");
   await captureScreen(app, "reports-month-publisher");

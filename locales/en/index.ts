@@ -13,6 +13,7 @@ import location from "./location.json";
 import mapRegions from "./map-regions.json";
 import map from "./map.json";
 import notes from "./notes.json";
+import plan from "./plan.json";
 import privacy from "./privacy.json";
 import publications from "./publications.json";
 import reminders from "./reminders.json";
@@ -22,9 +23,11 @@ import settings from "./settings.json";
 import sharing from "./sharing.json";
 import startup from "./startup.json";
 import studies from "./studies.json";
+import submission from "./submission.json";
 import timer from "./timer.json";
 import validation from "./validation.json";
 import visits from "./visits.json";
+import welcome from "./welcome.json";
 
 export const en = {
   about,
@@ -42,6 +45,7 @@ export const en = {
   map,
   mapRegions,
   notes,
+  plan,
   privacy,
   publications,
   reminders,
@@ -51,7 +55,9 @@ export const en = {
   sharing,
   startup,
   studies,
+  submission,
   timer,
   validation,
   visits,
+  welcome,
 };

@@ -23,6 +23,11 @@ export function isPioneerRole(role: Role): boolean {
   return role !== "publisher" && role !== "personalGoal";
 }
 
+/** Returns whether `role` is usually held for whole service years. */
+export function isFullTimeRole(role: Role): boolean {
+  return role === "regularPioneer" || role === "specialPioneer";
+}
+
 export function getMonthRole(roleChanges: readonly RoleChange[], month: MonthKey): MonthRole {
   const { role, goalHours } = roleChanges.findLast((change) => change.month <= month) ?? DEFAULT_ROLE;
   return { role, goalHours };

@@ -2,14 +2,10 @@ import { sum } from "es-toolkit/math/sum";
 
 const DISTRIBUTION_STEP_MINUTES = 15;
 
-/**
- * Splits `amount` into one share for each of `capacities`, round-robin in units of `stepSize`.
- * Returns undefined when `amount` exceeds the total capacity.
- */
-function distributeAmount(amount: number, capacities: readonly number[], stepSize: number): number[] | undefined {
-  if (amount > sum(capacities)) return undefined;
+/** Splits `amount`, up to the total capacity, into one share for each of `capacities`, round-robin by `stepSize`. */
+function distributeAmount(amount: number, capacities: readonly number[], stepSize: number): number[] {
   const slots = capacities.map((capacity) => ({ capacity, share: 0 }));
-  let remainingAmount = amount;
+  let remainingAmount = Math.min(amount, sum(capacities));
   while (remainingAmount > 0) {
     for (const slot of slots) {
       const increment = Math.min(stepSize, remainingAmount, slot.capacity - slot.share);
@@ -20,10 +16,10 @@ function distributeAmount(amount: number, capacities: readonly number[], stepSiz
   return slots.map(({ share }) => share);
 }
 
-export function distributeMinutes(minutes: number, capacities: readonly number[]): number[] | undefined {
+export function distributeMinutes(minutes: number, capacities: readonly number[]): number[] {
   return distributeAmount(minutes, capacities, DISTRIBUTION_STEP_MINUTES);
 }
 
-export function distributeCount(count: number, capacities: readonly number[]): number[] | undefined {
+export function distributeCount(count: number, capacities: readonly number[]): number[] {
   return distributeAmount(count, capacities, 1);
 }

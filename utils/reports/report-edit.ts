@@ -1,16 +1,20 @@
 import { sum } from "es-toolkit/math/sum";
+import { sumBy } from "es-toolkit/math/sumBy";
 
+import type { DayDelta, DayFigures } from "@/schemas/day-entry";
 import { MAX_COUNT, MAX_MINUTES_PER_DAY } from "@/schemas/limits";
 import type { Totals } from "@/schemas/monthly-report";
-import type { LocalDate } from "@/schemas/primitives";
+import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import { PLACEMENT_KINDS, type PlacementKind } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
-import { getDayFigures, type DatedDelta } from "@/utils/day-editor/day-entries";
+import { listMonthDates } from "@/utils/common/local-date";
+import { getDayFigures } from "@/utils/day-editor/day-entries";
 import { diffFigures, type FigureName } from "@/utils/day-editor/day-figures";
 import { countPlacementsOfKind, setPlacementKindCount } from "@/utils/publications/placements";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 
 import { distributeCount, distributeMinutes } from "./distribution";
+import { getUndatedFigures } from "./undated-figures";
 
 export type TotalName = keyof Totals;
 
@@ -20,21 +24,17 @@ export interface TotalEdit {
   difference: number;
 }
 
-/** A signed change to one figure. It differs from a `TotalEdit` in naming the kind of a placement. */
-interface FigureEdit {
-  figure: FigureName;
-  difference: number;
-}
+/** A day entry, or the undated figures of a month. */
+export type EditTarget = { date: LocalDate } | { month: MonthKey };
 
-export interface DayEdit extends FigureEdit {
-  date: LocalDate;
-}
+/** A signed change to one figure of one target. Unlike a `TotalEdit`, it names the kind of a placement. */
+export type FigureEdit = EditTarget & { figure: FigureName; difference: number };
 
 export function isDurationFigure(name: TotalName | FigureName): boolean {
   return name === "minutes" || name === "creditMinutes";
 }
 
-function isPlacementKind(figure: FigureName): figure is PlacementKind {
+export function isPlacementKind(figure: FigureName): figure is PlacementKind {
   return PLACEMENT_KINDS.some((kind) => kind === figure);
 }
 
@@ -42,60 +42,90 @@ export function getDailyLimit(name: TotalName | FigureName): number {
   return isDurationFigure(name) ? MAX_MINUTES_PER_DAY : MAX_COUNT;
 }
 
-export function getFigureValue(records: Records, date: LocalDate, figure: FigureName): number {
-  const figures = getDayFigures(records, date);
+export function listTotalFigures(totalName: TotalName): readonly FigureName[] {
+  return totalName === "placements" ? PLACEMENT_KINDS : [totalName];
+}
+
+export function listMonthTargets(month: MonthKey): EditTarget[] {
+  return [{ month }, ...listMonthDates(month).map((date) => ({ date }))];
+}
+
+function getTargetFigures(records: Records, target: EditTarget): DayFigures {
+  return "date" in target ? getDayFigures(records, target.date) : getUndatedFigures(records, target.month);
+}
+
+export function getFigureValue(records: Records, target: EditTarget, figure: FigureName): number {
+  const figures = getTargetFigures(records, target);
   return isPlacementKind(figure)
     ? countPlacementsOfKind(figures.placements, figure, getPublicationCatalog(records.publications))
     : figures[figure];
 }
 
-/** Returns how far the figure of `date` can move in the direction of `difference`. */
-function getDayCapacity(records: Records, date: LocalDate, { figure, difference }: FigureEdit): number {
-  const value = getFigureValue(records, date, figure);
-  return difference < 0 ? value : getDailyLimit(figure) - value;
+/** Returns how far `figure` of `target` can move in the direction of `difference`. */
+function getCapacity(records: Records, target: EditTarget, figure: FigureName, difference: number): number {
+  const value = getFigureValue(records, target, figure);
+  const dayCount = "date" in target ? 1 : listMonthDates(target.month).length;
+  return difference < 0 ? value : getDailyLimit(figure) * dayCount - value;
 }
 
-/** Returns whether `dates` together can take `edit` without a figure passing 0 or its daily limit. */
-export function canApplyFigureEdit(records: Records, dates: readonly LocalDate[], edit: FigureEdit): boolean {
-  return sum(dates.map((date) => getDayCapacity(records, date, edit))) >= Math.abs(edit.difference);
-}
-
-/** Returns whether `dates` together can take the edit. A placement edit must fit within one kind. */
-export function canApplyTotalEdit(
+/** Returns whether `figures` of `targets` together can take `difference` without passing 0 or a limit. */
+export function canApplyDifference(
   records: Records,
-  dates: readonly LocalDate[],
-  { totalName, difference }: TotalEdit,
+  targets: readonly EditTarget[],
+  figures: readonly FigureName[],
+  difference: number,
 ): boolean {
-  const figures = totalName === "placements" ? PLACEMENT_KINDS : [totalName];
-  return figures.some((figure) => canApplyFigureEdit(records, dates, { figure, difference }));
+  // An increase goes to one target, because spreading it would invent days.
+  const capacities = targets.flatMap((target) =>
+    figures.map((figure) => getCapacity(records, target, figure, difference)),
+  );
+  return difference < 0 ? sum(capacities) >= -difference : capacities.some((capacity) => capacity >= difference);
 }
 
-/**
- * Distributes `edit` evenly over `dates`, using those after `today` only when the others cannot take it.
- * Returns undefined when it does not fit.
- */
-export function distributeEdit(
+function distributeEvenly(
   records: Records,
-  dates: readonly LocalDate[],
-  edit: FigureEdit,
-  today: LocalDate,
-): DayEdit[] | undefined {
-  const elapsedDates = dates.filter((date) => date <= today);
-  const targetDates = canApplyFigureEdit(records, elapsedDates, edit) ? elapsedDates : dates;
-  const capacities = targetDates.map((date) => getDayCapacity(records, date, edit));
-  const distributeDifference = isDurationFigure(edit.figure) ? distributeMinutes : distributeCount;
-  const shares = distributeDifference(Math.abs(edit.difference), capacities);
-  if (!shares) return undefined;
-  return targetDates
-    .map((date, index) => ({ ...edit, date, difference: Math.sign(edit.difference) * (shares[index] ?? 0) }))
-    .filter(({ difference }) => difference !== 0);
+  targets: readonly EditTarget[],
+  figures: readonly FigureName[],
+  amount: number,
+): FigureEdit[] {
+  const slots = targets.flatMap((target) => figures.map((figure) => ({ ...target, figure })));
+  const capacities = slots.map((slot) => getFigureValue(records, slot, slot.figure));
+  const distributeAmount = figures.some(isDurationFigure) ? distributeMinutes : distributeCount;
+  const shares = distributeAmount(amount, capacities);
+  return slots
+    .map((slot, index) => ({ ...slot, difference: -(shares[index] ?? 0) }))
+    .filter(({ difference }) => difference < 0);
 }
 
-export function toDatedDelta(records: Records, { date, figure, difference }: DayEdit): DatedDelta {
-  if (!isPlacementKind(figure)) return { date, delta: { [figure]: difference } };
-  const { placements } = getDayFigures(records, date);
-  const targetCount = getFigureValue(records, date, figure) + difference;
+/** Takes `amount` from `figures` of `targets`: from the undated figures first, then evenly from the days. */
+export function distributeDecrease(
+  records: Records,
+  targets: readonly EditTarget[],
+  figures: readonly FigureName[],
+  amount: number,
+): FigureEdit[] {
+  const undatedEdits = distributeEvenly(
+    records,
+    targets.filter((target) => "month" in target),
+    figures,
+    amount,
+  );
+  const remainingAmount = amount + sumBy(undatedEdits, ({ difference }) => difference);
+  const dayEdits = distributeEvenly(
+    records,
+    targets.filter((target) => "date" in target),
+    figures,
+    remainingAmount,
+  );
+  return [...undatedEdits, ...dayEdits];
+}
+
+export function createEditDelta(records: Records, edit: FigureEdit): DayDelta {
+  const { figure, difference } = edit;
+  if (!isPlacementKind(figure)) return { [figure]: difference };
+  const { placements } = getTargetFigures(records, edit);
+  const targetCount = getFigureValue(records, edit, figure) + difference;
   const catalog = getPublicationCatalog(records.publications);
   const updatedPlacements = setPlacementKindCount(placements, figure, targetCount, catalog);
-  return { date, delta: diffFigures({ placements }, { placements: updatedPlacements }) };
+  return diffFigures({ placements }, { placements: updatedPlacements });
 }

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { monthKeySchema } from "@/schemas/monthly-report";
-import { MAX_GOAL_HOURS, reportSettingsSchema, ROLES, type RoleChange } from "@/schemas/report-settings";
+import { MAX_GOAL_HOURS, ROLES, type RoleChange } from "@/schemas/report-settings";
 import type { ReportPeriod } from "@/types/report-period";
 import { createHoursFieldSchema, createIntegerFieldSchema } from "@/utils/common/form-fields";
 import { listMonthDates } from "@/utils/common/local-date";
@@ -49,12 +49,4 @@ export function createRoleFormSchema(t: TFunction): z.ZodType<RoleFormValues<num
 export function createCreditCapSchema(t: TFunction): z.ZodType<number, string> {
   const rangeMessage = t("goals.hoursRange", { max: MAX_GOAL_HOURS });
   return createIntegerFieldSchema(t, { min: 1, max: MAX_GOAL_HOURS, rangeMessage });
-}
-
-/** Returns a schema for one e-mail address, or for empty text. */
-export function createRecipientSchema(t: TFunction): z.ZodType<string, string> {
-  return z
-    .string()
-    .trim()
-    .refine((text) => reportSettingsSchema.shape.reportRecipient.safeParse(text).success, t("goals.recipient.invalid"));
 }

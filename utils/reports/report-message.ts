@@ -1,37 +1,52 @@
-import type { Totals } from "@/schemas/monthly-report";
-import type { MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { SharedText } from "@/types/adapters/sharing";
 import type { ReportPeriod } from "@/types/report-period";
 import { formatDuration } from "@/utils/common/duration";
-import { getMonthKey } from "@/utils/common/local-date";
+import { getMonthPeriod } from "@/utils/common/report-period";
+import { toSingleLine } from "@/utils/common/single-line";
 import type { Translator } from "@/utils/common/translator";
 import { calculatePeriodTotals } from "@/utils/day-editor/totals";
 import { getMonthRole, isPioneerRole } from "@/utils/goals/roles";
 
 import type { TotalName } from "./report-edit";
 import { describePeriod, formatFigure } from "./report-text";
-import { buildSubmissionReport } from "./submission-report";
-import { listSubmissionLines } from "./submission-text";
+import type { SubmissionReport } from "./submission-report";
+import { describeComments, listSubmissionLines } from "./submission-text";
 
-function buildSubmissionSection(translator: Translator, records: Records, month: MonthKey): string[] {
+function buildMessage({ t }: Translator, { settings }: Records, title: string, lines: readonly string[]): SharedText {
+  // Version 1.0 stored a pasted name with its line breaks.
+  const name = toSingleLine(settings.publisherName);
+  const headerLines = name ? [title, t("reports.message.name", { value: name })] : [title];
+  return { subject: name ? `${title} (${name})` : title, body: [...headerLines, "", ...lines].join("\n") };
+}
+
+/** Returns the report to hand in as plain text. It holds only the lines that the report's sheet shows. */
+export function buildSubmissionMessage(
+  translator: Translator,
+  records: Records,
+  { month, figures }: SubmissionReport,
+): SharedText {
   const { t } = translator;
-  const { figures } = buildSubmissionReport(records, month);
   const { role } = getMonthRole(records.settings.roleChanges, month);
+  const comments = describeComments(translator, figures);
   const lines: string[] = listSubmissionLines(translator, figures).map(({ name, text }) =>
     t(`reports.message.${name}`, { value: text }),
   );
   if (isPioneerRole(role)) lines.unshift(t(`goals.role.${role}`));
-  if (figures.comments) lines.push(t("reports.message.comments", { value: figures.comments }));
-  return lines;
+  if (comments) lines.push(t("reports.message.comments", { value: comments }));
+  const title = t("reports.message.title", { period: describePeriod(translator, getMonthPeriod(month)) });
+  return buildMessage(translator, records, title, lines);
 }
 
-function buildTotalsSection({ t }: Translator, totals: Totals): string[] {
+/** Returns the totals of `period` as plain text. */
+export function buildTotalsMessage(translator: Translator, records: Records, period: ReportPeriod): SharedText {
+  const { t } = translator;
+  const totals = calculatePeriodTotals(records, period);
   const formatTotal = (name: TotalName): string =>
     t("reports.labelledValue", { label: t(`figures.name.${name}`), value: formatFigure(name, totals[name]) });
   const totalWithCredit = formatDuration(totals.minutes + totals.creditMinutes);
-  return [
-    t("reports.message.totals"),
+  const title = t("reports.message.totalsTitle", { period: describePeriod(translator, period) });
+  return buildMessage(translator, records, title, [
     formatTotal("minutes"),
     formatTotal("creditMinutes"),
     t("reports.labelledValue", { label: t("reports.totalWithCredit"), value: totalWithCredit }),
@@ -39,19 +54,5 @@ function buildTotalsSection({ t }: Translator, totals: Totals): string[] {
     formatTotal("videos"),
     formatTotal("returnVisits"),
     formatTotal("studies"),
-  ];
-}
-
-/** Returns the report of `period` as plain text. That of a month has the submission lines before the totals. */
-export function buildReportMessage(translator: Translator, records: Records, period: ReportPeriod): SharedText {
-  const { t } = translator;
-  const name = records.settings.publisherName;
-  const title = t("reports.message.title", { period: describePeriod(translator, period) });
-  const sections: string[][] = [name ? [title, t("reports.message.name", { value: name })] : [title]];
-  if (period.unit === "month") sections.push(buildSubmissionSection(translator, records, getMonthKey(period.date)));
-  sections.push(buildTotalsSection(translator, calculatePeriodTotals(records, period)));
-  return {
-    subject: name ? `${title} (${name})` : title,
-    body: sections.map((lines) => lines.join("\n")).join("\n\n"),
-  };
+  ]);
 }

@@ -1,15 +1,18 @@
 import { sum } from "es-toolkit/math/sum";
 
+import type { MonthKey } from "@/schemas/primitives";
+import type { Records } from "@/schemas/records";
 import type { ReportPeriod } from "@/types/report-period";
 import { formatDuration } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getMonthKey } from "@/utils/common/local-date";
 import { getServiceYearBounds } from "@/utils/common/report-period";
 import type { Translator } from "@/utils/common/translator";
-import type { FigureName } from "@/utils/day-editor/day-figures";
-import { describeDuration } from "@/utils/day-editor/day-text";
+import { addFigures, ZERO_FIGURES, type FigureName } from "@/utils/day-editor/day-figures";
+import { describeDuration, describeFigures } from "@/utils/day-editor/day-text";
 
-import { isDurationFigure, type DayEdit, type TotalName } from "./report-edit";
+import { isDurationFigure, type FigureEdit, type TotalName } from "./report-edit";
+import { getUndatedFigures } from "./undated-figures";
 
 export function formatFigure(name: TotalName | FigureName, value: number): string {
   return isDurationFigure(name) ? formatDuration(value) : String(value);
@@ -29,15 +32,26 @@ export function describeDifference({ t }: Translator, name: TotalName | FigureNa
   return `${t(`figures.name.${name}`)} ${formatDifference(name, difference)}`;
 }
 
-/** Returns a phrase such as "Hours +2:00 on Jan 3" for `edits` of one figure. */
-export function describeDayEdits(translator: Translator, edits: readonly DayEdit[]): string {
-  const { t, formatDate } = translator;
+/** Returns a phrase such as "Hours +2:00 on Jan 3" for `edits` of one total. */
+export function describeFigureEdits(translator: Translator, edits: readonly FigureEdit[]): string {
+  const { t, formatDate, formatMonth } = translator;
   const [firstEdit] = edits;
   if (!firstEdit) throw new RangeError("edits must not be empty");
-  const change = describeDifference(translator, firstEdit.figure, sum(edits.map(({ difference }) => difference)));
-  return edits.length === 1
+  const name = edits.every(({ figure }) => figure === firstEdit.figure) ? firstEdit.figure : "placements";
+  const change = describeDifference(translator, name, sum(edits.map(({ difference }) => difference)));
+  if ("month" in firstEdit)
+    return t("reports.edit.savedToMonth", { change, month: formatMonth(firstEdit.month, "month") });
+  const dayCount = new Set(edits.flatMap((edit) => ("date" in edit ? edit.date : []))).size;
+  return dayCount === 1
     ? t("reports.edit.savedToDay", { change, date: formatDate(firstEdit.date, "shortDate") })
-    : t("reports.edit.savedToDays", { change, count: edits.length });
+    : t("reports.edit.savedToDays", { change, count: dayCount });
+}
+
+/** Returns a sentence such as "Includes 52:00 on no particular day.", or "" when `months` have no undated figures. */
+export function describeUndatedFigures(translator: Translator, records: Records, months: readonly MonthKey[]): string {
+  const figures = months.map((month) => getUndatedFigures(records, month)).reduce(addFigures, ZERO_FIGURES);
+  const phrases = describeFigures(translator, figures);
+  return phrases.length > 0 ? translator.t("reports.undated.note", { figures: phrases.join(", ") }) : "";
 }
 
 export function describePeriod({ formatDate, formatMonth }: Translator, { unit, date }: ReportPeriod): string {

@@ -11,8 +11,8 @@ import { replaceRecords } from "@/services/backup/restore";
 import { updateCall } from "@/services/calls";
 import { adjustDays } from "@/services/days";
 import { deleteNote, saveNote } from "@/services/notes";
-import { setReportSent } from "@/services/reports";
 import { updateSettings } from "@/services/settings";
+import { markReportSent } from "@/services/submission";
 import { startTimer, stopTimer } from "@/services/timer";
 import { addVisit } from "@/services/visits";
 import { createSnapshot } from "@/utils/backup/snapshot";
@@ -103,7 +103,7 @@ describe("undo of a restore", () => {
     const month = getMonthKey(TODAY);
     const localRecords = putRecord(createRecordsFixture(), "monthlyReports", { month, comments: "Away" });
     const { monthlyReports } = await undoAfterChange({ localRecords }, (context) =>
-      setReportSent(context, month, true),
+      markReportSent(context, month, { hasParticipated: true, bibleStudies: 0, comments: "" }),
     );
     expect(monthlyReports).toMatchObject([{ comments: "Away", submission: expect.anything() }]);
   });

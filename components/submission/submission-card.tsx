@@ -8,26 +8,47 @@ import { Card, Divider } from "@/components/ui/card";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACING, type Tone } from "@/constants/theme";
 import { useOpenSheet } from "@/hooks/use-overlays";
+import type { PressAction } from "@/hooks/use-press";
 import { useReportRecords } from "@/hooks/use-report-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
 import { buildSubmissionReport, type ReportStatus } from "@/utils/reports/submission-report";
-import { listSubmissionLines, listSubmissionNotes } from "@/utils/reports/submission-text";
+import {
+  describeCarriedMinutes,
+  describeComments,
+  describeSubmission,
+  listSubmissionLines,
+} from "@/utils/reports/submission-text";
 
 import { SubmissionSheet } from "./submission-sheet";
-import { useMarkReport } from "./use-report-delivery";
+import { useToggleReportSent } from "./use-send-report";
 
 const STATUS_TONES: Record<ReportStatus, Tone> = { notSent: "neutral", sent: "success", changed: "warning" };
 
-export function SubmissionCard({ month }: { month: MonthKey }): ReactElement {
+interface SubmissionCardProps {
+  month: MonthKey;
+  /** Runs an action after the screen's unsaved edit. */
+  runAfterEdit: (action: PressAction) => Promise<void>;
+}
+
+/** The summary of a month's report in Reports. Its sheet edits and sends it. */
+export function SubmissionCard({ month, runAfterEdit }: SubmissionCardProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { isLargeText } = useWidthClass();
   const openSheet = useOpenSheet();
-  const markReport = useMarkReport(month);
-  const report = buildSubmissionReport(useReportRecords(), month);
-  const notes = listSubmissionNotes(translator, month, report);
+  const toggleSent = useToggleReportSent(month);
+  const records = useReportRecords();
+  const report = buildSubmissionReport(records, month);
+  const comments = describeComments(translator, report.figures);
+  const isEstimate = report.derivedStudies.isEstimate && report.derivedStudies.count === report.figures.bibleStudies;
+  const notes = [
+    isEstimate ? t("submission.students.estimateNote") : "",
+    describeCarriedMinutes(translator, report),
+    comments && t("reports.message.comments", { value: comments }),
+    describeSubmission(translator, report),
+  ].filter((note) => note !== "");
   const isSent = report.status === "sent";
 
   return (
@@ -64,19 +85,19 @@ export function SubmissionCard({ month }: { month: MonthKey }): ReactElement {
       )}
       <Row gap="sm" isWrapping>
         <Button
-          label={t("common.edit")}
-          accessibilityLabel={t("reports.submission.edit")}
-          variant="tonal"
-          isFlexible
-          onPress={() => openSheet(<SubmissionSheet month={month} initialAnswers={report.figures} />)}
-          testID="hand-in-edit"
-        />
-        <Button
           label={isSent ? t("reports.submission.markNotSent") : t("reports.submission.markSent")}
           variant="tonal"
           isFlexible
-          onPress={() => markReport(!isSent)}
+          onPress={() => runAfterEdit(toggleSent)}
           testID="hand-in-mark"
+        />
+        <Button
+          label={isSent ? t("common.edit") : t("reports.due.action")}
+          accessibilityLabel={isSent ? t("reports.submission.edit") : undefined}
+          variant={isSent ? "tonal" : "filled"}
+          isFlexible
+          onPress={() => runAfterEdit(() => openSheet(<SubmissionSheet month={month} />))}
+          testID="hand-in-edit"
         />
       </Row>
     </Card>

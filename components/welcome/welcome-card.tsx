@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useStartRestore } from "@/components/backup/use-backup-flow";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Column, Row } from "@/components/ui/layout";
+import { SPACING } from "@/constants/theme";
+import { useOpenSheet } from "@/hooks/use-overlays";
+import { useServiceContext } from "@/hooks/use-records";
+import { useTranslator } from "@/hooks/use-translator";
+import { updateDeviceState } from "@/services/settings";
+
+import { SetupSheet } from "./setup-sheet";
+
+/** Asks a new user how she reports, and leads to the records that she already has. */
+export function WelcomeCard(): ReactElement {
+  const { t } = useTranslator();
+  const context = useServiceContext();
+  const openSheet = useOpenSheet();
+  const startRestore = useStartRestore();
+
+  return (
+    <Card testID="welcome-card" style={styles.card}>
+      <Row style={styles.header}>
+        <Column isFlexible style={styles.title}>
+          <AppText role="heading" variant="rowTitle">
+            {t("welcome.title")}
+          </AppText>
+        </Column>
+        <IconButton
+          label={t("common.close")}
+          icon="close"
+          color="textSecondary"
+          onPress={() => updateDeviceState(context, { isWelcomeDismissed: true })}
+          testID="welcome-dismiss"
+        />
+      </Row>
+      <Row gap="sm" isWrapping>
+        <Button
+          label={t("welcome.asPublisher")}
+          variant="tonal"
+          isFlexible
+          onPress={() => openSheet(<SetupSheet initialRole="publisher" />)}
+          testID="welcome-publisher"
+        />
+        <Button
+          label={t("welcome.asPioneer")}
+          variant="tonal"
+          isFlexible
+          onPress={() => openSheet(<SetupSheet initialRole="regularPioneer" />)}
+          testID="welcome-goal"
+        />
+      </Row>
+      <Row isWrapping style={styles.links}>
+        <Button label={t("welcome.restore")} variant="text" onPress={startRestore} testID="welcome-restore" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  header: { alignItems: "flex-start", marginRight: -SPACING.md },
+  title: { paddingVertical: 11 },
+  links: { justifyContent: "center", columnGap: SPACING.lg },
+});
