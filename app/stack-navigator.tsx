@@ -17,6 +17,9 @@ import { PublicationLibraryScreen } from "./stack/publication-library-screen";
 import { ReceiveCallScreen } from "./stack/receive-call-screen";
 import { RemindersScreen } from "./stack/reminders-screen";
 import { RouteScreen } from "./stack/route-screen";
+import { StreetEditorScreen } from "./stack/street-editor-screen";
+import { StreetScreen } from "./stack/street-screen";
+import { TerritoryScreen } from "./stack/territory-screen";
 import { VisitEditorScreen } from "./stack/visit-editor-screen";
 import { TabNavigator } from "./tab-navigator";
 
@@ -33,6 +36,9 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ReceiveCall" component={ReceiveCallScreen} />
       <Stack.Screen name="CallEditor" component={CallEditorScreen} />
       <Stack.Screen name="VisitEditor" component={VisitEditorScreen} />
+      <Stack.Screen name="Territory" component={TerritoryScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="Street" component={StreetScreen} />
+      <Stack.Screen name="StreetEditor" component={StreetEditorScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="NameAndGoal" component={NameAndGoalScreen} />
       <Stack.Screen name="MyWeek" component={MyWeekScreen} />

@@ -9,6 +9,7 @@ import { monthlyReportSchema, type MonthlyReport } from "./monthly-report";
 import type { LocalDate } from "./primitives";
 import { publicationSchema, type Publication } from "./publication";
 import { getBucketShardName, getMonthShardName } from "./shard-names";
+import { doorSchema, streetSchema, territorySchema, type Door, type Street, type Territory } from "./territory";
 import { studiedCallSchema, visitSchema, type StudiedCall, type Visit } from "./visit";
 
 /** The type of the records in each collection. The names are keys in the storage and snapshot formats. */
@@ -21,6 +22,9 @@ export interface RecordTypes {
   callLinks: CallLink;
   studiedCalls: StudiedCall;
   monthlyReports: MonthlyReport;
+  territories: Territory;
+  streets: Street;
+  doors: Door;
 }
 export type CollectionName = keyof RecordTypes;
 
@@ -48,6 +52,7 @@ export interface CollectionDefinition<Item> {
 
 const getId = ({ id }: { id: string }): string => id;
 const getCallShardName = (callId: string): string => getBucketShardName("calls", callId);
+const getTerritoryShardName = (territoryId: string): string => `territory/${territoryId}`;
 
 const GROUPED_BY_MONTH = {
   getGroup: ({ date }: { date: LocalDate }) => date.slice(0, "YYYY-MM".length),
@@ -118,6 +123,30 @@ export const COLLECTIONS: { [Name in CollectionName]: CollectionDefinition<Recor
     getShardName: getMonthShardName,
     references: { publications: ({ undatedFigures }) => Object.keys(undatedFigures?.placements ?? {}) },
     defaults: { comments: "" },
+  },
+  territories: {
+    schema: territorySchema,
+    sinceVersion: 2,
+    getKey: getId,
+    getGroup: getId,
+    getShardName: getTerritoryShardName,
+  },
+  streets: {
+    schema: streetSchema,
+    sinceVersion: 2,
+    getKey: getId,
+    getGroup: ({ territoryId }) => territoryId,
+    getShardName: getTerritoryShardName,
+    references: { territories: ({ territoryId }) => [territoryId] },
+  },
+  // A door outlives its call, so `callId` is no reference.
+  doors: {
+    schema: doorSchema,
+    sinceVersion: 2,
+    getKey: getId,
+    getGroup: ({ territoryId }) => territoryId,
+    getShardName: getTerritoryShardName,
+    references: { territories: ({ territoryId }) => [territoryId], streets: ({ streetId }) => [streetId] },
   },
 };
 

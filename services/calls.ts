@@ -2,12 +2,14 @@ import type { Call } from "@/schemas/call";
 import type { CallFilter } from "@/schemas/call-list-view";
 import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
+import type { DoorKey } from "@/schemas/territory";
 import type { Success, Undo, WriteFailure } from "@/types/result";
 import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
 import { toLocalDate } from "@/utils/common/local-date";
 import { removeLinksToCall } from "@/utils/records/call-links";
 import { getCallRecord, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";
+import { linkDoorToCall } from "@/utils/territories/door-attempts";
 import type { VisitInput } from "@/utils/visits/visit-contribution";
 import { putVisit, type VisitFailure } from "@/utils/visits/visits";
 
@@ -29,12 +31,13 @@ function clearExcludingFilter(records: Records, call: Call): Records {
 
 /**
  * Creates a call, and clears the list's filter if it would hide the call.
- * With `firstCallPlacements`, the same commit records a first call dated today.
+ * With `firstCallPlacements`, the same commit records a first call dated today. With `doorKey`, it links that door.
  */
 export function createCall(
   { adapters, recordStore }: ServiceContext,
   input: CallInput,
   firstCallPlacements?: Placements,
+  doorKey?: DoorKey,
 ): Promise<Success<{ callId: string }> | VisitFailure | WriteFailure> {
   const now = adapters.clock.getNow();
   const callId = adapters.generateId();
@@ -47,7 +50,8 @@ export function createCall(
   };
 
   return recordStore.commitChange((records): Success<{ records: Records; callId: string }> | VisitFailure => {
-    const updatedRecords = putCallRecord(clearExcludingFilter(records, call), { call, visits: [] });
+    const recordsWithCall = putCallRecord(clearExcludingFilter(records, call), { call, visits: [] });
+    const updatedRecords = doorKey ? linkDoorToCall(recordsWithCall, doorKey, callId, now) : recordsWithCall;
     if (!firstCallPlacements) return { ok: true, records: updatedRecords, callId };
     const firstCall: VisitInput = {
       date: toLocalDate(now),

@@ -2,9 +2,18 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Pin } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
+import type { DoorKey } from "@/schemas/territory";
 
 import type { ReportPeriod } from "./report-period";
+
+/** The door at which a new call is made. */
+export interface CallDoor {
+  key: DoorKey;
+  address: string;
+  pin: Pin | null;
+}
 
 export type TabParamList = {
   /** `date` selects that day. */
@@ -24,10 +33,14 @@ export type StackParamList = {
   CallDetail: { callId: string };
   /** Previews the call file at `uri`. */
   ReceiveCall: { uri: string };
-  /** Without `callId`, creates a call. */
-  CallEditor: { callId: string } | undefined;
+  /** Without `callId`, creates a call, which starts from `door` if that is given. */
+  CallEditor: { callId?: string; door?: CallDoor } | undefined;
   /** Without `visitId`, adds a visit dated today. */
   VisitEditor: { callId: string; visitId?: string };
+  Territory: { territoryId: string };
+  Street: { territoryId: string; streetId: string };
+  /** Without `streetId`, adds a street. */
+  StreetEditor: { territoryId: string; streetId?: string };
   Backup: undefined;
   NameAndGoal: undefined;
   MyWeek: undefined;

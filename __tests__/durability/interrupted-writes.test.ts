@@ -4,6 +4,7 @@ import {
   createPublicationFixture,
   createRecordsFixture,
 } from "@/__tests__/support/fixtures";
+import { createTerritoryFixture } from "@/__tests__/support/territory-fixtures";
 import { createTestContext, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { createSeededRandom } from "@/dev/sample-data/random";
 import { createSnapshot } from "@/utils/backup/snapshot";
@@ -18,6 +19,7 @@ const FAULTS = {
 };
 
 const records = createRecordsFixture({
+  baseRecords: createTerritoryFixture({ labels: ["1", "3", "5"] }),
   days: { [TODAY]: { minutes: 60 } },
   notes: [createNoteFixture({ time: "16:00", remind: true, text: "n".repeat(500) })],
   calls: [createCallFixture({ notes: "n".repeat(400) }), createCallFixture({ id: "call-2", deleted: true })],

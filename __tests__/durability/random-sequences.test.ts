@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { createCallFixture, createPublicationFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { createTerritoryFixture } from "@/__tests__/support/territory-fixtures";
 import { createTestContext, restartContext } from "@/__tests__/support/test-context";
 import { setTimeZone, TIME_ZONES } from "@/__tests__/support/time-zones";
 import { createSeededRandom } from "@/dev/sample-data/random";
@@ -20,6 +21,7 @@ const TOTAL_STEP_COUNT = Number(process.env.SEQUENCE_STEP_COUNT ?? 1500);
 const TIMEOUT_MS_PER_STEP = 40;
 
 const INITIAL_RECORDS = createRecordsFixture({
+  baseRecords: createTerritoryFixture({ labels: ["1", "3", "5"] }),
   calls: [createCallFixture()],
   publications: [createPublicationFixture()],
   visits: [{ placements: { [createPublicationFixture().id]: 1 } }],

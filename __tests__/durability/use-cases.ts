@@ -25,6 +25,7 @@ import { listRecords } from "@/utils/records/collections";
 import { createSharePacket } from "@/utils/sharing/share-packet";
 
 import { REPORT_USE_CASES } from "./report-use-cases";
+import { TERRITORY_USE_CASES } from "./territory-use-cases";
 
 const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits: [] };
 
@@ -71,6 +72,7 @@ export function createArgumentSource(context, random, snapshot) {
 
 /** Every use case that writes, as a function of a service context and an argument source. */
 export const USE_CASES = {
+  ...TERRITORY_USE_CASES,
   adjustDays: (context, { date, otherDate, amount }) =>
     adjustDays(context, [
       { date, delta: { minutes: amount } },

@@ -46,10 +46,11 @@ export function createRecordsFixture({
   visits = [],
   publications = [],
   settings = {},
+  baseRecords = EMPTY_RECORDS,
 } = {}) {
   const now = new Date(NOW);
   let records = {
-    ...addRecords(EMPTY_RECORDS, "publications", publications),
+    ...addRecords(baseRecords, "publications", publications),
     settings: { ...EMPTY_RECORDS.settings, ...settings },
   };
   records = applyDayDeltas(

@@ -22,7 +22,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
   const today = useToday();
   const callId = route.params?.callId;
   const isNewCall = callId === undefined;
-  const { form, location, saveCall } = useCallEditor(callId);
+  const { form, location, saveCall } = useCallEditor(callId, route.params?.door);
   const { control } = form;
 
   return (

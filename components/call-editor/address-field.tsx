@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { DoNotCallBanner } from "@/components/do-not-call/do-not-call-warning";
 import { AppText } from "@/components/ui/app-text";
 import { RuledList } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
@@ -76,6 +77,7 @@ export function AddressField({
         onSubmitEditing={() => setQuery("")}
         testID="call-address-input"
       />
+      <DoNotCallBanner locations={[{ address: renderedAddress }]} />
       {failureReason && (
         <AppText variant="secondary" color="textSecondary" aria-live="polite" testID="address-lookup-failure">
           {t(`address.failure.${failureReason}`)}

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
+import { useConfirmDoNotCall } from "@/components/do-not-call/do-not-call-warning";
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useCallRecord } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
@@ -10,6 +11,7 @@ import type { PressAction } from "@/hooks/use-press";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { createCall, updateCall, type CallInput } from "@/services/calls";
+import type { CallDoor } from "@/types/navigation";
 import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-editor/call-form";
 import { selectPinToStore } from "@/utils/call-editor/pin-draft";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
@@ -55,16 +57,20 @@ function toCallChanges(values: CallFormValues, initialValues: CallFormValues): P
 }
 
 /** Holds the form of the call `callId`, or of a new call when it is undefined. */
-export function useCallEditor(callId: string | undefined): CallEditor {
+export function useCallEditor(callId: string | undefined, door: CallDoor | undefined): CallEditor {
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
+  const confirmDoNotCall = useConfirmDoNotCall("save");
   const call = useCallRecord(callId)?.call;
 
   const resolver = zodResolver(createCallFormSchema(t));
-  const [initialValues] = useState(() => toCallFormValues(call));
+  const [initialValues] = useState(() => ({
+    ...toCallFormValues(call),
+    ...(door && { address: door.address, pin: door.pin }),
+  }));
   const form = useForm({ resolver, defaultValues: initialValues });
   const location = useCallLocation(form, callId === undefined);
   const markSaved = useDiscardPrompt(form.formState.isDirty);
@@ -93,13 +99,20 @@ export function useCallEditor(callId: string | undefined): CallEditor {
 
   const saveCall = form.handleSubmit(async (formValues) => {
     const values = { ...formValues, pin: selectPinToStore(location.pinDraft, formValues.pin, formValues.address) };
+    const isAddressKept = callId !== undefined && values.address === initialValues.address;
+    if (!isAddressKept && !(await confirmDoNotCall([{ address: values.address, ...values.pin }]))) return;
     if (callId !== undefined) {
       const update = await updateCall(context, callId, toCallChanges(values, initialValues));
       if (update.ok) finishSave(callId);
       else if (update.reason === "notFound") showSnackbar({ message: t("visits.failure.notFound") });
       return;
     }
-    const result = await createCall(context, toCallInput(values), values.hasFirstCall ? values.placements : undefined);
+    const result = await createCall(
+      context,
+      toCallInput(values),
+      values.hasFirstCall ? values.placements : undefined,
+      door?.key,
+    );
     if (result.ok) finishSave(result.callId);
     else if (result.reason === "dayLimit") showSnackbar({ message: describeDayLimit(translator, result) });
   });

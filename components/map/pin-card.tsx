@@ -4,6 +4,7 @@ import { BackHandler, StyleSheet, View } from "react-native";
 
 import { PriorityBadge } from "@/components/call-summary/priority";
 import { useCallActions } from "@/components/calls/use-call-actions";
+import { useConfirmDoNotCall } from "@/components/do-not-call/do-not-call-warning";
 import { ActionTile } from "@/components/ui/action-tile";
 import { AppText } from "@/components/ui/app-text";
 import { Badge } from "@/components/ui/badge";
@@ -33,6 +34,7 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
   const { position } = useDevicePosition();
   const { visit } = useCallActions(call.id);
   const { openDirections } = useNavigationApp();
+  const confirmDoNotCall = useConfirmDoNotCall("route");
   const editPin = useStoredPinEditor();
   const title = getCallTitle(translator, call);
   const location = describeCallLocation(translator, call, getCallDistanceMeters(call, position));
@@ -92,7 +94,7 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
           <ActionTile
             label={t("map.navigate")}
             icon="navigation-variant-outline"
-            onPress={() => void openDirections([call])}
+            onPress={async () => (await confirmDoNotCall([call])) && openDirections([call])}
             testID="pin-navigate-button"
           />
           <ActionTile

@@ -2,6 +2,7 @@ import { union } from "es-toolkit/array/union";
 import { xor } from "es-toolkit/array/xor";
 import { useState } from "react";
 
+import { useConfirmDoNotCall } from "@/components/do-not-call/do-not-call-warning";
 import { useActiveCalls } from "@/hooks/use-calls";
 import { useNavigationApp } from "@/hooks/use-navigation-app";
 import { useShowSnackbar } from "@/hooks/use-overlays";
@@ -56,6 +57,7 @@ export function useRoutePlanner(onlyCallId: string | undefined, origin: Coordina
   const calls = useActiveCalls();
   const [displayMode] = useSetting("mapDisplayMode");
   const { maxStopCount, openDirections } = useNavigationApp();
+  const confirmDoNotCall = useConfirmDoNotCall("route");
   const storedRoute = useStartedRoute();
   const [draft, setDraft] = useState<Pick<StartedRoute, "scope" | "callIds">>();
 
@@ -84,7 +86,8 @@ export function useRoutePlanner(onlyCallId: string | undefined, origin: Coordina
   const skipLeg = (): Promise<unknown> => storeRoute({ finishedIds: [...finishedIds, ...listIds(leg.legStops)] });
 
   async function startLeg(): Promise<void> {
-    if (!(await openDirections(leg.legStops.map(({ call }) => call))) || isSingleCall) return;
+    const legCalls = leg.legStops.map(({ call }) => call);
+    if (!(await confirmDoNotCall(legCalls)) || !(await openDirections(legCalls)) || isSingleCall) return;
     await (leg.legIndex < leg.legCount - 1 ? skipLeg() : storeRoute({ lastLegDate: today }));
   }
 

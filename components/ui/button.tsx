@@ -33,7 +33,7 @@ export interface ButtonProps {
   isLoading?: boolean;
   /** Shares the width of a wrapping `Row` with its siblings. */
   isFlexible?: boolean;
-  /** Has less padding, for a button inside a row of a list. */
+  /** Has less padding, for a button inside a row of a list. With `isFlexible`, three share a line. */
   isCompact?: boolean;
   testID?: string;
 }
@@ -65,6 +65,7 @@ export function Button({
         background && [styles.contained, { backgroundColor: colors[background] }],
         isFlexible && styles.flexible,
         isCompact && styles.compact,
+        isFlexible && isCompact && styles.compactFlexible,
         isLabelHidden && styles.iconOnly,
       ]}
     >
@@ -103,4 +104,5 @@ const styles = StyleSheet.create({
   compact: { paddingHorizontal: 10 },
   iconOnly: { paddingHorizontal: 0 },
   flexible: { flexGrow: 1, minWidth: "45%" },
+  compactFlexible: { minWidth: "30%" },
 });

@@ -24,6 +24,19 @@ function DoorDrawing({ colors }: DrawingProps): ReactElement {
   );
 }
 
+function StreetDrawing({ colors }: DrawingProps): ReactElement {
+  return (
+    <>
+      <Path d="M30 102 V62 L54 40 L78 62 V102 Z" fill={colors.surface} />
+      <Rect x={86} y={34} width={44} height={68} rx={3} fill={colors.surface} />
+      <Path d="M47 102 V76 H61 V102 Z" fill={colors.noteBackground} />
+      <Path d="M102 102 V84 H114 V102 Z" fill={colors.accentTint2} />
+      <Path d="M97 48 H103 M113 48 H119 M97 64 H103 M113 64 H119" stroke={colors.accentTint3} strokeWidth={5} />
+      <Path d="M20 102 H140" />
+    </>
+  );
+}
+
 function PageDrawing({ colors }: DrawingProps): ReactElement {
   return (
     <>
@@ -89,6 +102,7 @@ function CloudDrawing({ colors }: DrawingProps): ReactElement {
 
 const DRAWINGS = {
   door: DoorDrawing,
+  street: StreetDrawing,
   page: PageDrawing,
   search: SearchDrawing,
   warning: WarningDrawing,

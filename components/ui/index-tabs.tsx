@@ -8,9 +8,11 @@ import { AppText } from "./app-text";
 import type { OptionListProps } from "./option-sheet";
 import { Touchable } from "./touchable";
 
-interface IndexTabsProps<Value> extends Omit<OptionListProps<Value>, "title"> {
+interface IndexTabsProps<Value extends string> extends Omit<OptionListProps<Value>, "title"> {
   /** Each tab's test id is `<testID>-<value>`. */
   testID: string;
+  /** Replaces the test ids of the tabs that it names. */
+  tabTestIds?: Partial<Record<Value, string>>;
 }
 
 /** A segmented control drawn as a planner's index tabs. The tabs share the width, and scroll when they exceed it. */
@@ -19,6 +21,7 @@ export function IndexTabs<Value extends string>({
   selectedValue,
   onSelect,
   testID,
+  tabTestIds,
 }: IndexTabsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -40,7 +43,7 @@ export function IndexTabs<Value extends string>({
                 label={title}
                 aria-selected={isSelected}
                 onPress={() => onSelect(value)}
-                testID={`${testID}-${value}`}
+                testID={tabTestIds?.[value] ?? `${testID}-${value}`}
                 style={[styles.tab, isSelected && styles.selectedTab]}
               >
                 <AppText weight="semibold" color={isSelected ? "text" : "textSecondary"}>

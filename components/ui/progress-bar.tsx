@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Line, Svg } from "react-native-svg";
 
-import { RADII } from "@/constants/theme";
+import { RADII, type ColorName } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
 const TRACK_HEIGHT = 8;
@@ -15,6 +15,7 @@ interface ProgressBarProps {
   fraction: number;
   /** A further completed part, drawn after `fraction` in a lighter colour. */
   secondaryFraction?: number;
+  secondaryColor?: ColorName;
   /** A part that is not completed yet, drawn hatched after the others. */
   plannedFraction?: number;
   testID?: string;
@@ -28,6 +29,7 @@ export function ProgressBar({
   label,
   fraction,
   secondaryFraction = 0,
+  secondaryColor = "accentTint3",
   plannedFraction = 0,
   testID,
 }: ProgressBarProps): ReactElement {
@@ -67,7 +69,7 @@ export function ProgressBar({
           </Svg>
         </View>
       )}
-      <View style={[styles.fill, styles.secondaryFill, { width: `${totalPercent}%` }]} />
+      <View style={[styles.fill, { width: `${totalPercent}%`, backgroundColor: colors[secondaryColor] }]} />
       <View style={[styles.fill, { width: `${toPercent(fraction)}%` }]} />
     </View>
   );
@@ -77,5 +79,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: { height: TRACK_HEIGHT, overflow: "hidden", borderRadius: RADII.full, backgroundColor: colors.border },
   fill: { position: "absolute", top: 0, bottom: 0, left: 0, backgroundColor: colors.accent },
   plannedFill: { overflow: "hidden", backgroundColor: colors.surface },
-  secondaryFill: { backgroundColor: colors.accentTint3 },
 }));

@@ -11,6 +11,7 @@ import { putVisit } from "@/utils/visits/visits";
 import { createSeededRandom, type SeededRandom } from "./random";
 import { SAMPLE_CALLS, type SampleCall } from "./sample-calls";
 import { addSampleReports } from "./sample-reports";
+import { addSampleTerritory } from "./sample-territory";
 
 const HISTORY_DAY_COUNT = 400;
 /** Tuesday, Wednesday, Thursday and Saturday. */
@@ -100,5 +101,5 @@ export function createSampleRecords(now: Date): Records {
     recordsWithDays,
   );
   const recordsWithNotes = notes.map((note) => ({ ...note, id: random.drawId() })).reduce(putNote, recordsWithCalls);
-  return addSampleReports(recordsWithNotes, now);
+  return addSampleReports(addSampleTerritory(recordsWithNotes, now), now);
 }

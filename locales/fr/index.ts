@@ -24,6 +24,7 @@ import sharing from "./sharing.json";
 import startup from "./startup.json";
 import studies from "./studies.json";
 import submission from "./submission.json";
+import territories from "./territories.json";
 import timer from "./timer.json";
 import validation from "./validation.json";
 import visits from "./visits.json";
@@ -56,6 +57,7 @@ export const fr = {
   startup,
   studies,
   submission,
+  territories,
   timer,
   validation,
   visits,

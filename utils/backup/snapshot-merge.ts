@@ -1,6 +1,7 @@
 import { COLLECTIONS, mapCollections, type CollectionName, type RecordTypes } from "@/schemas/collections";
 import type { RecordLists, Records } from "@/schemas/records";
 import type { Success } from "@/types/result";
+import { pickChangedFields } from "@/utils/common/changed-fields";
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { diffFigures } from "@/utils/day-editor/day-figures";
 import { listActiveCallRecords, putCallRecord } from "@/utils/records/call-records";
@@ -15,13 +16,6 @@ interface MergeInputs<Value> {
   base: Value;
   edited: Value;
   target: Value;
-}
-
-/** Records are immutable, so a field that was not written keeps its reference. */
-function pickChangedFields<Item extends object>(base: Partial<Item>, edited: Item): Partial<Item> {
-  const fieldNames = Object.keys({ ...base, ...edited }) as (keyof Item)[];
-  const changedNames = fieldNames.filter((name) => base[name] !== edited[name]);
-  return Object.fromEntries(changedNames.map((name) => [name, edited[name]])) as Partial<Item>;
 }
 
 function indexByKey<Name extends CollectionName>(lists: RecordLists, name: Name): Map<string, RecordTypes[Name]> {

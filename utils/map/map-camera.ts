@@ -25,7 +25,7 @@ export interface Viewport extends Size {
   insets: { top: number; bottom: number };
 }
 
-const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
+export const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
 
 /** Wraps `x` around the antimeridian. */
 function unprojectPoint({ x, y }: WorldPoint): Coordinates {
