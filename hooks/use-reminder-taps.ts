@@ -1,20 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 
-import { useAdapters } from "./use-adapters";
+import type { NotificationTap } from "@/types/adapters/notifications";
+import { findActiveCalls } from "@/utils/records/call-records";
+
 import { useDeferredNavigation } from "./use-deferred-navigation";
+import { useServiceContext } from "./use-records";
 
-/** Opens the day of a tapped reminder. */
+/** Opens the call of a tapped reminder or, when it has none, its day. */
 export function useReminderTaps(): void {
-  const { notifications } = useAdapters();
+  const { adapters, recordStore } = useServiceContext();
   const navigation = useNavigation();
   const deferNavigation = useDeferredNavigation();
 
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((date) =>
-        deferNavigation(() => navigation.navigate("Tabs", { screen: "Calendar", params: { date } }, { pop: true })),
-      ),
-    [deferNavigation, navigation, notifications],
+  const handleTap = useEffectEvent(({ date, callId }: NotificationTap) =>
+    deferNavigation(() => {
+      const [call] = findActiveCalls(recordStore.getState(), callId ? [callId] : []);
+      if (call) navigation.navigate("CallDetail", { callId: call.id });
+      else navigation.navigate("Tabs", { screen: "Calendar", params: { date } }, { pop: true });
+    }),
   );
+  useEffect(() => adapters.notifications.subscribeToTaps((tap) => handleTap(tap)), [adapters]);
 }

@@ -1,15 +1,13 @@
 import pLimit from "p-limit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useShallow } from "zustand/react/shallow";
 
-import type { CalendarNote } from "@/schemas/calendar-note";
 import { reconcileReminders } from "@/services/reminders";
 import type { PermissionStatus } from "@/types/adapters/device";
-import { listNotesFrom } from "@/utils/notes/reminder-plan";
+import { REMINDER_RECORD_NAMES } from "@/utils/reminders/reminder-sources";
 
 import { createRequiredContext } from "./create-required-context";
 import { useForegroundEffect } from "./use-foreground-effect";
-import { useRecords, useServiceContext, useSetting } from "./use-records";
+import { useServiceContext } from "./use-records";
 import { useToday } from "./use-today";
 import { useTranslator } from "./use-translator";
 
@@ -23,22 +21,15 @@ interface ReminderScheduler {
 export const [ReminderSchedulerContext, useReminderScheduler] =
   createRequiredContext<ReminderScheduler>("ReminderSchedulerContext");
 
-/** Returns the notes of today and later. The array is stable until one of them changes. */
-export function useUpcomingNotes(): CalendarNote[] {
-  const today = useToday();
-  return useRecords(useShallow((records) => listNotesFrom(records, today)));
-}
-
 /**
- * Returns the value for `ReminderSchedulerContext`. Reconciles at launch, on foreground, and when a note,
- * the lead time, the language or the permission changes.
+ * Returns the value for `ReminderSchedulerContext`. Reconciles at launch, on foreground, and when the records
+ * of a reminder source, the date, the language or the permission change.
  */
 export function useReminderReconciliation(): ReminderScheduler {
   const context = useServiceContext();
   const { notifications } = context.adapters;
   const translator = useTranslator();
-  const notes = useUpcomingNotes();
-  const [leadMinutes] = useSetting("reminderLeadMinutes");
+  const today = useToday();
   const [enqueue] = useState(() => pLimit(1));
   const [status, setStatus] = useState<ReminderScheduler["status"]>("loading");
 
@@ -54,7 +45,14 @@ export function useReminderReconciliation(): ReminderScheduler {
     enqueueReconciliation({ shouldReschedule: isLaunch.current });
     isLaunch.current = false;
   });
-  useEffect(() => handlePlanChange(), [notes, leadMinutes, translator]);
+  useEffect(() => handlePlanChange(), [today, translator]);
+  useEffect(
+    () =>
+      context.recordStore.subscribe((records, previous) => {
+        if (REMINDER_RECORD_NAMES.some((name) => records[name] !== previous[name])) handlePlanChange();
+      }),
+    [context],
+  );
   useForegroundEffect(() => enqueueReconciliation({ shouldReschedule: true }));
 
   const requestPermission = (): Promise<PermissionStatus> =>

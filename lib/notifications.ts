@@ -16,14 +16,17 @@ import {
   type NotificationResponse,
 } from "expo-notifications";
 import { Platform } from "react-native";
+import { z } from "zod";
 
-import { localDateSchema } from "@/schemas/primitives";
+import { idSchema, localDateSchema } from "@/schemas/primitives";
 import type { Notifications } from "@/types/adapters/notifications";
 
 import { toPermissionStatus } from "./permission-status";
 
 const CHANNEL_ID = "reminders";
 const ANDROID_12_API_LEVEL = 31;
+
+const tapSchema = z.object({ date: localDateSchema, callId: idSchema.optional() });
 
 async function openExactAlarmSettings(): Promise<void> {
   await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data: `package:${applicationId}` });
@@ -33,8 +36,8 @@ const subscribeToTaps: Notifications["subscribeToTaps"] = (listener) => {
   function handleResponse(response: NotificationResponse | null): void {
     if (!response) return;
     clearLastNotificationResponse();
-    const date = localDateSchema.safeParse(response.notification.request.content.data?.date);
-    if (date.success) listener(date.data);
+    const tap = tapSchema.safeParse(response.notification.request.content.data);
+    if (tap.success) listener(tap.data);
   }
   handleResponse(getLastNotificationResponse());
   const subscription = addNotificationResponseReceivedListener(handleResponse);
@@ -66,10 +69,10 @@ export function createNativeNotifications(): Notifications {
         body: content.body ?? "",
       }));
     },
-    scheduleNotification: async ({ id, title, body, date, fireAtMs }) => {
+    scheduleNotification: async ({ id, title, body, date, callId, fireAtMs }) => {
       await scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { date } },
+        content: { title, body, sound: true, data: { date, ...(callId && { callId }) } },
         trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: CHANNEL_ID },
       });
     },

@@ -18,7 +18,7 @@ import { addVisit, deleteVisit, recordNotAtHome, updateVisit } from "@/services/
 import { convertSnapshotToRecords } from "@/utils/backup/snapshot";
 import { shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { getDayDraft } from "@/utils/day-editor/day-draft";
-import { listNotesFrom } from "@/utils/notes/reminder-plan";
+import { listNotesFrom } from "@/utils/notes/notes";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { listActiveCallRecords } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";

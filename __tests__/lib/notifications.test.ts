@@ -58,7 +58,7 @@ test("reports and clears the tap that launched the app", () => {
   });
   const listener = jest.fn();
   createNativeNotifications().subscribeToTaps(listener);
-  expect(listener).toHaveBeenCalledWith("2027-03-04");
+  expect(listener).toHaveBeenCalledWith({ date: "2027-03-04" });
   expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
 });
 

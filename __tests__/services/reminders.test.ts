@@ -8,7 +8,9 @@ import { deleteNote, saveNote } from "@/services/notes";
 import { reconcileReminders } from "@/services/reminders";
 import { updateSettings } from "@/services/settings";
 import { listDates, shiftDate } from "@/utils/common/local-date";
-import { listNotesFrom, planReminders } from "@/utils/notes/reminder-plan";
+import { listNotesFrom } from "@/utils/notes/notes";
+import { planReminders } from "@/utils/reminders/reminder-plan";
+import { listReminderEvents } from "@/utils/reminders/reminder-sources";
 
 const note = createNoteFixture({ time: "16:00", remind: true });
 
@@ -161,13 +163,16 @@ test("makes the scheduled set equal the plan after any edits, clock changes and 
         await runStep(context);
         notifications.deliverDueNotifications();
         await runReconciliation(context);
-        const notes = notifications.permission.status === "granted" ? listNotes(context) : [];
-        const plan = planReminders(notes, context.recordStore.getState().settings.reminderLeadMinutes, clock.getNow());
+        const events =
+          notifications.permission.status === "granted"
+            ? listReminderEvents(context.recordStore.getState(), "2000-01-01")
+            : [];
+        const plan = planReminders(events, context.recordStore.getState().settings.reminderLeadMinutes, clock.getNow());
         expect(
           listPending(context)
             .map(({ id, body }) => id + body)
             .sort(),
-        ).toEqual(plan.map((reminder) => reminder.notificationId + reminder.note.text).sort());
+        ).toEqual(plan.map((reminder) => reminder.notificationId + reminder.target.note.text).sort());
       }
     }),
     { seed: 3, numRuns: 40 },

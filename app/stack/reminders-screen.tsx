@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -15,28 +17,52 @@ import { BackHeader } from "@/components/ui/screen-headers";
 import { SPACING } from "@/constants/theme";
 import { useAdapters } from "@/hooks/use-adapters";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
-import { useSetting } from "@/hooks/use-records";
-import { useUpcomingNotes } from "@/hooks/use-reminders";
+import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
+import { describeRepeat, joinDetails } from "@/utils/appointments/appointment-text";
 import { describeRelativeDate } from "@/utils/day-editor/day-text";
-import { planReminders, type PlannedReminder } from "@/utils/notes/reminder-plan";
+import { planReminders, type PlannedReminder } from "@/utils/reminders/reminder-plan";
+import { listReminderEvents, type ReminderEvent } from "@/utils/reminders/reminder-sources";
 
-function ReminderItem({ note, fireAtMs }: PlannedReminder): ReactElement {
+function ReminderSubject({ event }: { event: ReminderEvent }): ReactElement {
+  const translator = useTranslator();
+  const navigation = useNavigation();
+  const openNoteEditor = useStoredNoteEditor();
+  const { note, call, date, time } = event;
+  if (note) return <StickyNote note={note} hasReminder onPress={() => openNoteEditor(date, note)} />;
+
+  const intervalWeeks = call?.appointment?.intervalWeeks;
+  const repeatText =
+    intervalWeeks &&
+    describeRepeat(translator, intervalWeeks, call.appointment?.movedFrom?.date ?? call.nextVisit ?? date);
+  return (
+    <ListCard>
+      <ListRow
+        icon="bell-outline"
+        title={event.describe(translator).body}
+        subtitle={joinDetails([translator.formatTime(time), repeatText])}
+        onPress={call && (() => navigation.navigate("CallDetail", { callId: call.id }))}
+        testID="reminder-row"
+      />
+    </ListCard>
+  );
+}
+
+function ReminderItem({ target, fireAtMs }: PlannedReminder<ReminderEvent>): ReactElement {
   const translator = useTranslator();
   const today = useToday();
-  const openNoteEditor = useStoredNoteEditor();
   return (
     <Column gap="sm" style={styles.item}>
       <Row isJustified isWrapping style={styles.caption}>
         <AppText variant="overline" color="textSecondary">
-          {describeRelativeDate(translator, note.date, today)}
+          {describeRelativeDate(translator, target.date, today)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {translator.t("reminders.firesAt", { time: translator.formatInstant(new Date(fireAtMs)) })}
         </AppText>
       </Row>
-      <StickyNote note={note} hasReminder onPress={() => openNoteEditor(note.date, note)} />
+      <ReminderSubject event={target} />
     </Column>
   );
 }
@@ -48,16 +74,17 @@ export function RemindersScreen(): ReactElement {
   const today = useToday();
   const now = useCurrentMinute();
   const contentPadding = useContentPadding();
-  const notes = useUpcomingNotes();
-  const [leadMinutes] = useSetting("reminderLeadMinutes");
+  const records = useRecords((allRecords) => allRecords);
   const openNoteEditor = useStoredNoteEditor();
-  const reminders = planReminders(notes, leadMinutes, now, Infinity);
+  const plan = planReminders(listReminderEvents(records, today), records.settings.reminderLeadMinutes, now, Infinity);
+  // A series is listed once, at its next reminder.
+  const reminders = uniqBy(plan, ({ target }) => target.id);
 
   return (
     <Screen header={<BackHeader title={t("reminders.upcoming")} />} testID="reminders-screen">
       <FlashList
         data={reminders}
-        keyExtractor={({ note }) => note.id}
+        keyExtractor={({ target }) => target.id}
         renderItem={({ item }) => <ReminderItem {...item} />}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={

@@ -29,8 +29,8 @@ import {
 import { EMPTY_CALL_FILTER } from "@/utils/calls/call-filter";
 import { getMonthKey } from "@/utils/common/local-date";
 import { listDayNotes } from "@/utils/notes/notes";
-import { hasUpcomingReminder } from "@/utils/notes/reminder-plan";
 import { listGroup } from "@/utils/records/collections";
+import { hasUpcomingReminder } from "@/utils/reminders/reminder-plan";
 
 import { LinkedCallRow } from "./linked-call-row";
 import { PlannedVisitRow } from "./planned-visit-row";

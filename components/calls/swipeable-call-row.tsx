@@ -108,7 +108,6 @@ export function SwipeableCallRow({ call, onReveal }: SwipeableCallRowProps): Rea
 
   return (
     <RowContext value={{ call, isRevealed }}>
-      {" "}
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}

@@ -6,7 +6,7 @@ import { SPACING } from "@/constants/theme";
 import { useCurrentMinute } from "@/hooks/use-current-minute";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate } from "@/schemas/primitives";
-import { hasUpcomingReminder } from "@/utils/notes/reminder-plan";
+import { hasUpcomingReminder } from "@/utils/reminders/reminder-plan";
 
 import { ReminderStatusBanner } from "./reminder-status-banner";
 import { StickyNote } from "./sticky-note";

@@ -9,18 +9,26 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { CalendarNote } from "@/schemas/calendar-note";
 import type { LocalDate, LocalTime } from "@/schemas/primitives";
 import { updateDeviceState } from "@/services/settings";
-import { calculateFireAtMs, getElapsedFireAtMs } from "@/utils/notes/reminder-plan";
+import { calculateFireAtMs, getElapsedFireAtMs } from "@/utils/reminders/reminder-plan";
 
 interface ReminderSwitchProps {
   date: LocalDate;
   time: LocalTime | null;
-  storedNote: CalendarNote | undefined;
+  storedNote?: CalendarNote;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  testID?: string;
 }
 
-/** Turns a note's reminder on, says when it will fire, and asks for what the system requires. */
-export function ReminderSwitch({ date, time, storedNote, isOn, onChange }: ReminderSwitchProps): ReactElement {
+/** Turns the reminder of a note or an appointment on, says when it will fire, and asks for what the system requires. */
+export function ReminderSwitch({
+  date,
+  time,
+  storedNote,
+  isOn,
+  onChange,
+  testID = "note-remind",
+}: ReminderSwitchProps): ReactElement {
   const { t, formatInstant } = useTranslator();
   const context = useServiceContext();
   const confirm = useConfirm();
@@ -68,7 +76,7 @@ export function ReminderSwitch({ date, time, storedNote, isOn, onChange }: Remin
       disabled={time === null}
       isOn={isOn}
       onChange={handleChange}
-      testID="note-remind"
+      testID={testID}
     />
   );
 }

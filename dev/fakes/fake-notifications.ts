@@ -1,6 +1,6 @@
 import type { LocalDate } from "@/schemas/primitives";
 import type { Clock } from "@/types/adapters/device";
-import type { NotificationRequest, Notifications } from "@/types/adapters/notifications";
+import type { NotificationRequest, Notifications, NotificationTap } from "@/types/adapters/notifications";
 
 import { createEventSource } from "./event-source";
 import { createFakePermission, type FakePermission } from "./fake-permission";
@@ -17,14 +17,14 @@ export interface FakeNotifications extends Notifications {
   setExactAlarmsAllowed: (isAllowed: boolean) => void;
   /** Removes and returns the pending notifications whose alarm is due. */
   deliverDueNotifications: () => NotificationRequest[];
-  tapNotification: (date: LocalDate) => void;
+  tapNotification: (date: LocalDate, callId?: string) => void;
 }
 
 /** Returns a scheduler that rejects what either platform would reject or drop. */
 export function createFakeNotifications(clock: Clock): FakeNotifications {
   const permission = createFakePermission();
   const pending = new Map<string, NotificationRequest>();
-  const taps = createEventSource<LocalDate>({ isBuffered: true });
+  const taps = createEventSource<NotificationTap>({ isBuffered: true });
   const alarms: FakeNotifications["alarms"] = new Map();
   let hasChannel = false;
   let areExactAlarmsAllowed = true;
@@ -59,7 +59,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     cancelNotification: async (id) => removeNotification(id),
     subscribeToTaps: taps.subscribe,
     openExactAlarmSettings: null,
-    tapNotification: taps.emit,
+    tapNotification: (date, callId) => taps.emit({ date, callId }),
     deliverDueNotifications: () => {
       const dueRequests = [...pending.values()].filter(
         ({ id, fireAtMs }) => alarms.has(id) && fireAtMs <= clock.getNow().getTime(),

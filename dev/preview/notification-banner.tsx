@@ -20,7 +20,10 @@ export function NotificationBanner({ notifications }: { notifications: FakeNotif
   if (!notification) return null;
   return (
     <div className="notification" onClick={() => setNotification(undefined)}>
-      <button data-testid="system-notification" onClick={() => notifications.tapNotification(notification.date)}>
+      <button
+        data-testid="system-notification"
+        onClick={() => notifications.tapNotification(notification.date, notification.callId)}
+      >
         <strong>{notification.title}</strong>
         {notification.body}
       </button>

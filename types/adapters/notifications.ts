@@ -11,9 +11,13 @@ export interface PendingNotification {
 export interface NotificationRequest extends PendingNotification {
   /** An absolute instant in the future. */
   fireAtMs: number;
-  /** The day that a tap opens. */
+  /** The day of the event, which a tap opens. */
   date: LocalDate;
+  /** The call that a tap opens instead. */
+  callId?: string;
 }
+
+export type NotificationTap = Pick<NotificationRequest, "date" | "callId">;
 
 export interface Notifications {
   /** Creates or renames Android's notification channel. Android 13 shows no permission prompt without one. */
@@ -24,7 +28,7 @@ export interface Notifications {
   scheduleNotification: (request: NotificationRequest) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
   /** Also reports, once, the tap that launched the app. */
-  subscribeToTaps: (listener: (date: LocalDate) => void) => Unsubscribe;
+  subscribeToTaps: (listener: (tap: NotificationTap) => void) => Unsubscribe;
   /** Null where the system has no exact-alarm setting: iOS, and Android before 12. */
   openExactAlarmSettings: (() => Promise<void>) | null;
 }

@@ -1,10 +1,12 @@
-import { createNoteFixture } from "@/__tests__/support/fixtures";
+import { createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { setTimeZone } from "@/__tests__/support/time-zones";
 import { listDates } from "@/utils/common/local-date";
-import { planReminders } from "@/utils/notes/reminder-plan";
+import { planReminders } from "@/utils/reminders/reminder-plan";
+import { listReminderEvents } from "@/utils/reminders/reminder-sources";
 
 function planFireTimes(noteFields, now) {
-  return planReminders([createNoteFixture({ remind: true, ...noteFields })], 30, new Date(now)).map(
+  const records = createRecordsFixture({ notes: [createNoteFixture({ remind: true, ...noteFields })] });
+  return planReminders(listReminderEvents(records, "2000-01-01"), 30, new Date(now)).map(
     ({ fireAtMs }) => new Date(fireAtMs),
   );
 }
@@ -37,7 +39,7 @@ test.each([
 test("plans the nearest 60 of 100 reminders", () => {
   const dates = listDates("2027-02-01", 100);
   const notes = dates.map((date) => createNoteFixture({ id: date, date, time: "10:00", remind: true })).reverse();
-  expect(planReminders(notes, 30, new Date("2027-01-21")).map(({ note }) => note.date)).toEqual(dates.slice(0, 60));
+  expect(planReminders(notes, 30, new Date("2027-01-21")).map(({ target }) => target.date)).toEqual(dates.slice(0, 60));
 });
 
 test("plans a delivered reminder again after its note moves to a later time", () => {
