@@ -31,7 +31,7 @@ export function PlacementRow({ publication, placements, subtitle, onChange }: Pl
     testID: `placement-${publication.id}`,
   };
   return count === 0 ? (
-    <ListRow {...rowProps} iconColor="textSecondary" trailingIcon="plus" onPress={() => setCount(1)} />
+    <ListRow {...rowProps} iconColor="textSecondary" trailingIcon="plus" isRepeatable onPress={() => setCount(1)} />
   ) : (
     <StepperRow {...rowProps} label={title} count={count} onChange={setCount} />
   );

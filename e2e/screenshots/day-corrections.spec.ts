@@ -7,7 +7,7 @@ test("a future day, a hidden title and a clock set back", async ({ app }) => {
   await captureScreen(app, "day-editor-future");
   await app.tapElements("choose-titles-button", "picker-library");
   await app.fillField("library-search", "Bib");
-  await app.tapElements("publication-visibility", "back-button", "choose-titles-button");
+  await app.tapElements("library-tab-book", "publication-visibility", "back-button", "choose-titles-button");
   await app.fillField("picker-search", "Bib");
   await captureScreen(app, "picker-hidden-title");
   await app.tapElements("picker-done", "cancel-button");
