@@ -30,7 +30,8 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: runningPreviewUrl ?? `http://127.0.0.1:${STATIC_PREVIEW_PORT}`,
-    launchOptions: { executablePath: findChromium() },
+    // The headless shell rounds glyph positions unless hinting is off. A phone does not.
+    launchOptions: { executablePath: findChromium(), args: ["--font-render-hinting=none"] },
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
