@@ -13,7 +13,7 @@ test("the web page deletes an account and its backups with the e-mailed code", a
   await page.goto(`${url}/delete-account`);
   await page.getByLabel("E-mail address").fill(EMAIL);
   await page.getByRole("button", { name: "Send code" }).tap();
-  await expect(page.getByRole("heading")).toHaveText("Check your e-mail");
+  await expect(page.getByRole("heading")).toHaveText("Check your inbox");
   await page.getByLabel("8-digit code").fill(getSignInCode(EMAIL));
   await page.getByRole("button", { name: "Delete account and backups" }).tap();
 

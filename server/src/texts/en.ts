@@ -17,7 +17,7 @@ export const ENGLISH_TEXTS = {
     deletedItems: "Your account and all its backups. Every phone is signed out.",
     keptHeading: "Not deleted",
     keptItems: "The records on your phone, and backups you saved to a file.",
-    codeTitle: "Check your e-mail",
+    codeTitle: "Check your inbox",
     codeSentTo: "Enter the code we sent to",
     codeLabel: "8-digit code",
     deleteAccount: "Delete account and backups",
