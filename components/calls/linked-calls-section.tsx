@@ -1,5 +1,5 @@
-import { useShallow } from "zustand/react/shallow";
 import type { Dispatch, ReactElement, SetStateAction } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { ListCard } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
