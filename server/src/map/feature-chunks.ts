@@ -4,7 +4,7 @@ import Pbf from "pbf";
 import type { TileCoordinates } from "@/schemas/tile-pack";
 
 import { createFeature, FEATURE_KINDS, type Feature } from "./features";
-import { getPixelsPerUnit, intersectsBox, type Path, type Point } from "./geometry";
+import { type Box, getPixelsPerUnit, intersectsBox, type Path, type Point } from "./geometry";
 
 const GRID_STEPS_PER_PIXEL = 2;
 const NO_ELEMENT_ID = 0;
@@ -45,7 +45,7 @@ export function encodeChunk(features: readonly Feature[], maxZoom: number): Buff
   return Buffer.from(writer.finish());
 }
 
-function decodeChunk(content: Uint8Array): Feature[] {
+function* decodeChunk(content: Uint8Array): Generator<Feature> {
   const reader = new Pbf(content);
   const gridSize = reader.readVarint();
   let [x, y] = [0, 0];
@@ -63,27 +63,32 @@ function decodeChunk(content: Uint8Array): Feature[] {
   }
 
   const readPath = (): Path => readList(readPoint);
-  const features: Feature[] = [];
   while (reader.pos < reader.length) {
     const kind = FEATURE_KINDS[reader.readVarint()];
     const elementId = reader.readVarint() || undefined;
     const name = reader.readString() || undefined;
     const paths = readList(readPath);
     // A newer version of the importer can have stored a kind that this version cannot draw.
-    if (kind) features.push(createFeature(kind, paths, name, elementId));
+    if (kind) yield createFeature(kind, paths, name, elementId);
   }
-  return features;
 }
 
-/** Returns the features of one cell. Of an element that overlapping extracts share, only the first copy is kept. */
-export function decodeChunks(contents: readonly Uint8Array[]): Feature[] {
-  const featuresByKey = new Map<number, Feature>();
-  return contents.flatMap(decodeChunk).filter((feature) => {
-    if (feature.elementId === undefined) return true;
-    const key = feature.elementId * FEATURE_KINDS.length + FEATURE_KINDS.indexOf(feature.kind);
-    const firstCopy = featuresByKey.get(key);
-    if (!firstCopy) featuresByKey.set(key, feature);
+/** Returns the needed features of one cell. Of an element that overlapping extracts share, the first copy is kept. */
+export function decodeChunks(contents: readonly Uint8Array[], isNeeded: (feature: Feature) => boolean): Feature[] {
+  const boxesByKey = new Map<number, Box>();
+
+  function isFirstCopy({ kind, elementId, box }: Feature): boolean {
+    if (elementId === undefined) return true;
+    const key = elementId * FEATURE_KINDS.length + FEATURE_KINDS.indexOf(kind);
+    const firstBox = boxesByKey.get(key);
+    if (!firstBox) boxesByKey.set(key, box);
     // Renumbered extracts use the same ids for different elements.
-    return !firstCopy || !intersectsBox(firstCopy.box, feature.box);
-  });
+    return !firstBox || !intersectsBox(firstBox, box);
+  }
+
+  const features: Feature[] = [];
+  for (const content of contents) {
+    for (const feature of decodeChunk(content)) if (isNeeded(feature) && isFirstCopy(feature)) features.push(feature);
+  }
+  return features;
 }

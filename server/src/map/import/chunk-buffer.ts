@@ -4,9 +4,9 @@ import type { TileCoordinates } from "@/schemas/tile-pack";
 import { clipFeatures, FILLED_KINDS } from "../clip-features";
 import { DATA_LEVELS, type DataLevel } from "../data-levels";
 import { type Chunk, encodeChunk, getGridSize } from "../feature-chunks";
-import type { Feature, FeatureKind } from "../features";
+import type { Feature } from "../features";
 import { getPixelsPerUnit, padBox, type Path } from "../geometry";
-import { LABEL_STYLES, LAYER_STYLES } from "../render/style";
+import { listVisibleKinds } from "../render/style";
 import { formatTileKey, getBufferedTileBox, getTileBuffer, listChildTiles, listTilesInBox } from "../tile-grid";
 
 /** A smaller area is left out of a level. */
@@ -22,15 +22,6 @@ export interface ChunkBuffer {
   getPointCount: () => number;
   /** Empties the buffer and returns one chunk per cell. */
   takeChunks: () => Chunk[];
-}
-
-function listVisibleKinds(level: DataLevel): Set<FeatureKind> {
-  const isVisible = ({ minZoom, maxZoom = Infinity }: { minZoom: number; maxZoom?: number }): boolean =>
-    minZoom <= level.maxZoom && maxZoom >= level.minZoom;
-  return new Set([
-    ...LAYER_STYLES.filter(isVisible).map(({ kind }) => kind),
-    ...LABEL_STYLES.filter(isVisible).flatMap(({ kinds }) => kinds),
-  ]);
 }
 
 const LEVELS = DATA_LEVELS.map((level) => ({ ...level, kinds: listVisibleKinds(level) }));

@@ -1,6 +1,8 @@
 // Encodes a tile as indexes into one fixed palette, each entry of which has a light and a dark colour.
 import { crc32, deflateSync } from "node:zlib";
 
+import { mapValues } from "es-toolkit/object/mapValues";
+
 import { MAP_PALETTE, type MapColorName } from "@/constants/map-palette";
 import { TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
 
@@ -13,7 +15,7 @@ const PNG_SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
 const INDEXED_IMAGE_FIELDS = Buffer.of(8, 3, 0, 0, 0);
 /** Each row starts with its filter type, which is 0 for none. */
 const ROW_BYTES = TILE_SIZE_PIXELS + 1;
-const MAX_CACHED_COLOR_COUNT = 100_000;
+const RGB_COLOR_COUNT = 2 ** 24;
 
 /** The colours that often meet, and the number of intermediate colours that anti-alias each pair. */
 const BLENDS: [foreground: MapColorName, backgrounds: MapColorName[], stepCount: number][] = [
@@ -63,26 +65,32 @@ export const PALETTE: PaletteEntry[] = [
   ),
 ];
 
-/** `pixel` is 0xRRGGBB. */
-function calculateSquaredError(pixel: number, color: Rgb): number {
-  return ((pixel >> 16) - color[0]) ** 2 + (((pixel >> 8) & 0xff) - color[1]) ** 2 + ((pixel & 0xff) - color[2]) ** 2;
+function calculateLuma([red, green, blue]: Rgb): number {
+  return 0.3 * red + 0.59 * green + 0.11 * blue;
 }
 
-const paletteIndexCache = new Map<number, number>();
+/**
+ * A tile is drawn once for both themes, in key colours. Their channels are the light theme's luma, the dark theme's
+ * luma and a hue axis from orange to blue. All three are linear, so a blend of key colours is the key of the blend.
+ */
+function calculateKeyColor({ light, dark }: PaletteEntry): Rgb {
+  const [red, green, blue] = light;
+  const hue = 128 + (green - red) + (blue - red) / 2;
+  return [Math.round(calculateLuma(light)), Math.round(calculateLuma(dark)), Math.round(hue)];
+}
 
-/** Returns the index of the entry that is nearest in both themes together. */
-function findPaletteIndex(lightPixel: number, darkPixel: number): number {
-  const cacheKey = lightPixel * 2 ** 24 + darkPixel;
-  const cachedIndex = paletteIndexCache.get(cacheKey);
-  if (cachedIndex !== undefined) return cachedIndex;
+/** The CSS colours to draw a tile in. */
+export const KEY_COLORS = mapValues(MAP_PALETTE.light, (_color, name) => `rgb(${calculateKeyColor(getPaletteEntry(name)).join()})`);
 
-  const errors = PALETTE.map(
-    ({ light, dark }) => calculateSquaredError(lightPixel, light) + calculateSquaredError(darkPixel, dark),
-  );
-  const paletteIndex = errors.indexOf(Math.min(...errors));
-  if (paletteIndexCache.size >= MAX_CACHED_COLOR_COUNT) paletteIndexCache.clear();
-  paletteIndexCache.set(cacheKey, paletteIndex);
-  return paletteIndex;
+const PALETTE_KEY_COLORS = PALETTE.map(calculateKeyColor);
+/** Holds each index plus 1, so that 0 means unknown. The system allocates only the pages that are used. */
+const paletteIndexCache = new Uint8Array(RGB_COLOR_COUNT);
+
+/** Returns the index of the entry whose key colour is nearest to `pixel`, which is 0xRRGGBB. */
+function findPaletteIndex(pixel: number): number {
+  const [red, green, blue] = [pixel >> 16, (pixel >> 8) & 0xff, pixel & 0xff];
+  const errors = PALETTE_KEY_COLORS.map((key) => (key[0] - red) ** 2 + (key[1] - green) ** 2 + (key[2] - blue) ** 2);
+  return errors.indexOf(Math.min(...errors));
 }
 
 function encodeUint32(value: number): Buffer {
@@ -100,20 +108,13 @@ export function encodePaletteChunk(themeName: ThemeName): Buffer {
   return encodeChunk("PLTE", Buffer.from(PALETTE.flatMap((entry) => entry[themeName])));
 }
 
-/** Returns a PNG with the light palette, given the RGBA pixels of one tile in each theme. */
-export function encodeTile(lightPixels: DataView, darkPixels: DataView): Uint8Array {
+/** Returns a PNG with the light palette, given the RGBA pixels of a tile that was drawn in `KEY_COLORS`. */
+export function encodeTile(pixels: DataView): Uint8Array {
   const rows = new Uint8Array(ROW_BYTES * TILE_SIZE_PIXELS);
-  // Most pixels equal their predecessor, and skip the look-up.
-  let previous = { light: -1, dark: -1, paletteIndex: 0 };
   for (let y = 0; y < TILE_SIZE_PIXELS; y++) {
     for (let x = 0; x < TILE_SIZE_PIXELS; x++) {
-      const byteOffset = 4 * (y * TILE_SIZE_PIXELS + x);
-      const light = lightPixels.getUint32(byteOffset) >>> 8;
-      const dark = darkPixels.getUint32(byteOffset) >>> 8;
-      if (light !== previous.light || dark !== previous.dark) {
-        previous = { light, dark, paletteIndex: findPaletteIndex(light, dark) };
-      }
-      rows[y * ROW_BYTES + 1 + x] = previous.paletteIndex;
+      const pixel = pixels.getUint32(4 * (y * TILE_SIZE_PIXELS + x)) >>> 8;
+      rows[y * ROW_BYTES + 1 + x] = (paletteIndexCache[pixel] ||= findPaletteIndex(pixel) + 1) - 1;
     }
   }
   return Buffer.concat([

@@ -1,14 +1,15 @@
-import { createCanvas, Path2D } from "@napi-rs/canvas";
+import { createCanvas } from "@napi-rs/canvas";
+import { groupBy } from "es-toolkit/array/groupBy";
 
-import { MAP_PALETTE, type MapColorName } from "@/constants/map-palette";
 import { TILE_SIZE_PIXELS, type TileCoordinates } from "@/schemas/tile-pack";
 
+import type { Feature } from "../features";
+import { getPixelsPerUnit } from "../geometry";
 import { formatCssFont } from "./fonts";
-import { encodeTile } from "./indexed-png";
+import { encodeTile, KEY_COLORS } from "./indexed-png";
 import type { Label } from "./label-layout";
-import type { SceneLayer, TileScene } from "./tile-scenes";
-
-type MapColors = Record<MapColorName, string>;
+import { getLineWidth, isVisibleAtZoom, LAYER_STYLES, type LayerStyle } from "./style";
+import type { TileScene } from "./tile-scenes";
 
 const HALO_LINE_WIDTH = 5;
 /** The distance from the visual centre of Inter's glyphs to their baseline, as a fraction of the font size. */
@@ -17,17 +18,37 @@ const BASELINE_OFFSET_RATIO = 0.35;
 const canvas = createCanvas(TILE_SIZE_PIXELS, TILE_SIZE_PIXELS);
 const context = canvas.getContext("2d");
 
-function drawLayer({ color, lineWidth, dash, svgPaths }: SceneLayer, colors: MapColors): void {
+function traceFeatures(features: Feature[], tile: TileCoordinates): void {
+  const scale = getPixelsPerUnit(tile.z);
+  const [left, top] = [tile.x * TILE_SIZE_PIXELS, tile.y * TILE_SIZE_PIXELS];
+  context.beginPath();
+  for (const { paths } of features) {
+    for (const path of paths) {
+      path.forEach(([x, y], index) => {
+        if (index === 0) context.moveTo(x * scale - left, y * scale - top);
+        else context.lineTo(x * scale - left, y * scale - top);
+      });
+    }
+  }
+}
+
+function drawLayer(style: LayerStyle, features: Feature[], tile: TileCoordinates): void {
+  const lineWidth = getLineWidth(style, tile.z);
   if (lineWidth === undefined) {
-    context.fillStyle = colors[color];
-    for (const svgPath of svgPaths) context.fill(new Path2D(svgPath), "evenodd");
+    context.fillStyle = KEY_COLORS[style.color];
+    // In one path, overlapping areas would cancel each other.
+    for (const feature of features) {
+      traceFeatures([feature], tile);
+      context.fill("evenodd");
+    }
     return;
   }
-  context.strokeStyle = colors[color];
+  context.strokeStyle = KEY_COLORS[style.color];
   context.lineWidth = lineWidth;
-  context.lineCap = dash ? "butt" : "round";
-  context.setLineDash(dash ?? []);
-  context.stroke(new Path2D(svgPaths.join("")));
+  context.lineCap = style.dash ? "butt" : "round";
+  context.setLineDash(style.dash ?? []);
+  traceFeatures(features, tile);
+  context.stroke();
 }
 
 function drawTextRuns({ runs, style }: Label, tile: TileCoordinates, method: "strokeText" | "fillText"): void {
@@ -39,31 +60,33 @@ function drawTextRuns({ runs, style }: Label, tile: TileCoordinates, method: "st
   }
 }
 
-function drawLabel(label: Label, tile: TileCoordinates, colors: MapColors): void {
+function drawLabel(label: Label, tile: TileCoordinates): void {
   const { font, color, halo } = label.style;
   context.font = formatCssFont(font);
   if (halo) {
-    context.strokeStyle = colors[halo];
+    context.strokeStyle = KEY_COLORS[halo];
     context.lineWidth = HALO_LINE_WIDTH;
     drawTextRuns(label, tile, "strokeText");
   }
-  context.fillStyle = colors[color];
+  context.fillStyle = KEY_COLORS[color];
   drawTextRuns(label, tile, "fillText");
 }
 
-/** Returns RGBA pixels. */
-function drawScene({ tile, layers, labels }: TileScene, colors: MapColors): DataView {
+export function renderTile({ tile, features, labels }: TileScene): Uint8Array {
   context.reset();
   context.lineJoin = "round";
   context.textAlign = "center";
-  context.fillStyle = colors.water;
+  context.fillStyle = KEY_COLORS.water;
   context.fillRect(0, 0, TILE_SIZE_PIXELS, TILE_SIZE_PIXELS);
-  for (const layer of layers) drawLayer(layer, colors);
-  for (const label of labels) drawLabel(label, tile, colors);
-  return new DataView(context.getImageData(0, 0, TILE_SIZE_PIXELS, TILE_SIZE_PIXELS).data.buffer);
-}
 
-/** Draws `scene` in both themes, so that each pixel gets a palette entry that is correct in both. */
-export function renderTile(scene: TileScene): Uint8Array {
-  return encodeTile(drawScene(scene, MAP_PALETTE.light), drawScene(scene, MAP_PALETTE.dark));
+  const featuresByKind = groupBy(features, ({ kind }) => kind);
+  for (const style of LAYER_STYLES.filter((layerStyle) => isVisibleAtZoom(layerStyle, tile.z))) {
+    drawLayer(style, featuresByKind[style.kind] ?? [], tile);
+  }
+  // Otherwise the dashes of the last layer would apply to the halos.
+  context.setLineDash([]);
+  for (const label of labels) drawLabel(label, tile);
+
+  const pixels = canvas.data();
+  return encodeTile(new DataView(pixels.buffer, pixels.byteOffset, pixels.length));
 }

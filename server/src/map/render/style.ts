@@ -142,3 +142,13 @@ export function isVisibleAtZoom({ minZoom, maxZoom = Infinity }: LayerStyle | La
 export function getLineWidth({ minZoom, widths }: LayerStyle, zoom: number): number | undefined {
   return widths?.[zoom - minZoom] ?? widths?.at(-1);
 }
+
+/** Returns the kinds that are drawn or labelled at some zoom of the range. */
+export function listVisibleKinds(range: { minZoom: number; maxZoom: number }): Set<FeatureKind> {
+  const isVisible = ({ minZoom, maxZoom = Infinity }: LayerStyle | LabelStyle): boolean =>
+    minZoom <= range.maxZoom && maxZoom >= range.minZoom;
+  return new Set([
+    ...LAYER_STYLES.filter(isVisible).map(({ kind }) => kind),
+    ...LABEL_STYLES.filter(isVisible).flatMap(({ kinds }) => kinds),
+  ]);
+}
