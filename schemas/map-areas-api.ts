@@ -28,7 +28,7 @@ export const AREA_GRID_SIZE = 2 ** AREA_ZOOM;
 export const MAX_AREA_WAIT_MS = 45_000;
 
 /** The size of a typical town's pack, for display before any request. The phone stores both themes, so twice this. */
-export const ESTIMATED_AREA_BYTES = 4 * BYTES_PER_MEGABYTE;
+export const ESTIMATED_AREA_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 const gridIndexSchema = z
   .int()

@@ -27,10 +27,10 @@ export function getCoordinates(eastPercent, northPercent) {
 export const parsePath = (vertices) =>
   vertices.split(" ").map((vertex) => getCoordinates(...vertex.split(",").map(Number)));
 
-export function writeExtract(addElements, headerBounds) {
+export function writeExtract(addElements, headerBounds, fileName = "test-town.osm.pbf") {
   const builder = createExtractBuilder();
   addElements(builder);
-  const extractPath = path.join(createTemporaryDirectory(), "test-town.osm.pbf");
+  const extractPath = path.join(createTemporaryDirectory(), fileName);
   writeFileSync(extractPath, builder.encodeExtract(headerBounds));
   return extractPath;
 }

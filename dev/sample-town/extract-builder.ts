@@ -9,8 +9,8 @@ import type { Bounds } from "@/schemas/tile-pack";
 /** Protocol Buffers field numbers, by message. */
 const FIELDS = {
   blobHeader: { type: 1, dataSize: 3 },
-  blob: { zlibData: 3 },
-  headerBlock: { bbox: 1 },
+  blob: { rawSize: 2, zlibData: 3 },
+  headerBlock: { bbox: 1, requiredFeature: 4 },
   primitiveBlock: { stringTable: 1, group: 2 },
   stringTable: { string: 1 },
   group: { node: 1, way: 3, relation: 4 },
@@ -37,6 +37,8 @@ interface Element {
 export interface ExtractBuilder {
   addNode: (coordinates: Coordinates, tags?: ElementTags) => number;
   addWay: (path: Coordinates[], tags?: ElementTags) => number;
+  /** A node id that the extract lacks gives a cropped way. */
+  addWayOfNodes: (nodeIds: number[], tags?: ElementTags) => number;
   addRelation: (wayIds: number[], tags: ElementTags) => number;
   encodeExtract: (headerBounds?: Bounds) => Buffer;
 }
@@ -52,9 +54,11 @@ function encodeDeltas(values: number[]): number[] {
 }
 
 function encodeBlock(type: "OSMHeader" | "OSMData", writeFields: WriteFields): Buffer {
-  const blob = encodeMessage((writer) =>
-    writer.writeBytesField(FIELDS.blob.zlibData, deflateSync(encodeMessage(writeFields))),
-  );
+  const content = encodeMessage(writeFields);
+  const blob = encodeMessage((writer) => {
+    writer.writeVarintField(FIELDS.blob.rawSize, content.length);
+    writer.writeBytesField(FIELDS.blob.zlibData, deflateSync(content));
+  });
   const header = encodeMessage((writer) => {
     writer.writeStringField(FIELDS.blobHeader.type, type);
     writer.writeVarintField(FIELDS.blobHeader.dataSize, blob.length);
@@ -66,6 +70,7 @@ function encodeBlock(type: "OSMHeader" | "OSMData", writeFields: WriteFields): B
 
 function encodeHeaderBlock(bounds: Bounds | undefined): Buffer {
   return encodeBlock("OSMHeader", (writer) => {
+    writer.writeStringField(FIELDS.headerBlock.requiredFeature, "OsmSchema-V0.6");
     if (!bounds) return;
     writer.writeMessage(FIELDS.headerBlock.bbox, () => {
       const fieldValues = [bounds.west, bounds.east, bounds.north, bounds.south];
@@ -101,11 +106,12 @@ function encodeDataBlock(type: ElementType, elements: Element[]): Buffer {
   });
 }
 
-export function createExtractBuilder(): ExtractBuilder {
+/** Extracts whose ids do not overlap can be merged. */
+export function createExtractBuilder(firstId = 1): ExtractBuilder {
   const elementsByType: Record<ElementType, Element[]> = { node: [], way: [], relation: [] };
 
   function addElement(type: ElementType, tags: ElementTags, writeFields: WriteFields): number {
-    const id = elementsByType[type].length + 1;
+    const id = firstId + elementsByType[type].length;
     elementsByType[type].push({ id, tags, writeFields });
     return id;
   }
@@ -116,12 +122,17 @@ export function createExtractBuilder(): ExtractBuilder {
       writer.writeSVarintField(FIELDS.node.lon, Math.round(lng * 1e7));
     });
 
+  const addWayOfNodes: ExtractBuilder["addWayOfNodes"] = (nodeIds, tags = {}) =>
+    addElement("way", tags, (writer) => writer.writePackedSVarint(FIELDS.way.refs, encodeDeltas(nodeIds)));
+
   return {
     addNode,
-    addWay(path, tags = {}) {
-      const nodeIds = path.map((coordinates) => addNode(coordinates));
-      return addElement("way", tags, (writer) => writer.writePackedSVarint(FIELDS.way.refs, encodeDeltas(nodeIds)));
-    },
+    addWayOfNodes,
+    addWay: (path, tags) =>
+      addWayOfNodes(
+        path.map((coordinates) => addNode(coordinates)),
+        tags,
+      ),
     addRelation: (wayIds, tags) =>
       addElement("relation", tags, (writer) => {
         writer.writePackedVarint(FIELDS.relation.roles, Array<number>(wayIds.length).fill(EMPTY_STRING_INDEX));

@@ -123,6 +123,16 @@ describe("a successful build", () => {
   });
 });
 
+test("draws land in a square of the bounds that has no data", async () => {
+  const options = createOptions({
+    extractPath: writeExtract(({ addWay }) => addWay(parsePath("90,0 99,99"), { highway: "residential" })),
+    bounds: { ...TEST_BOUNDS, west: -99.012, north: 39.0005 },
+  });
+  await buildRegion(options);
+  const pack = await openPackFile(options.packPath);
+  expect(await readPixelColor(pack, { lat: 39, lng: -99.0115 }, 17)).toBe(MAP_PALETTE.light.land);
+});
+
 test("draws the world's land and sea around the region", async () => {
   const romePath = writeExtract(({ addNode }) => addNode({ lat: 41.9, lng: 12.5 }, { place: "city", name: "Roma" }));
   const options = createOptions({ extractPath: romePath });

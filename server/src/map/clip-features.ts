@@ -1,7 +1,7 @@
 import { clipPolygon, clipPolyline } from "lineclip";
 
-import { createFeature, type Feature } from "./features";
-import { type Box, containsBox, intersectsBox, type Path } from "./geometry";
+import type { Feature } from "./features";
+import { type Box, calculateBox, containsBox, intersectsBox, type Path } from "./geometry";
 import { LAYER_STYLES } from "./render/style";
 
 export const FILLED_KINDS = new Set(LAYER_STYLES.filter(({ widths }) => !widths).map(({ kind }) => kind));
@@ -18,10 +18,10 @@ function clipPaths({ kind, paths }: Feature, box: Box): Path[] {
 export function clipFeatures(features: readonly Feature[], box: Box): Feature[] {
   return features
     .filter((feature) => intersectsBox(box, feature.box))
-    .map((feature) =>
-      containsBox(box, feature.box)
-        ? feature
-        : createFeature(feature.kind, clipPaths(feature, box), feature.name, feature.elementId),
-    )
+    .map((feature) => {
+      if (containsBox(box, feature.box)) return feature;
+      const paths = clipPaths(feature, box);
+      return { ...feature, paths, box: calculateBox(paths.flat()) };
+    })
     .filter(({ paths }) => paths.length > 0);
 }

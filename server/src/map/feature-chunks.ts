@@ -24,23 +24,27 @@ export function encodeChunk(features: readonly Feature[], maxZoom: number): Buff
   const gridSize = getGridSize(maxZoom);
   const writer = new Pbf();
   let [previousX, previousY] = [0, 0];
+
+  function writePath(path: Path): void {
+    writer.writeVarint(path.length);
+    for (const point of path) {
+      const x = Math.round(point[0] * gridSize);
+      const y = Math.round(point[1] * gridSize);
+      writer.writeSVarint(x - previousX);
+      writer.writeSVarint(y - previousY);
+      previousX = x;
+      previousY = y;
+    }
+  }
+
   writer.writeVarint(gridSize);
-  for (const { kind, elementId = NO_ELEMENT_ID, name = "", paths } of features) {
+  for (const { kind, elementId = NO_ELEMENT_ID, name = "", anchor, paths } of features) {
     writer.writeVarint(FEATURE_KINDS.indexOf(kind));
     writer.writeVarint(elementId);
     writer.writeString(name);
+    writePath(anchor ? [anchor] : []);
     writer.writeVarint(paths.length);
-    for (const path of paths) {
-      writer.writeVarint(path.length);
-      for (const point of path) {
-        const x = Math.round(point[0] * gridSize);
-        const y = Math.round(point[1] * gridSize);
-        writer.writeSVarint(x - previousX);
-        writer.writeSVarint(y - previousY);
-        previousX = x;
-        previousY = y;
-      }
-    }
+    paths.forEach(writePath);
   }
   return Buffer.from(writer.finish());
 }
@@ -67,9 +71,12 @@ function* decodeChunk(content: Uint8Array): Generator<Feature> {
     const kind = FEATURE_KINDS[reader.readVarint()];
     const elementId = reader.readVarint() || undefined;
     const name = reader.readString() || undefined;
+    const [anchor] = readPath();
     const paths = readList(readPath);
     // A newer version of the importer can have stored a kind that this version cannot draw.
-    if (kind) yield createFeature(kind, paths, name, elementId);
+    if (!kind) continue;
+    const feature = createFeature(kind, paths, name, elementId);
+    yield anchor ? { ...feature, anchor } : feature;
   }
 }
 

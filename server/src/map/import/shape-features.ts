@@ -1,4 +1,4 @@
-import { createFeature, type Feature } from "../features";
+import { anchorAreaName, createFeature, type Feature } from "../features";
 import { getAreaKind, getLabelText, getLandmarkKind, getLineKind, getPlaceKind } from "./osm-tags";
 import { getShapeCenter, type Shape } from "./shape";
 
@@ -13,7 +13,10 @@ export function createShapeFeatures(shape: Shape): Feature[] {
 
   const features: Feature[] = [];
   if (lineKind) features.push(createFeature(lineKind, paths, name, elementId));
-  if (areaKind) features.push(createFeature(areaKind, paths, name, elementId));
+  if (areaKind)
+    features.push(
+      anchorAreaName(createFeature(areaKind, paths, areaKind === "building" ? undefined : name, elementId)),
+    );
   if (pointKind) features.push(createFeature(pointKind, [[getShapeCenter(shape)]], name, elementId));
   if (houseNumber) features.push(createFeature("houseNumber", [[getShapeCenter(shape)]], houseNumber, elementId));
   return features;

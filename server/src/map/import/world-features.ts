@@ -5,7 +5,7 @@ import { clipPolygon } from "lineclip";
 import { feature as decodeFeatures, mesh as decodeMesh } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 
-import { createFeature, type Feature, type FeatureKind } from "../features";
+import { anchorAreaName, createFeature, type Feature, type FeatureKind } from "../features";
 import { calculateBox, findLargestRing, getPoint, type Path, projectCoordinates } from "../geometry";
 import { COUNTRIES_FILES, LAKES_AND_STATES_FILE } from "../runtime-files";
 
@@ -96,7 +96,7 @@ export function loadWorldNames(): Feature[] {
   const oceans = OCEAN_LABELS.map((ocean) => createFeature("ocean", [[projectCoordinates(ocean)]], ocean.name));
   const mainlands = loadCountries().map(({ kind, paths, name }) => {
     const visibleRings = paths.map((ring) => clipPolygon(ring, [0, 0, 1, 1]));
-    return createFeature(kind, [findLargestRing(visibleRings)], name);
+    return anchorAreaName(createFeature(kind, [findLargestRing(visibleRings)], name));
   });
   return [...oceans, ...mainlands];
 }

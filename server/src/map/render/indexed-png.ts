@@ -80,7 +80,10 @@ function calculateKeyColor({ light, dark }: PaletteEntry): Rgb {
 }
 
 /** The CSS colours to draw a tile in. */
-export const KEY_COLORS = mapValues(MAP_PALETTE.light, (_color, name) => `rgb(${calculateKeyColor(getPaletteEntry(name)).join()})`);
+export const KEY_COLORS = mapValues(
+  MAP_PALETTE.light,
+  (_color, name) => `rgb(${calculateKeyColor(getPaletteEntry(name)).join()})`,
+);
 
 const PALETTE_KEY_COLORS = PALETTE.map(calculateKeyColor);
 /** Holds each index plus 1, so that 0 means unknown. The system allocates only the pages that are used. */

@@ -3,21 +3,18 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 import { clamp } from "es-toolkit/math/clamp";
 import { clipPolyline } from "lineclip";
-import polylabel from "polylabel";
 
 import { createCollisionIndex } from "./collision-index";
 import type { Font } from "./fonts";
 import type { Feature } from "../features";
 import {
   type Box,
-  calculateBox,
   calculateDistance,
   calculateSignedArea,
   containsBox,
   containsPoint,
   findLargestRing,
   getBoxCenter,
-  getBoxCorners,
   getPixelsPerUnit,
   listIntervalCenters,
   measurePath,
@@ -25,6 +22,7 @@ import {
   type Path,
   type Point,
   scaleBox,
+  uniteBoxes,
 } from "../geometry";
 import { type LabelShape, measureGlyphs, shapeLineLabel, shapePointLabel, type TextRun } from "./label-shapes";
 import { joinPaths } from "../join-paths";
@@ -51,6 +49,7 @@ export interface Label {
 interface LabelSource {
   text: string;
   paths: Path[];
+  anchor?: Point;
 }
 
 /** In pixels. */
@@ -80,12 +79,12 @@ function fitPointLabel(text: string, font: Font, [x, y]: Point, { anchorBox, lab
 const SHAPE_GENERATORS: Record<LabelStyle["placement"], GenerateShapes> = {
   point: ({ text, paths }, { font }, block) => paths.flat().flatMap((point) => fitPointLabel(text, font, point, block)),
 
-  *area({ text, paths }, { font }, block) {
+  *area({ text, paths, anchor }, { font }, block) {
+    if (!anchor) return;
     const [minX, , maxX] = calculateShapeBox(shapePointLabel(text, font, [0, 0]));
     const outerRing = findLargestRing(paths);
     if (Math.sqrt(Math.abs(calculateSignedArea(outerRing))) < (maxX - minX) * MIN_AREA_TO_LABEL_RATIO) return;
-    const [x, y] = polylabel([outerRing, ...paths.filter((ring) => ring !== outerRing)]);
-    yield* fitPointLabel(text, font, [x, y], block);
+    yield* fitPointLabel(text, font, anchor, block);
   },
 
   *line({ text, paths }, { font }, { anchorBox }) {
@@ -100,7 +99,7 @@ const SHAPE_GENERATORS: Record<LabelStyle["placement"], GenerateShapes> = {
 };
 
 function calculateShapeBox({ boxes }: LabelShape): Box {
-  return calculateBox(boxes.flatMap(getBoxCorners));
+  return boxes.reduce(uniteBoxes);
 }
 
 function calculateBoxArea([minX, minY, maxX, maxY]: Box): number {
@@ -109,6 +108,7 @@ function calculateBoxArea([minX, minY, maxX, maxY]: Box): number {
 
 /** Yields the largest features first. The ways of one street form one source. */
 function* generateSources(features: Feature[], style: LabelStyle, scale: number): Generator<LabelSource> {
+  const scalePoint = ([x, y]: Point): Point => [x * scale, y * scale];
   const styledFeatures = features
     .filter(({ kind, name }) => name && style.kinds.includes(kind))
     .sort((first, second) => calculateBoxArea(second.box) - calculateBoxArea(first.box));
@@ -117,9 +117,9 @@ function* generateSources(features: Feature[], style: LabelStyle, scale: number)
       ? Object.values(groupBy(styledFeatures, ({ name }) => `name:${name}`))
       : styledFeatures.map((feature) => [feature]);
   for (const group of groups) {
-    const text = group[0]?.name ?? "";
+    const { name = "", anchor } = group[0] ?? {};
     const paths = group.flatMap((feature) => feature.paths);
-    yield { text, paths: paths.map((path) => path.map(([x, y]) => [x * scale, y * scale])) };
+    yield { text: name, paths: paths.map((path) => path.map(scalePoint)), anchor: anchor && scalePoint(anchor) };
   }
 }
 

@@ -6,6 +6,8 @@ const LINE_HEIGHT_RATIO = 1.15;
 const MAX_LINE_LENGTH = 18;
 const MAX_GLYPH_TURN_RADIANS = 0.25;
 const MAX_LABEL_TURN_RADIANS = 1;
+/** A label that turns less than this is drawn as one run, which is many times faster than a run per glyph. */
+const MAX_STRAIGHT_TURN_RADIANS = 0.04;
 
 export interface TextRun {
   text: string;
@@ -15,7 +17,7 @@ export interface TextRun {
 
 export interface LabelShape {
   runs: TextRun[];
-  /** One collision box per run. */
+  /** The collision boxes. */
   boxes: Box[];
 }
 
@@ -40,6 +42,7 @@ export function shapePointLabel(text: string, font: Font, [x, y]: Point): LabelS
 }
 
 interface MeasuredText {
+  text: string;
   width: number;
   height: number;
   /** `offset` is the distance from the centre of the text to the centre of the glyph. */
@@ -53,7 +56,7 @@ export function measureGlyphs(text: string, font: Font): MeasuredText {
     const prefixWidth = measureTextWidth(text.slice(0, index + glyph.length), font);
     return { text: glyph, offset: prefixWidth - measureTextWidth(glyph, font) / 2 - width / 2 };
   });
-  return { width, height: font.size, glyphs };
+  return { text, width, height: font.size, glyphs };
 }
 
 function calculateTurn(run: TextRun, otherRun = run): number {
@@ -62,7 +65,7 @@ function calculateTurn(run: TextRun, otherRun = run): number {
 
 /** Returns glyphs that follow `path` from left to right, or undefined where it is too short or bends too sharply. */
 export function shapeLineLabel(
-  { width, height, glyphs }: MeasuredText,
+  { text, width, height, glyphs }: MeasuredText,
   path: MeasuredPath,
   centerDistance: number,
 ): LabelShape | undefined {
@@ -72,8 +75,8 @@ export function shapeLineLabel(
 
   const direction = path.getPointAt(startDistance)[0] < path.getPointAt(endDistance)[0] ? 1 : -1;
   const getPointAtOffset = (offset: number): Point => path.getPointAt(centerDistance + direction * offset);
-  const runs = glyphs.map(({ text, offset }) => ({
-    text,
+  const runs = glyphs.map(({ text: glyph, offset }) => ({
+    text: glyph,
     center: getPointAtOffset(offset),
     angle: calculateAngle(getPointAtOffset(offset - height / 2), getPointAtOffset(offset + height / 2)),
   }));
@@ -82,5 +85,11 @@ export function shapeLineLabel(
       calculateTurn(run, runs[index - 1]) <= MAX_GLYPH_TURN_RADIANS &&
       calculateTurn(run, runs[0]) <= MAX_LABEL_TURN_RADIANS,
   );
-  return isLegible ? { runs, boxes: runs.map(({ center }) => createCenteredBox(center, height, height)) } : undefined;
+  if (!isLegible) return undefined;
+
+  const angle = calculateAngle(getPointAtOffset(-width / 2), getPointAtOffset(width / 2));
+  const straightRun = { text, center: getPointAtOffset(0), angle };
+  const isStraight = runs.every((run) => calculateTurn(run, straightRun) <= MAX_STRAIGHT_TURN_RADIANS);
+  const boxes = runs.map(({ center }) => createCenteredBox(center, height, height));
+  return { runs: isStraight ? [straightRun] : runs, boxes };
 }

@@ -131,7 +131,7 @@ export const LABEL_STYLES: LabelStyle[] = [
     font: { face: "medium", size: 15 },
     color: "label",
     minZoom: 17,
-    margin: 1,
+    margin: 3,
   },
 ];
 
