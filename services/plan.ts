@@ -5,6 +5,8 @@ import type { AwayRange, Plan } from "@/schemas/plan";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Success, Undo, WriteFailure } from "@/types/result";
 import { toLocalDate } from "@/utils/common/local-date";
+import { applyDayDraft, type DayDraft } from "@/utils/day-editor/day-draft";
+import type { DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { getPlannedMinutes } from "@/utils/plan/day-plan";
 import { applyPlanChanges, createAwayChanges, createDayPlanChanges, type PlanChanges } from "@/utils/plan/plan-changes";
 
@@ -48,8 +50,20 @@ export function adjustWeekdayPlan(
   });
 }
 
-export function setDayPlan(context: ServiceContext, date: LocalDate, minutes: number): Promise<PlanChangeResult> {
-  return updatePlan(context, (plan) => createDayPlanChanges(plan, date, minutes));
+/** Stores `edited` as `saveDay` does, except that its field time becomes the plan of `date`. */
+export function saveDayAsPlan(
+  { adapters, recordStore }: ServiceContext,
+  date: LocalDate,
+  initial: DayDraft,
+  edited: DayDraft,
+): Promise<Success | DayLimitFailure | WriteFailure> {
+  const now = adapters.clock.getNow();
+  return recordStore.commitChange((records) => {
+    const changes = createDayPlanChanges(records.settings, date, edited.figures.minutes);
+    const { plan } = applyPlanChanges(records.settings, changes, toLocalDate(now));
+    const plannedRecords = { ...records, settings: { ...records.settings, ...plan } };
+    return applyDayDraft(plannedRecords, date, initial, { ...edited, figures: { ...edited.figures, minutes: 0 } }, now);
+  });
 }
 
 /** Adds `difference` to the stored plan of `date`. */

@@ -6,7 +6,7 @@ import {
   adjustWeekdayPlan,
   deleteAwayRange,
   saveAwayRange,
-  setDayPlan,
+  saveDayAsPlan,
   setWeekdayPlans,
 } from "@/services/plan";
 import { completeReportSetup } from "@/services/report-setup";
@@ -21,6 +21,7 @@ import {
   saveReportAnswers,
 } from "@/services/submission";
 import { getMonthKey, shiftDate } from "@/utils/common/local-date";
+import { getDayDraft } from "@/utils/day-editor/day-draft";
 import { buildSubmissionReport } from "@/utils/reports/submission-report";
 
 const createRange = (startDate) => ({ startDate, endDate: shiftDate(startDate, 3) });
@@ -58,7 +59,11 @@ export const REPORT_USE_CASES = {
     }),
   setWeekdayPlans: (context, { amount }) => setWeekdayPlans(context, { 2: amount, 6: amount }),
   adjustWeekdayPlan: (context, { amount, flag }) => adjustWeekdayPlan(context, 2, flag ? amount : -amount),
-  setDayPlan: (context, { date, amount }) => setDayPlan(context, shiftDate(date, 2), amount),
+  saveDayAsPlan: (context, { records, date, amount, flag }) => {
+    const draft = getDayDraft(records, shiftDate(date, 2));
+    const figures = { ...draft.figures, minutes: amount, creditMinutes: amount };
+    return saveDayAsPlan(context, shiftDate(date, 2), draft, { ...draft, figures, creditLabel: flag ? "LDC" : "" });
+  },
   adjustDayPlan: (context, { date, amount, flag }) =>
     adjustDayPlan(context, shiftDate(date, 2), flag ? amount : -amount),
   saveAwayRange: (context, { date, otherDate }) => saveAwayRange(context, createRange(date), createRange(otherDate)),

@@ -1,14 +1,7 @@
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { WEEK_PLAN_MINUTES } from "@/__tests__/support/report-fixtures";
 import { createTestContext, restartContext } from "@/__tests__/support/test-context";
-import {
-  adjustDayPlan,
-  adjustWeekdayPlan,
-  deleteAwayRange,
-  saveAwayRange,
-  setDayPlan,
-  setWeekdayPlans,
-} from "@/services/plan";
+import { adjustDayPlan, adjustWeekdayPlan, deleteAwayRange, saveAwayRange, setWeekdayPlans } from "@/services/plan";
 import { calculateMonthTotals } from "@/utils/day-editor/totals";
 import { getPlannedMinutes } from "@/utils/plan/day-plan";
 import { setRangeStart } from "@/utils/plan/plan-changes";
@@ -24,13 +17,13 @@ const getSettings = ({ recordStore }) => recordStore.getState().settings;
 
 test("a day's plan survives a restart", async () => {
   const context = await createPlanContext();
-  await setDayPlan(context, SATURDAY, 90);
+  await adjustDayPlan(context, SATURDAY, -150);
   expect(getPlannedMinutes(getSettings(await restartContext(context)), SATURDAY)).toBe(90);
 });
 
 test("a plan adds nothing to the totals", async () => {
   const context = await createPlanContext();
-  await setDayPlan(context, SATURDAY, 90);
+  await adjustDayPlan(context, SATURDAY, -150);
   expect(calculateMonthTotals(context.recordStore.getState(), "2027-01").minutes).toBe(0);
 });
 
@@ -77,7 +70,7 @@ describe("time away", () => {
 
   test("yields to a day planned afterwards", async () => {
     const context = await createPlanContext({ awayRanges: [RANGE] });
-    await setDayPlan(context, SATURDAY, 240);
+    await adjustDayPlan(context, SATURDAY, 240);
     expect(getPlannedMinutes(getSettings(context), SATURDAY)).toBe(240);
   });
 

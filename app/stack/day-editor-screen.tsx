@@ -54,7 +54,7 @@ export function DayEditorScreen({ route }: StackScreenProps<"DayEditor">): React
       <ScreenScrollView>
         <FutureDayBanner date={date} />
         <Column>
-          <DayFiguresPage date={date} form={editor.form} />
+          <DayFiguresPage date={date} editor={editor} />
           <DraftNotesSection date={date} notes={editor.notes} setNotes={editor.setNotes} />
           <LinkedCallsSection callIds={editor.linkedCallIds} setCallIds={editor.setLinkedCallIds} />
         </Column>

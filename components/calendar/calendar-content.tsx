@@ -11,6 +11,7 @@ import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
 import type { LocalDate } from "@/schemas/primitives";
 import type { TabParamList } from "@/types/navigation";
 
+import { CalendarHint } from "./calendar-hint";
 import { MonthCard } from "./month-card";
 import { SelectedDayPage } from "./selected-day-page";
 import { useCalendarPrompt } from "./use-calendar-prompt";
@@ -78,6 +79,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
         <Column gap="sm" onLayout={({ nativeEvent }) => (metrics.current.upperCardsHeight = nativeEvent.layout.height)}>
           {prompt?.position === "aboveMonth" && prompt.element}
           <MonthCard />
+          <CalendarHint />
         </Column>
         <SelectedDayPage
           onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}

@@ -35,10 +35,16 @@ function listFigureMarks({ placements, returnVisits, studies, videos, creditMinu
   ].slice(0, 1);
 }
 
+interface DayCellDurationProps {
+  minutes: number;
+  color: ColorName;
+  weight?: "bold" | "medium";
+}
+
 /** The middle line of a day cell. */
-export function DayCellDuration({ minutes, color }: { minutes: number; color: ColorName }): ReactElement {
+export function DayCellDuration({ minutes, color, weight = "bold" }: DayCellDurationProps): ReactElement {
   return (
-    <CompactText color={color} weight="bold" numberOfLines={1} adjustsFontSizeToFit style={styles.duration}>
+    <CompactText color={color} weight={weight} numberOfLines={1} adjustsFontSizeToFit style={styles.duration}>
       {formatDuration(minutes)}
     </CompactText>
   );

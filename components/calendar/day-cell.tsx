@@ -15,6 +15,7 @@ import { getShadeLevel } from "@/utils/calendar/month-grid";
 import { getDayOfMonth, getMonthKey } from "@/utils/common/local-date";
 import { getDayEntry } from "@/utils/day-editor/day-entries";
 import { describeDuration, describeFigures } from "@/utils/day-editor/day-text";
+import { getPlannedMinutes } from "@/utils/plan/day-plan";
 import { listGroup } from "@/utils/records/collections";
 
 import { DayCellDuration, DayCellMarks } from "./day-cell-figures";
@@ -37,15 +38,22 @@ export function DayCell({ date, isInMonth, plannedVisitCount = 0, onTap }: DayCe
   const { t, formatDate } = translator;
   const navigation = useNavigation();
   const month = getMonthKey(date);
-  const isToday = useToday() === date;
+  const today = useToday();
+  const isToday = today === date;
   const isSelected = useCalendar((state) => state.selectedDate === date);
   const entry = useRecords((records) => (isInMonth ? getDayEntry(records, date) : undefined));
   const hasNote = useRecords((records) => listGroup(records, "notes", month).some((note) => note.date === date));
+  const plannedMinutes = useRecords(({ settings }) =>
+    isInMonth && date > today ? getPlannedMinutes(settings, date) : 0,
+  );
+  const loggedMinutes = entry?.minutes ?? 0;
+  const isPlanShown = plannedMinutes > 0 && loggedMinutes === 0;
 
   const labelParts = [
     isToday && t("common.today"),
     formatDate(date, "weekdayDate"),
     ...(entry ? describeFigures(translator, entry, (minutes) => describeDuration(translator, minutes)) : []),
+    plannedMinutes > 0 && t("plan.plannedAmount", { duration: describeDuration(translator, plannedMinutes) }),
     plannedVisitCount > 0 && t("agenda.plannedVisitCount", { count: plannedVisitCount }),
     hasNote && t("calendar.hasNote"),
   ];
@@ -67,7 +75,8 @@ export function DayCell({ date, isInMonth, plannedVisitCount = 0, onTap }: DayCe
       <CompactText weight={isInMonth ? "semibold" : "medium"} color={textColor} style={styles.dayNumber}>
         {getDayOfMonth(date)}
       </CompactText>
-      {entry && entry.minutes > 0 && <DayCellDuration minutes={entry.minutes} color={textColor} />}
+      {loggedMinutes > 0 && <DayCellDuration minutes={loggedMinutes} color={textColor} />}
+      {isPlanShown && <DayCellDuration minutes={plannedMinutes} color="accent" weight="medium" />}
       {(entry || plannedVisitCount > 0) && (
         <DayCellMarks
           figures={entry}
@@ -76,6 +85,7 @@ export function DayCell({ date, isInMonth, plannedVisitCount = 0, onTap }: DayCe
         />
       )}
       {hasNote && <View testID="note-dot" style={[styles.noteDot, isToday && styles.todayNoteDot]} />}
+      {isPlanShown && !isSelected && <View testID="planned-outline" style={styles.plannedOutline} />}
       {isSelected && !isToday && <View style={styles.selectionOutline} />}
     </Touchable>
   );
@@ -94,6 +104,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   shade2: { backgroundColor: colors.accentTint2 },
   shade3: { backgroundColor: colors.accentTint3 },
   today: { backgroundColor: colors.accent },
+  plannedOutline: {
+    position: "absolute",
+    inset: 0.5,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderRadius: RADII.cell,
+    borderColor: colors.accent,
+  },
   selectionOutline: {
     position: "absolute",
     inset: -1,

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 
 import { useShowSnackbar } from "@/hooks/use-overlays";
-import { useServiceContext } from "@/hooks/use-records";
+import { useRecords, useServiceContext } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocalDate } from "@/schemas/primitives";
 import { adjustDays } from "@/services/days";
 import { formatDuration } from "@/utils/common/duration";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
+import { getRemainingPlanMinutes } from "@/utils/plan/day-plan";
 
 import { TimePresets } from "./time-presets";
 
@@ -16,6 +18,8 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
   const { t, formatDate } = translator;
   const context = useServiceContext();
   const showSnackbar = useShowSnackbar();
+  const today = useToday();
+  const plannedMinutes = useRecords((records) => getRemainingPlanMinutes(records, date, today));
 
   async function addMinutes(minutes: number): Promise<void> {
     const result = await adjustDays(context, [{ date, delta: { minutes } }]);
@@ -32,5 +36,7 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
   }
 
   // A preset is not a submission: another preset can follow before its write ends.
-  return <TimePresets onAdd={(minutes) => void addMinutes(minutes)} testID="day-preset" />;
+  return (
+    <TimePresets plannedMinutes={plannedMinutes} onAdd={(minutes) => void addMinutes(minutes)} testID="day-preset" />
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, type LayoutChangeEvent } from "react-native";
 
 import { DayAgenda } from "@/components/agenda/day-agenda";
+import { DayPlanRow } from "@/components/plan/day-plan-row";
 import { Divider, RuledPage } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
@@ -27,7 +28,7 @@ export function SelectedDayPage({ onSummaryLayout, onTimeAdded, onStudied }: Sel
       <Column onLayout={onSummaryLayout}>
         <DaySummary date={date} />
         <Divider isAccent />
-        {date <= today && <DayPresets date={date} onTimeAdded={onTimeAdded} />}
+        {date <= today ? <DayPresets date={date} onTimeAdded={onTimeAdded} /> : <DayPlanRow date={date} />}
       </Column>
       <DayAgenda date={date} onStudied={onStudied} />
     </RuledPage>

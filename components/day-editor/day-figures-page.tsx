@@ -18,9 +18,11 @@ import { ACTIVITY_FIGURES, type ActivityFigure } from "@/utils/day-editor/day-fi
 import { createDurationSchema, toDurationText } from "@/utils/day-editor/day-form";
 
 import { CounterRow } from "./counter-row";
+import { CreditLabelField } from "./credit-label-field";
 import { CreditRow, DayDurationField } from "./duration-fields";
 import { PlacementCounters } from "./placement-counters";
-import type { DayForm } from "./use-day-editor";
+import { PlanInsteadButton } from "./plan-instead-button";
+import type { DayEditor } from "./use-day-editor";
 
 const ACTIVITY_ICONS: Record<ActivityFigure, IconName> = {
   videos: "play-circle-outline",
@@ -28,8 +30,9 @@ const ACTIVITY_ICONS: Record<ActivityFigure, IconName> = {
   studies: "school-outline",
 };
 
-/** Each field subscribes to `form` itself, so a change of the form's state need not render the page. */
-export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm }): ReactElement {
+/** Each field subscribes to the form itself, so a change of the form's state need not render the page. */
+export function DayFiguresPage({ date, editor }: { date: LocalDate; editor: DayEditor }): ReactElement {
+  const { form } = editor;
   const { t, formatDate } = useTranslator();
   const visits = useRecords((records) => records.visits);
   const visitFigures = sumVisitContributions({ visits }, date);
@@ -61,6 +64,7 @@ export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm 
       </Column>
       <Column>
         <TimePresets onAdd={addMinutes} isRepeatable testID="editor-preset" />
+        <PlanInsteadButton date={date} form={form} onPress={editor.planDraft} />
         <PlacementCounters form={form} visitPlacements={visitFigures.placements} />
         <Divider />
       </Column>
@@ -76,7 +80,9 @@ export function DayFiguresPage({ date, form }: { date: LocalDate; form: DayForm 
               visitCount={visitFigures[name]}
             />
           ))}
-          <CreditRow form={form} />
+          <CreditRow form={form} label={editor.creditLabel}>
+            <CreditLabelField label={editor.creditLabel} onChange={editor.setCreditLabel} />
+          </CreditRow>
         </RuledList>
       </Column>
     </RuledPage>

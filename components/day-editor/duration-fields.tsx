@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { useController, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -30,8 +30,12 @@ export function DayDurationField({ form, name, ...fieldProps }: DayDurationField
   );
 }
 
-/** A row that expands to the credit fields. It stays expanded while they are invalid. */
-export function CreditRow({ form }: { form: DayForm }): ReactElement {
+/** A row that expands to the credit fields and `children`. It stays expanded while they are invalid. */
+export function CreditRow({
+  form,
+  label,
+  children,
+}: PropsWithChildren<{ form: DayForm; label: string }>): ReactElement {
   const { t } = useTranslator();
   const creditText = useWatch({ control: form.control, name: "credit" });
   const { errors } = useFormState({ control: form.control, name: "credit" });
@@ -44,6 +48,7 @@ export function CreditRow({ form }: { form: DayForm }): ReactElement {
         icon="clock-plus-outline"
         iconColor="textSecondary"
         title={t("dayEditor.creditHours")}
+        subtitle={creditMinutes ? label : undefined}
         value={creditMinutes === undefined ? undefined : formatDuration(creditMinutes)}
         trailingIcon={isExpanded ? "chevron-up" : "chevron-down"}
         aria-expanded={isExpanded}
@@ -53,6 +58,7 @@ export function CreditRow({ form }: { form: DayForm }): ReactElement {
       {isExpanded && (
         <Column gap="sm" style={styles.fields}>
           <DayDurationField form={form} name="credit" label={t("dayEditor.creditHours")} testIDPrefix="credit-" />
+          {children}
           <AppText variant="secondary" color="textSecondary">
             {t("dayEditor.creditHint")}
           </AppText>

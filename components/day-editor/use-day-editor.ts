@@ -7,13 +7,15 @@ import { useConfirm } from "@/components/ui/use-confirm";
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import type { PressAction } from "@/hooks/use-press";
-import { usePublicationCatalog, useServiceContext } from "@/hooks/use-records";
+import { usePublicationCatalog, useRecords, useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import { clearDay, saveDay } from "@/services/days";
+import { saveDayAsPlan } from "@/services/plan";
 import type { Undo } from "@/types/result";
+import { formatDuration } from "@/utils/common/duration";
 import { getDayDraft, hasListChanges, rebaseCallIds, rebaseNotes, type DayDraft } from "@/utils/day-editor/day-draft";
 import { getDayFigures } from "@/utils/day-editor/day-entries";
 import {
@@ -23,14 +25,19 @@ import {
   type DayFormValues,
 } from "@/utils/day-editor/day-form";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
+import { getCreditLabel } from "@/utils/records/credit-labels";
 
 export type DayForm = UseFormReturn<DayFormValues, unknown, DayFigures>;
 
-interface DayEditor extends Omit<DayDraft, "figures"> {
+export interface DayEditor extends Omit<DayDraft, "figures"> {
   form: DayForm;
   setNotes: Dispatch<SetStateAction<DayDraft["notes"]>>;
   setLinkedCallIds: Dispatch<SetStateAction<DayDraft["linkedCallIds"]>>;
+  creditLabel: string;
+  setCreditLabel: (label: string) => void;
   saveDraft: PressAction;
+  /** Saves the draft with its field time as the day's plan. */
+  planDraft: PressAction;
   /** Asks for confirmation, then stores the cleared day. */
   requestClear: PressAction;
 }
@@ -51,16 +58,22 @@ export function useDayEditor(date: LocalDate): DayEditor {
   const [initialDraft, setInitialDraft] = useState(() => getDayDraft(context.recordStore.getState(), date));
   const [notes, setNotes] = useState(initialDraft.notes);
   const [linkedCallIds, setLinkedCallIds] = useState(initialDraft.linkedCallIds);
+  const storedLabel = useRecords((records) => getCreditLabel(records, date));
+  const [chosenLabel, setCreditLabel] = useState<string>();
+  const creditLabel = chosenLabel ?? storedLabel;
   const resolver = zodResolver(createDayFormSchema(t, catalog));
   const form: DayForm = useForm({
     resolver,
     mode: "onChange",
     defaultValues: toDayFormValues(initialDraft.figures, catalog),
   });
-  const markSaved = useDiscardPrompt(form.formState.isDirty || hasListChanges(initialDraft, { notes, linkedCallIds }));
+  const markSaved = useDiscardPrompt(
+    form.formState.isDirty || creditLabel !== storedLabel || hasListChanges(initialDraft, { notes, linkedCallIds }),
+  );
 
-  const saveDraft = form.handleSubmit(async (figures) => {
-    const result = await saveDay(context, date, initialDraft, { figures, notes, linkedCallIds });
+  /** Stores the draft through `save` and leaves the editor. Resolves to whether it did. */
+  async function submitDraft(save: typeof saveDay, figures: DayFigures): Promise<boolean> {
+    const result = await save(context, date, initialDraft, { figures, notes, linkedCallIds, creditLabel: chosenLabel });
     if (result.ok) {
       context.adapters.haptics.playFeedback("success");
       markSaved();
@@ -68,6 +81,14 @@ export function useDayEditor(date: LocalDate): DayEditor {
     } else if (result.reason === "dayLimit") {
       showSnackbar({ message: describeDayLimit(translator, result) });
     }
+    return result.ok;
+  }
+
+  const saveDraft = form.handleSubmit((figures) => submitDraft(saveDay, figures));
+  const planDraft = form.handleSubmit(async (figures) => {
+    if (!(await submitDraft(saveDayAsPlan, figures))) return;
+    const values = { duration: formatDuration(figures.minutes), date: translator.formatDate(date, "shortDate") };
+    showSnackbar({ message: t("plan.dayPlanned", values) });
   });
 
   function getStoredValues(records?: Records): DayFormValues {
@@ -113,5 +134,16 @@ export function useDayEditor(date: LocalDate): DayEditor {
     showSnackbar({ message: t("dayEditor.clear.done"), undo: undoClear });
   }
 
-  return { form, notes, setNotes, linkedCallIds, setLinkedCallIds, saveDraft, requestClear };
+  return {
+    form,
+    notes,
+    setNotes,
+    linkedCallIds,
+    setLinkedCallIds,
+    creditLabel,
+    setCreditLabel,
+    saveDraft,
+    planDraft,
+    requestClear,
+  };
 }

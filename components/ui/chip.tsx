@@ -26,6 +26,8 @@ export interface ChipProps extends Pick<PressOptions, "isRepeatable"> {
   columnCount?: 2 | 3;
   /** Defaults to true for a toggle. A button needs it on the screen's background. */
   isOutlined?: boolean;
+  /** Marks something that is planned. */
+  isDashed?: boolean;
   testID?: string;
 }
 
@@ -41,6 +43,7 @@ export function Chip({
   isFlexible,
   columnCount,
   isOutlined,
+  isDashed,
   isRepeatable,
   testID,
 }: ChipProps): ReactElement {
@@ -70,6 +73,7 @@ export function Chip({
         style={[
           styles.chip,
           (isOutlined ?? isToggle) && styles.outlined,
+          isDashed && [styles.outlined, styles.dashed],
           isSelected && styles.selected,
           isFlexible && styles.flexibleChip,
         ]}
@@ -112,6 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   flexibleChip: { paddingHorizontal: 6 },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  dashed: { borderStyle: "dashed", borderColor: colors.accent },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   dot: { width: 8, height: 8, borderRadius: RADII.full },
 }));

@@ -94,7 +94,12 @@ export function createSampleRecords(now: Date): Records {
     { date: shiftDate(today, 7), time: "10:00", text: "Cart at the station with Ruth", remind: true },
   ];
 
-  const device = { ...EMPTY_RECORDS.device, isWelcomeDismissed: true, firstChangeAt: now.toISOString() };
+  const device: Records["device"] = {
+    ...EMPTY_RECORDS.device,
+    shownGestureHints: ["doubleTap", "swipe"],
+    isWelcomeDismissed: true,
+    firstChangeAt: now.toISOString(),
+  };
   const recordsWithDays = addSampleDays({ ...EMPTY_RECORDS, device }, random, now);
   const recordsWithCalls = SAMPLE_CALLS.reduce(
     (records, call) => addSampleCall(records, call, random, now),

@@ -13,6 +13,7 @@ import { listDayNotes, putNote, removeNote } from "@/utils/notes/notes";
 import { listLinkedCallIds, putCallLink, removeCallLink } from "@/utils/records/call-links";
 import { getCallRecord } from "@/utils/records/call-records";
 import { listGroup } from "@/utils/records/collections";
+import { getCreditLabel, putCreditLabel } from "@/utils/records/credit-labels";
 
 import { correctDays } from "./day-corrections";
 import { getDayFigures, type DayLimitFailure } from "./day-entries";
@@ -24,6 +25,8 @@ export interface DayDraft {
   /** A note whose `date` differs from the edited day is moved there. */
   notes: readonly CalendarNote[];
   linkedCallIds: readonly string[];
+  /** Present once the user has chosen a label. "" removes the stored one. */
+  creditLabel?: string;
 }
 
 export function getDayDraft(records: Records, date: LocalDate): DayDraft {
@@ -102,5 +105,6 @@ export function applyDayDraft(
     diffFigures(initial.figures, edited.figures),
   );
   const updatedRecords = applyLinkChanges(applyNoteChanges(records, initial, edited), date, initial, edited);
-  return correctDays(updatedRecords, [{ date, delta }], now);
+  const { creditLabel = getCreditLabel(records, date) } = edited;
+  return correctDays(putCreditLabel(updatedRecords, date, creditLabel), [{ date, delta }], now);
 }

@@ -1,23 +1,25 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
+import { useCalendar } from "@/hooks/use-calendar";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { GestureName } from "@/schemas/device-state";
 import { markGestureHintShown } from "@/services/gesture-hints";
-
-import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
-import { Row } from "./layout";
+import { getMonthKey } from "@/utils/common/local-date";
 
 const GESTURE_ICONS: Record<GestureName, IconName> = {
   doubleTap: "gesture-double-tap",
   swipe: "gesture-swipe-horizontal",
 };
 
-/** Explains a gesture for as long as its first mount on this install lasts. Mount it where the gesture applies. */
-export function GestureHint({ name }: { name: GestureName }): ReactElement | null {
+/** Explains a gesture for as long as its first mount on this install lasts. */
+function GestureHint({ name }: { name: GestureName }): ReactElement | null {
   const { t } = useTranslator();
   const context = useServiceContext();
   const wasShown = useRecords(({ device }) => device.shownGestureHints.includes(name));
@@ -35,6 +37,15 @@ export function GestureHint({ name }: { name: GestureName }): ReactElement | nul
       </AppText>
     </Row>
   );
+}
+
+/** Explains the swipe when the user first leaves the current month, and the double tap when she first selects a day. */
+export function CalendarHint(): ReactElement | null {
+  const today = useToday();
+  const isOtherMonth = useCalendar((state) => state.visibleMonth !== getMonthKey(today));
+  const isOtherDay = useCalendar((state) => state.selectedDate !== today);
+  const name = isOtherMonth ? "swipe" : "doubleTap";
+  return isOtherDay ? <GestureHint key={name} name={name} /> : null;
 }
 
 const styles = StyleSheet.create({
