@@ -16,8 +16,8 @@ export interface CallDoor {
 }
 
 export type TabParamList = {
-  /** `date` selects that day. */
-  Calendar: { date: LocalDate } | undefined;
+  /** `date` selects that day, and scrolls to it unless `shouldShowPrompt` scrolls to the top. */
+  Calendar: { date: LocalDate; shouldShowPrompt?: boolean } | undefined;
   /** `query` replaces the text in the search field. */
   Calls: { query: string } | undefined;
   /** `callId` selects that call's pin. */

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
-import { doubleTapElement, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { doubleTapElement, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 
 const SENDER_SETTINGS = {
   firstUseMonth: "2027-01",
@@ -71,4 +71,23 @@ test("a change after sending shows Changed since sent", async () => {
   await pressElements("report-card-open", "hand-in-sheet-mark", "tab-reports", "report-period-previous");
   await pressElements("hand-in-edit", "participation-switch", "sheet-close");
   expect(screen.getByText("Changed since sent")).toBeOnTheScreen();
+});
+
+describe("the reminder", () => {
+  test("is scheduled for 9:00 on the 1st when set-up turns it on", async () => {
+    const { adapters } = await renderApp();
+    await pressElements("welcome-publisher", "report-reminder-switch", "sheet-save");
+    expect([...adapters.notifications.pending.values()][0]).toMatchObject({
+      body: "January report is due",
+      fireAtMs: new Date("2027-02-01T09:00").getTime(),
+    });
+  });
+
+  test("opens the card with today selected when it is tapped a day late", async () => {
+    const { adapters } = await renderDueReport({ settings: { isReportReminderEnabled: true } });
+    await pressElements("tab-settings");
+    await emitDeviceEvent(() => adapters.notifications.tapNotification("2027-02-01"));
+    expect(screen.getByTestId("report-card")).toBeOnTheScreen();
+    expect(screen.getByTestId("day-cell-2027-02-02")).toBeSelected();
+  });
 });

@@ -8,7 +8,6 @@ import { ScreenScrollView, useContentPadding } from "@/components/ui/screen";
 import { SPACING } from "@/constants/theme";
 import { useCalendarStore } from "@/hooks/use-calendar";
 import { DOUBLE_TAP_TIMEOUT_MS } from "@/hooks/use-double-tap";
-import type { LocalDate } from "@/schemas/primitives";
 import type { TabParamList } from "@/types/navigation";
 
 import { CalendarHint } from "./calendar-hint";
@@ -61,12 +60,17 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
     [calendarStore],
   );
 
-  const revealDate = useEffectEvent((date: LocalDate) => {
+  const revealDate = useEffectEvent(({ date, shouldShowPrompt }: NonNullable<typeof params>) => {
     calendarStore.getState().showDate(date);
-    scrollToSummary(snackbarInset);
+    if (shouldShowPrompt) {
+      clearTimeout(scrollTimeout.current);
+      scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    } else {
+      scrollToSummary(snackbarInset);
+    }
   });
   useEffect(() => {
-    if (params) revealDate(params.date);
+    if (params) revealDate(params);
   }, [params]);
 
   return (

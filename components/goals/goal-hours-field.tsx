@@ -42,6 +42,7 @@ export function GoalHoursField({ role, text, onChangeText, error, autoFocus }: G
       }))}
       selectedValue={text}
       onSelect={onChangeText}
+      columnCount={2}
       testID="goal-hours"
     />
   );

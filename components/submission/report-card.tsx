@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -70,30 +70,37 @@ export function ReportCard({ month }: { month: MonthKey }): ReactElement {
             <Icon name="chevron-right" size={18} />
           </Row>
         </Touchable>
-        <IconButton
-          label={t("submission.card.dismiss")}
-          icon="close"
-          color="textSecondary"
-          onPress={dismissCard}
-          testID="report-card-dismiss"
-        />
+        <View style={styles.dismiss}>
+          <IconButton
+            label={t("submission.card.dismiss")}
+            icon="close"
+            color="textSecondary"
+            onPress={dismissCard}
+            testID="report-card-dismiss"
+          />
+        </View>
       </Row>
       <ReportRows report={report} testIDs={TEST_IDS}>
         {comments !== "" && <ListRow title={t("reports.submission.comments")} value={comments} />}
       </ReportRows>
-      <Button
-        label={destination?.name ? t("submission.sendTo", { name: destination.name }) : t("reports.send")}
-        icon={destination ? CHANNEL_ICONS[destination.channel] : "send-outline"}
-        onPress={sendReport}
-        testID="report-card-send"
-      />
+      <View style={styles.send}>
+        <Button
+          label={destination?.name ? t("submission.sendTo", { name: destination.name }) : t("reports.send")}
+          icon={destination ? CHANNEL_ICONS[destination.channel] : "send-outline"}
+          onPress={sendReport}
+          testID="report-card-send"
+        />
+      </View>
     </RuledPage>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: SPACING.md },
-  header: { alignItems: "flex-start", marginRight: -7 },
+  header: { alignItems: "flex-start" },
+  // Centres the icon over the checkbox below it.
+  dismiss: { marginRight: -7 },
+  send: { paddingTop: SPACING.xs },
   link: {
     flex: 1,
     flexDirection: "row",

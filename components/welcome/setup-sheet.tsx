@@ -66,8 +66,12 @@ export function SetupSheet({ initialRole }: { initialRole: SetupRoleName }): Rea
       />
       <SetupRoleFields setupRole={setupRole} currentMonth={currentMonth} onChange={setSetupRole} />
       {totalsForm.months.length > 0 && (
-        <Column>
-          <FieldLabel label={t("welcome.setup.earlierMonths")} />
+        <Column gap="xs">
+          <FieldLabel
+            label={
+              totalsForm.months[0] === currentMonth ? t("welcome.setup.thisMonth") : t("welcome.setup.earlierMonths")
+            }
+          />
           <MonthTotalsTable form={totalsForm} />
         </Column>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useStartRestore } from "@/components/backup/use-backup-flow";
 import { AppText } from "@/components/ui/app-text";
@@ -30,13 +30,15 @@ export function WelcomeCard(): ReactElement {
             {t("welcome.title")}
           </AppText>
         </Column>
-        <IconButton
-          label={t("common.close")}
-          icon="close"
-          color="textSecondary"
-          onPress={() => updateDeviceState(context, { isWelcomeDismissed: true })}
-          testID="welcome-dismiss"
-        />
+        <View style={styles.dismiss}>
+          <IconButton
+            label={t("common.close")}
+            icon="close"
+            color="textSecondary"
+            onPress={() => updateDeviceState(context, { isWelcomeDismissed: true })}
+            testID="welcome-dismiss"
+          />
+        </View>
       </Row>
       <Row gap="sm" isWrapping>
         <Button
@@ -63,7 +65,8 @@ export function WelcomeCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
-  header: { alignItems: "flex-start", marginRight: -SPACING.md },
+  header: { alignItems: "flex-start" },
+  dismiss: { marginRight: -SPACING.md },
   title: { paddingVertical: 11 },
   links: { justifyContent: "center", columnGap: SPACING.lg },
 });

@@ -35,7 +35,7 @@ function createSampleSettings(today: LocalDate): Partial<Settings> {
       { month: shiftMonth(currentMonth, -12), role: "regularPioneer", goalHours: DEFAULT_GOAL_HOURS.regularPioneer },
     ],
     weekPlanMinutes: [0, 0, 150, 180, 120, 0, 240],
-    awayRanges: [{ startDate: awayStartDate, endDate: shiftDate(awayStartDate, 6) }],
+    awayRanges: [{ startDate: awayStartDate, endDate: shiftDate(awayStartDate, 3) }],
     planOverrides: { [shiftDate(today, 24)]: 120 },
   };
 }

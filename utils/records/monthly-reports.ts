@@ -6,7 +6,7 @@ import { listGroup, putRecord } from "./collections";
 
 export type ReportChanges = Partial<Omit<MonthlyReport, "month">>;
 
-export function getMonthlyReport(records: Records, month: MonthKey): MonthlyReport {
+export function getMonthlyReport(records: Pick<Records, "monthlyReports">, month: MonthKey): MonthlyReport {
   return listGroup(records, "monthlyReports", month)[0] ?? { month, comments: "" };
 }
 

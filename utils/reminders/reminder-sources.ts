@@ -8,6 +8,7 @@ import { isStudying } from "@/utils/appointments/studies";
 import type { Translator } from "@/utils/common/translator";
 import { listNotesFrom } from "@/utils/notes/notes";
 import { listActiveCalls } from "@/utils/records/call-records";
+import { listReportReminders, REPORT_REMINDER_TIME } from "@/utils/reports/report-reminder";
 
 import { getNotificationIdPrefix, MAX_SCHEDULED_REMINDERS, type ReminderTarget } from "./reminder-plan";
 
@@ -53,7 +54,20 @@ function listAppointmentEvents(records: ReminderRecords, today: LocalDate): Remi
   });
 }
 
-const REMINDER_SOURCES = [listNoteEvents, listAppointmentEvents];
+function listReportEvents(records: ReminderRecords, today: LocalDate): ReminderEvent[] {
+  return listReportReminders(records, today).map(({ month, date }) => ({
+    id: "report",
+    date,
+    time: REPORT_REMINDER_TIME,
+    leadMinutes: 0,
+    describe: ({ t, formatMonth }) => ({
+      title: t("submission.reminder.title"),
+      body: t("reports.due.title", { month: formatMonth(month, "month") }),
+    }),
+  }));
+}
+
+const REMINDER_SOURCES = [listNoteEvents, listAppointmentEvents, listReportEvents];
 
 /** Returns the events of every source that are dated `today` or later, each with its stored `notificationId`. */
 export function listReminderEvents(records: ReminderRecords, today: LocalDate): ReminderEvent[] {
