@@ -33,12 +33,15 @@ export function useClassifiedFile(request: FileRequest): ClassifiedFile | undefi
 /** Returns a function that opens the document picker and shows the chosen file on the Receive screen. */
 export function usePickCallFile(): () => void {
   const { t } = useTranslator();
-  const { files } = useAdapters();
+  const { files, logError } = useAdapters();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   return () =>
     void files.pickFile().then(
       (file) => file && navigation.navigate("ReceiveCall", { uri: file.uri }),
-      () => showSnackbar({ message: t("sharing.receive.pickerFailed") }),
+      (error: unknown) => {
+        logError("pickFile", error);
+        showSnackbar({ message: t("sharing.receive.pickerFailed") });
+      },
     );
 }

@@ -6,7 +6,7 @@ import { useDeferredNavigation } from "./use-deferred-navigation";
 
 /** Shows each file opened with the app on the Receive screen, and deletes the temporary files of earlier runs. */
 export function useIncomingFiles(): void {
-  const { files, incomingFiles } = useAdapters();
+  const { files, incomingFiles, logError } = useAdapters();
   const navigation = useNavigation();
   const deferNavigation = useDeferredNavigation();
 
@@ -15,7 +15,7 @@ export function useIncomingFiles(): void {
     const launchUri = incomingFiles.consumeLaunchUri();
     if (launchUri !== undefined) showFile(launchUri);
     // The user cannot act on a failed deletion, and the next launch repeats it.
-    files.deleteTemporaryFiles(launchUri).catch(() => {});
+    files.deleteTemporaryFiles(launchUri).catch((error: unknown) => logError("deleteTemporaryFiles", error));
     return incomingFiles.subscribeToUris(showFile);
-  }, [deferNavigation, files, incomingFiles, navigation]);
+  }, [deferNavigation, files, incomingFiles, logError, navigation]);
 }

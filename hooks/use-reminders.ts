@@ -27,7 +27,7 @@ export const [ReminderSchedulerContext, useReminderScheduler] =
  */
 export function useReminderReconciliation(): ReminderScheduler {
   const context = useServiceContext();
-  const { notifications } = context.adapters;
+  const { notifications, logError } = context.adapters;
   const translator = useTranslator();
   const today = useToday();
   const [enqueue] = useState(() => pLimit(1));
@@ -36,7 +36,10 @@ export function useReminderReconciliation(): ReminderScheduler {
   function enqueueReconciliation(options?: { shouldReschedule: boolean }): void {
     enqueue(() => reconcileReminders(context, translator, options).then(notifications.getPermission)).then(
       setStatus,
-      () => setStatus("failed"),
+      (error: unknown) => {
+        logError("reconcileReminders", error);
+        setStatus("failed");
+      },
     );
   }
 

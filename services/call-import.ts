@@ -21,7 +21,7 @@ export type CallFileResult = Success<{ sharedCall: SharedCall }> | CallFileFailu
 
 /** Reads and validates the call file at `uri` by its content alone. It stores nothing. */
 export async function readCallFile({ adapters }: ServiceContext, uri: string): Promise<CallFileResult> {
-  const file = await readJsonFile(adapters.files, uri, MAX_CALL_FILE_BYTES);
+  const file = await readJsonFile(adapters, uri, MAX_CALL_FILE_BYTES);
   if (!file.ok) return file;
 
   const version = packetVersionSchema.safeParse(file.value);

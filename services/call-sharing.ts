@@ -1,4 +1,5 @@
 import { MAX_CALL_FILE_BYTES, type SharePacket } from "@/schemas/share-packet";
+import type { Adapters } from "@/types/adapters";
 import type { Failure, Success } from "@/types/result";
 import type { Translator } from "@/utils/common/translator";
 import { createCallFileStem, describeSharedCall } from "@/utils/sharing/share-text";
@@ -30,16 +31,24 @@ async function writeCallFile(
   const fileName = `${stem}.${FILE_TYPES[fileType].extension}`;
   try {
     return { ok: true, uri: await adapters.files.writeTemporaryFile(fileName, bytes) };
-  } catch {
+  } catch (error) {
+    adapters.logError("writeCallFile", error);
     return { ok: false, reason: "fileNotWritten" };
   }
 }
 
-function toShareResult(operation: Promise<void>, reason: ShareFailure["reason"]): Promise<ShareResult> {
-  return operation.then(
-    () => ({ ok: true }),
-    () => ({ ok: false, reason }),
-  );
+async function toShareResult(
+  { logError }: Adapters,
+  operation: Promise<void>,
+  reason: ShareFailure["reason"],
+): Promise<ShareResult> {
+  try {
+    await operation;
+    return { ok: true };
+  } catch (error) {
+    logError("shareCall", error);
+    return { ok: false, reason };
+  }
 }
 
 /** Passes the call file to the system's share sheet. */
@@ -52,7 +61,7 @@ export async function shareCallFile(
   const file = await writeCallFile(context, packet, fileType);
   if (!file.ok) return file;
   const sharedFile = { uri: file.uri, mimeType: FILE_TYPES[fileType].mimeType, dialogTitle: t("sharing.title") };
-  return toShareResult(context.adapters.sharing.shareFile(sharedFile), "shareSheetFailed");
+  return toShareResult(context.adapters, context.adapters.sharing.shareFile(sharedFile), "shareSheetFailed");
 }
 
 /** Passes the call as readable text to the system's share sheet. */
@@ -61,7 +70,11 @@ export function shareCallText(
   translator: Translator,
   packet: SharePacket,
 ): Promise<ShareResult> {
-  return toShareResult(adapters.sharing.shareText(describeSharedCall(translator, packet)), "shareSheetFailed");
+  return toShareResult(
+    adapters,
+    adapters.sharing.shareText(describeSharedCall(translator, packet)),
+    "shareSheetFailed",
+  );
 }
 
 /** Opens a mail draft with the call as readable text and the call file attached. */
@@ -79,5 +92,5 @@ export async function composeCallMail(
     body: `${body}\n\n${translator.t("sharing.mail.attachmentHint")}`,
     attachmentUris: [file.uri],
   };
-  return toShareResult(context.adapters.mail.composeMail(draft), "mailUnavailable");
+  return toShareResult(context.adapters, context.adapters.mail.composeMail(draft), "mailUnavailable");
 }

@@ -12,7 +12,7 @@ export type ClassifiedFile = { kind: "call"; result: CallFileResult } | { kind: 
 export async function classifyFile(context: ServiceContext, uri: string): Promise<ClassifiedFile> {
   const result = await readCallFile(context, uri);
   if (!result.ok && (result.reason === "malformed" || result.reason === "tooLarge")) {
-    const file = await readJsonFile(context.adapters.files, uri, MAX_SNAPSHOT_BYTES);
+    const file = await readJsonFile(context.adapters, uri, MAX_SNAPSHOT_BYTES);
     if (file.ok && isBackupFile(file.value)) return { kind: "backup", content: file.value };
   }
   return { kind: "call", result };

@@ -1,9 +1,9 @@
-import type { Files } from "@/types/adapters/files";
+import type { Adapters } from "@/types/adapters";
 import type { Failure, Success } from "@/types/result";
 
 /** Reads the UTF-8 JSON file at `uri`, ignoring a byte order mark. A file over `maxBytes` is rejected unread. */
 export async function readJsonFile(
-  files: Files,
+  { files, logError }: Adapters,
   uri: string,
   maxBytes: number,
 ): Promise<Success<{ value: unknown }> | Failure<"unreadable" | "tooLarge" | "malformed">> {
@@ -11,7 +11,8 @@ export async function readJsonFile(
   try {
     if ((await files.getSizeBytes(uri)) > maxBytes) return { ok: false, reason: "tooLarge" };
     bytes = await files.readBytes(uri);
-  } catch {
+  } catch (error) {
+    logError("readFile", error);
     return { ok: false, reason: "unreadable" };
   }
 

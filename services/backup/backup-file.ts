@@ -48,7 +48,7 @@ export async function restoreBackupFile(context: BackupContext): Promise<BackupR
   const pickedFile = await files.pickFile();
   if (!pickedFile) return { ok: true };
   context.prompts.startStage("reading");
-  const file = await readJsonFile(files, pickedFile.uri, MAX_SNAPSHOT_BYTES);
+  const file = await readJsonFile(context.adapters, pickedFile.uri, MAX_SNAPSHOT_BYTES);
   if (!file.ok) return { ok: false, reason: READ_FAILURE_REASONS[file.reason] };
   if (packetVersionSchema.safeParse(file.value).success) return { ok: true, callFileUri: pickedFile.uri };
   return restoreFileContent(context, file.value);
