@@ -16,11 +16,14 @@ import { installArea, readAreas, recoverAreas, uninstallArea } from "./area-file
 /** The part of one square's progress that its transfer takes. The rest is its extraction. */
 const TRANSFER_FRACTION = 0.7;
 
-export type StreetFailure = Failure<AreaDownloadFailure["reason"] | "newerFormat" | "diskFull">;
+export type StreetFailureReason =
+  Exclude<AreaDownloadFailure["reason"], "cancelled" | "tooManyRequests"> | "newerFormat" | "diskFull";
+type StreetFailure = Failure<StreetFailureReason | "cancelled">;
 /** `changedCount` omits the squares that were already up to date. */
-type DownloadResult = Success<{ changedCount: number }> | StreetFailure;
+type AreaResult = Success<{ changedCount: number }> | StreetFailure;
+type DownloadResult = Success<{ changedCount: number; unavailableCount: number }> | StreetFailure;
 
-export interface DownloadProgress {
+interface DownloadProgress {
   /** Starts at 1. */
   areaNumber: number;
   areaCount: number;
@@ -33,6 +36,8 @@ export interface StreetDownloadsState {
   /** The ids of the squares for which the server has reported no data since the launch. */
   unavailableAreaIds: readonly string[];
   progress: DownloadProgress | undefined;
+  /** Of the latest download, with the ids of all its squares. */
+  failure: { reason: StreetFailureReason; areaIds: readonly string[] } | undefined;
 }
 
 /** The squares of streets that came from the server. Its operations run one at a time. */
@@ -51,12 +56,17 @@ export interface StreetDownloads {
 export function createStreetDownloads(adapters: Adapters): StreetDownloads {
   const { mapFiles, placesApi } = adapters;
   const enqueue = pLimit(1);
-  const store = createStore<StreetDownloadsState>(() => ({ areas: [], unavailableAreaIds: [], progress: undefined }));
+  const store = createStore<StreetDownloadsState>(() => ({
+    areas: [],
+    unavailableAreaIds: [],
+    progress: undefined,
+    failure: undefined,
+  }));
   let controller = new AbortController();
 
   const refreshAreas = (): void => store.setState({ areas: readAreas(mapFiles) });
 
-  async function installPackBytes(area: MapArea, bytes: Uint8Array, options: TaskOptions): Promise<DownloadResult> {
+  async function installPackBytes(area: MapArea, bytes: Uint8Array, options: TaskOptions): Promise<AreaResult> {
     const result = await openTilePack((offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)));
     if (!result.ok) return { ok: false, reason: result.reason === "newerFormat" ? "newerFormat" : "serverError" };
     try {
@@ -70,7 +80,7 @@ export function createStreetDownloads(adapters: Adapters): StreetDownloads {
     return { ok: true, changedCount: 1 };
   }
 
-  async function downloadArea(area: MapArea, { signal, onProgress }: Required<TaskOptions>): Promise<DownloadResult> {
+  async function downloadArea(area: MapArea, { signal, onProgress }: Required<TaskOptions>): Promise<AreaResult> {
     const installedArea = store.getState().areas.find((other) => formatAreaId(other.area) === formatAreaId(area));
     onProgress(0);
     const response = await placesApi.downloadMapArea(area, {
@@ -78,7 +88,8 @@ export function createStreetDownloads(adapters: Adapters): StreetDownloads {
       contentHash: installedArea?.contentHash,
       onProgress: (fraction) => onProgress(fraction * TRANSFER_FRACTION),
     });
-    if (!response.ok) return response;
+    if (!response.ok)
+      return { ok: false, reason: response.reason === "tooManyRequests" ? "serverBusy" : response.reason };
     if (!response.packBytes) return { ok: true, changedCount: 0 };
     return installPackBytes(area, response.packBytes, {
       signal,
@@ -103,7 +114,9 @@ export function createStreetDownloads(adapters: Adapters): StreetDownloads {
         return result;
       }
     }
-    return unavailableCount === areaCount ? { ok: false, reason: "noData" } : { ok: true, changedCount };
+    return unavailableCount === areaCount
+      ? { ok: false, reason: "noData" }
+      : { ok: true, changedCount, unavailableCount };
   }
 
   return {
@@ -111,7 +124,12 @@ export function createStreetDownloads(adapters: Adapters): StreetDownloads {
     loadAreas: () => enqueue(() => recoverAreas(mapFiles).then(refreshAreas)),
     downloadAreas: (areas) => {
       const { signal } = controller;
-      return enqueue(() => downloadInOrder(areas, signal).finally(() => store.setState({ progress: undefined })));
+      return enqueue(async () => {
+        const result = await downloadInOrder(areas, signal).finally(() => store.setState({ progress: undefined }));
+        const reason = result.ok || result.reason === "cancelled" ? undefined : result.reason;
+        store.setState({ failure: reason && { reason, areaIds: areas.map(formatAreaId) } });
+        return result;
+      });
     },
     cancelDownload: () => {
       controller.abort();

@@ -98,6 +98,13 @@ test("Locate me moves the camera to the position", async () => {
   expect(getMapProps().camera.center).toEqual({ lat: expect.closeTo(40.87), lng: expect.closeTo(-119.07) });
 });
 
+test("brings the pins back into view after a change of the display mode", async () => {
+  await renderMap({ calls: CALLS });
+  await moveCamera(DISTANT_CAMERA);
+  await pressElements("map-mode-highOnly");
+  expect(listLabels("map-pin")).toEqual(["Ana"]);
+});
+
 test("moves to the first pin from wherever the empty map was left", async () => {
   await renderMap();
   await moveCamera(DISTANT_CAMERA);
@@ -105,9 +112,16 @@ test("moves to the first pin from wherever the empty map was left", async () => 
   expect(listLabels("map-pin")).toHaveLength(1);
 });
 
+test("does not cluster the calls again after a camera move", async () => {
+  await renderMap({ calls: CALLS });
+  const loadIndex = jest.spyOn(Supercluster.prototype, "load").mockClear();
+  await moveCamera(DISTANT_CAMERA);
+  expect(loadIndex).not.toHaveBeenCalled();
+});
+
 test("does not cluster the calls again while another tab is shown", async () => {
   await renderMap({ calls: CALLS });
-  const loadIndex = jest.spyOn(Supercluster.prototype, "load");
+  const loadIndex = jest.spyOn(Supercluster.prototype, "load").mockClear();
   await pressElements("tab-calls", "new-call-button", "save-button");
   expect(loadIndex).not.toHaveBeenCalled();
   await pressElements("tab-map");
@@ -140,6 +154,27 @@ describe("the pin sheet", () => {
     await choosePosition();
     await pressElements("undo-button");
     expect(await app.loadStoredCalls()).toMatchObject([SAMPLE_TOWN_CENTER]);
+  });
+
+  test("keeps a moved pin in view", async () => {
+    await renderMap({ calls: [createPinnedCall("Ana", 0)] });
+    await pressElements("map-pin", "pin-move-button");
+    await choosePosition();
+    expect(getMapProps().camera.center.lng).toBeCloseTo(DISTANT_CAMERA.center.lng);
+  });
+
+  test("shows the call's name and address", async () => {
+    await renderMap({ calls: [createCallFixture({ name: "Ana", address: "3 Mill Road" })] });
+    await pressElements("unpinned-call-row");
+    expect(screen.getByTestId("pin-sheet-call")).toHaveTextContent("Ana3 Mill Road");
+  });
+
+  test("opens among the pins of the call's street", async () => {
+    const neighbor = createPinnedCall("Ben", 20, { address: "9 Mill Road" });
+    await renderMap({ calls: [createCallFixture({ address: "3 Mill Road" }), neighbor] });
+    await pressElements("unpinned-call-row");
+    await layOutMaps();
+    expect(listLabels("map-pin")).toEqual(["Ben"]);
   });
 
   test("moves the pin of an unsaved call", async () => {

@@ -54,7 +54,7 @@ test.each(["offline", "interrupted", "serverBusy"])(
 test("skips a square without data", async () => {
   const { server, streets } = await setUp();
   server.results[WEST.x] = { ok: false, reason: "noData" };
-  expect(await streets.downloadAreas([WEST, EAST])).toEqual({ ok: true, changedCount: 1 });
+  expect(await streets.downloadAreas([WEST, EAST])).toEqual({ ok: true, changedCount: 1, unavailableCount: 1 });
 });
 
 test("fails when no square has data", async () => {

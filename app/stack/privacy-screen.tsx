@@ -12,6 +12,7 @@ const TOPICS = [
   { name: "signIn", icon: "email-outline" },
   { name: "addresses", icon: "home-search-outline" },
   { name: "location", icon: "crosshairs-gps" },
+  { name: "streets", icon: "map-plus" },
   { name: "map", icon: "map-outline" },
   { name: "sharing", icon: "share-variant-outline" },
   { name: "phone", icon: "cellphone-lock" },

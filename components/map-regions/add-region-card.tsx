@@ -60,7 +60,13 @@ export function AddRegionCard(): ReactElement {
       {isAdding || status === "loading" ? (
         <ExtractionProgress />
       ) : (
-        <Button label={t("mapRegions.add")} icon="plus" onPress={() => void handleAdd()} testID="add-region-button" />
+        <Button
+          label={t("mapRegions.add")}
+          icon="plus"
+          variant="tonal"
+          onPress={() => void handleAdd()}
+          testID="add-region-button"
+        />
       )}
       <AppText variant="secondary" color="textSecondary">
         {t("mapRegions.fileHint")}

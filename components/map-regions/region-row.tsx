@@ -2,37 +2,22 @@ import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { useConfirm } from "@/components/ui/use-confirm";
 import { useMapLibrary } from "@/hooks/use-map-library";
-import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapRegion } from "@/schemas/map";
 import { describeSize } from "@/utils/common/size-text";
 import { getRegionName, hasStreets } from "@/utils/map-regions/map-regions";
 
+import { useMapRemoval } from "./use-map-removal";
+
 export function RegionRow({ region }: { region: MapRegion }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { removeRegion } = useMapLibrary();
-  const confirm = useConfirm();
-  const showSnackbar = useShowSnackbar();
+  const confirmRemoval = useMapRemoval();
   const name = getRegionName(translator, region);
   const detail = hasStreets(region) ? t("mapRegions.streetDetail") : t("mapRegions.worldDetail");
   const size = describeSize(translator, region.sizeBytes);
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t("mapRegions.removeTitle", { name }),
-      message: t("mapRegions.removeMessage"),
-      confirmLabel: t("common.remove"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await removeRegion(region).then(
-      () => showSnackbar({ message: t("mapRegions.removed", { name }) }),
-      () => showSnackbar({ message: t("mapRegions.removeFailed", { name }) }),
-    );
-  }
 
   return (
     <ListRow
@@ -46,7 +31,7 @@ export function RegionRow({ region }: { region: MapRegion }): ReactElement {
           label={t("common.removeItem", { name })}
           icon="trash-can-outline"
           color="error"
-          onPress={confirmRemoval}
+          onPress={() => confirmRemoval(name, t("mapRegions.removeMessage"), () => removeRegion(region))}
           testID="remove-region-button"
         />
       )}

@@ -3,16 +3,23 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { StreetsNotice } from "@/components/map-regions/streets-notice";
+import { StreetsPanel } from "@/components/map-regions/streets-panel";
+import { useStreetOffer } from "@/components/map-regions/use-street-offer";
 import { EmptyState } from "@/components/ui/empty-state";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { useIsMapDrawn } from "@/hooks/use-map-library";
+import { useRecords, useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
+import { updateDeviceState } from "@/services/settings";
 import type { Size } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
+import { isPinned } from "@/utils/common/distance";
 import { createViewport } from "@/utils/map/map-camera";
+import { traceOutline } from "@/utils/map-regions/street-coverage";
 
-import { CoverageNotice } from "./coverage-notice";
 import { DisplayModeChips } from "./display-mode-chips";
 import { MapCanvas } from "./map-canvas";
 import { MapControls } from "./map-controls";
@@ -21,7 +28,6 @@ import { NearbySheet } from "./nearby-sheet";
 import { PinCard } from "./pin-card";
 import { useCallMap } from "./use-call-map";
 import { useCallMarkers } from "./use-call-markers";
-import { useIsMapDrawn } from "./use-is-map-drawn";
 
 const CHIP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 /** The fractions of the map's height that the default list and the empty state cover. */
@@ -40,6 +46,8 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
   const { t } = useTranslator();
   const { isNarrow, isLargeText } = useWidthClass();
   const navigation = useNavigation();
+  const context = useServiceContext();
+  const isOfferDismissed = useRecords(({ device }) => device.isStreetOfferDismissed);
   const safeTop = useSafeAreaInsets().top;
   const hasCalls = calls.length > 0;
   const sheetFraction = isLargeText ? LARGE_TEXT_SHEET_FRACTION : DEFAULT_SNAP_FRACTION;
@@ -48,6 +56,12 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
   const callMap = useCallMap(calls, viewport, routeParams);
   const markers = useCallMarkers(calls, callMap, viewport);
   const { camera, setCamera, selectedCall, clearSelection } = callMap;
+  const hasRoomForPanel = hasCalls && !selectedCall && !isNarrow && !isOfferDismissed;
+  const pins = hasRoomForPanel ? calls.filter(isPinned) : [];
+  const offer = useStreetOffer({ view: { camera, viewport }, pins, locateUser: callMap.moveToUser });
+  const streetsPanel = hasRoomForPanel && offer && (
+    <StreetsPanel offer={offer} onDismiss={() => void updateDeviceState(context, { isStreetOfferDismissed: true })} />
+  );
   // A tall card moves the map's controls up to the chips.
   const hasRoomForChips = !(isNarrow && selectedCall);
   const controls = useIsMapDrawn() && (
@@ -60,6 +74,7 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
         viewport={viewport}
         camera={camera}
         markers={markers}
+        path={traceOutline(offer?.viewAreas ?? [])}
         onCameraChange={setCamera}
         onPress={clearSelection}
       />
@@ -67,7 +82,7 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
         {hasCalls && hasRoomForChips && (
           <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />
         )}
-        <CoverageNotice camera={camera} viewport={viewport} onPress={() => navigation.navigate("MapRegions")} />
+        {!hasRoomForPanel && <StreetsNotice offer={offer} style={[styles.notice, isNarrow && styles.besideControls]} />}
       </View>
       {!hasCalls && (
         <MapPanel minHeight={bottomInset} controls={controls}>
@@ -84,11 +99,15 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
           <PinCard call={selectedCall} onClose={clearSelection} />
         </MapPanel>
       )}
-      {hasCalls && !selectedCall && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} />}
+      {hasCalls && !selectedCall && (
+        <NearbySheet callMap={callMap} viewport={viewport} controls={controls} streetsPanel={streetsPanel} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   topBar: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+  notice: { marginTop: SPACING.xs, marginHorizontal: SPACING.md },
+  besideControls: { marginRight: MIN_TOUCH_SIZE + SPACING.xl },
 });

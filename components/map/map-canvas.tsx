@@ -4,9 +4,10 @@ import { useReducedMotion } from "react-native-reanimated";
 import { ExtractionProgress } from "@/components/map-regions/extraction-progress";
 import { Button } from "@/components/ui/button";
 import { useAdapters, useNativeViews } from "@/hooks/use-adapters";
-import { useMapLibrary, useMapLibraryState, useRegionLoading } from "@/hooks/use-map-library";
+import { useMapLibrary, useRegionLoading, useStreetCoverage } from "@/hooks/use-map-library";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { getAreaTileLayers } from "@/services/area-files";
 import { getTileLayer } from "@/services/region-files";
 import type { MapCamera, TileMapProps } from "@/types/adapters/map";
 import { isSameCamera, type Viewport } from "@/utils/map/map-camera";
@@ -38,7 +39,7 @@ function ExtractedMap({
   const { mapFiles } = useAdapters();
   const { loadRegions } = useMapLibrary();
   const status = useRegionLoading();
-  const regions = useMapLibraryState("regions");
+  const { regions, areas } = useStreetCoverage();
 
   if (status === "loading") {
     return (
@@ -67,10 +68,15 @@ function ExtractedMap({
     );
   }
 
-  const tileLayers = regions.map((region) => getTileLayer(mapFiles, region, theme.name));
+  const tileLayers = [
+    ...regions.map((region) => getTileLayer(mapFiles, region, theme.name)),
+    ...(areas.length > 0 ? getAreaTileLayers(mapFiles, theme.name) : []),
+  ];
+  // A native map caches its tiles, missing ones included, so it is mounted again when the files change.
+  const tileVersion = [theme.name, ...[...regions, ...areas].map(({ contentHash }) => contentHash)].join();
   return (
     <TileMap
-      key={tileLayers.map(({ directoryPath }) => directoryPath).join()}
+      key={tileVersion}
       size={viewport}
       bottomInset={viewport.insets.bottom}
       camera={camera}
@@ -87,7 +93,7 @@ function ExtractedMap({
   );
 }
 
-/** The map on the installed regions, or the reason why there is none. Render it in a `MapFrame`. */
+/** The map on the installed regions and squares, or the reason why there is none. Render it in a `MapFrame`. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { t } = useTranslator();
   const { TileMap } = useNativeViews();

@@ -6,24 +6,20 @@ import { CompactText } from "@/components/ui/compact-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { MAP_PALETTE } from "@/constants/map-palette";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
-import { useMapLibraryState } from "@/hooks/use-map-library";
+import { useIsMapDrawn, useStreetCoverage } from "@/hooks/use-map-library";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapCamera } from "@/types/adapters/map";
-import { MAX_ZOOM, MIN_ZOOM, zoomCamera, type Viewport } from "@/utils/map/map-camera";
+import { MAX_ZOOM, MIN_ZOOM, zoomCamera, type MapView } from "@/utils/map/map-camera";
 import { listAttributions } from "@/utils/map-regions/map-regions";
 
-import { useIsMapDrawn } from "./use-is-map-drawn";
-
-export interface MapViewProps {
-  camera: MapCamera;
-  viewport: Viewport;
-}
+import { ScaleBar } from "./scale-bar";
 
 /** The credit for the data in view, in the bottom right corner of its parent. The platform's logo is on the left. */
-export function MapAttribution({ camera, viewport }: MapViewProps): ReactElement | null {
+export function MapAttribution({ camera, viewport }: MapView): ReactElement | null {
   const styles = useStyles();
-  const attributions = listAttributions(useMapLibraryState("regions"), camera, viewport);
+  const { regions, areas } = useStreetCoverage();
+  const attributions = listAttributions([...regions, ...areas], camera, viewport);
   if (!useIsMapDrawn() || attributions.length === 0) return null;
   return (
     <CompactText
@@ -38,12 +34,12 @@ export function MapAttribution({ camera, viewport }: MapViewProps): ReactElement
   );
 }
 
-interface MapControlsProps extends MapViewProps {
+interface MapControlsProps extends MapView {
   onCameraChange: (camera: MapCamera) => void;
-  onLocate: () => Promise<void>;
+  onLocate: () => Promise<unknown>;
 }
 
-/** The data's credit, the zoom buttons and Locate me, along the bottom edge of their parent. */
+/** The data's credit, the scale bar, the zoom buttons and Locate me, along the bottom edge of their parent. */
 export function MapControls({ camera, viewport, onCameraChange, onLocate }: MapControlsProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -55,6 +51,7 @@ export function MapControls({ camera, viewport, onCameraChange, onLocate }: MapC
   return (
     <>
       <MapAttribution camera={camera} viewport={viewport} />
+      <ScaleBar camera={camera} viewport={viewport} />
       <View style={styles.buttons}>
         {isMapDrawn && (
           <View style={styles.buttonGroup}>
@@ -84,7 +81,7 @@ export function MapControls({ camera, viewport, onCameraChange, onLocate }: MapC
             <IconButton
               label={t("map.locateMe")}
               icon="crosshairs-gps"
-              onPress={() => startLocating(onLocate)}
+              onPress={() => startLocating(async () => void (await onLocate()))}
               testID="locate-me-button"
             />
           )}

@@ -17,12 +17,16 @@ export function createCallMarker(
   { isSelected }: { isSelected: boolean },
 ): MapMarker {
   return {
-    key: [call.id, call.name, call.priority, isSelected].join("/"),
+    key: [call.id, call.name, call.priority, call.isPinApproximate, isSelected].join("/"),
     coordinates: call,
     element: <CallPin call={call} isSelected={isSelected} />,
     size: isSelected ? SELECTED_PIN_SIZE : PIN_SIZE,
     anchor: "bottom",
-    label: `${getCallTitle(translator, call)}, ${translator.t(`calls.group.${call.priority}`)}`,
+    label: [
+      getCallTitle(translator, call),
+      translator.t(`calls.group.${call.priority}`),
+      ...(call.isPinApproximate ? [translator.t("location.approximatePin")] : []),
+    ].join(", "),
     testID: isSelected ? "map-selected-pin" : "map-pin",
   };
 }

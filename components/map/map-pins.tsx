@@ -8,7 +8,7 @@ import { RADII, THEMES, type ColorName } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import type { Call, Priority } from "@/schemas/call";
 import type { Size } from "@/types/adapters/map";
-import { getInitials } from "@/utils/map/map-calls";
+import { getInitials } from "@/utils/calls/call-text";
 
 const PIN_DIAMETERS: Record<Priority, number> = { high: 36, medium: 32, low: 28 };
 const SELECTED_PIN_DIAMETER = 46;
@@ -16,7 +16,7 @@ const SELECTED_PIN_DIAMETER = 46;
 export const PIN_SIZE: Size = { width: 48, height: 50 };
 export const SELECTED_PIN_SIZE: Size = { width: 58, height: 62 };
 
-export type PinSubject = Pick<Call, "name" | "priority">;
+export type PinSubject = Pick<Call, "name" | "priority" | "isPinApproximate">;
 
 function PinText({
   text,
@@ -37,6 +37,7 @@ function PinText({
 /**
  * A teardrop whose tip is at the bottom centre of its parent. Priorities differ in more than colour:
  * high is largest and has an exclamation mark, and low is smallest and outlined.
+ * An approximate pin has a question mark.
  */
 export function CallPin({ call, isSelected }: { call: PinSubject; isSelected: boolean }): ReactElement {
   const styles = useStyles();
@@ -64,8 +65,13 @@ export function CallPin({ call, isSelected }: { call: PinSubject; isSelected: bo
           <PinText text={initials} color={strokeColor} isLarge={isSelected} />
         )}
         {call.priority === "high" && (
-          <View style={[styles.centered, styles.priorityMark]}>
+          <View style={[styles.centered, styles.mark, styles.priorityMark]}>
             <Icon name="alert-circle" size={14} color={priorityColor} />
+          </View>
+        )}
+        {call.isPinApproximate && (
+          <View style={[styles.centered, styles.mark, styles.approximateMark]}>
+            <Icon name="help-circle" size={14} color="textSecondary" />
           </View>
         )}
       </View>
@@ -116,10 +122,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.note,
     transform: [{ rotate: "45deg" }],
   },
-  priorityMark: {
+  priorityMark: { right: -5 },
+  approximateMark: { left: -5 },
+  mark: {
     position: "absolute",
     top: -4,
-    right: -5,
     width: 16,
     height: 16,
     borderRadius: RADII.full,

@@ -8,11 +8,13 @@ import { LocationBanner } from "@/components/calls/location-banner";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { Divider } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/layout";
 import { SheetHandle } from "@/components/ui/sheet-handle";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { useStartedRoute } from "@/hooks/use-started-route";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Viewport } from "@/utils/map/map-camera";
@@ -37,13 +39,21 @@ interface NearbySheetProps {
   viewport: Viewport;
   /** Rendered above the sheet, and moved with it. */
   controls: ReactNode;
+  /** Leads the sheet while streets are missing, and then has its main button. */
+  streetsPanel: ReactNode;
 }
 
 /** The draggable list of calls by distance. */
-export function NearbySheet({ callMap, viewport: { height, insets }, controls }: NearbySheetProps): ReactElement {
+export function NearbySheet({
+  callMap,
+  viewport: { height, insets },
+  controls,
+  streetsPanel,
+}: NearbySheetProps): ReactElement {
   const panelStyles = usePanelStyles();
   const { t } = useTranslator();
-  const { isLargeText } = useWidthClass();
+  const { isNarrow, isLargeText } = useWidthClass();
+  const isRouteStarted = useStartedRoute() !== undefined;
   const navigation = useNavigation();
   const ScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
@@ -52,9 +62,9 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
   const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
 
   const expandedHeight = height - insets.top;
-  const defaultSnapHeight = Math.max(insets.bottom, headerHeight + MIN_TOUCH_SIZE);
+  const defaultSnapHeight = Math.max(insets.bottom, headerHeight + (streetsPanel ? SPACING.xs : MIN_TOUCH_SIZE));
   const snapPoints = [headerHeight, defaultSnapHeight, expandedHeight];
-  const defaultSnapTop = height - insets.bottom;
+  const defaultSnapTop = height - defaultSnapHeight;
   const sheetTop = useSharedValue(defaultSnapTop);
   const controlsStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetTop.get(), defaultSnapTop) - height }],
@@ -95,6 +105,12 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
             onLayout={({ nativeEvent }) => setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, nativeEvent.layout.height))}
           >
             <SheetHandle />
+            {streetsPanel && (
+              <>
+                {streetsPanel}
+                <Divider />
+              </>
+            )}
             <Row isWrapping isJustified gap="sm" style={styles.header}>
               <Touchable
                 label={[title, ...counts].join(", ")}
@@ -112,7 +128,8 @@ export function NearbySheet({ callMap, viewport: { height, insets }, controls }:
                 </AppText>
               </Touchable>
               <Button
-                label={t("route.title")}
+                label={t(isRouteStarted && !isNarrow ? "route.resume" : "route.title")}
+                variant={streetsPanel ? "tonal" : "filled"}
                 icon="directions"
                 isLabelHidden={isLargeText}
                 onPress={() => navigation.navigate("Route")}

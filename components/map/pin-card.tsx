@@ -69,6 +69,7 @@ export function PinCard({ call, onClose }: { call: PinnedCall; onClose: () => vo
       </View>
       <Row isWrapping style={styles.badges}>
         <PriorityBadge priority={call.priority} />
+        {call.isPinApproximate && <Badge tone="warning" label={t("location.approximatePin")} />}
         {call.magazineRoute && <Badge tone="accent" label={t("calls.magazineRoute")} />}
         {call.nextVisit !== undefined && (
           <Badge

@@ -3,15 +3,13 @@ import { useOpenSheet } from "@/hooks/use-overlays";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { MapMarker } from "@/types/adapters/map";
-import { isPinned } from "@/utils/common/distance";
-import { filterByDisplayMode } from "@/utils/map/map-calls";
 import { centerCamera, fitCamera, MAX_ZOOM, type Viewport } from "@/utils/map/map-camera";
-import { createPinIndex, listVisibleClusters, type PinCluster } from "@/utils/map/pin-clusters";
+import { listVisibleClusters, type PinCluster } from "@/utils/map/pin-clusters";
 
 import { ClusterSheet } from "./cluster-sheet";
 import { createCallMarker, createClusterMarker, createPositionMarkers } from "./map-markers";
 import type { CallMap } from "./use-call-map";
-import { useIsMapDrawn } from "./use-is-map-drawn";
+import { usePinIndex } from "./use-pin-index";
 
 /** Returns the markers in view: the user's position, the pins and clusters, and the selected pin. */
 export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewport: Viewport): MapMarker[] {
@@ -19,10 +17,7 @@ export function useCallMarkers(calls: readonly Call[], callMap: CallMap, viewpor
   const translator = useTranslator();
   const { haptics } = useAdapters();
   const openSheet = useOpenSheet();
-  // Clustering is the main cost of opening the tab, so it waits until the map can show the result.
-  const isMapDrawn = useIsMapDrawn();
-  // `callMap.pinnedCalls` is sorted again for every new position, which must not rebuild the index.
-  const pinIndex = createPinIndex(isMapDrawn ? filterByDisplayMode(calls, displayMode).filter(isPinned) : []);
+  const pinIndex = usePinIndex(calls, displayMode);
 
   function openCluster({ onlyCall, coordinates, listCalls, getExpansionZoom }: PinCluster): void {
     haptics.playFeedback("selection");

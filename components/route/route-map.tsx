@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { MapCanvas } from "@/components/map/map-canvas";
 import { MapAttribution } from "@/components/map/map-controls";
 import { createPositionMarkers, createStopMarkers } from "@/components/map/map-markers";
-import { useMapLibraryState } from "@/hooks/use-map-library";
+import { ScaleBar } from "@/components/map/scale-bar";
+import { useFallbackCamera } from "@/hooks/use-map-library";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MapCamera, Size } from "@/types/adapters/map";
 import { isPinned } from "@/utils/common/distance";
 import { createViewport, fitCamera } from "@/utils/map/map-camera";
-import { getFallbackCamera } from "@/utils/map-regions/map-regions";
 
 import type { RoutePlanner } from "./use-route-planner";
 
@@ -26,7 +26,7 @@ export function RouteMap({
   size: Size;
 }): ReactElement {
   const translator = useTranslator();
-  const regions = useMapLibraryState("regions");
+  const fallbackCamera = useFallbackCamera();
   const openStops = stops.filter(({ isFinished }) => !isFinished);
   const drawnStops = openStops.length * MIN_AREA_PER_STOP <= size.width * size.height ? openStops : legStops;
   const path = [...(origin ? [origin] : []), ...drawnStops.map(({ call }) => call).filter(isPinned)];
@@ -34,7 +34,7 @@ export function RouteMap({
 
   const viewport = createViewport(size);
   const [userMove, setUserMove] = useState<{ pathKey: string; camera: MapCamera }>();
-  const fittedCamera = fitCamera(path, createViewport(size, FIT_INSETS)) ?? getFallbackCamera(regions);
+  const fittedCamera = fitCamera(path, createViewport(size, FIT_INSETS)) ?? fallbackCamera;
   const camera = userMove?.pathKey === pathKey ? userMove.camera : fittedCamera;
   const markers = [
     ...createPositionMarkers(translator, origin),
@@ -50,6 +50,7 @@ export function RouteMap({
         path={path}
         onCameraChange={(movedCamera) => setUserMove({ pathKey, camera: movedCamera })}
       />
+      <ScaleBar camera={camera} viewport={viewport} />
       <MapAttribution camera={camera} viewport={viewport} />
     </>
   );

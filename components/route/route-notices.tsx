@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { StreetsNotice } from "@/components/map-regions/streets-notice";
+import { useStreetOffer } from "@/components/map-regions/use-street-offer";
 import { Banner } from "@/components/ui/banner";
 import { useTranslator } from "@/hooks/use-translator";
 import { getCallTitle } from "@/utils/calls/call-text";
@@ -10,11 +12,13 @@ import type { RoutePlanner } from "./use-route-planner";
 const EMPTY_ROUTE_KEYS = { all: "map.noPins", due: "route.noneDue", chosen: "route.noneChosen" } as const;
 const MAX_NAME_COUNT = 10;
 
-/** Names the calls of the route that have no pin, and explains a route without stops. */
+/** Offers the missing streets, names the calls that have no pin, and explains a route without stops. */
 export function RouteNotices({ planner }: { planner: RoutePlanner }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { scope = "all", stops, unreachableCalls } = planner;
+  const pins = stops.flatMap(({ call, isFinished }) => (!isFinished && isPinned(call) ? call : []));
+  const streetOffer = useStreetOffer({ pins });
   const unpinnedCalls = stops.flatMap(({ call, isFinished }) => (isFinished || isPinned(call) ? [] : call));
   const hasNoPins = scope === "due" && stops.length > 0 && !stops.some(({ call }) => isPinned(call));
 
@@ -25,6 +29,7 @@ export function RouteNotices({ planner }: { planner: RoutePlanner }): ReactEleme
 
   return (
     <>
+      <StreetsNotice offer={streetOffer} />
       {unpinnedCalls.length > 0 && (
         <Banner
           tone="accent"

@@ -60,7 +60,8 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
   adapters.localization.deviceLocale = getBrowserLocale();
   adapters.files.pickFile = () => pickBrowserFile(adapters.files);
   await persistStreetFiles(adapters.mapFiles);
-  adapters.mapFiles.listBundledPacks = () => downloadPreviewPacks(adapters.files);
+  adapters.mapFiles.listBundledPacks = () =>
+    downloadPreviewPacks(adapters.files, { hasSampleTown: seedName !== "empty" });
   if (seedName !== "empty") {
     adapters.notifications.permission.status = "granted";
     adapters.location.permission.status = "granted";

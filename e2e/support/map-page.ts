@@ -1,3 +1,5 @@
+import type { Coordinates } from "@/schemas/call";
+
 import { expect, type AppPage } from "./app-page";
 
 const EXTRACTION_TIMEOUT_MS = 60_000;
@@ -13,6 +15,21 @@ export async function openMap(app: AppPage, parameters = {}, arrangeAdapters: ()
   await app.tapElements("tab-map");
   await waitForTiles(app);
   await expect(app.page.getByTestId(/^(nearby-header|map-empty)$/)).toBeInViewport();
+}
+
+export async function saveCallAt(app: AppPage, name: string, coordinates: Coordinates) {
+  await setPosition(app, coordinates);
+  await app.tapElements("tab-calls", "new-call-button");
+  await app.fillField("call-name-input", name);
+  await expect(app.getElement("call-coordinates")).toBeVisible();
+  await app.tapElements("save-button");
+}
+
+export function setPosition(app: AppPage, coordinates: Coordinates) {
+  return app.page.evaluate((position) => window.doorleaf.location.setPosition(position), {
+    ...coordinates,
+    accuracyMeters: 8,
+  });
 }
 
 export async function addRegionFile(app: AppPage, content: Uint8Array) {

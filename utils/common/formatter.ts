@@ -36,6 +36,7 @@ export interface Formatter {
   /** Formats `value` with at most one decimal. */
   formatNumber: (value: number) => string;
   formatDistance: (meters: number) => string;
+  usesMiles: boolean;
 }
 
 /** Returns formatters for `locale`. Each `Intl` object is created once, because construction is slow in Hermes. */
@@ -58,6 +59,7 @@ export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLo
     preventLineBreaks(formatWallClock("2000-01-01", time, timeOptions));
 
   return {
+    usesMiles,
     formatDate,
     formatTime,
     formatMonth: (month, style) => formatDate(getFirstDateOfMonth(month), style),

@@ -1,10 +1,10 @@
 import type { Coordinates } from "@/schemas/call";
 import type { MapRegion } from "@/schemas/map";
-import { REGION_MIN_ZOOM, WORLD_MAX_ZOOM, type Bounds, type TilePackMetadata } from "@/schemas/tile-pack";
+import { WORLD_MAX_ZOOM, type Bounds, type TilePackMetadata } from "@/schemas/tile-pack";
 import type { MapCamera } from "@/types/adapters/map";
 import { compareValues } from "@/utils/common/compare-values";
 import type { Translator } from "@/utils/common/translator";
-import { getCameraBounds, getVisibleCenter, MIN_ZOOM, type Viewport } from "@/utils/map/map-camera";
+import { getCameraBounds, MIN_ZOOM, type Viewport } from "@/utils/map/map-camera";
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 20, lng: 0 }, zoom: MIN_ZOOM };
 const TOWN_ZOOM = 16;
@@ -33,15 +33,6 @@ function intersectsView({ west, south, east, north }: Bounds, view: Bounds): boo
     ? east >= view.west || west <= view.east
     : east >= view.west && west <= view.east;
   return overlapsLongitudes && north >= view.south && south <= view.north;
-}
-
-/** Returns whether `camera` is zoomed in beyond the world map on a position that no region covers. */
-export function isMissingStreets(regions: readonly MapRegion[], camera: MapCamera, viewport: Viewport): boolean {
-  const center = getVisibleCenter(camera, viewport);
-  return (
-    camera.zoom > REGION_MIN_ZOOM &&
-    !regions.some((region) => hasStreets(region) && containsPoint(region.bounds, center))
-  );
 }
 
 /** Returns the credits of the street regions in view, or that of the world map when there are none. */

@@ -8,7 +8,7 @@ import type { DownloadedArea, MapRegion } from "@/schemas/map";
 import { AREA_GRID_SIZE, type MapArea } from "@/schemas/map-areas-api";
 import type { MapCamera } from "@/types/adapters/map";
 import { calculateDistanceMeters } from "@/utils/common/distance";
-import { getCameraBounds, getVisibleCenter, type Viewport } from "@/utils/map/map-camera";
+import { getCameraBounds, getVisibleCenter, type MapView, type Viewport } from "@/utils/map/map-camera";
 import { projectToWorld, unprojectFromWorld } from "@/utils/map/web-mercator";
 
 import { formatAreaId } from "./area-tiles";
@@ -42,9 +42,9 @@ export function getAreaWidthMeters(area: MapArea): number {
   return calculateDistanceMeters(getAreaCorner(area), getAreaCorner({ ...area, x: area.x + 1 }));
 }
 
-/** Returns the distinct `areas`, nearest to `origin` first. */
-export function sortAreas(areas: readonly MapArea[], origin: Coordinates): MapArea[] {
-  const { x, y } = getAreaAt(origin);
+/** Returns the distinct `areas`, by their distance from the first one. */
+export function sortAreas(areas: readonly MapArea[]): MapArea[] {
+  const { x = 0, y = 0 } = areas[0] ?? {};
   return sortBy(uniqBy(areas, formatAreaId), [(area) => Math.hypot(area.x - x, area.y - y)]);
 }
 
@@ -63,6 +63,10 @@ export function filterUncovered<Position extends Coordinates>(
   );
 }
 
+export function isCenterUncovered(coverage: StreetCoverage, { camera, viewport }: MapView): boolean {
+  return filterUncovered(coverage, [getVisibleCenter(camera, viewport)]).length > 0;
+}
+
 function listViewAreas(camera: MapCamera, viewport: Viewport): MapArea[] {
   const { width, height, insets } = viewport;
   const center = getVisibleCenter(camera, viewport);
@@ -71,7 +75,7 @@ function listViewAreas(camera: MapCamera, viewport: Viewport): MapArea[] {
   const [first, last] = [getAreaAt({ lat: north, lng: west }), getAreaAt({ lat: south, lng: east })];
   const columns = range(first.x, last.x + 1 + (west > east ? AREA_GRID_SIZE : 0)).map((x) => x % AREA_GRID_SIZE);
   const areas = range(first.y, last.y + 1).flatMap((y) => columns.map((x) => ({ x, y })));
-  return areas.length > MAX_VIEW_AREA_COUNT ? [getAreaAt(center)] : sortAreas(areas, center);
+  return sortAreas([getAreaAt(center), ...(areas.length > MAX_VIEW_AREA_COUNT ? [] : areas)]);
 }
 
 /** Returns the squares in view that have no streets, the central one first. A view of a region has none. */

@@ -42,8 +42,11 @@ export function listOverviewPositions(
   return [origin, ...nearbyCalls];
 }
 
-/** Returns the first letters of the first and last words of `name`. */
-export function getInitials(name: string): string {
-  const [firstLetter = "", ...otherLetters] = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? []);
-  return (firstLetter + (otherLetters.at(-1) ?? "")).toUpperCase();
+/** Returns a call that is in both lists and whose pin was set or moved. */
+export function findMovedCall(previousCalls: readonly Call[], calls: readonly Call[]): PinnedCall | undefined {
+  const previousById = new Map(previousCalls.map((call) => [call.id, call]));
+  return calls.filter(isPinned).find(({ id, lat, lng }) => {
+    const previous = previousById.get(id);
+    return previous !== undefined && (previous.lat !== lat || previous.lng !== lng);
+  });
 }

@@ -26,6 +26,10 @@ export interface Viewport extends Size {
 }
 
 export const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
+export interface MapView {
+  camera: MapCamera;
+  viewport: Viewport;
+}
 
 /** Wraps `x` around the antimeridian. */
 function unprojectPoint({ x, y }: WorldPoint): Coordinates {
@@ -111,4 +115,15 @@ export function toLongitudeSpan(zoom: number, width: number): number {
 /** The inverse of `toLongitudeSpan`. */
 export function toZoom(longitudeSpan: number, width: number): number {
   return Math.log2(toLongitudeSpan(0, width) / longitudeSpan);
+}
+
+/** Returns whether `coordinates` lie in the part of the view that `fitCamera` fills. */
+export function isInView(coordinates: Coordinates, { camera, viewport }: MapView): boolean {
+  const [center, point] = [projectToWorld(getVisibleCenter(camera, viewport)), projectToWorld(coordinates)];
+  const { width, height, insets } = viewport;
+  const scale = (2 * getWorldSize(camera.zoom)) / FIT_FRACTION;
+  return (
+    Math.abs(getHorizontalOffset(center, point)) * scale <= width &&
+    Math.abs(center.y - point.y) * scale <= height - insets.top - insets.bottom
+  );
 }

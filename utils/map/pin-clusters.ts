@@ -24,7 +24,7 @@ export interface PinCluster {
   getExpansionZoom: () => number;
 }
 
-type PinIndex = Supercluster<{ call: PinnedCall }, object>;
+export type PinIndex = Supercluster<{ call: PinnedCall }, object>;
 
 export function createPinIndex(calls: readonly PinnedCall[]): PinIndex {
   const index: PinIndex = new Supercluster({ radius: CLUSTER_RADIUS_POINTS, extent: 256, maxZoom: MAX_ZOOM });
