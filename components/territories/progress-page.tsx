@@ -9,22 +9,25 @@ import { describeProgress } from "@/utils/territories/territory-text";
 
 import { DoorProgressBar } from "./door-progress-bar";
 
-/** The page at the top of a territory or a street. */
+/** The page at the top of a territory or a street. Without `title`, the progress is its heading. */
 export function ProgressPage({
   title,
   progress,
   children,
-}: PropsWithChildren<{ title: string; progress: DoorProgress }>): ReactElement {
+}: PropsWithChildren<{ title?: string; progress: DoorProgress }>): ReactElement {
   const translator = useTranslator();
+  const progressText = describeProgress(translator, progress);
   return (
-    <RuledPage>
+    <RuledPage testID="door-progress">
       <Row gap="xs" isJustified isWrapping>
         <AppText role="heading" variant="heading">
-          {title}
+          {title ?? progressText}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" testID="door-progress">
-          {describeProgress(translator, progress)}
-        </AppText>
+        {title !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {progressText}
+          </AppText>
+        )}
       </Row>
       <DoorProgressBar progress={progress} />
       {children}

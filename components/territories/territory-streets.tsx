@@ -119,7 +119,7 @@ export function TerritoryStreets({ view }: { view: TerritoryView }): ReactElemen
         />
       ) : (
         <>
-          <ProgressPage title={getTerritoryTitle(translator, territory)} progress={calculateDoorProgress(doors)}>
+          <ProgressPage progress={calculateDoorProgress(doors)}>
             {territoryDate && (
               <IconText
                 icon="calendar-blank-outline"
