@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, doubleTapElement, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
 import { createTerritoryFixture } from "@/__tests__/support/territory-fixtures";
 import { TODAY } from "@/__tests__/support/test-context";
@@ -49,9 +50,8 @@ test("cancelling Interested records nothing", async () => {
 test("a placement at a door counts toward today", async () => {
   const { loadStoredFigures } = await openStreet();
   await pressElements("door-more-button", "door-placement");
-  fireEvent.press(screen.getAllByRole("button", { name: /^One more: / })[0]);
-  await pressElements("picker-done");
-  expect(Object.values((await loadStoredFigures(TODAY)).placements)).toEqual([1]);
+  await pressElements("placement-book-bible", "picker-done");
+  expect((await loadStoredFigures(TODAY)).placements).toEqual({ "book-bible": 1 });
 });
 
 test("a range past the limit names it and stores nothing", async () => {
@@ -71,4 +71,14 @@ test("saving a call at a do-not-call asks first", async () => {
   await fillField("call-address-input", "7 Mill Rd");
   await pressElements("save-button", "confirm-cancel");
   expect(await loadStoredCalls()).toEqual([]);
+});
+
+test("routing to a call at a do-not-call warns", async () => {
+  const records = createRecordsFixture({
+    baseRecords: createTerritoryFixture({ doorFields: { 7: { doNotCallDate: TODAY } } }),
+    calls: [createCallFixture({ address: "7 Mill Road", lat: 40.8, lng: -119 })],
+  });
+  await renderApp({ records });
+  await pressElements("tab-calls", "call-row", "call-route-button");
+  expect(screen.getByTestId("do-not-call-warning")).toHaveTextContent(/7 Mill Road was marked on Jan 21, 2027/);
 });

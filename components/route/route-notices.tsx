@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { DoNotCallBanner } from "@/components/do-not-call/do-not-call-warning";
 import { StreetsNotice } from "@/components/map-regions/streets-notice";
 import { useStreetOffer } from "@/components/map-regions/use-street-offer";
 import { Banner } from "@/components/ui/banner";
@@ -29,6 +30,7 @@ export function RouteNotices({ planner }: { planner: RoutePlanner }): ReactEleme
 
   return (
     <>
+      <DoNotCallBanner locations={stops.filter(({ isFinished }) => !isFinished).map(({ call }) => call)} />
       <StreetsNotice offer={streetOffer} />
       {unpinnedCalls.length > 0 && (
         <Banner

@@ -1,18 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { LocationBanner } from "@/components/calls/location-banner";
 import { MapCanvas } from "@/components/map/map-canvas";
-import { MapAttribution } from "@/components/map/map-controls";
+import { MapControls } from "@/components/map/map-controls";
 import { MapFrame } from "@/components/map/map-frame";
 import { createPositionMarkers } from "@/components/map/map-markers";
+import { StreetsNotice } from "@/components/map-regions/streets-notice";
+import { useStreetOffer } from "@/components/map-regions/use-street-offer";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScrollView } from "@/components/ui/screen";
-import { MIN_TOUCH_SIZE } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { useFallbackCamera } from "@/hooks/use-map-library";
+import { useDevicePosition } from "@/hooks/use-position";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
 import type { TerritoryView } from "@/hooks/use-territory";
 import { useTranslator } from "@/hooks/use-translator";
-import type { MapCamera, MapMarker, Size } from "@/types/adapters/map";
-import { createViewport, fitCamera } from "@/utils/map/map-camera";
+import type { LocationFailure } from "@/services/location";
+import type { MapMarker, Size } from "@/types/adapters/map";
+import { createViewport, fitCamera, STREET_ZOOM } from "@/utils/map/map-camera";
 import { hasPosition, selectVisiblePins } from "@/utils/territories/door-pins";
 import { describeDoorStatus } from "@/utils/territories/territory-text";
 
@@ -26,15 +33,24 @@ interface TerritoryMapProps {
   selectDoor: (doorId: string | undefined) => void;
 }
 
-function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & { size: Size }): ReactElement | null {
+function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & { size: Size }): ReactElement {
   const translator = useTranslator();
   const navigation = useNavigation();
   const { position } = usePositionOnFocus();
+  const { refreshPosition } = useDevicePosition();
+  const fallbackCamera = useFallbackCamera();
   const viewport = createViewport(size);
   const doors = view.doors.filter(hasPosition);
   const buildings = view.streets.filter(({ kind }) => kind === "building").filter(hasPosition);
-  const [camera, setCamera] = useState(() => fitCamera([...doors, ...buildings], viewport));
-  if (!camera) return null;
+  const [camera, setCamera] = useState(fitCamera([...doors, ...buildings], viewport) ?? fallbackCamera);
+  const [locationFailure, setLocationFailure] = useState<LocationFailure>();
+  const offer = useStreetOffer({ view: { camera, viewport } });
+
+  async function moveToUser(): Promise<void> {
+    const result = await refreshPosition({ canPrompt: true });
+    setLocationFailure(result.ok ? undefined : result);
+    if (result.ok) setCamera({ center: result.position, zoom: Math.max(camera.zoom, STREET_ZOOM) });
+  }
 
   const doorMarkers = selectVisiblePins(doors, currentDoorId, camera, size).map((door): MapMarker => ({
     ...PIN_FRAME,
@@ -61,10 +77,16 @@ function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & 
         viewport={viewport}
         camera={camera}
         markers={[...createPositionMarkers(translator, position), ...doorMarkers, ...buildingMarkers]}
-        onCameraChange={(movedCamera: MapCamera) => setCamera(movedCamera)}
+        onCameraChange={setCamera}
         onPress={() => selectDoor(undefined)}
       />
-      <MapAttribution camera={camera} viewport={viewport} />
+      <StreetsNotice offer={offer} style={styles.notice} />
+      {locationFailure && (
+        <View style={styles.notice}>
+          <LocationBanner failure={locationFailure} onRetry={() => void moveToUser()} />
+        </View>
+      )}
+      <MapControls camera={camera} viewport={viewport} onCameraChange={setCamera} onLocate={moveToUser} />
     </>
   );
 }
@@ -82,3 +104,7 @@ export function TerritoryMap(props: TerritoryMapProps): ReactElement {
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { position: "absolute", top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
+});
