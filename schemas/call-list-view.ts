@@ -11,5 +11,6 @@ export const callFilterSchema = z.object({
   priorities: createArraySchema(z.enum(PRIORITIES)).default([]),
   magazineRoute: z.enum(["any", "on", "off"]).default("any"),
   hasCoordinates: z.boolean().default(false),
+  isStudying: z.boolean().default(false),
 });
 export type CallFilter = z.infer<typeof callFilterSchema>;

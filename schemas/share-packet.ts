@@ -1,9 +1,11 @@
 import { z } from "zod";
 
+import { appointmentSchema } from "./appointment";
 import { callSchema, type Call, type Coordinates } from "./call";
 import { createArraySchema } from "./fail-fast";
 import { BYTES_PER_MEGABYTE } from "./limits";
 import { publicationSchema, type Publication } from "./publication";
+import { studySchema } from "./study";
 import { visitSchema, type Visit } from "./visit";
 
 export const SHARE_FORMAT_VERSION = 1;
@@ -16,7 +18,7 @@ export const MAX_CALL_FILE_BYTES = MAX_CALL_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 export interface SharePacket {
   format: typeof SHARE_FORMAT;
   call: Omit<Call, "id">;
-  visits: Pick<Visit, "id" | "callId" | "date" | "outcome" | "notes" | "placements">[];
+  visits: Pick<Visit, "id" | "callId" | "date" | "outcome" | "notes" | "placements" | "dayPart" | "lesson">[];
   publications: Publication[];
 }
 
@@ -36,6 +38,9 @@ const sharedDetailsSchema = callSchema
     isPinApproximate: acceptNull(callSchema.shape.isPinApproximate),
     phoneNote: acceptNull(callSchema.shape.phoneNote),
     nextVisit: acceptNull(callSchema.shape.nextVisit),
+    // A received appointment sets no reminder.
+    appointment: acceptNull(appointmentSchema.omit({ remind: true })),
+    study: acceptNull(studySchema.pick({ publicationId: true, lesson: true })),
   })
   .transform(({ lat, lng, ...details }): typeof details & Partial<Coordinates> =>
     lat === undefined || lng === undefined ? details : { ...details, lat, lng },
@@ -45,9 +50,11 @@ const sharedDetailsSchema = callSchema
     "one of name, address and coordinates is required",
   );
 
-const sharedVisitSchema = visitSchema.pick({ date: true, notes: true, placements: true }).extend({
-  outcome: visitSchema.shape.outcome.nullish().transform((outcome) => outcome ?? "returnVisit"),
-});
+const sharedVisitSchema = visitSchema
+  .pick({ date: true, notes: true, placements: true, dayPart: true, lesson: true })
+  .extend({
+    outcome: visitSchema.shape.outcome.nullish().transform((outcome) => outcome ?? "returnVisit"),
+  });
 
 /** The part of a `SharePacket` that an import uses. Parsing removes every other key. */
 export const sharedCallSchema = z

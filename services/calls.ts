@@ -4,8 +4,9 @@ import type { Placements } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { DoorKey } from "@/schemas/territory";
 import type { Success, Undo, WriteFailure } from "@/types/result";
-import { EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
+import { clearExcludingFilter, putCallFilter } from "@/utils/calls/call-filter";
 import { toLocalDate } from "@/utils/common/local-date";
+import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { removeLinksToCall } from "@/utils/records/call-links";
 import { getCallRecord, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";
@@ -19,15 +20,6 @@ import type { ServiceContext } from "./service-context";
 export type CallInput = Omit<Call, "id" | "lastVisit" | "createdAt" | "updatedAt" | "deleted">;
 
 export type CallResult<Value = unknown> = Success<Value> | typeof NOT_FOUND | WriteFailure;
-
-function putCallFilter(records: Records, callFilter: CallFilter): Records {
-  return { ...records, settings: { ...records.settings, callFilter } };
-}
-
-function clearExcludingFilter(records: Records, call: Call): Records {
-  const isExcluded = filterCalls([call], records.settings.callFilter).length === 0;
-  return isExcluded ? putCallFilter(records, EMPTY_CALL_FILTER) : records;
-}
 
 /**
  * Creates a call, and clears the list's filter if it would hide the call.
@@ -81,6 +73,10 @@ export function changeCall(
       ...getChanges(callRecord.call),
       updatedAt: adapters.clock.getNow().toISOString(),
     };
+    // An open form or an undo can reference a custom publication that has since been deleted.
+    if (call.study?.publicationId && !getPublicationCatalog(records.publications).has(call.study.publicationId)) {
+      call.study = { ...call.study, publicationId: undefined };
+    }
     return { ok: true, records: putCallRecord(records, { ...callRecord, call }) };
   });
 }

@@ -61,6 +61,7 @@ test("applies every filter chip that is pressed before the first write completes
     priorities: ["high", "low"],
     magazineRoute: "on",
     hasCoordinates: true,
+    isStudying: false,
   });
 });
 

@@ -3,10 +3,13 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CallSummaryPage } from "@/components/call-summary/call-summary-page";
+import { PhoneTiles } from "@/components/call-summary/phone-tiles";
+import { CallMenuButton } from "@/components/calls/call-menu-button";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
 import { useCallActions } from "@/components/calls/use-call-actions";
 import { CallMapActions } from "@/components/map/call-map-actions";
 import { ActionTile } from "@/components/ui/action-tile";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column, Row } from "@/components/ui/layout";
@@ -40,6 +43,7 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
       testID="call-detail-screen"
       header={
         <BackHeader>
+          {callRecord && <CallMenuButton call={callRecord.call} />}
           <Button
             label={t("common.edit")}
             variant="text"
@@ -65,6 +69,7 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
             <Column gap="md">
               <CallSummaryPage call={callRecord.call} origin={position}>
                 <Row gap="sm" isWrapping>
+                  <PhoneTiles phoneNote={callRecord.call.phoneNote} />
                   <CallMapActions call={callRecord.call} />
                   <ActionTile
                     label={actions.share.title}
@@ -74,7 +79,19 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
                   />
                 </Row>
               </CallSummaryPage>
-              <NextVisitCard call={callRecord.call} />
+              {callRecord.call.isArchived ? (
+                <Banner
+                  tone="neutral"
+                  icon="archive-outline"
+                  title={t("calls.group.archived")}
+                  message={t("calls.archive.hint")}
+                  actions={[
+                    { label: actions.archive.title, onPress: actions.archive.onPress, testID: "unarchive-call-button" },
+                  ]}
+                />
+              ) : (
+                <NextVisitCard callRecord={callRecord} />
+              )}
             </Column>
           }
           ListEmptyComponent={<EmptyState illustration="page" message={t("visits.empty")} />}

@@ -1,29 +1,30 @@
 import type { ReactElement } from "react";
 import { Controller } from "react-hook-form";
 
+import { ScheduleFields } from "@/components/appointments/schedule-fields";
 import { AddressField } from "@/components/call-editor/address-field";
 import { AddressLookupPrompt } from "@/components/call-editor/address-lookup-consent";
-import { FirstCallCard } from "@/components/call-editor/first-call-card";
+import { FirstCallCard, FirstCallSwitch } from "@/components/call-editor/first-call-card";
 import { LocationField } from "@/components/call-editor/location-field";
 import { useCallEditor } from "@/components/call-editor/use-call-editor";
 import { PriorityPicker } from "@/components/call-summary/priority";
 import { Card, RuledPage } from "@/components/ui/card";
-import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { EditorHeader } from "@/components/ui/screen-headers";
+import { SummarizedScrollView } from "@/components/ui/summarized-scroll-view";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { FormTextField } from "@/components/ui/text-field";
-import { NextVisitField } from "@/components/visits/next-visit-field";
-import { useToday } from "@/hooks/use-today";
+import { useCallRecord } from "@/hooks/use-calls";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackScreenProps } from "@/types/navigation";
 
 export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): ReactElement {
   const { t } = useTranslator();
-  const today = useToday();
   const callId = route.params?.callId;
   const isNewCall = callId === undefined;
   const { form, location, saveCall } = useCallEditor(callId, route.params?.door);
   const { control } = form;
+  const call = useCallRecord(callId)?.call;
 
   return (
     <Screen
@@ -32,7 +33,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
       }
       testID="call-editor-screen"
     >
-      <ScreenScrollView>
+      <SummarizedScrollView summary={isNewCall ? <FirstCallSwitch control={control} /> : null}>
         <RuledPage>
           <FormTextField
             control={control}
@@ -60,9 +61,9 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
           />
           <Controller
             control={control}
-            name="nextVisit"
+            name="schedule"
             render={({ field }) => (
-              <NextVisitField baseDate={today} nextVisit={field.value} onChange={field.onChange} />
+              <ScheduleFields schedule={field.value} initialSchedule={call ?? {}} onChange={field.onChange} />
             )}
           />
           <Controller
@@ -101,7 +102,7 @@ export function CallEditorScreen({ route }: StackScreenProps<"CallEditor">): Rea
             testID="call-notes-input"
           />
         </Card>
-      </ScreenScrollView>
+      </SummarizedScrollView>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { IndexTabs } from "@/components/ui/index-tabs";
 import { Column, Row } from "@/components/ui/layout";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
-import { useActiveCalls } from "@/hooks/use-calls";
+import { useActiveCalls, useRetainedCalls } from "@/hooks/use-calls";
 import { usePositionOnFocus } from "@/hooks/use-position-on-focus";
 import { useSetting } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
@@ -58,6 +58,7 @@ function CallBrowser({ callCount, query, onQueryChange }: CallBrowserProps): Rea
 export function CallsScreen({ navigation, route: { params } }: TabScreenProps<"Calls">): ReactElement {
   const { t } = useTranslator();
   const callCount = useActiveCalls().length;
+  const hasCalls = useRetainedCalls().length > 0;
   const [query, setQuery] = useCallQuery(params);
   // New `params` ask for the list of calls, so a choice of tab lasts only as long as the `params` that it was made with.
   const [tabChoice, setTabChoice] = useState<{ tab: "calls" | "territories"; params: typeof params }>();
@@ -66,7 +67,7 @@ export function CallsScreen({ navigation, route: { params } }: TabScreenProps<"C
 
   function renderContent(): ReactElement {
     if (tab === "territories") return <TerritoryList />;
-    if (callCount > 0) return <CallBrowser callCount={callCount} query={query} onQueryChange={setQuery} />;
+    if (hasCalls) return <CallBrowser callCount={callCount} query={query} onQueryChange={setQuery} />;
     return (
       <ScreenScrollView>
         <EmptyState

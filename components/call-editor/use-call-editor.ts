@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
@@ -12,6 +13,7 @@ import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { createCall, updateCall, type CallInput } from "@/services/calls";
 import type { CallDoor } from "@/types/navigation";
+import { pickSchedule } from "@/utils/appointments/schedule-changes";
 import { createCallFormSchema, toCallFormValues, type CallFormValues } from "@/utils/call-editor/call-form";
 import { selectPinToStore } from "@/utils/call-editor/pin-draft";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
@@ -34,7 +36,7 @@ function toCallInput({
   priority,
   magazineRoute,
   notes,
-  nextVisit,
+  schedule,
 }: CallFormValues): CallInput {
   return {
     name,
@@ -44,7 +46,7 @@ function toCallInput({
     priority,
     magazineRoute,
     notes,
-    nextVisit: nextVisit ?? undefined,
+    ...pickSchedule(schedule),
   };
 }
 
@@ -52,7 +54,7 @@ function toCallInput({
 function toCallChanges(values: CallFormValues, initialValues: CallFormValues): Partial<CallInput> {
   const initialInput = new Map(Object.entries(toCallInput(initialValues)));
   return Object.fromEntries(
-    Object.entries(toCallInput(values)).filter(([field, value]) => value !== initialInput.get(field)),
+    Object.entries(toCallInput(values)).filter(([field, value]) => !isEqual(value, initialInput.get(field))),
   );
 }
 

@@ -6,14 +6,17 @@ import { RuledPage } from "@/components/ui/card";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { Coordinates } from "@/schemas/call";
 import type { CallInput } from "@/services/calls";
 import { describeCallLocation, getCallTitle } from "@/utils/calls/call-text";
 import { formatCoordinates, getCallCoordinates, getCallDistanceMeters } from "@/utils/common/distance";
 
+import { CallAvatar } from "./call-avatar";
 import { DetailLine } from "./detail-line";
 import { PhoneNoteLine } from "./phone-note-line";
 import { PriorityBadge } from "./priority";
+import { StudyBadge } from "./study-badge";
 
 /** The person's details, with the distance from any `origin`. `children` are rendered below them. */
 export function CallSummaryPage({
@@ -22,11 +25,13 @@ export function CallSummaryPage({
   children,
 }: PropsWithChildren<{ call: CallInput; origin?: Coordinates }>): ReactElement {
   const translator = useTranslator();
+  const { isLargeText } = useWidthClass();
 
   const coordinates = getCallCoordinates(call);
   const location = [
     !call.address && coordinates && formatCoordinates(coordinates),
     describeCallLocation(translator, call, getCallDistanceMeters(call, origin)),
+    coordinates && call.isPinApproximate && translator.t("location.approximatePin"),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -34,11 +39,17 @@ export function CallSummaryPage({
   return (
     <RuledPage testID="call-summary">
       <Column style={styles.details}>
-        <Row isJustified isWrapping style={styles.heading}>
-          <AppText role="heading" variant="heading">
-            {getCallTitle(translator, call)}
-          </AppText>
-          <PriorityBadge priority={call.priority} />
+        <Row gap="md" style={styles.heading}>
+          {!isLargeText && <CallAvatar call={call} size="page" />}
+          <Column isFlexible gap="xs">
+            <AppText role="heading" variant="heading">
+              {getCallTitle(translator, call)}
+            </AppText>
+            <Row gap="xs" isWrapping>
+              <PriorityBadge priority={call.priority} />
+              <StudyBadge call={call} />
+            </Row>
+          </Column>
         </Row>
         {location !== "" && <DetailLine icon="map-marker-outline">{location}</DetailLine>}
         {call.phoneNote ? <PhoneNoteLine phoneNote={call.phoneNote} /> : null}
@@ -54,5 +65,5 @@ export function CallSummaryPage({
 
 const styles = StyleSheet.create({
   details: { gap: 6 },
-  heading: { columnGap: SPACING.sm, rowGap: SPACING.xs },
+  heading: { paddingBottom: SPACING.xs },
 });

@@ -16,6 +16,7 @@ import {
   toggleHasCoordinates,
   toggleMagazineRoute,
   togglePriority,
+  toggleStudying,
   type CallCounts,
 } from "@/utils/calls/call-filter";
 
@@ -30,7 +31,16 @@ interface CallFilterBarProps {
 export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilterBarProps): ReactElement {
   const { t } = useTranslator();
 
+  const studyingChip: ChipProps = {
+    label: t("studies.studying"),
+    icon: "school-outline",
+    count: counts.studying,
+    isSelected: filter.isStudying,
+    onPress: () => onChange(toggleStudying),
+    testID: "studying-filter",
+  };
   const chips: ChipProps[] = [
+    ...(counts.studying > 0 || filter.isStudying ? [studyingChip] : []),
     ...PRIORITIES.map((priority) => ({
       label: t(`calls.priority.${priority}`),
       dotColor: getPriorityColor(priority),

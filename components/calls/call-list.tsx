@@ -12,7 +12,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Call, Coordinates } from "@/schemas/call";
 import { updateCallFilter } from "@/services/calls";
 import { countCalls, EMPTY_CALL_FILTER, filterCalls } from "@/utils/calls/call-filter";
-import { groupCalls } from "@/utils/calls/call-groups";
+import { groupCalls, groupSearchResults } from "@/utils/calls/call-groups";
 
 import { CallFilterBar } from "./call-filter-bar";
 import { LocationBanner } from "./location-banner";
@@ -37,7 +37,10 @@ export function CallList({ query, onQueryChange, origin, failure, requestPositio
   const searchedCalls = useSearchedCalls(query, sortOrder, origin);
   const counts = countCalls(searchedCalls);
   const matchingCalls = filterCalls(searchedCalls, filter);
-  const sections = groupCalls(translator, matchingCalls, { sortOrder, today, origin });
+  const sections =
+    query.trim() !== ""
+      ? groupSearchResults(translator, matchingCalls, query)
+      : groupCalls(translator, matchingCalls, { sortOrder, today, origin });
 
   const handleReveal = useExclusiveReveal();
   const renderCall = (call: Call): ReactElement => <SwipeableCallRow call={call} onReveal={handleReveal} />;
@@ -67,11 +70,15 @@ export function CallList({ query, onQueryChange, origin, failure, requestPositio
           ) : null
         }
         ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            message={t("calls.noMatch")}
-            action={{ label: t("calls.showAll"), onPress: showAllCalls }}
-          />
+          searchedCalls.length === 0 && query.trim() === "" ? (
+            <EmptyState illustration="door" message={t("calls.archive.allArchived")} />
+          ) : (
+            <EmptyState
+              illustration="search"
+              message={t("calls.noMatch")}
+              action={{ label: t("calls.showAll"), onPress: showAllCalls }}
+            />
+          )
         }
         testID="call-list"
       />

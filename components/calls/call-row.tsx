@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getPriorityColor, PriorityBadge } from "@/components/call-summary/priority";
+import { CallAvatar } from "@/components/call-summary/call-avatar";
+import { PriorityBadge } from "@/components/call-summary/priority";
+import { StudyBadge } from "@/components/call-summary/study-badge";
 import { AppText, type AppTextProps } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Column, Row } from "@/components/ui/layout";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
-import { RADII, SPACING } from "@/constants/theme";
-import { useTheme } from "@/hooks/use-theme";
+import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
+import { isStudying } from "@/utils/appointments/studies";
 import { getCallTitle } from "@/utils/calls/call-text";
 
 /** The text under a row's priority badge, such as the next visit or the distance. */
@@ -22,24 +24,28 @@ interface CallRowProps extends Omit<TouchableProps, "label" | "children"> {
   call: Call;
   subtitle: string;
   detail?: CallRowDetail;
-  hasStripe?: boolean;
+  hasAvatar?: boolean;
 }
 
-/** A call as one pressable row: priority stripe, name, route icon, subtitle and priority badge. */
+/** A call as one pressable row: initials, name, route icon, subtitle and badges. */
 export function CallRow({
   call,
   subtitle,
   detail,
-  hasStripe = true,
+  hasAvatar = true,
   style,
   ...touchableProps
 }: CallRowProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const { colors } = useTheme();
-  const { isLargeText } = useWidthClass();
+  const { isNarrow, isLargeText } = useWidthClass();
   const title = getCallTitle(translator, call);
-  const badge = <PriorityBadge priority={call.priority} />;
+  const badge = (
+    <Row gap="xs" isWrapping={isLargeText}>
+      {isStudying(call) && <StudyBadge call={call} />}
+      <PriorityBadge priority={call.priority} />
+    </Row>
+  );
   const maxLineCount = isLargeText ? 3 : 2;
   const subtitleText = subtitle !== "" && (
     <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
@@ -50,13 +56,14 @@ export function CallRow({
     title,
     subtitle,
     t(`calls.group.${call.priority}`),
+    isStudying(call) && t("studies.studying"),
     call.magazineRoute && t("calls.magazineRoute"),
     detail?.text,
   ];
 
   return (
     <Touchable {...touchableProps} label={labelParts.filter(Boolean).join(", ")} style={[styles.row, style]}>
-      {hasStripe && <View style={[styles.stripe, { backgroundColor: colors[getPriorityColor(call.priority)] }]} />}
+      {hasAvatar && !isNarrow && <CallAvatar call={call} />}
       <Column isFlexible style={styles.lines}>
         <Row gap="sm">
           <Row isFlexible gap="xs">
@@ -84,8 +91,7 @@ export function CallRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md },
-  stripe: { width: 3, borderRadius: RADII.full },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, minHeight: 56, paddingVertical: SPACING.md },
   lines: { justifyContent: "center", gap: 2 },
   lastLine: { columnGap: SPACING.sm },
 });

@@ -1,104 +1,146 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { ScheduleSheet } from "@/components/appointments/schedule-sheet";
+import { StudySheet } from "@/components/appointments/study-sheet";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { Row } from "@/components/ui/layout";
-import { Sheet } from "@/components/ui/sheet";
+import { IconText } from "@/components/ui/icon-text";
+import { Column, Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/touchable";
-import { NextVisitField } from "@/components/visits/next-visit-field";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
-import { useCallRecord } from "@/hooks/use-calls";
-import { useCloseSheet, useOpenSheet } from "@/hooks/use-overlays";
-import { useServiceContext } from "@/hooks/use-records";
+import { useOpenSheet } from "@/hooks/use-overlays";
+import { usePublicationCatalog } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
-import { updateCall } from "@/services/calls";
-import { describeDateInSentence, describeRelativeDate } from "@/utils/day-editor/day-text";
+import type { CallRecord } from "@/schemas/records";
+import { describeLesson, describeRepeat, describeSlot } from "@/utils/appointments/appointment-text";
+import { getCurrentOccurrence } from "@/utils/appointments/occurrences";
+import { isStudying } from "@/utils/appointments/studies";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { describeDateInSentence } from "@/utils/day-editor/day-text";
+import { getPublicationTitle } from "@/utils/publications/publication-text";
 
-import { useCallActions } from "./use-call-actions";
+import { NextVisitButtons } from "./next-visit-buttons";
 
-function RescheduleSheet({ callId }: { callId: string }): ReactElement {
-  const { t } = useTranslator();
-  const context = useServiceContext();
-  const closeSheet = useCloseSheet();
-  const today = useToday();
-  const nextVisit = useCallRecord(callId)?.call.nextVisit ?? null;
-  return (
-    <Sheet title={t("visits.reschedule")} footer={<Button label={t("common.done")} isFlexible onPress={closeSheet} />}>
-      <NextVisitField
-        baseDate={today}
-        nextVisit={nextVisit}
-        onChange={(date) => void updateCall(context, callId, { nextVisit: date ?? undefined })}
-      />
-    </Sheet>
-  );
-}
-
-export function NextVisitCard({ call }: { call: Call }): ReactElement {
+/** When the next visit is, and how it repeats. A press edits it. */
+function ScheduleHeading({ call }: { call: Call }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const openSheet = useOpenSheet();
   const today = useToday();
-  const actions = useCallActions(call.id);
-  const { nextVisit, lastVisit } = call;
-  const isOverdue = nextVisit !== undefined && nextVisit < today;
-  const heading = isOverdue ? t("calls.group.overdue") : t("visits.nextVisit");
-  const nextVisitText =
-    nextVisit === undefined ? t("visits.notPlanned") : describeRelativeDate(translator, nextVisit, today);
+  const occurrence = getCurrentOccurrence(call, today);
+  const { intervalWeeks, remind } = call.appointment ?? {};
+  const isOverdue = (call.nextVisit ?? today) < today;
+
+  const plannedLabel = t(isStudying(call) ? "studies.next" : "visits.nextVisit");
+  const label = isOverdue ? t("calls.group.overdue") : plannedLabel;
+  const slotText = occurrence
+    ? capitalizeFirstLetter(describeSlot(translator, occurrence, today))
+    : t("visits.notPlanned");
+  const repeatText =
+    occurrence && intervalWeeks && describeRepeat(translator, intervalWeeks, occurrence.seriesSlot.date);
+  const hasReminder = remind === true && occurrence?.time !== undefined;
 
   return (
-    <Card>
-      <Row isJustified isWrapping style={styles.dates}>
-        <Touchable
-          label={`${heading}, ${nextVisitText}`}
-          accessibilityHint={t("visits.reschedule")}
-          onPress={() => openSheet(<RescheduleSheet callId={call.id} />)}
-          testID="next-visit"
-          style={styles.nextVisit}
-        >
-          <AppText variant="overline" color="textSecondary">
-            {heading}
-          </AppText>
-          <Row gap="sm">
-            <AppText variant="heading" color={isOverdue ? "error" : "text"}>
-              {nextVisitText}
-            </AppText>
-            <Icon name="pencil-outline" size={17} color="accent" />
-          </Row>
-        </Touchable>
-        {lastVisit !== undefined && (
-          <AppText variant="secondary" color="textSecondary" style={styles.lastVisit}>
-            {t("visits.lastVisit", { date: describeDateInSentence(translator, lastVisit, today) })}
-          </AppText>
+    <Touchable
+      label={[label, slotText, repeatText, hasReminder && t("notes.hasReminder")].filter(Boolean).join(", ")}
+      accessibilityHint={t("visits.reschedule")}
+      onPress={() => openSheet(<ScheduleSheet call={call} />)}
+      testID="next-visit"
+      style={styles.heading}
+    >
+      <Row isJustified isWrapping style={styles.spacedRow}>
+        <AppText variant="overline" color="textSecondary">
+          {label}
+        </AppText>
+        <Row gap="sm">
+          {repeatText && (
+            <IconText icon="repeat" variant="secondary" color="textSecondary">
+              {repeatText}
+            </IconText>
+          )}
+          {hasReminder && <Icon name="bell-outline" size={16} />}
+        </Row>
+      </Row>
+      <Row gap="sm">
+        <AppText variant="heading" color={isOverdue ? "error" : "text"}>
+          {slotText}
+        </AppText>
+        <Icon name="pencil-outline" size={17} color="accent" />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** The publication and lesson of a study. A press edits them. */
+function StudyLine({ callRecord }: { callRecord: CallRecord }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const openSheet = useOpenSheet();
+  const catalog = usePublicationCatalog();
+  const { publicationId = "", lesson } = callRecord.call.study ?? {};
+  const publication = catalog.get(publicationId);
+  const title = publication ? getPublicationTitle(translator, publication) : t("visits.outcome.study");
+  const lessonText = describeLesson(translator, lesson);
+
+  return (
+    <Touchable
+      label={[title, lessonText].filter(Boolean).join(", ")}
+      accessibilityHint={t("studies.edit")}
+      onPress={() => openSheet(<StudySheet callRecord={callRecord} />)}
+      testID="study-line"
+      style={styles.studyLine}
+    >
+      <Row isJustified isWrapping style={styles.spacedRow}>
+        <AppText>{title}</AppText>
+        <Row>
+          <AppText weight="semibold">{lessonText}</AppText>
+          <Icon name="chevron-right" size={18} />
+        </Row>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function NextVisitCard({ callRecord }: { callRecord: CallRecord }): ReactElement {
+  const translator = useTranslator();
+  const { t } = translator;
+  const today = useToday();
+  const { call } = callRecord;
+  const { nextVisit, appointment, study, lastVisit } = call;
+  const details = [
+    nextVisit !== undefined && appointment?.topic && t("agenda.topicLine", { topic: appointment.topic }),
+    study?.pausedSchedule && t("studies.pausedHint"),
+    !study &&
+      lastVisit !== undefined &&
+      t("visits.lastVisit", { date: describeDateInSentence(translator, lastVisit, today) }),
+  ];
+
+  return (
+    <Card testID="next-visit-card" style={styles.card}>
+      <Column>
+        <ScheduleHeading call={call} />
+        {study && <StudyLine callRecord={callRecord} />}
+        {details.map(
+          (text) =>
+            text && (
+              <AppText key={text} variant="secondary" color="textSecondary">
+                {text}
+              </AppText>
+            ),
         )}
-      </Row>
-      <Row gap="sm" isWrapping>
-        <Button
-          label={t("visits.add")}
-          icon="plus"
-          isFlexible
-          onPress={actions.visit.onPress}
-          testID="add-visit-button"
-        />
-        <Button
-          label={actions.notAtHome.title}
-          icon={actions.notAtHome.icon}
-          variant="tonal"
-          isFlexible
-          onPress={actions.notAtHome.onPress}
-          testID="not-at-home-button"
-        />
-      </Row>
+      </Column>
+      <NextVisitButtons callRecord={callRecord} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  dates: { alignItems: "flex-end", columnGap: SPACING.sm },
-  nextVisit: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%" },
-  lastVisit: { paddingBottom: 3 },
+  card: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  heading: { minHeight: MIN_TOUCH_SIZE, gap: 2, paddingBottom: 2 },
+  studyLine: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", marginVertical: -SPACING.xs },
+  spacedRow: { columnGap: SPACING.sm },
 });

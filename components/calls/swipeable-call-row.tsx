@@ -8,13 +8,17 @@ import { SPACING } from "@/constants/theme";
 import { createRequiredContext } from "@/hooks/create-required-context";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useDevicePosition } from "@/hooks/use-position";
+import { useSetting } from "@/hooks/use-records";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
+import { describeSlot } from "@/utils/appointments/appointment-text";
+import { getStoredOccurrence } from "@/utils/appointments/occurrences";
 import { describeCallLocation } from "@/utils/calls/call-text";
 import { getCallDistanceMeters } from "@/utils/common/distance";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import type { Translator } from "@/utils/common/translator";
 import { describeRelativeDate } from "@/utils/day-editor/day-text";
 
@@ -27,10 +31,16 @@ const ACTIONS_WIDTH = 228;
 /** The swipe distance after which a released row opens. */
 const OPEN_THRESHOLD = 38;
 
-function describeNextVisit(translator: Translator, { nextVisit }: Call, today: LocalDate): CallRowDetail | undefined {
-  if (nextVisit === undefined) return undefined;
-  const text = describeRelativeDate(translator, nextVisit, today);
-  return nextVisit > today ? { text } : { text, color: nextVisit < today ? "error" : "accent", weight: "semibold" };
+function describeNextVisit(translator: Translator, call: Call, today: LocalDate): CallRowDetail | undefined {
+  const occurrence = call.isArchived ? undefined : getStoredOccurrence(call);
+  if (!occurrence) return call.study?.pausedSchedule && { text: translator.t("studies.paused") };
+  const { date } = occurrence;
+  const text = capitalizeFirstLetter(describeSlot(translator, occurrence, today));
+  return date > today ? { text } : { text, color: date < today ? "error" : "accent", weight: "semibold" };
+}
+
+function describeLastVisit(translator: Translator, { lastVisit }: Call, today: LocalDate): CallRowDetail | undefined {
+  return lastVisit === undefined ? undefined : { text: describeRelativeDate(translator, lastVisit, today) };
 }
 
 /** Provides a row's state without rendering its `Swipeable` again, which is the costly part. */
@@ -42,6 +52,7 @@ function RowContent(): ReactElement {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const today = useToday();
+  const [sortOrder] = useSetting("callSortOrder");
   const { position } = useDevicePosition();
   const { call, isRevealed } = useRow();
   const actions = useCallActions(call.id);
@@ -49,7 +60,7 @@ function RowContent(): ReactElement {
     <CallRow
       call={call}
       subtitle={describeCallLocation(translator, call, getCallDistanceMeters(call, position))}
-      detail={describeNextVisit(translator, call, today)}
+      detail={(sortOrder === "lastVisit" ? describeLastVisit : describeNextVisit)(translator, call, today)}
       onPress={() => !isRevealed && navigation.navigate("CallDetail", { callId: call.id })}
       onLongPress={() => !isRevealed && openSheet(<CallActionsSheet call={call} />)}
       accessibilityActions={Object.entries(actions).map(([name, { title }]) => ({ name, label: title }))}

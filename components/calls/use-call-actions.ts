@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { useScheduleActions } from "@/components/appointments/use-schedule-actions";
 import { useShareCall } from "@/components/sharing/use-share-call";
 import type { IconName } from "@/components/ui/icon";
+import { useCallRecord } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import type { PressAction } from "@/hooks/use-press";
 import { useServiceContext } from "@/hooks/use-records";
@@ -17,7 +19,7 @@ export interface CallAction {
   testID: string;
 }
 
-type CallActions = Record<"visit" | "notAtHome" | "share" | "delete", CallAction>;
+type CallActions = Record<"visit" | "notAtHome" | "share" | "archive" | "delete", CallAction>;
 
 /** Returns the quick actions on one call, for its swipe buttons, its long-press sheet and its page. */
 export function useCallActions(callId: string): CallActions {
@@ -26,6 +28,8 @@ export function useCallActions(callId: string): CallActions {
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   const shareCall = useShareCall(callId);
+  const { setArchived } = useScheduleActions(callId);
+  const isArchived = useCallRecord(callId)?.call.isArchived === true;
 
   async function handleNotAtHome(): Promise<void> {
     const result = await recordNotAtHome(context, callId);
@@ -63,6 +67,12 @@ export function useCallActions(callId: string): CallActions {
       icon: "share-variant-outline",
       onPress: shareCall,
       testID: "call-action-share",
+    },
+    archive: {
+      title: t(isArchived ? "calls.archive.undo" : "calls.archive.action"),
+      icon: isArchived ? "archive-arrow-up-outline" : "archive-outline",
+      onPress: () => setArchived(!isArchived),
+      testID: "call-action-archive",
     },
     delete: {
       title: t("common.delete"),

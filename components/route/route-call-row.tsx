@@ -96,7 +96,7 @@ export function RouteCallRow({
         call={call}
         subtitle={describeCallLocation(translator, call)}
         detail={getRowDetail(translator, call, stop)}
-        hasStripe={!stop}
+        hasAvatar={!stop}
         onPress={() => navigation.navigate("CallDetail", { callId: call.id })}
         style={styles.call}
       />

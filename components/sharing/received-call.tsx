@@ -6,7 +6,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
-import { useActiveCalls } from "@/hooks/use-calls";
+import { useRetainedCalls } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -23,7 +23,7 @@ import { SharedCallPreview } from "./shared-call-preview";
 
 /** Searches only the calls that existed at mount, so that the import's own result is not reported as a duplicate. */
 function useDuplicateCall({ call }: SharedCall): Call | undefined {
-  const calls = useActiveCalls();
+  const calls = useRetainedCalls();
   const [initialCalls] = useState(calls);
   const duplicateId = findDuplicateCall(initialCalls, call)?.id;
   return calls.find(({ id }) => id === duplicateId);

@@ -44,7 +44,7 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   // A stored first call or not-at-home never showed the switch, so its value is not a choice.
   const [isCountChosen, setIsCountChosen] = useState(visit !== undefined && canCountAsReturnVisit(visit.outcome));
   const [initialValues] = useState(() => {
-    const values = toVisitFormValues(callRecord, visit, today);
+    const values = toVisitFormValues({ callRecord, visit }, context.adapters.clock.getNow());
     return isCountChosen ? values : { ...values, countAsReturnVisit: isCountedOn(values.date) };
   });
   const resolver = zodResolver(createVisitFormSchema(t));
@@ -55,6 +55,9 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   function setDate(date: LocalDate): void {
     form.setValue("date", date, { shouldDirty: true });
     if (!isCountChosen) form.setValue("countAsReturnVisit", isCountedOn(date));
+    // The current part of the day says nothing about an earlier date.
+    if (!visit && !form.getFieldState("dayPart").isDirty)
+      form.setValue("dayPart", date === today ? initialValues.dayPart : null);
   }
 
   function setCountAsReturnVisit(isCounted: boolean): void {
@@ -70,7 +73,7 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   }
 
   const saveVisit = form.handleSubmit(async (values) => {
-    const input = toVisitInput(values, initialValues);
+    const input = toVisitInput({ callRecord, visit }, values, today);
     const result = await (visit ? updateVisit(context, visit, input) : addVisit(context, callRecord.call.id, input));
     if (result.ok) closeEditor({ message: t("visits.saved") });
     else if (result.reason === "dayLimit") form.setError("root", { message: describeDayLimit(translator, result) });

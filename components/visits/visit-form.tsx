@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Controller, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { ScheduleFields } from "@/components/appointments/schedule-fields";
 import { PlacementsField } from "@/components/publications/placements-field";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
@@ -10,8 +11,9 @@ import { Card, Divider, RuledPage } from "@/components/ui/card";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { DateRow } from "@/components/ui/date-time-fields";
 import { Column } from "@/components/ui/layout";
-import { Screen, ScreenScrollView } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { EditorHeader } from "@/components/ui/screen-headers";
+import { SummarizedScrollView } from "@/components/ui/summarized-scroll-view";
 import { FormTextField } from "@/components/ui/text-field";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
@@ -19,11 +21,12 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { CallRecord } from "@/schemas/records";
 import { VISIT_OUTCOMES, type Visit } from "@/schemas/visit";
 import { getCallTitle } from "@/utils/calls/call-text";
-import { findLatestVisitNotes, isNewestVisit } from "@/utils/visits/visit-dates";
+import { findLatestVisitNotes } from "@/utils/visits/visit-dates";
+import { canSetSchedule, previewSchedule, toVisitInput } from "@/utils/visits/visit-form";
 
-import { ContributionCard } from "./contribution-card";
-import { NextVisitField } from "./next-visit-field";
+import { OutcomeDetails } from "./outcome-details";
 import { useVisitEditor } from "./use-visit-editor";
+import { VisitSummary } from "./visit-summary";
 
 export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit: Visit | undefined }): ReactElement {
   const translator = useTranslator();
@@ -32,7 +35,11 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
   const editor = useVisitEditor(callRecord, visit);
   const { control } = editor.form;
   const { errors } = useFormState({ control });
-  const [date, outcome] = useWatch({ control, name: ["date", "outcome"] });
+  const values = useWatch({ control, compute: (formValues) => formValues });
+  const { date } = values;
+  const subject = { callRecord, visit };
+  const schedule = previewSchedule(subject, values, today);
+  const plannedTopic = visit ? undefined : callRecord.call.appointment?.topic;
   const otherVisits = callRecord.visits.filter(({ id }) => id !== visit?.id);
   const previousNotes = visit ? undefined : findLatestVisitNotes(otherVisits);
   const saveError = errors.root?.message;
@@ -47,7 +54,9 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
           <Banner tone="error" message={saveError} />
         </View>
       )}
-      <ScreenScrollView>
+      <SummarizedScrollView
+        summary={<VisitSummary input={toVisitInput(subject, values, today)} storedVisit={visit} schedule={schedule} />}
+      >
         <RuledPage style={styles.page}>
           <Column>
             <AppText role="heading" variant="heading">
@@ -56,6 +65,11 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
             {previousNotes !== undefined && (
               <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
                 {t("visits.lastTime", { notes: previousNotes })}
+              </AppText>
+            )}
+            {plannedTopic !== undefined && (
+              <AppText variant="secondary" color="textSecondary">
+                {t("agenda.plannedTopic", { topic: plannedTopic })}
               </AppText>
             )}
           </Column>
@@ -82,6 +96,12 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
                 />
               )}
             />
+            <OutcomeDetails
+              editor={editor}
+              values={values}
+              hasLesson={callRecord.call.study !== undefined || visit?.lesson !== undefined}
+              isImported={visit?.isImported === true}
+            />
           </Column>
           <FormTextField
             control={control}
@@ -99,18 +119,22 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
             )}
           />
         </RuledPage>
-        {isNewestVisit(callRecord, visit?.id, { date, outcome }) && (
+        {canSetSchedule(subject, values) && (
           <Card style={styles.nextVisit}>
             <Controller
               control={control}
-              name="nextVisit"
+              name="schedule"
               render={({ field }) => (
-                <NextVisitField baseDate={date} nextVisit={field.value} onChange={field.onChange} />
+                <ScheduleFields
+                  schedule={schedule}
+                  initialSchedule={previewSchedule(subject, { ...values, schedule: null }, today)}
+                  visitDate={date}
+                  onChange={field.onChange}
+                />
               )}
             />
           </Card>
         )}
-        <ContributionCard editor={editor} visit={visit} />
         {visit && (
           <Button
             label={t("visits.delete")}
@@ -120,7 +144,7 @@ export function VisitForm({ callRecord, visit }: { callRecord: CallRecord; visit
             testID="delete-visit-button"
           />
         )}
-      </ScreenScrollView>
+      </SummarizedScrollView>
     </Screen>
   );
 }

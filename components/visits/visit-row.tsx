@@ -14,6 +14,7 @@ import type { Visit } from "@/schemas/visit";
 import { countDaysBetween, getDayOfMonth, getYearKey } from "@/utils/common/local-date";
 import type { PublicationCatalog } from "@/utils/publications/publication-catalog";
 import { describePlacements } from "@/utils/publications/publication-text";
+import { describeOutcome } from "@/utils/visits/visit-text";
 
 /** Within this age, a month name identifies the year. */
 const MAX_DAYS_WITHOUT_YEAR = 300;
@@ -30,7 +31,7 @@ export function VisitRow({ visit, catalog, onPress }: VisitRowProps): ReactEleme
   const { t, formatDate } = translator;
   const today = useToday();
   const ownCatalog = usePublicationCatalog();
-  const outcome = t(`visits.outcome.${visit.outcome}`);
+  const outcome = describeOutcome(translator, visit);
 
   const content = (
     <>

@@ -1,9 +1,12 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 
+import type { Schedule } from "@/schemas/appointment";
 import { pinSchema, PRIORITIES, type Call, type Pin, type Priority } from "@/schemas/call";
 import { MAX_ADDRESS_LENGTH, MAX_CALL_NOTES_LENGTH, MAX_NAME_LENGTH, MAX_PHONE_NOTE_LENGTH } from "@/schemas/limits";
-import { localDateSchema, placementsSchema, type LocalDate, type Placements } from "@/schemas/primitives";
+import { placementsSchema, type Placements } from "@/schemas/primitives";
+import { pickSchedule } from "@/utils/appointments/schedule-changes";
+import { scheduleFieldSchema } from "@/utils/appointments/schedule-form";
 import { createTextFieldSchema } from "@/utils/common/form-fields";
 import { getCallPin } from "@/utils/map/pins";
 
@@ -15,7 +18,7 @@ export interface CallFormValues {
   priority: Priority;
   magazineRoute: boolean;
   notes: string;
-  nextVisit: LocalDate | null;
+  schedule: Schedule;
   /** For a new call: whether to record a first call dated today, with `placements`. */
   hasFirstCall: boolean;
   placements: Placements;
@@ -31,7 +34,7 @@ export function toCallFormValues(call: Call | undefined): CallFormValues {
     priority: call?.priority ?? "medium",
     magazineRoute: call?.magazineRoute ?? false,
     notes: call?.notes ?? "",
-    nextVisit: call?.nextVisit ?? null,
+    schedule: pickSchedule(call ?? {}),
     hasFirstCall: call === undefined,
     placements: {},
   };
@@ -47,7 +50,7 @@ export function createCallFormSchema(t: TFunction): z.ZodType<CallFormValues, Ca
       priority: z.enum(PRIORITIES),
       magazineRoute: z.boolean(),
       notes: createTextFieldSchema(t, MAX_CALL_NOTES_LENGTH),
-      nextVisit: localDateSchema.nullable(),
+      schedule: scheduleFieldSchema,
       hasFirstCall: z.boolean(),
       placements: placementsSchema,
     })

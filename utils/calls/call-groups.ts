@@ -7,6 +7,7 @@ import { groupItems, type ListSection } from "@/utils/common/list-sections";
 import { shiftDate } from "@/utils/common/local-date";
 import type { Translator } from "@/utils/common/translator";
 
+import { createSearchRanker, type SearchRank } from "./call-search";
 import { getNameSortKey } from "./call-sort";
 
 const RECENT_DAY_COUNT = 30;
@@ -64,4 +65,18 @@ export function groupCalls(
     },
   };
   return groupItems(sortedCalls, groupKeyGetters[sortOrder], (groupKey) => t(`calls.group.${groupKey}`));
+}
+
+/** Splits the matches of `query`, which are sorted by rank, into names, other matches and archived calls. */
+export function groupSearchResults(
+  { t }: Translator,
+  rankedCalls: readonly Call[],
+  query: string,
+): ListSection<Call>[] {
+  const getRank = createSearchRanker(query);
+  function getGroupKey(call: Call): Exclude<SearchRank, "nameStart"> {
+    const rank = getRank(call);
+    return rank === "nameStart" ? "name" : rank;
+  }
+  return groupItems(rankedCalls, getGroupKey, (groupKey) => t(`calls.group.${groupKey}`));
 }

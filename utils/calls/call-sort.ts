@@ -10,10 +10,19 @@ type SortKey = string | number | undefined;
 /** Compared by code unit, because each `Intl.Collator` comparison crosses into native code in Hermes. */
 export const getNameSortKey = memoizeByReference((call: Call) => normalizeSearchText(call.name));
 
+const PADDED_DIGIT_COUNT = 10;
+
+/** Returns a key that orders by name or else by street, and numbers by value: 2, 9, 10. */
+const getTitleSortKey = memoizeByReference((call: Call) => {
+  const title = getNameSortKey(call) || normalizeSearchText(call.address).replace(/^(\d\S*)\s+(.+)/, "$2 $1");
+  return title.replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, "0"));
+});
+
 const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates | undefined) => SortKey> = {
-  nextVisit: (call) => call.nextVisit,
+  // Within a date, a visit without a time follows the timed ones.
+  nextVisit: ({ nextVisit, appointment }) => nextVisit && `${nextVisit} ${appointment?.time ?? "24:00"}`,
   lastVisit: (call) => (call.lastVisit === undefined ? undefined : -Date.parse(call.lastVisit)),
-  name: (call) => getNameSortKey(call) || undefined,
+  name: (call) => (call.name === "" ? undefined : 0),
   priority: (call) => PRIORITIES.indexOf(call.priority),
   distance: getCallDistanceMeters,
 };
@@ -26,9 +35,7 @@ function sortByKey(calls: readonly Call[], getKey: (call: Call) => SortKey): Cal
     .map(({ call }) => call);
 }
 
-const sortByName = memoizeByReference((calls: readonly Call[]) =>
-  sortByKey(calls, (call) => getNameSortKey(call) || call.address),
-);
+const sortByName = memoizeByReference((calls: readonly Call[]) => sortByKey(calls, getTitleSortKey));
 
 /** Sorts soonest, most recent, A to Z, highest or nearest first. Missing values sort last, and ties by name. */
 export function sortCalls(calls: readonly Call[], sortOrder: CallSortOrder, origin?: Coordinates): Call[] {

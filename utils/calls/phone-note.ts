@@ -1,37 +1,57 @@
-/** A space continues a number, unless the digits just before it are already long enough to be one. */
-const SPACE = String.raw`(?<!(?:\d[./)-]?){7}) `;
-const AREA_CODE_START = String.raw`\((?=\d+\))`;
-const SEPARATOR = String.raw`(?:[./-]|\)[ -]?|(?:${SPACE})?(?:${AREA_CODE_START})?)`;
-/** The last digits must not be those of a time, such as "18:00", "18h" or "6pm". */
-const NOT_A_TIME = String.raw`(?!\d|:\d|h| ?[ap]m\b)`;
-const DIGIT_SEQUENCE_PATTERN = new RegExp(
-  String.raw`(\+?(?:${AREA_CODE_START})?\d(?:${SEPARATOR}\d)+${NOT_A_TIME})`,
-  "i",
+import { isPossiblePhoneNumber, isSupportedCountry, parseIncompletePhoneNumber } from "libphonenumber-js/min";
+
+const DIGIT = String.raw`[\d\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]`;
+/** A time or a range of times, such as "18:00", "6-8pm" or "18-20h", or a date with its year. */
+const TIME_OR_DATE_PATTERN =
+  /(?<![\d.-])(?:(?:\d\d?\s?[-–]\s?)?(?:2[0-4]|[01]?\d)(?::\d\d|\s?h(?:\d\d|rs?)?\b|\s?[ap]\.?m\b)|\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\1\d{4}(?![./-]?\d))/gi;
+/** Groups of digits, joined by punctuation or by a space within the line. A bracketed group is an area code. */
+const DIGIT_RUN_PATTERN = new RegExp(
+  String.raw`\+?(?:\(${DIGIT}+\)|${DIGIT}+)(?:(?:[./\u2010-\u2015-]|[^\S\n])?(?:\(${DIGIT}+\)|${DIGIT}))*`,
+  "g",
 );
-const DATE_PATTERN = /^(\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\2\d{4})$/;
+/** A local number has no area code, so the library does not know its length. */
 const MIN_DIGIT_COUNT = 7;
 /** The limit of ITU-T E.164. */
 const MAX_DIGIT_COUNT = 15;
 
 interface PhoneNotePart {
   text: string;
-  /** A `tel:` URL, when `text` is a phone number. */
-  dialUrl?: string;
+  /** The digits to dial, after any plus sign, when `text` is a phone number. */
+  phoneNumber?: string;
 }
 
-function getDialUrl(digitSequence: string): string | undefined {
-  const isInternational = digitSequence.startsWith("+");
-  const digits = (isInternational ? digitSequence.replace("(0)", "") : digitSequence).replace(/\D/g, "");
-  if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT || DATE_PATTERN.test(digitSequence))
-    return undefined;
-  return `tel:${isInternational ? "+" : ""}${digits}`;
+function toPhoneNumber(text: string): string {
+  return parseIncompletePhoneNumber(text.startsWith("+") ? text.replace("(0)", "") : text);
+}
+
+function countDigits(text: string): number {
+  return toPhoneNumber(text).replace("+", "").length;
+}
+
+/**
+ * Returns the number at the start of `digitRun`. It ends, at the latest, with the first word that is long enough to be
+ * a number, and sooner where that makes it a possible number in `regionCode`.
+ */
+function findLeadingNumber(digitRun: string, regionCode: string): string {
+  const region = isSupportedCountry(regionCode) ? regionCode : undefined;
+  const words: string[] = digitRun.match(/\s?\S+/g) ?? [];
+  const wordCount = words.findIndex((word) => countDigits(word) >= MIN_DIGIT_COUNT) + 1 || words.length;
+  const prefixes = Array.from({ length: wordCount }, (_, index) => words.slice(0, wordCount - index).join(""));
+  return prefixes.find((prefix) => isPossiblePhoneNumber(toPhoneNumber(prefix), region)) ?? prefixes[0] ?? digitRun;
 }
 
 /** Splits `phoneNote` into phone numbers and other text. The parts concatenate to `phoneNote`. */
-export function splitPhoneNote(phoneNote: string): PhoneNotePart[] {
-  // `split` puts the captured sequences at the odd indexes.
-  return phoneNote
-    .split(DIGIT_SEQUENCE_PATTERN)
-    .map((text, index) => ({ text, dialUrl: index % 2 === 1 ? getDialUrl(text) : undefined }))
-    .filter(({ text }) => text !== "");
+export function splitPhoneNote(phoneNote: string, regionCode = ""): PhoneNotePart[] {
+  const maskedNote = phoneNote.replace(TIME_OR_DATE_PATTERN, (text) => "x".repeat(text.length));
+  const pattern = new RegExp(DIGIT_RUN_PATTERN);
+  const parts: PhoneNotePart[] = [];
+  let endIndex = 0;
+  for (let match = pattern.exec(maskedNote); match; match = pattern.exec(maskedNote)) {
+    const text = findLeadingNumber(match[0], regionCode);
+    pattern.lastIndex = match.index + text.length;
+    if (countDigits(text) < MIN_DIGIT_COUNT || countDigits(text) > MAX_DIGIT_COUNT) continue;
+    parts.push({ text: phoneNote.slice(endIndex, match.index) }, { text, phoneNumber: toPhoneNumber(text) });
+    endIndex = pattern.lastIndex;
+  }
+  return [...parts, { text: phoneNote.slice(endIndex) }].filter(({ text }) => text !== "");
 }

@@ -5,6 +5,7 @@ import type { Publication } from "@/schemas/publication";
 import type { Records } from "@/schemas/records";
 import type { SharedCall } from "@/schemas/share-packet";
 import type { Visit } from "@/schemas/visit";
+import { clearExcludingFilter } from "@/utils/calls/call-filter";
 import {
   getPublicationCatalog,
   getTitleKey,
@@ -32,11 +33,11 @@ interface PublicationMatches {
 
 /** Matches each referenced publication to `catalog` by built-in id, else by kind and title. */
 function matchPublications(
-  { visits, publications }: SharedCall,
+  { call, visits, publications }: SharedCall,
   catalog: PublicationCatalog,
   { generateId, getDisplayedTitle }: ImportOptions,
 ): PublicationMatches {
-  const referencedIds = collectPublicationIds(visits);
+  const referencedIds = collectPublicationIds(visits, call.study);
   const publicationsByTitleKey = indexByTitleKey([...catalog.values()], getDisplayedTitle);
   const matches: PublicationMatches = { localIdsBySharedId: new Map(), newPublications: [] };
 
@@ -66,7 +67,7 @@ function toLocalPlacements(placements: Placements, localIdsBySharedId: ReadonlyM
   return localPlacements;
 }
 
-/** Adds `sharedCall` under new ids, with its visits marked as imported. No day or month changes. */
+/** Adds `sharedCall` under new ids, with its visits marked as imported. No day or month changes, and no filter hides it. */
 export function putSharedCall(
   records: Records,
   sharedCall: SharedCall,
@@ -75,8 +76,10 @@ export function putSharedCall(
   const { generateId, now } = options;
   const catalog = getPublicationCatalog(records.publications);
   const { localIdsBySharedId, newPublications } = matchPublications(sharedCall, catalog, options);
+  const { study } = sharedCall.call;
   const call: Call = {
     ...sharedCall.call,
+    study: study && { ...study, publicationId: localIdsBySharedId.get(study.publicationId ?? "") },
     id: generateId(),
     lastVisit: getLastVisitDate(sharedCall.visits),
     createdAt: now.toISOString(),
@@ -91,7 +94,10 @@ export function putSharedCall(
     isImported: true,
   }));
   return {
-    records: putCallRecord(addRecords(records, "publications", newPublications), { call, visits }),
+    records: putCallRecord(addRecords(clearExcludingFilter(records, call), "publications", newPublications), {
+      call,
+      visits,
+    }),
     callId: call.id,
   };
 }

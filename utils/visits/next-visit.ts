@@ -58,7 +58,7 @@ export function findUsualInterval({ call, visits }: CallRecord): IntervalWeeks |
   return minBy(INTERVAL_WEEK_COUNTS, (weekCount) => Math.abs(weekCount * DAYS_PER_WEEK - gapDays));
 }
 
-/** Returns the schedule to offer with a new `visit`. Without a series, it books the call's usual interval. */
+/** Returns the schedule to offer with a new `visit`. Without a series, it books the usual interval, unless that is past. */
 export function proposeSchedule(callRecord: CallRecord, visit: HeldVisit, today: LocalDate): Schedule {
   const { call } = callRecord;
   if (call.appointment?.intervalWeeks !== undefined) return resolveSchedule(call, visit);
@@ -67,6 +67,7 @@ export function proposeSchedule(callRecord: CallRecord, visit: HeldVisit, today:
   const weekCount = findUsualInterval(callRecord) ?? (isStudy ? 1 : undefined);
   if (!isNextVisitFulfilled(call, visit, isStudy ? weekCount : undefined)) return pickSchedule(call);
   if (weekCount === undefined) return EMPTY_SCHEDULE;
-  const nextVisit = getPresetDate(getLaterDate(visit.date, call.nextVisit ?? visit.date), weekCount, today);
+  const nextVisit = shiftDate(getLaterDate(visit.date, call.nextVisit ?? visit.date), weekCount * DAYS_PER_WEEK);
+  if (nextVisit < today) return EMPTY_SCHEDULE;
   return updateAppointment({ ...call, nextVisit }, { topic: undefined });
 }

@@ -17,7 +17,7 @@ test("a new call is blank, has medium priority and records a first call", () => 
     priority: "medium",
     magazineRoute: false,
     notes: "",
-    nextVisit: null,
+    schedule: {},
     hasFirstCall: true,
     placements: {},
   });
@@ -31,10 +31,12 @@ test("a stored call opens with its own values and records no first call", () => 
     priority: "high",
     magazineRoute: true,
     notes: "Has a dog",
-    nextVisit: "2027-01-28",
   };
-  expect(toCallFormValues(createCallFixture({ ...details, lat: PIN.lat, lng: PIN.lng }))).toEqual({
+  expect(
+    toCallFormValues(createCallFixture({ ...details, nextVisit: "2027-01-28", lat: PIN.lat, lng: PIN.lng })),
+  ).toEqual({
     ...details,
+    schedule: { nextVisit: "2027-01-28" },
     pin: PIN,
     hasFirstCall: false,
     placements: {},

@@ -19,5 +19,20 @@ test.each([
 });
 
 test("counts the calls that each chip matches", () => {
-  expect(countCalls(calls)).toEqual({ high: 1, medium: 1, low: 1, onRoute: 2, offRoute: 1, hasCoordinates: 1 });
+  expect(countCalls(calls)).toEqual({
+    high: 1,
+    medium: 1,
+    low: 1,
+    onRoute: 2,
+    offRoute: 1,
+    hasCoordinates: 1,
+    studying: 0,
+  });
+});
+
+test("keeps only the studies that are not paused", () => {
+  const studies = [{ id: "active", study: {} }, { id: "paused", study: { pausedSchedule: {} } }, { id: "none" }].map(
+    createCallFixture,
+  );
+  expect(filterCalls(studies, { ...EMPTY_CALL_FILTER, isStudying: true })).toMatchObject([{ id: "active" }]);
 });

@@ -1,5 +1,5 @@
 import { createCallFixture } from "@/__tests__/support/fixtures";
-import { searchCalls } from "@/utils/calls/call-search";
+import { searchCalls, sortByRank } from "@/utils/calls/call-search";
 
 const callRecords = [
   {
@@ -19,10 +19,27 @@ test.each([
   ["soren", ["soren"]],
   ["strasse", ["soren"]],
   ["0177", ["ines"]],
+  ["5550177", ["ines"]],
+  ["555.0177", ["ines"]],
   ["(friendly", ["soren"]],
   ["prayer", ["soren"]],
   ["beech ines", ["ines"]],
   ["beech prayer", []],
 ])("query %j matches %j", (query, expectedIds) => {
   expect(searchCalls(callRecords, query).map(({ call }) => call.id)).toEqual(expectedIds);
+});
+
+test("ranks names that start with the query first, and archived calls last", () => {
+  const calls = [
+    { name: "Ana Old", isArchived: true },
+    { name: "Bob", notes: "bananas" },
+    { name: "Diana" },
+    { name: "Anabel" },
+  ];
+  expect(sortByRank(calls.map(createCallFixture), "Ana").map(({ name }) => name)).toEqual([
+    "Anabel",
+    "Diana",
+    "Bob",
+    "Ana Old",
+  ]);
 });

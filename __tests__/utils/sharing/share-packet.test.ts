@@ -28,7 +28,16 @@ test("omits the call's id", () => {
 });
 
 test("omits what a visit added to the sender's day", () => {
-  expect(Object.keys(createPacket().visits[0])).toEqual(["id", "callId", "date", "outcome", "notes", "placements"]);
+  expect(Object.keys(createPacket().visits[0])).toEqual([
+    "id",
+    "callId",
+    "date",
+    "outcome",
+    "dayPart",
+    "lesson",
+    "notes",
+    "placements",
+  ]);
 });
 
 test("includes only the referenced publications", () => {
