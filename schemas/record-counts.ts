@@ -7,5 +7,7 @@ export const recordCountsSchema = z.object({
   visits: recordCountSchema,
   days: recordCountSchema,
   notes: recordCountSchema,
+  monthlyReports: recordCountSchema.default(0),
+  territories: recordCountSchema.default(0),
 });
 export type RecordCounts = z.infer<typeof recordCountsSchema>;

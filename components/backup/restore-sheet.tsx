@@ -17,10 +17,15 @@ import { describeCreationTime, describeOrigin } from "@/utils/backup/backup-text
 import { BackupSummary } from "./backup-summary";
 
 const COUNTED_SECTIONS = recordCountsSchema.keyof().options;
+/** These have a row even when neither side has any. */
+const MAIN_SECTIONS: readonly string[] = ["calls", "days"];
 const COUNT_COLUMN_WIDTH = "30%";
 
 function CountTable({ localCounts, backupCounts }: Pick<RestorePreview, "localCounts" | "backupCounts">): ReactElement {
   const { t, formatNumber } = useTranslator();
+  const sections = COUNTED_SECTIONS.filter(
+    (section) => MAIN_SECTIONS.includes(section) || localCounts[section] + backupCounts[section] > 0,
+  );
   return (
     <RuledList>
       <Row aria-hidden gap="sm" style={[styles.row, styles.headerRow]}>
@@ -31,7 +36,7 @@ function CountTable({ localCounts, backupCounts }: Pick<RestorePreview, "localCo
           {t("backup.confirmation.backup")}
         </AppText>
       </Row>
-      {COUNTED_SECTIONS.map((section) => {
+      {sections.map((section) => {
         const name = t(`backup.section.${section}`);
         const local = formatNumber(localCounts[section]);
         const backup = formatNumber(backupCounts[section]);

@@ -5,9 +5,13 @@ import { countDaysBetween, toLocalDate, toLocalTime } from "@/utils/common/local
 import { describeSize } from "@/utils/common/size-text";
 import type { Translator } from "@/utils/common/translator";
 
-/** Returns text such as "24 calls, 86 days". */
-export function describeCounts({ t }: Translator, { calls, days }: RecordCounts): string {
-  return `${t("backup.count.calls", { count: calls })}, ${t("backup.count.days", { count: days })}`;
+/** Returns text such as "24 calls, 86 days". Someone who only hands in reports gets "3 calls, 12 reports". */
+export function describeCounts({ t }: Translator, { calls, days, monthlyReports }: RecordCounts): string {
+  const activity =
+    days === 0 && monthlyReports > 0
+      ? t("backup.count.reports", { count: monthlyReports })
+      : t("backup.count.days", { count: days });
+  return `${t("backup.count.calls", { count: calls })}, ${activity}`;
 }
 
 /** Returns the local date, with its year, and the time at which a backup was made. */

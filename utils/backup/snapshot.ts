@@ -33,5 +33,7 @@ export function countRecords(records: BackedUpRecords): RecordCounts {
     visits: callRecords.flatMap(({ visits }) => visits).length,
     days: listRecords(records.days).length,
     notes: listRecords(records.notes).length,
+    monthlyReports: listRecords(records.monthlyReports).length,
+    territories: listRecords(records.territories).length,
   };
 }
