@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
 import backupFile from "@/__tests__/fixtures/v1/backup-file.json";
 import snapshot from "@/__tests__/fixtures/v1/snapshot.json";
@@ -6,6 +6,8 @@ import { omitDeviceState, RECORDS } from "@/__tests__/support/backup-context";
 import { createBackupServer, EMAIL } from "@/__tests__/support/backup-server";
 import { setPickedFile } from "@/__tests__/support/device-files";
 import { advanceTimers, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
+import { markSent } from "@/__tests__/support/report-fixtures";
+import { NOW } from "@/__tests__/support/test-context";
 
 let server;
 
@@ -192,6 +194,12 @@ test("deleting the account signs out and clears the last backup", async () => {
   await pressAndWaitForServer("backup-delete-row", "confirm-accept");
   expect(screen.getByText("No backup yet")).toBeOnTheScreen();
   expect(screen.getByText("Not signed in")).toBeOnTheScreen();
+});
+
+test("Reports offers a backup after a report was sent", async () => {
+  await renderApp({ records: markSent(RECORDS, "2026-12", NOW) });
+  await pressElements("tab-reports");
+  expect(within(screen.getByTestId("reports-screen")).getByRole("button", { name: /^Back up now/ })).toBeOnTheScreen();
 });
 
 test("a keychain failure is shown", async () => {

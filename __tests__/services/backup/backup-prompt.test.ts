@@ -7,6 +7,7 @@ import {
 } from "@/__tests__/support/backup-context";
 import { createBackupServer } from "@/__tests__/support/backup-server";
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
+import { markSent } from "@/__tests__/support/report-fixtures";
 import { postponeBackupPrompt, setAutomaticBackup } from "@/services/backup/automatic-backup";
 import { saveBackupFile } from "@/services/backup/backup-file";
 import { backUpToServer } from "@/services/backup/manual-backup";
@@ -14,7 +15,6 @@ import { restoreLatestBackup } from "@/services/backup/restore";
 import { updateSettings } from "@/services/settings";
 import { startTimer } from "@/services/timer";
 import { findBackupPrompt } from "@/utils/backup/backup-schedule";
-import { putRecord } from "@/utils/records/collections";
 
 let context;
 
@@ -31,12 +31,8 @@ async function backUpAndDeclineAutomatic() {
 }
 
 function sendReport() {
-  const figures = { hasParticipated: true, bibleStudies: 0, comments: "" };
-  const submission = { sentAt: context.adapters.clock.getNow().toISOString(), figures };
-  return context.recordStore.commitChange((records) => ({
-    ok: true,
-    records: putRecord(records, "monthlyReports", { month: "2026-12", comments: "", submission }),
-  }));
+  const sentAt = context.adapters.clock.getNow();
+  return context.recordStore.commitChange((records) => ({ ok: true, records: markSent(records, "2026-12", sentAt) }));
 }
 
 test("is hidden on a phone with settings and no records", async () => {
