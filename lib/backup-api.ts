@@ -28,7 +28,7 @@ const noContentSchema = z.literal("").transform(() => ({}));
 type ApiRequest = Pick<AxiosRequestConfig, "method" | "url" | "data"> & { token?: string };
 
 function classifyErrorResponse({ status, data, headers }: AxiosResponse<unknown>): ApiFailure {
-  if (status >= HttpStatusCode.InternalServerError) return { ...OFFLINE, isServerError: true };
+  if (status >= 500) return { ...OFFLINE, isServerError: true };
   const reason = apiErrorSchema.safeParse(data).data?.error ?? ERROR_CODES_BY_STATUS[status];
   if (reason === undefined || reason === "serverError") return OFFLINE;
   return { ok: false, reason, retryAfterSeconds: Number(headers["retry-after"]) || undefined };
