@@ -25,11 +25,12 @@ export interface Viewport extends Size {
   insets: { top: number; bottom: number };
 }
 
-export const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
 export interface MapView {
   camera: MapCamera;
   viewport: Viewport;
 }
+
+export const getWorldSize = (zoom: number): number => TILE_SIZE_POINTS * 2 ** zoom;
 
 /** Wraps `x` around the antimeridian. */
 function unprojectPoint({ x, y }: WorldPoint): Coordinates {
