@@ -42,7 +42,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="NameAndGoal" component={NameAndGoalScreen} />
       <Stack.Screen name="MyWeek" component={MyWeekScreen} />
-      <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="Route" component={RouteScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="MapRegions" component={MapRegionsScreen} />
       <Stack.Screen name="PublicationLibrary" component={PublicationLibraryScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />

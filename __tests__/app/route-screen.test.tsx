@@ -146,7 +146,7 @@ describe("a started route", () => {
   test("returns with Undo after it was ended", async () => {
     await openRoute();
     await pressElements("start-route-button", "end-route-button", "undo-button");
-    expect(screen.getByTestId("route-progress")).toHaveTextContent("4 of 5 done");
+    expect(screen.getByTestId("route-progress")).toHaveTextContent("1 of 5 left to navigate");
   });
 });
 

@@ -1,6 +1,6 @@
 import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
@@ -69,6 +69,12 @@ export function NearbySheet({
   const controlsStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetTop.get(), defaultSnapTop) - height }],
   }));
+
+  // The library can pick another snap point when they change, as they do with the height of the streets panel.
+  const restoreSnapPoint = useEffectEvent(() =>
+    sheetRef.current?.snapToIndex(isExpanded ? EXPANDED_INDEX : DEFAULT_SNAP_INDEX),
+  );
+  useEffect(() => restoreSnapPoint(), [headerHeight]);
 
   const sections = [
     { key: "pinned", title: "", items: pinnedCalls },

@@ -30,7 +30,6 @@ export interface RouteListItem {
 }
 
 function getRowDetail({ t, formatDistance }: Translator, call: Call, stop?: RouteStop): CallRowDetail | undefined {
-  if (stop?.isFinished) return { text: t("route.finished"), color: "success", weight: "medium" };
   if (isNavigatedByAddress(call))
     return {
       text: t(isPinned(call) ? "location.approximatePin" : "route.byAddress"),
@@ -48,7 +47,7 @@ function StopNumber({ stop, planner }: { stop: RouteStop; planner: RoutePlanner 
   const { call, stopNumber, isFinished } = stop;
   const isInLeg = planner.legStops.includes(stop);
   const mark = isFinished ? (
-    <Icon name="check-circle" size={STOP_NUMBER_WIDTH + 4} color="success" />
+    <Icon name="check-circle" size={STOP_NUMBER_WIDTH + 4} color="textSecondary" />
   ) : (
     <AppText
       variant="caption"

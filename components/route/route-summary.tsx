@@ -28,7 +28,7 @@ export function RouteSummary({ planner }: { planner: RoutePlanner }): ReactEleme
   const routeMeters = calculateRouteMeters(planner.stops);
   const stopCount = planner.stops.length;
   const finishedCount = planner.stops.filter(({ isFinished }) => isFinished).length;
-  const progress = t("route.progress", { finishedCount, stopCount });
+  const progress = t("route.progress", { openCount: stopCount - finishedCount, stopCount });
 
   return (
     <RuledPage style={styles.page}>
