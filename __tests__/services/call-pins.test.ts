@@ -32,6 +32,7 @@ describe("placeAddress", () => {
     ["a match of the street alone", "3 Mill Road", [{ ...NEAR, isExact: false }]],
     ["a corrected spelling", "3 Hill Road", [NEAR]],
     ["an unfinished name", "3 Mill", [NEAR]],
+    ["a longer house number", "3 Mill Road", [{ ...NEAR, label: "31 Mill Road, Wrenfield" }]],
     ["two near buildings", "3 Mill Road", [NEAR, OTHER_NEAR]],
     ["a far namesake", "3 Mill Road", [FAR]],
   ])("rejects %s", async (_title, address, places) => {

@@ -2,19 +2,20 @@ import type { Coordinates } from "@/schemas/call";
 import type { Place } from "@/schemas/places-api";
 import { calculateDistanceMeters, MAX_PRECISE_ACCURACY_METERS } from "@/utils/common/distance";
 
-import { listAddressWords } from "./address-text";
+import { listAddressWords, listWords } from "./address-text";
 
 /** A place that is farther from the user is probably a namesake in another region. */
 export const MAX_NEAR_DISTANCE_METERS = 25_000;
 
 /** Returns whether `typedWord` is a short form of `word`, as "rd" is of "road" and "blvd" of "boulevard". */
 function isAbbreviation(typedWord: string, word: string): boolean {
-  const isShortForm = typedWord.length <= 3 || !/[aeiou]/.test(typedWord);
+  const isShortForm = !/\d/.test(typedWord) && (typedWord.length <= 3 || !/[aeiou]/.test(typedWord));
   return isShortForm && new RegExp(`^${[...typedWord].join(".*")}`).test(word);
 }
 
-/** Returns whether the user wrote the street's name, so that the server neither completed nor corrected it. */
-function hasTypedStreet(typedWords: readonly string[], { label }: Place): boolean {
+/** Returns whether the user wrote the street's name and the number, so that the server neither completed nor corrected them. */
+function hasTypedStreet(address: string, { label }: Place): boolean {
+  const typedWords = listWords(address);
   const typedText = typedWords.join("");
   return listAddressWords(label).streetWords.every(
     (word) => typedText.includes(word) || typedWords.some((typedWord) => isAbbreviation(typedWord, word)),
@@ -26,9 +27,8 @@ function hasTypedStreet(typedWords: readonly string[], { label }: Place): boolea
  * a street alone, another spelling, several buildings, or one far from `origin` whose locality was not typed.
  */
 export function selectExactPlace(address: string, places: readonly Place[], origin?: Coordinates): Place | undefined {
-  const { streetWords, localityWords } = listAddressWords(address);
-  const typedWords = [...streetWords, ...localityWords];
-  const buildings = places.filter((place) => place.isExact && hasTypedStreet(typedWords, place));
+  const typedWords = listWords(address);
+  const buildings = places.filter((place) => place.isExact && hasTypedStreet(address, place));
   const inTypedLocality = buildings.filter(({ label }) =>
     listAddressWords(label).localityWords.some((word) => typedWords.includes(word)),
   );

@@ -22,10 +22,13 @@ export function splitUnit(address: string): { building: string; unit: string } {
   return { building: building.replace(NUMBER_SUFFIX_PATTERN, "$1"), unit: units.join(" ").trim() };
 }
 
+export function listWords(text: string): string[] {
+  return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** Returns the normalized words of the building's street and number, and those of the locality after them. */
 export function listAddressWords(address: string): { streetWords: string[]; localityWords: string[] } {
-  const [street = "", ...otherParts] = normalizeSearchText(splitUnit(address).building).split(",");
-  const listWords = (text: string): string[] => text.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const [street = "", ...otherParts] = splitUnit(address).building.split(",");
   return { streetWords: listWords(street), localityWords: listWords(otherParts.join(" ")) };
 }
 
