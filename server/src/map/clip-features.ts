@@ -21,7 +21,7 @@ export function clipFeatures(features: readonly Feature[], box: Box): Feature[] 
     .map((feature) => {
       if (containsBox(box, feature.box)) return feature;
       const paths = clipPaths(feature, box);
-      return { ...feature, paths, box: calculateBox(paths.flat()) };
+      return { ...feature, paths, box: calculateBox(paths) };
     })
     .filter(({ paths }) => paths.length > 0);
 }

@@ -28,7 +28,7 @@ export interface Feature {
 }
 
 export function createFeature(kind: FeatureKind, paths: Path[], name?: string, elementId?: number): Feature {
-  return { kind, paths, box: calculateBox(paths.length === 1 ? (paths[0] ?? []) : paths.flat()), name, elementId };
+  return { kind, paths, box: calculateBox(paths), name, elementId };
 }
 
 /** Anchors the name of `area` at the point that is furthest inside it. */

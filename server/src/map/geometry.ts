@@ -34,7 +34,7 @@ export function unprojectBox([minX, minY, maxX, maxY]: Box): Bounds {
 }
 
 export function getPixelsPerUnit(zoom: number): number {
-  return TILE_SIZE_PIXELS * 2 ** zoom;
+  return TILE_SIZE_PIXELS * (1 << zoom);
 }
 
 export function convertMetersToUnits(meters: number, [, y]: Point): number {
@@ -48,15 +48,17 @@ export function getPoint(path: Path, index: number): Point {
   return point;
 }
 
-export function calculateBox(points: Point[]): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y] of points) {
-    box[0] = Math.min(box[0], x);
-    box[1] = Math.min(box[1], y);
-    box[2] = Math.max(box[2], x);
-    box[3] = Math.max(box[3], y);
+export function calculateBox(paths: readonly Path[]): Box {
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const path of paths) {
+    for (const point of path) {
+      minX = Math.min(minX, point[0]);
+      minY = Math.min(minY, point[1]);
+      maxX = Math.max(maxX, point[0]);
+      maxY = Math.max(maxY, point[1]);
+    }
   }
-  return box;
+  return [minX, minY, maxX, maxY];
 }
 
 export function uniteBoxes(first: Box, second: Box): Box {

@@ -1,5 +1,4 @@
 import { clamp } from "es-toolkit/math/clamp";
-import { range } from "es-toolkit/math/range";
 
 import type { TileCoordinates } from "@/schemas/tile-pack";
 
@@ -17,7 +16,8 @@ export function getTileBuffer(zoom: number): number {
 }
 
 export function getTileBox({ z, x, y }: TileCoordinates): Box {
-  return [x / 2 ** z, y / 2 ** z, (x + 1) / 2 ** z, (y + 1) / 2 ** z];
+  const gridSize = 1 << z;
+  return [x / gridSize, y / gridSize, (x + 1) / gridSize, (y + 1) / gridSize];
 }
 
 /** Returns the box of everything that can affect the tile's pixels. */
@@ -31,9 +31,13 @@ export function getAncestorTile({ z, x, y }: TileCoordinates, zoom: number): Til
 
 /** Returns the tiles at zoom `z` that contain a point of `box`. */
 export function listTilesInBox([minX, minY, maxX, maxY]: Box, z: number): TileCoordinates[] {
-  const getIndex = (value: number): number => clamp(Math.floor(value * 2 ** z), 0, 2 ** z - 1);
-  const columns = range(getIndex(minX), getIndex(maxX) + 1);
-  return range(getIndex(minY), getIndex(maxY) + 1).flatMap((y) => columns.map((x) => ({ z, x, y })));
+  const gridSize = 1 << z;
+  const getIndex = (value: number): number => clamp(Math.floor(value * gridSize), 0, gridSize - 1);
+  const tiles: TileCoordinates[] = [];
+  for (let y = getIndex(minY); y <= getIndex(maxY); y++) {
+    for (let x = getIndex(minX); x <= getIndex(maxX); x++) tiles.push({ z, x, y });
+  }
+  return tiles;
 }
 
 export function listChildTiles({ z, x, y }: TileCoordinates): TileCoordinates[] {

@@ -68,9 +68,10 @@ export function createChunkBuffer(): ChunkBuffer {
 
     const size = getFeatureSize(feature);
     for (const level of LEVELS) {
+      if (!level.kinds.has(feature.kind)) continue;
       const isTooSmall =
         FILLED_KINDS.has(feature.kind) && size * getPixelsPerUnit(level.maxZoom) < MIN_AREA_SIZE_PIXELS;
-      if (!level.kinds.has(feature.kind) || isTooSmall) continue;
+      if (isTooSmall) continue;
       const isLarge = size * 2 ** level.minZoom > MAX_DIRECT_CLIP_SPAN;
       const tiles = isLarge
         ? [WORLD_TILE]

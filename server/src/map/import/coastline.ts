@@ -47,8 +47,8 @@ function closeAlongEdges(chain: Path, box: Box): Path {
  * A coastline has the water on its right.
  */
 export function traceSeaRings(coastlines: Path[], box: Box): Path[] | undefined {
-  const paths = joinPaths(coastlines).filter((path) => intersectsBox(box, calculateBox(path)));
-  const islands = paths.filter((path) => isClosed(path) && containsBox(box, calculateBox(path)));
+  const paths = joinPaths(coastlines).filter((path) => intersectsBox(box, calculateBox([path])));
+  const islands = paths.filter((path) => isClosed(path) && containsBox(box, calculateBox([path])));
   const chains = paths
     .filter((path) => !islands.includes(path))
     .flatMap((path) => joinPaths(clipPolyline(path, box)))

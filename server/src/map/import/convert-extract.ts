@@ -7,8 +7,9 @@ import { groupBy } from "es-toolkit/array/groupBy";
 
 import type { AddressRow } from "@/schemas/address-file";
 import { AREA_ZOOM, type MapArea } from "@/schemas/map-areas-api";
-import { type Bounds, boundsSchema, type TileCoordinates } from "@/schemas/tile-pack";
+import { type Bounds, boundsSchema, REGION_MIN_ZOOM, type TileCoordinates } from "@/schemas/tile-pack";
 
+import { clipFeatures } from "../clip-features";
 import type { Chunk } from "../feature-chunks";
 import {
   type Box,
@@ -16,6 +17,7 @@ import {
   getBoxCenter,
   intersectBoxes,
   intersectsBox,
+  padBox,
   projectBounds,
   projectCoordinates,
   unprojectBox,
@@ -135,7 +137,8 @@ async function convertPartition(
   }
 
   const addressRows = [...generateAddressRows(shapes, partitionBox)];
-  const isNumberFirst = addressRows.length > 0 && isHouseNumberFirst(calculateBox(addressRows.map(projectCoordinates)));
+  const isNumberFirst =
+    addressRows.length > 0 && isHouseNumberFirst(calculateBox([addressRows.map(projectCoordinates)]));
   return { type: "partition", areas: nameAreas(squares, addressRows), addressRows, isNumberFirst };
 }
 
@@ -169,7 +172,9 @@ async function* convertInDirectory(options: ConvertExtractOptions, directory: st
   }
 
   const isInSurroundings = createSurroundingsTest(includesEmptySquares ? listTilesInBox(box, AREA_ZOOM) : squares);
-  for (const feature of loadWorldFeatures("fine")) buffer.addFeature(feature, isInSurroundings);
+  const surroundingsBox = padBox(box, 2 / 2 ** REGION_MIN_ZOOM);
+  for (const feature of clipFeatures(loadWorldFeatures("fine"), surroundingsBox))
+    buffer.addFeature(feature, isInSurroundings);
   yield { type: "chunks", chunks: buffer.takeChunks() };
 }
 

@@ -58,7 +58,7 @@ export function createShapeSpool(directory: string): ShapeSpool {
       if (!selection) return;
       const line = `${JSON.stringify(selection.shape)}\n`;
       pendingCharacterCount += line.length;
-      const box = padBoxByMeters(calculateBox(selection.shape.paths.flat()), selection.marginMeters);
+      const box = padBoxByMeters(calculateBox(selection.shape.paths), selection.marginMeters);
       for (const key of listTilesInBox(box, PARTITION_ZOOM).map(formatTileKey)) {
         const lines = pendingLinesByKey.get(key) ?? [];
         lines.push(line);

@@ -12,5 +12,5 @@ export interface Shape {
 }
 
 export function getShapeCenter({ paths }: Shape): Point {
-  return getBoxCenter(calculateBox(paths.flat()));
+  return getBoxCenter(calculateBox(paths));
 }

@@ -43,7 +43,7 @@ function closePolarRing(ring: Path): Path {
 
 /** Returns `ring`, and a copy on the opposite side of the map when it extends past the east or west edge. */
 function wrapRing(ring: Path): Path[] {
-  const [minX, , maxX] = calculateBox(ring);
+  const [minX, , maxX] = calculateBox([ring]);
   if (minX >= 0 && maxX <= 1) return [ring];
   return [ring, ring.map(([x, y]) => [minX < 0 ? x + 1 : x - 1, y])];
 }
