@@ -33,7 +33,7 @@ const listZooms = (feature) => [...new Set(createChunks([feature]).map(({ cell }
 test.each([
   ["a motorway", createFeature("motorway", [[getPoint(100, 100), getPoint(400, 400)]]), [6, 8, 10, 12, 13]],
   ["a street", createFeature("street", [[getPoint(100, 100), getPoint(400, 400)]]), [12, 13]],
-  ["a pond", createArea("water", 100, 106), [12, 13]],
+  ["a pond", createArea("water", 100, 116), [12, 13]],
   ["a building", createArea("building", 100, 200), [13]],
 ])("%s is stored at the zooms that show it", (_description, feature, expectedZooms) => {
   expect(listZooms(feature)).toEqual(expectedZooms);

@@ -58,8 +58,12 @@ export function createAreaPackSource(renderer: AreaRenderer, sharedCache: MapCac
     return pack;
   }
 
-  function enqueueRender(area: MapArea, version: string, key: string): Promise<CacheEntry> {
+  function assertQueueCapacity(): void {
     if (rendersByKey.size >= MAX_QUEUED_RENDER_COUNT) throw new ApiError("serverBusy", BUSY_HEADERS);
+  }
+
+  function enqueueRender(area: MapArea, version: string, key: string): Promise<CacheEntry> {
+    assertQueueCapacity();
     const render = limitRenders(() =>
       sharedCache.runExclusively(key, () => renderUnlessCached(area, version, key)),
     ).finally(() => rendersByKey.delete(key));
@@ -73,7 +77,11 @@ export function createAreaPackSource(renderer: AreaRenderer, sharedCache: MapCac
     const cachedPack = await memoryCache.fetch(key);
     if (cachedPack) return cachedPack;
     if (!(await renderer.hasData(area))) throw new ApiError("notFound");
-    if (!rendersByKey.has(key)) await authorizeRender();
+    if (!rendersByKey.has(key)) {
+      // A client that waits for a full queue must not use up its rate limit.
+      assertQueueCapacity();
+      await authorizeRender();
+    }
     return rendersByKey.get(key) ?? enqueueRender(area, version, key);
   };
 }

@@ -9,8 +9,8 @@ import { getPixelsPerUnit, padBox, type Path } from "../geometry";
 import { listVisibleKinds } from "../render/style";
 import { formatTileKey, getBufferedTileBox, getTileBuffer, listChildTiles, listTilesInBox } from "../tile-grid";
 
-/** A smaller area is left out of a level. */
-const MIN_AREA_SIZE_PIXELS = 2;
+/** A smaller area is left out of a level. A square is 8 pixels wide in the lowest level, whose land must stay. */
+const MIN_AREA_SIZE_PIXELS = 6;
 /** A larger feature is clipped zoom by zoom, because clipping all of it for each cell would take quadratic time. */
 const MAX_DIRECT_CLIP_SPAN = 2;
 const WORLD_TILE = { z: 0, x: 0, y: 0 };
