@@ -60,7 +60,6 @@ const ES_MODULE_PACKAGES = [
   "flatbush",
   "iobuffer",
   "lineclip",
-  "osm-pbf-parser-node",
   "p-limit",
   "polylabel",
   "quickselect",
