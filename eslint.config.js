@@ -77,7 +77,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { project: "tsconfig.json", tsconfigRootDir: __dirname } },
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((config) => config.rules)),
-      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
     },
@@ -96,6 +96,16 @@ module.exports = defineConfig([
           patterns: [{ group: DEVICE_MODULES, message: "Only lib/ imports device modules. Use an adapter." }],
         },
       ],
+    },
+  },
+  {
+    // These evaluate a screen or a language on first use, with React Navigation's untyped `require` pattern.
+    files: ["app/*-navigator.tsx", "config/i18n.ts"],
+    rules: {
+      "import/no-unresolved": ["error", { commonjs: true }],
+      "@typescript-eslint/no-require-imports": "off",
+      "@typescript-eslint/no-unsafe-member-access": "off",
+      "@typescript-eslint/no-unsafe-return": "off",
     },
   },
   {

@@ -21,10 +21,6 @@ import { countDueCalls } from "@/utils/appointments/agenda";
 import { listActiveCalls } from "@/utils/records/call-records";
 
 import { CalendarScreen } from "./tabs/calendar-screen";
-import { CallsScreen } from "./tabs/calls-screen";
-import { MapScreen } from "./tabs/map-screen";
-import { ReportsScreen } from "./tabs/reports-screen";
-import { SettingsScreen } from "./tabs/settings-screen";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -98,18 +94,22 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Calls"
-        component={CallsScreen}
+        getComponent={() => require("./tabs/calls-screen").CallsScreen}
         options={getTabOptions("calls", "account-multiple-outline", "account-multiple", dueCallCount)}
       />
-      <Tab.Screen name="Map" component={MapScreen} options={getTabOptions("map", "map-outline", "map")} />
+      <Tab.Screen
+        name="Map"
+        getComponent={() => require("./tabs/map-screen").MapScreen}
+        options={getTabOptions("map", "map-outline", "map")}
+      />
       <Tab.Screen
         name="Reports"
-        component={ReportsScreen}
+        getComponent={() => require("./tabs/reports-screen").ReportsScreen}
         options={getTabOptions("reports", "chart-box-outline", "chart-box")}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsScreen}
+        getComponent={() => require("./tabs/settings-screen").SettingsScreen}
         options={getTabOptions("settings", "cog-outline", "cog")}
       />
     </Tab.Navigator>

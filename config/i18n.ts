@@ -2,10 +2,7 @@ import "intl-pluralrules";
 
 import { createInstance, type TFunction } from "i18next";
 
-import { en } from "@/locales/en";
-import { es } from "@/locales/es";
-import { fr } from "@/locales/fr";
-import { it } from "@/locales/it";
+import type { en } from "@/locales/en";
 import type { Language } from "@/schemas/settings";
 
 declare module "i18next" {
@@ -14,14 +11,20 @@ declare module "i18next" {
   }
 }
 
-const TRANSLATIONS: Record<Language, typeof en> = { en, es, fr, it };
+/** Only the language in use is evaluated. The casts keep each language type-checked against English. */
+const TRANSLATION_LOADERS: Record<Language, () => typeof en> = {
+  en: () => (require("@/locales/en") as typeof import("@/locales/en")).en,
+  es: () => (require("@/locales/es") as typeof import("@/locales/es")).es,
+  fr: () => (require("@/locales/fr") as typeof import("@/locales/fr")).fr,
+  it: () => (require("@/locales/it") as typeof import("@/locales/it")).it,
+};
 
 /** Returns i18next's `t` for `language`. */
 export function createTranslateFunction(language: Language): TFunction {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    resources: { [language]: { translation: TRANSLATION_LOADERS[language]() } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });
