@@ -24,6 +24,7 @@ import { listActiveCallRecords } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";
 import { createSharePacket } from "@/utils/sharing/share-packet";
 
+import { APPOINTMENT_USE_CASES } from "./appointment-use-cases";
 import { REPORT_USE_CASES } from "./report-use-cases";
 import { TERRITORY_USE_CASES } from "./territory-use-cases";
 
@@ -72,6 +73,7 @@ export function createArgumentSource(context, random, snapshot) {
 
 /** Every use case that writes, as a function of a service context and an argument source. */
 export const USE_CASES = {
+  ...APPOINTMENT_USE_CASES,
   ...TERRITORY_USE_CASES,
   adjustDays: (context, { date, otherDate, amount }) =>
     adjustDays(context, [

@@ -7,7 +7,7 @@ import { PhoneTiles } from "@/components/call-summary/phone-tiles";
 import { CallMenuButton } from "@/components/calls/call-menu-button";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
 import { useCallActions } from "@/components/calls/use-call-actions";
-import { CallMapActions } from "@/components/map/call-map-actions";
+import { CallMapLink, CallRouteTile } from "@/components/map/call-map-actions";
 import { ActionTile } from "@/components/ui/action-tile";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -67,10 +67,14 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
           )}
           ListHeaderComponent={
             <Column gap="md">
-              <CallSummaryPage call={callRecord.call} origin={position}>
+              <CallSummaryPage
+                call={callRecord.call}
+                origin={position}
+                mapLink={<CallMapLink call={callRecord.call} />}
+              >
                 <Row gap="sm" isWrapping>
                   <PhoneTiles phoneNote={callRecord.call.phoneNote} />
-                  <CallMapActions call={callRecord.call} />
+                  <CallRouteTile call={callRecord.call} />
                   <ActionTile
                     label={actions.share.title}
                     icon={actions.share.icon}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
@@ -42,7 +43,11 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
         <AppText variant="title" color="accent">
           {getDayOfMonth(date)}
         </AppText>
-        {!isLargeText && <Column isFlexible>{description}</Column>}
+        {!isLargeText && (
+          <Column isFlexible style={styles.description}>
+            {description}
+          </Column>
+        )}
         <Button
           label={t("common.edit")}
           accessibilityLabel={t("calendar.editDay")}
@@ -57,3 +62,7 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { paddingBottom: 3 },
+});

@@ -18,12 +18,20 @@ import { PhoneNoteLine } from "./phone-note-line";
 import { PriorityBadge } from "./priority";
 import { StudyBadge } from "./study-badge";
 
+interface CallSummaryPageProps {
+  call: CallInput;
+  origin?: Coordinates;
+  /** Rendered beside the address. */
+  mapLink?: ReactElement;
+}
+
 /** The person's details, with the distance from any `origin`. `children` are rendered below them. */
 export function CallSummaryPage({
   call,
   origin,
+  mapLink,
   children,
-}: PropsWithChildren<{ call: CallInput; origin?: Coordinates }>): ReactElement {
+}: PropsWithChildren<CallSummaryPageProps>): ReactElement {
   const translator = useTranslator();
   const { isLargeText } = useWidthClass();
 
@@ -51,7 +59,10 @@ export function CallSummaryPage({
             </Row>
           </Column>
         </Row>
-        {location !== "" && <DetailLine icon="map-marker-outline">{location}</DetailLine>}
+        <Row isJustified isWrapping style={styles.location}>
+          {location !== "" && <DetailLine icon="map-marker-outline">{location}</DetailLine>}
+          {mapLink && <Column style={styles.mapLink}>{mapLink}</Column>}
+        </Row>
         {call.phoneNote ? <PhoneNoteLine phoneNote={call.phoneNote} /> : null}
         {call.magazineRoute && (
           <DetailLine icon="newspaper-variant-outline">{translator.t("calls.magazineRoute")}</DetailLine>
@@ -65,5 +76,9 @@ export function CallSummaryPage({
 
 const styles = StyleSheet.create({
   details: { gap: 6 },
+  // Drawn above the phone note, whose touch target extends over this line.
+  location: { zIndex: 2, columnGap: SPACING.sm, rowGap: SPACING.xs },
+  // The link's touch target extends over the adjacent lines.
+  mapLink: { marginVertical: -SPACING.sm, marginHorizontal: -SPACING.xs },
   heading: { paddingBottom: SPACING.xs },
 });

@@ -14,7 +14,7 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
-import { describeSlot } from "@/utils/appointments/appointment-text";
+import { describeSlotBriefly } from "@/utils/appointments/appointment-text";
 import { getStoredOccurrence } from "@/utils/appointments/occurrences";
 import { describeCallLocation } from "@/utils/calls/call-text";
 import { getCallDistanceMeters } from "@/utils/common/distance";
@@ -35,7 +35,7 @@ function describeNextVisit(translator: Translator, call: Call, today: LocalDate)
   const occurrence = call.isArchived ? undefined : getStoredOccurrence(call);
   if (!occurrence) return call.study?.pausedSchedule && { text: translator.t("studies.paused") };
   const { date } = occurrence;
-  const text = capitalizeFirstLetter(describeSlot(translator, occurrence, today));
+  const text = capitalizeFirstLetter(describeSlotBriefly(translator, occurrence, today));
   return date > today ? { text } : { text, color: date < today ? "error" : "accent", weight: "semibold" };
 }
 

@@ -13,7 +13,7 @@ import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { SharedCall } from "@/schemas/share-packet";
-import { describeDateInSentence } from "@/utils/day-editor/day-text";
+import { describeSlot } from "@/utils/appointments/appointment-text";
 import { createPublicationCatalog } from "@/utils/publications/publication-catalog";
 import { sortVisitsNewestFirst } from "@/utils/visits/visit-dates";
 
@@ -52,8 +52,15 @@ export function SharedCallPreview({
                 <>
                   <Divider />
                   <DetailLine icon="calendar-blank-outline">
-                    {t("sharing.nextVisit", { date: describeDateInSentence(translator, call.nextVisit, today) })}
+                    {t("sharing.nextVisit", {
+                      date: describeSlot(translator, { date: call.nextVisit, time: call.appointment?.time }, today),
+                    })}
                   </DetailLine>
+                  {call.appointment?.topic !== undefined && (
+                    <DetailLine icon="message-text-outline">
+                      {t("agenda.topicLine", { topic: call.appointment.topic })}
+                    </DetailLine>
+                  )}
                 </>
               )}
             </CallSummaryPage>

@@ -10,7 +10,7 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
-const MIN_TILE_WIDTH = 78;
+const MIN_TILE_WIDTH = 72;
 
 interface ActionTileProps {
   label: string;

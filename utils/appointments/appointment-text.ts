@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from "@/constants/time";
 import type { IntervalWeeks, Slot } from "@/schemas/appointment";
 import type { LocalDate } from "@/schemas/primitives";
 import { countDaysBetween } from "@/utils/common/local-date";
@@ -13,6 +14,14 @@ export function joinDetails(parts: readonly (string | false | undefined)[]): str
 export function describeSlot(translator: Translator, { date, time }: Slot, today: LocalDate): string {
   const dateText = describeDateInSentence(translator, date, today);
   return time === undefined || date < today ? dateText : `${dateText}, ${translator.formatTime(time)}`;
+}
+
+/** A shorter `describeSlot` for a row: the weekday and time within the coming week, and otherwise the date alone. */
+export function describeSlotBriefly(translator: Translator, slot: Slot, today: LocalDate): string {
+  const dayCount = countDaysBetween(today, slot.date);
+  if (slot.time === undefined || dayCount >= DAYS_PER_WEEK) return describeDateInSentence(translator, slot.date, today);
+  if (dayCount <= 0) return describeSlot(translator, slot, today);
+  return `${translator.formatDate(slot.date, "shortWeekday")}, ${translator.formatTime(slot.time)}`;
 }
 
 export function describeOverdue({ t }: Translator, date: LocalDate, today: LocalDate): string {

@@ -53,6 +53,7 @@ function putException(
   movedTo: Slot | undefined,
   today: LocalDate,
 ): Schedule {
+  if (schedule.appointment?.intervalWeeks === undefined) return pickSchedule(schedule);
   const seriesDate = occurrence.seriesSlot.date;
   const otherExceptions = (schedule.appointment?.exceptions ?? []).filter(
     (other) => other.seriesDate !== seriesDate && getLaterDate(other.seriesDate, other.movedTo?.date ?? "") >= today,

@@ -1,5 +1,6 @@
 import type { SharedCall } from "@/schemas/share-packet";
 import type { SharedText } from "@/types/adapters/sharing";
+import { joinDetails } from "@/utils/appointments/appointment-text";
 import { getCallTitle } from "@/utils/calls/call-text";
 import { formatCoordinates, getCallCoordinates } from "@/utils/common/distance";
 import { normalizeSearchText } from "@/utils/common/search-text";
@@ -27,7 +28,8 @@ function joinLines(lines: readonly (string | false | undefined)[]): string {
 }
 
 function describeDetails(translator: Translator, call: SharedCall["call"]): string {
-  const { t, formatDate } = translator;
+  const { t, formatDate, formatTime } = translator;
+  const { time, topic } = call.appointment ?? {};
   const coordinates = getCallCoordinates(call);
   return joinLines([
     getCallTitle(translator, call),
@@ -36,7 +38,9 @@ function describeDetails(translator: Translator, call: SharedCall["call"]): stri
     call.phoneNote && t("sharing.mail.phone", { phoneNote: call.phoneNote }),
     t(`calls.group.${call.priority}`),
     call.magazineRoute && t("calls.magazineRoute"),
-    call.nextVisit && t("sharing.nextVisit", { date: formatDate(call.nextVisit, "fullDate") }),
+    call.nextVisit &&
+      t("sharing.nextVisit", { date: joinDetails([formatDate(call.nextVisit, "fullDate"), time && formatTime(time)]) }),
+    topic && t("agenda.topicLine", { topic }),
   ]);
 }
 
