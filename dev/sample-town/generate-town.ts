@@ -110,11 +110,11 @@ function* generateHouses(
       const outline = drawHouseOutline(random, side).map(createLocalFrame(path, distance));
       const [east, north] = getPoint(outline, 0);
       const isBuiltUp = Math.hypot(east / BUILT_UP_RADIUS_METERS.east, north / BUILT_UP_RADIUS_METERS.north) < 1;
-      if (!isBuiltUp || obstacles.hasCollision(calculateBox(outline))) {
+      if (!isBuiltUp || obstacles.hasCollision(calculateBox([outline]))) {
         distance += OBSTACLE_SPACING_METERS;
         continue;
       }
-      obstacles.insertBox(calculateBox(outline));
+      obstacles.insertBox(calculateBox([outline]));
       yield { outline, houseNumber };
       houseNumber += 2;
       distance += random.drawInteger(19, 23);
