@@ -133,5 +133,5 @@ export function openRecordStore(
   shouldRetryWrite: ShouldRetryWrite,
   level: ValidationLevel = "shape",
 ): Promise<LoadResult> {
-  return loadRecordStore({ repository: createRecordRepository(storage), shouldRetryWrite, logError }, level);
+  return loadRecordStore({ repository: createRecordRepository(storage, logError), shouldRetryWrite, logError }, level);
 }

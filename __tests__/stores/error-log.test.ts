@@ -1,8 +1,11 @@
+import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { createTestContext, NOW, TODAY } from "@/__tests__/support/test-context";
 import { createFakeClock } from "@/dev/fakes/fake-clock";
 import { createInMemoryStorage } from "@/dev/fakes/in-memory-storage";
 import { createErrorLog } from "@/lib/error-log";
 import { adjustDays } from "@/services/days";
+import { getStorageKey } from "@/stores/persistence/storage-keys";
+import { openRecordStore } from "@/stores/record-store";
 
 const clock = createFakeClock(NOW);
 
@@ -48,4 +51,13 @@ test("receives a rejected write of the records", async () => {
   context.adapters.storage.shouldFailWrite = () => true;
   await adjustDays(context, [{ date: TODAY, delta: { minutes: 5 } }]);
   expect(await context.adapters.readErrorLog()).toEqual([expect.stringContaining("saveRecords")]);
+});
+
+test("receives a rejected read of a shard", async () => {
+  const { adapters } = await createTestContext({
+    records: createRecordsFixture({ days: { [TODAY]: { minutes: 5 } } }),
+  });
+  adapters.storage.unreadableKeys.add(getStorageKey(1, "month/2027-01"));
+  await openRecordStore(adapters, async () => false);
+  expect(await adapters.readErrorLog()).toContainEqual(expect.stringContaining("readShard"));
 });

@@ -1,7 +1,9 @@
+import { noop } from "es-toolkit/function/noop";
 import { z } from "zod";
 
 import { createArraySchema } from "@/schemas/fail-fast";
 import { SCHEMA_VERSION, type Records } from "@/schemas/records";
+import type { LogError } from "@/types/adapters/error-log";
 import type { KeyValueStorage } from "@/types/adapters/storage";
 import { parseJson } from "@/utils/common/parse-json";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
@@ -38,10 +40,7 @@ export interface RecordRepository {
 
 const journalSchema = createArraySchema(z.tuple([z.string(), z.string().nullable()]));
 
-/** Handles the failure of a step after the commit point. The change is durable, and a later save repeats the step. */
-function deferCleanup(): void {}
-
-export function createRecordRepository(storage: KeyValueStorage): RecordRepository {
+export function createRecordRepository(storage: KeyValueStorage, logError: LogError = noop): RecordRepository {
   let manifest: Manifest = { schemaVersion: SCHEMA_VERSION, generation: NO_GENERATION };
   /** Changes that are in the stored journal and may be missing from their shards. */
   let journaledChanges: readonly ShardChange[] = [];
@@ -54,7 +53,7 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
   const loadRecords: RecordRepository["loadRecords"] = async (level = "shape") => {
     const keys = await storage.getAllKeys();
     ({ manifest, isInferred: isManifestInDoubt } = await readManifest(storage, keys));
-    const { values, unreadableNames } = await readGeneration(storage, keys, manifest.generation);
+    const { values, unreadableNames } = await readGeneration(storage, keys, manifest.generation, logError);
     // iOS treats a key as absent after one failed read, so a repeated load must remember the failure.
     unreadNames = [...new Set([...unreadNames, ...unreadableNames])].filter((name) => !values.has(name));
 
@@ -74,6 +73,11 @@ export function createRecordRepository(storage: KeyValueStorage): RecordReposito
       isNewerVersion: manifest.schemaVersion > SCHEMA_VERSION,
     };
   };
+
+  /** Handles the failure of a step after the commit point. The change is durable, and a later save repeats the step. */
+  function deferCleanup(error: unknown): void {
+    logError("cleanUpStorage", error);
+  }
 
   async function repairManifest(): Promise<void> {
     if (isManifestInDoubt) await writeManifest(storage, manifest);

@@ -1,5 +1,6 @@
 import { sum } from "es-toolkit/math/sum";
 
+import type { LogError } from "@/types/adapters/error-log";
 import type { KeyValueStorage, StorageEntry } from "@/types/adapters/storage";
 
 import type { ShardChange } from "./shard-changes";
@@ -18,6 +19,7 @@ export async function readGeneration(
   storage: KeyValueStorage,
   allKeys: readonly string[],
   generation: number,
+  logError: LogError,
 ): Promise<{ values: Map<string, string>; unreadableNames: string[] }> {
   const keyPrefix = getStorageKey(generation, "");
   const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
@@ -25,7 +27,10 @@ export async function readGeneration(
 
   async function readEntry(key: string): Promise<readonly [string, string | null]> {
     // iOS rejects only the first read of an unreadable value, and resolves later reads to null.
-    const value = await storage.getItem(key).catch(() => null);
+    const value = await storage.getItem(key).catch((error: unknown) => {
+      logError("readShard", error);
+      return null;
+    });
     if (value === null) unreadableNames.push(key.slice(keyPrefix.length));
     return [key, value];
   }
