@@ -10,6 +10,7 @@ import { getPublicationCatalog } from "@/utils/publications/publication-catalog"
 import { removeLinksToCall } from "@/utils/records/call-links";
 import { getCallRecord, NOT_FOUND, putCallRecord, removeCallRecord } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";
+import { preserveLinkedStudies } from "@/utils/reports/bible-studies";
 import { linkDoorToCall } from "@/utils/territories/door-attempts";
 import type { VisitInput } from "@/utils/visits/visit-contribution";
 import { putVisit, type VisitFailure } from "@/utils/visits/visits";
@@ -101,7 +102,10 @@ export function purgeDeletedCalls(
       ok: true,
       records: listRecords(records.calls)
         .filter((call) => call.deleted && (onlyCallId === undefined || call.id === onlyCallId))
-        .reduce((updated, call) => removeLinksToCall(removeCallRecord(updated, call.id), call.id), records),
+        .reduce(
+          (updated, { id }) => removeLinksToCall(removeCallRecord(preserveLinkedStudies(updated, id), id), id),
+          records,
+        ),
     }),
     { isBackground: true },
   );

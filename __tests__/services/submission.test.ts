@@ -5,6 +5,7 @@ import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { deliverReport } from "@/services/report-delivery";
 import { applyFigureEdits } from "@/services/reports";
 import { adjustBibleStudies, markReportSent, recordFirstUse, saveReportAnswers } from "@/services/submission";
+import { putCallLink } from "@/utils/records/call-links";
 import { getReportDestination } from "@/utils/reports/report-destination";
 import { buildSubmissionReport } from "@/utils/reports/submission-report";
 
@@ -41,6 +42,18 @@ describe("answers", () => {
     const calls = [createCallFixture(), createCallFixture({ id: "call-2" })];
     const visits = [{ outcome: "study" }, { outcome: "study", callId: "call-2", date: "2027-01-05" }];
     const context = await createTestContext({ records: createRecordsFixture({ calls, visits }) });
+    await deleteCall(context, CALL_ID);
+    await purgeDeletedCalls(context);
+    expect(getReport(context).figures.bibleStudies).toBe(2);
+  });
+
+  test("deleting the call of a student who was only linked changes no report", async () => {
+    const calls = [createCallFixture(), createCallFixture({ id: "call-2" })];
+    const days = { "2027-01-05": { studies: 1 } };
+    const records = createRecordsFixture({ calls, days, visits: [{ outcome: "study", callId: "call-2" }] });
+    const context = await createTestContext({
+      records: putCallLink(records, { date: "2027-01-05", callId: CALL_ID, isManual: true }),
+    });
     await deleteCall(context, CALL_ID);
     await purgeDeletedCalls(context);
     expect(getReport(context).figures.bibleStudies).toBe(2);

@@ -1,10 +1,14 @@
 import type { DayEntry } from "@/schemas/day-entry";
-import type { MonthKey } from "@/schemas/primitives";
+import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import { getMonthKey } from "@/utils/common/local-date";
-import { listGroup } from "@/utils/records/collections";
+import { getDayFigures } from "@/utils/day-editor/day-entries";
+import { listGroup, listRecords, putRecord } from "@/utils/records/collections";
 
 import { getUndatedFigures } from "./undated-figures";
+
+/** The longest text that `idSchema` accepts. */
+const MAX_ID_LENGTH = 80;
 
 /** The different students of a month, as far as its records identify them. */
 export interface BibleStudies {
@@ -21,7 +25,7 @@ export interface BibleStudies {
  */
 function attributeDayStudies(
   records: Records,
-  { date, studies }: DayEntry,
+  { date, studies }: Pick<DayEntry, "date" | "studies">,
 ): { callIds: string[]; unattributedCount: number } {
   const month = getMonthKey(date);
   const visitCallIds = listGroup(records, "studiedCalls", month)
@@ -53,4 +57,15 @@ export function deriveBibleStudies(records: Records, month: MonthKey): BibleStud
     callIds,
     isEstimate: hasUndatedStudies || days.some(({ unattributedCount }) => unattributedCount > 0),
   };
+}
+
+/** Stores the studies that only a link attributes to `callId` as studied calls, so that they outlive its links. */
+export function preserveLinkedStudies(records: Records, callId: string): Records {
+  const isStudiedOn = (date: LocalDate): boolean =>
+    listGroup(records, "studiedCalls", getMonthKey(date)).some((study) => study.date === date && study.callId === callId);
+  return listRecords(records.callLinks)
+    .filter((link) => link.callId === callId && !isStudiedOn(link.date))
+    .filter(({ date }) => attributeDayStudies(records, { date, ...getDayFigures(records, date) }).callIds.includes(callId))
+    .map(({ date }) => ({ date, callId, visitId: `${date}_${callId}`.slice(0, MAX_ID_LENGTH) }))
+    .reduce((updated, studiedCall) => putRecord(updated, "studiedCalls", studiedCall), records);
 }
