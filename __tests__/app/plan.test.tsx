@@ -21,6 +21,11 @@ test("the plan preset adds what today has not logged yet", async () => {
   expect((await loadStoredFigures()).minutes).toBe(120);
 });
 
+test("the plan preset stays, disabled, once the plan is met", async () => {
+  await renderPlan({ [TODAY]: { minutes: 120 } });
+  expect(screen.getByTestId("day-preset-plan")).toBeDisabled();
+});
+
 test("a future day's stepper changes the forecast", async () => {
   await renderPlan();
   await pressElements("day-cell-2027-01-22", "day-plan-increment");

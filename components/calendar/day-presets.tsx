@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { PlanPreset } from "@/components/plan/plan-preset";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useRecords, useServiceContext } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
@@ -8,9 +9,12 @@ import type { LocalDate } from "@/schemas/primitives";
 import { adjustDays } from "@/services/days";
 import { formatDuration } from "@/utils/common/duration";
 import { describeDayLimit } from "@/utils/day-editor/day-text";
-import { getRemainingPlanMinutes } from "@/utils/plan/day-plan";
+import { getPlannedMinutes } from "@/utils/plan/day-plan";
 
 import { TimePresets } from "./time-presets";
+
+/** One fewer than usual, so that the row still fits on one line. */
+const PRESET_MINUTES_BESIDE_PLAN = [30, 60, 120, 180];
 
 /** Time presets that write to `date` at once and offer Undo. */
 export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded: () => void }): ReactElement {
@@ -19,7 +23,7 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
   const context = useServiceContext();
   const showSnackbar = useShowSnackbar();
   const today = useToday();
-  const plannedMinutes = useRecords((records) => getRemainingPlanMinutes(records, date, today));
+  const hasPlan = useRecords(({ settings }) => date === today && getPlannedMinutes(settings, date) > 0);
 
   async function addMinutes(minutes: number): Promise<void> {
     const result = await adjustDays(context, [{ date, delta: { minutes } }]);
@@ -36,7 +40,10 @@ export function DayPresets({ date, onTimeAdded }: { date: LocalDate; onTimeAdded
   }
 
   // A preset is not a submission: another preset can follow before its write ends.
+  const handleAdd = (minutes: number): void => void addMinutes(minutes);
   return (
-    <TimePresets plannedMinutes={plannedMinutes} onAdd={(minutes) => void addMinutes(minutes)} testID="day-preset" />
+    <TimePresets presetMinutes={hasPlan ? PRESET_MINUTES_BESIDE_PLAN : undefined} onAdd={handleAdd} testID="day-preset">
+      {hasPlan && <PlanPreset onAdd={handleAdd} />}
+    </TimePresets>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
@@ -7,31 +7,29 @@ import { SPACING } from "@/constants/theme";
 import type { PressOptions } from "@/hooks/use-press";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
-import { formatDuration, splitMinutes } from "@/utils/common/duration";
+import { splitMinutes } from "@/utils/common/duration";
 import { describeDuration } from "@/utils/day-editor/day-text";
 
 const DAY_PRESET_MINUTES = [30, 60, 90, 120, 180];
 
 interface TimePresetsProps extends Pick<PressOptions, "isRepeatable"> {
   presetMinutes?: readonly number[];
-  /** Above 0, adds a first chip for the rest of the day's plan. */
-  plannedMinutes?: number;
   onAdd: (minutes: number) => unknown;
   /** Each chip's test id is `<testID>-<minutes>`. */
   testID: string;
 }
 
+/** `children` are rendered before the chips. */
 export function TimePresets({
   presetMinutes = DAY_PRESET_MINUTES,
-  plannedMinutes = 0,
   onAdd,
   isRepeatable,
   testID,
-}: TimePresetsProps): ReactElement {
+  children,
+}: PropsWithChildren<TimePresetsProps>): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const { isNarrow, isLargeText } = useWidthClass();
-  const columnCount = isLargeText || (isNarrow && plannedMinutes > 0) ? 3 : undefined;
+  const { isLargeText } = useWidthClass();
 
   function formatPreset(totalMinutes: number): string {
     const parts = splitMinutes(totalMinutes);
@@ -41,17 +39,7 @@ export function TimePresets({
 
   return (
     <Row isWrapping style={styles.presets}>
-      {plannedMinutes > 0 && (
-        <Chip
-          label={t("plan.preset.label", { duration: formatDuration(plannedMinutes) })}
-          accessibilityLabel={t("plan.preset.add", { duration: describeDuration(translator, plannedMinutes) })}
-          isDashed
-          isFlexible
-          columnCount={columnCount}
-          onPress={() => onAdd(plannedMinutes)}
-          testID={`${testID}-plan`}
-        />
-      )}
+      {children}
       {presetMinutes.map((minutes) => (
         <Chip
           key={minutes}
@@ -59,7 +47,7 @@ export function TimePresets({
           accessibilityLabel={t("calendar.preset.add", { duration: describeDuration(translator, minutes) })}
           isFlexible
           isRepeatable={isRepeatable}
-          columnCount={columnCount}
+          columnCount={isLargeText ? 3 : undefined}
           onPress={() => onAdd(minutes)}
           testID={`${testID}-${minutes}`}
         />

@@ -45,7 +45,7 @@ export function CreditSettings(): ReactElement {
         icon="clock-plus-outline"
         title={t("goals.cap.switch")}
         isOn={capHours !== null}
-        onChange={(isOn) => setCreditCapEnabled(context, isOn)}
+        onChange={(isOn) => void setCreditCapEnabled(context, isOn)}
         testID="credit-cap-switch"
       />
       {capHours !== null && (

@@ -1,5 +1,5 @@
-import { useRef, type ReactElement } from "react";
-import { StyleSheet, View, type TextInput } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { AppTextInput, type AppTextInputProps } from "@/components/ui/app-text-input";
@@ -36,8 +36,8 @@ function CellInput({ hasError, ...inputProps }: AppTextInputProps & { hasError: 
 export function MonthTotalsTable({ form }: { form: MonthTotalsForm }): ReactElement {
   const { t, formatMonth } = useTranslator();
   const { isNarrow, isLargeText } = useWidthClass();
-  const currentMonth = getMonthKey(useToday());
-  const inputs = useRef(new Map<string, TextInput | null>());
+  const today = useToday();
+  const currentMonth = getMonthKey(today);
   const getColumnName = (name: MonthTotalName): string => t(`reports.earlierMonths.column.${name}`);
 
   function renderCell(month: MonthKey, name: MonthTotalName): ReactElement {
@@ -51,7 +51,7 @@ export function MonthTotalsTable({ form }: { form: MonthTotalsForm }): ReactElem
           </AppText>
         )}
         <CellInput
-          ref={(input) => void inputs.current.set(month + name, input)}
+          ref={(input) => form.registerInput(month, name, input)}
           label={`${formatMonth(month, "month")}, ${getColumnName(name)}`}
           value={form.getText(month, name)}
           onChangeText={(text) => form.setText(month, name, text)}
@@ -59,7 +59,7 @@ export function MonthTotalsTable({ form }: { form: MonthTotalsForm }): ReactElem
           keyboardType={name === "bibleStudies" ? "number-pad" : DURATION_KEYBOARD_TYPE}
           returnKeyType={hasNextRow ? "next" : "done"}
           submitBehavior={hasNextRow ? "submit" : "blurAndSubmit"}
-          onSubmitEditing={() => inputs.current.get(nextMonth + name)?.focus()}
+          onSubmitEditing={() => form.focusInput(nextMonth, name)}
           testID={`month-total-${month}-${name}`}
         />
       </Row>

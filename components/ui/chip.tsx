@@ -28,6 +28,7 @@ export interface ChipProps extends Pick<PressOptions, "isRepeatable"> {
   isOutlined?: boolean;
   /** Marks something that is planned. */
   isDashed?: boolean;
+  isDisabled?: boolean;
   testID?: string;
 }
 
@@ -44,6 +45,7 @@ export function Chip({
   columnCount,
   isOutlined,
   isDashed,
+  isDisabled,
   isRepeatable,
   testID,
 }: ChipProps): ReactElement {
@@ -64,6 +66,7 @@ export function Chip({
       role={role}
       label={accessibilityLabel ?? (count === undefined ? label : `${label}, ${count}`)}
       aria-checked={isToggle ? isSelected : undefined}
+      disabled={isDisabled}
       onPress={handlePress}
       isRepeatable={isRepeatable}
       testID={testID}

@@ -69,6 +69,6 @@ export function SetupRoleFields({ setupRole, currentMonth, onChange }: SetupRole
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, flexBasis: 230, maxWidth: 260 },
+  stepper: { flexGrow: 1, flexBasis: 230 },
   wideStepper: { width: "100%" },
 });

@@ -62,10 +62,14 @@ export function deriveBibleStudies(records: Records, month: MonthKey): BibleStud
 /** Stores the studies that only a link attributes to `callId` as studied calls, so that they outlive its links. */
 export function preserveLinkedStudies(records: Records, callId: string): Records {
   const isStudiedOn = (date: LocalDate): boolean =>
-    listGroup(records, "studiedCalls", getMonthKey(date)).some((study) => study.date === date && study.callId === callId);
+    listGroup(records, "studiedCalls", getMonthKey(date)).some(
+      (study) => study.date === date && study.callId === callId,
+    );
   return listRecords(records.callLinks)
     .filter((link) => link.callId === callId && !isStudiedOn(link.date))
-    .filter(({ date }) => attributeDayStudies(records, { date, ...getDayFigures(records, date) }).callIds.includes(callId))
+    .filter(({ date }) =>
+      attributeDayStudies(records, { date, ...getDayFigures(records, date) }).callIds.includes(callId),
+    )
     .map(({ date }) => ({ date, callId, visitId: `${date}_${callId}`.slice(0, MAX_ID_LENGTH) }))
     .reduce((updated, studiedCall) => putRecord(updated, "studiedCalls", studiedCall), records);
 }
