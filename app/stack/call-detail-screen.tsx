@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { CallSummaryPage } from "@/components/call-summary/call-summary-page";
+import { PhoneNoteLine } from "@/components/call-summary/phone-note-line";
 import { PhoneTiles } from "@/components/call-summary/phone-tiles";
 import { CallMenuButton } from "@/components/calls/call-menu-button";
 import { NextVisitCard } from "@/components/calls/next-visit-card";
@@ -70,6 +71,7 @@ export function CallDetailScreen({ route, navigation }: StackScreenProps<"CallDe
               <CallSummaryPage
                 call={callRecord.call}
                 origin={position}
+                renderPhoneNote={(phoneNote) => <PhoneNoteLine phoneNote={phoneNote} />}
                 mapLink={<CallMapLink call={callRecord.call} />}
               >
                 <Row gap="sm" isWrapping>

@@ -33,7 +33,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
   const scrollTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   useScrollToTop(scrollViewRef);
 
-  /** Does nothing when at least `minimumInset` is visible below the summary. */
+  /** Shows at least `minimumInset` below the summary, or as much as fits with the summary at the top. */
   const scrollToSummary = (minimumInset: number): void => {
     clearTimeout(scrollTimeout.current);
     // The tapped control must stay in position for the second tap of a double tap.
@@ -42,7 +42,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
       const inset = scrollOffset + viewportHeight - (upperCardsHeight + SUMMARY_MARGIN + summaryHeight);
       if (inset >= minimumInset || !navigation.isFocused()) return;
       scrollViewRef.current?.scrollTo({
-        y: scrollOffset + Math.max(minimumInset, snackbarInset) - inset,
+        y: Math.min(upperCardsHeight, scrollOffset + Math.max(minimumInset, snackbarInset) - inset),
         animated: !isMotionReduced,
       });
     }, DOUBLE_TAP_TIMEOUT_MS);
@@ -66,7 +66,7 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
       clearTimeout(scrollTimeout.current);
       scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     } else {
-      scrollToSummary(snackbarInset);
+      scrollToSummary(Infinity);
     }
   });
   useEffect(() => {

@@ -14,7 +14,6 @@ import { formatCoordinates, getCallCoordinates, getCallDistanceMeters } from "@/
 
 import { CallAvatar } from "./call-avatar";
 import { DetailLine } from "./detail-line";
-import { PhoneNoteLine } from "./phone-note-line";
 import { PriorityBadge } from "./priority";
 import { StudyBadge } from "./study-badge";
 
@@ -23,6 +22,12 @@ interface CallSummaryPageProps {
   origin?: Coordinates;
   /** Rendered beside the address. */
   mapLink?: ReactElement;
+  /** Defaults to plain text, which keeps the phone number library out of the screens that only preview a call. */
+  renderPhoneNote?: (phoneNote: string) => ReactElement;
+}
+
+function renderPlainPhoneNote(phoneNote: string): ReactElement {
+  return <DetailLine icon="phone-outline">{phoneNote}</DetailLine>;
 }
 
 /** The person's details, with the distance from any `origin`. `children` are rendered below them. */
@@ -30,6 +35,7 @@ export function CallSummaryPage({
   call,
   origin,
   mapLink,
+  renderPhoneNote = renderPlainPhoneNote,
   children,
 }: PropsWithChildren<CallSummaryPageProps>): ReactElement {
   const translator = useTranslator();
@@ -63,7 +69,7 @@ export function CallSummaryPage({
           {location !== "" && <DetailLine icon="map-marker-outline">{location}</DetailLine>}
           {mapLink && <Column style={styles.mapLink}>{mapLink}</Column>}
         </Row>
-        {call.phoneNote ? <PhoneNoteLine phoneNote={call.phoneNote} /> : null}
+        {call.phoneNote ? renderPhoneNote(call.phoneNote) : null}
         {call.magazineRoute && (
           <DetailLine icon="newspaper-variant-outline">{translator.t("calls.magazineRoute")}</DetailLine>
         )}

@@ -40,6 +40,7 @@ export function TimerBar(): ReactElement {
     }
   }
 
+  const toggleIcon = timer.running ? "stop" : "play";
   const toggleName = timer.running ? "stop" : "start";
 
   return (
@@ -57,8 +58,7 @@ export function TimerBar(): ReactElement {
         />
         <Button
           label={t(`timer.${toggleName}`)}
-          icon={timer.running ? "stop" : "play"}
-          isLabelHidden={isLargeText}
+          icon={isLargeText ? undefined : toggleIcon}
           onPress={timer.running ? handleStop : handleStart}
           testID={`timer-${toggleName}`}
         />

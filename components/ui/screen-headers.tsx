@@ -52,13 +52,13 @@ export function BackHeader({ title, children }: PropsWithChildren<{ title?: stri
   );
 }
 
-/** The header of a form. It stays above the keyboard, so Save is always reachable. */
+/** The header of a form. It stays above the keyboard, so Save is always reachable. Large text puts the title below. */
 export function EditorHeader({ title, onSave }: { title: string; onSave: PressAction }): ReactElement {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { isLargeText } = useWidthClass();
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="xs" isWrapping={isLargeText} style={styles.header}>
       <Row style={styles.side}>
         <Button
           label={t("common.cancel")}
@@ -69,16 +69,15 @@ export function EditorHeader({ title, onSave }: { title: string; onSave: PressAc
           testID="cancel-button"
         />
       </Row>
-      <HeaderTitle title={title} />
+      {!isLargeText && <HeaderTitle title={title} />}
       <Row style={[styles.side, styles.trailingSide]}>
-        <Button
-          label={t("common.save")}
-          icon={isLargeText ? "check" : undefined}
-          isLabelHidden={isLargeText}
-          onPress={onSave}
-          testID="save-button"
-        />
+        <Button label={t("common.save")} onPress={onSave} testID="save-button" />
       </Row>
+      {isLargeText && (
+        <Column style={styles.titleLine}>
+          <HeaderTitle title={title} />
+        </Column>
+      )}
     </Row>
   );
 }
@@ -89,5 +88,6 @@ const styles = StyleSheet.create({
   tabActions: { marginLeft: "auto" },
   side: { flexGrow: 1 },
   backActions: { minWidth: MIN_TOUCH_SIZE },
+  titleLine: { width: "100%" },
   trailingSide: { justifyContent: "flex-end" },
 });
