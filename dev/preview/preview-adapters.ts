@@ -3,6 +3,7 @@ import { delMany, entries, setMany } from "idb-keyval";
 import { getDevApiUrl } from "@/dev/api-url";
 import { createFakeAdapters, type FakeAdapters } from "@/dev/fakes/fake-adapters";
 import { createInMemoryStorage, type StorageWrite } from "@/dev/fakes/in-memory-storage";
+import { addGeneratedPioneer } from "@/dev/sample-data/generated-pioneer";
 import { generateRecords, type DatasetName } from "@/dev/sample-data/generated-records";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
@@ -16,15 +17,26 @@ import { persistStreetFiles } from "./browser-map-files";
 import { browserSecureStorage } from "./browser-secure-storage";
 import { downloadPreviewPacks } from "./preview-packs";
 
+const TERRITORY_SIZE_PARAMETERS = ["territoryCount", "streetCount", "doorsPerStreet"];
+
+/** Reads `dataset`, `randomSeed`, `pioneer` and the `TERRITORY_SIZE_PARAMETERS`. */
+function generateLargeRecords(now: Date, parameters: URLSearchParams): Records {
+  const territorySizes = TERRITORY_SIZE_PARAMETERS.filter((name) => parameters.has(name)).map(
+    (name) => [name, Number(parameters.get(name))] as const,
+  );
+  const records = generateRecords(
+    (parameters.get("dataset") ?? "10y") as DatasetName,
+    now,
+    Number(parameters.get("randomSeed") ?? 1),
+    Object.fromEntries(territorySizes),
+  );
+  return parameters.has("pioneer") ? addGeneratedPioneer(records, now) : records;
+}
+
 export const RECORD_SEEDS: Record<string, (now: Date, parameters: URLSearchParams) => Records> = {
   sample: createSampleRecords,
   empty: () => EMPTY_RECORDS,
-  large: (now, parameters) =>
-    generateRecords(
-      (parameters.get("dataset") ?? "10y") as DatasetName,
-      now,
-      Number(parameters.get("randomSeed") ?? 1),
-    ),
+  large: generateLargeRecords,
 };
 
 /** Returns the `api` parameter, or the address of the development API. */

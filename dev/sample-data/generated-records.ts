@@ -1,6 +1,6 @@
 import { BUILT_IN_PUBLICATIONS } from "@/constants/built-in-publications";
 import type { CalendarNote } from "@/schemas/calendar-note";
-import { PRIORITIES } from "@/schemas/call";
+import { PRIORITIES, type Call } from "@/schemas/call";
 import type { DayEntry } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { CallRecord, Records } from "@/schemas/records";
@@ -11,17 +11,19 @@ import { createCollections } from "@/utils/records/collections";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
 
+import { addGeneratedTerritories, type TerritorySizes } from "./generated-territories";
 import { createSeededRandom, type SeededRandom } from "./random";
 
 export const DATASET_SIZES = {
-  "1y": { dayCount: 250, callCount: 100 },
-  "10y": { dayCount: 3650, callCount: 2000 },
-  "100y": { dayCount: 36_500, callCount: 20_000 },
+  "1y": { dayCount: 250, callCount: 100, territoryCount: 1 },
+  "10y": { dayCount: 3650, callCount: 2000, territoryCount: 5 },
+  "100y": { dayCount: 36_500, callCount: 20_000, territoryCount: 50 },
 };
 export type DatasetName = keyof typeof DATASET_SIZES;
 
 const VISITS_PER_CALL = 5;
 const DAYS_PER_NOTE = 5;
+const PLANNED_CALLS_PER_STUDY = 10;
 
 const GIVEN_NAMES =
   "Ana Björn Chloé David Elif Farid Grace Hiro Inés Jamal Kwame Lucía Mei Noah Olga Pedro Ruth Søren Tariq Zoë".split(
@@ -92,9 +94,25 @@ function drawCallRecord(
   return { call, visits };
 }
 
-/** Returns consistent random records that end yesterday. It builds lists, which is faster than the use cases. */
-export function generateRecords(datasetName: DatasetName, now: Date, seed: number): Records {
-  const { dayCount, callCount } = DATASET_SIZES[datasetName];
+/** Gives each planned visit a time, and makes one in `PLANNED_CALLS_PER_STUDY` a weekly study. */
+function addAppointment(call: Call, index: number): Call {
+  if (call.nextVisit === undefined) return call;
+  return index % PLANNED_CALLS_PER_STUDY === 0
+    ? { ...call, appointment: { time: "16:00", intervalWeeks: 1 }, study: { lesson: 1 } }
+    : { ...call, appointment: { time: "10:00" } };
+}
+
+/**
+ * Returns consistent random records that end yesterday. It builds lists, which is faster than the use cases.
+ * A `seed` gives the same days, calls and visits in every release, so that two builds can be compared.
+ */
+export function generateRecords(
+  datasetName: DatasetName,
+  now: Date,
+  seed: number,
+  territorySizes: Partial<TerritorySizes> = {},
+): Records {
+  const { dayCount, callCount, territoryCount } = DATASET_SIZES[datasetName];
   const random = createSeededRandom(seed);
   const today = toLocalDate(now);
   const updatedAt = now.toISOString();
@@ -117,14 +135,15 @@ export function generateRecords(datasetName: DatasetName, now: Date, seed: numbe
   const collections = createCollections({
     days: [...days.values()],
     notes,
-    calls: callRecords.map(({ call }) => call),
+    calls: callRecords.map(({ call }, index) => addAppointment(call, index)),
     visits,
     callLinks: visits.map(({ date, callId }) => ({ date, callId, isManual: false })),
   });
   // No report is due, so that Calendar is measured without a prompt.
-  return {
-    ...EMPTY_RECORDS,
-    ...collections,
-    settings: { ...EMPTY_RECORDS.settings, firstUseMonth: getMonthKey(today) },
-  };
+  const settings = { ...EMPTY_RECORDS.settings, firstUseMonth: getMonthKey(today) };
+  return addGeneratedTerritories(
+    { ...EMPTY_RECORDS, ...collections, settings },
+    { territoryCount, streetCount: 8, doorsPerStreet: 50, ...territorySizes },
+    seed + 1,
+  );
 }
