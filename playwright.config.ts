@@ -16,7 +16,9 @@ const SCREENSHOT_VARIANTS: Record<string, Partial<PlaywrightTestOptions> & { fon
   narrow: { viewport: NARROW_VIEWPORT },
   "large-text": { fontScale: 2 },
   french: { locale: "fr-FR", viewport: NARROW_VIEWPORT },
+  german: { locale: "de-DE", viewport: NARROW_VIEWPORT },
   italian: { locale: "it-IT", viewport: NARROW_VIEWPORT },
+  portuguese: { locale: "pt-BR", viewport: NARROW_VIEWPORT },
   spanish: { locale: "es-ES", viewport: NARROW_VIEWPORT },
 };
 

@@ -17,6 +17,8 @@ const TRANSLATION_LOADERS: Record<Language, () => typeof en> = {
   es: () => (require("@/locales/es") as typeof import("@/locales/es")).es,
   fr: () => (require("@/locales/fr") as typeof import("@/locales/fr")).fr,
   it: () => (require("@/locales/it") as typeof import("@/locales/it")).it,
+  pt: () => (require("@/locales/pt") as typeof import("@/locales/pt")).pt,
+  de: () => (require("@/locales/de") as typeof import("@/locales/de")).de,
 };
 
 /** Returns i18next's `t` for `language`. */

@@ -7,7 +7,7 @@ import { reportSettingsSchema } from "./report-settings";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export const WEEK_STARTS = ["system", "sunday", "monday"] as const;
-export const LANGUAGES = ["en", "es", "fr", "it"] as const;
+export const LANGUAGES = ["en", "es", "fr", "it", "pt", "de"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** The user's preferences. They are part of a backup. */

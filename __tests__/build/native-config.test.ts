@@ -99,7 +99,7 @@ test("opens copies of call files from other iOS apps", () => {
 });
 
 test("declares the app's languages to iOS", () => {
-  expect(ios.infoPlist.CFBundleLocalizations).toEqual(["en", "es", "fr", "it"]);
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(["en", "es", "fr", "it", "pt", "de"]);
 });
 
 test("keeps the layout left-to-right on an Android phone with a right-to-left language", () => {

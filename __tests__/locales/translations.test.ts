@@ -48,6 +48,11 @@ describe.each(LANGUAGES.filter((language) => language !== "en"))("the %s transla
     expect(listBaseKeys(messages)).toEqual(listBaseKeys(englishMessages));
   });
 
+  test("leaves no built-in title in English", () => {
+    const englishTitles = englishMessages.filter(([key]) => key.includes(":builtIn.")).map(([, title]) => title);
+    expect(messages.filter(([, text]) => englishTitles.includes(text))).toEqual([]);
+  });
+
   test("has the English placeholders", () => {
     const englishTexts = new Map(englishMessages);
     for (const [key, text] of messages) {
@@ -69,6 +74,8 @@ test.each([
   ["es", "0 horas"],
   ["fr", "0 heure"],
   ["it", "0 ore"],
+  ["pt", "0 hora"],
+  ["de", "0 Stunden"],
 ])("a count of 0 in %s reads %j", (language, expectedText) => {
   expect(createTranslateFunction(language)("figures.hourCount", { count: 0 })).toBe(expectedText);
 });

@@ -7,7 +7,14 @@ import { useTranslator } from "@/hooks/use-translator";
 import { APPEARANCES, LANGUAGES, WEEK_STARTS, type Language } from "@/schemas/settings";
 
 /** Not translated, so that users find their language whichever one is active. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: "English", es: "Español", fr: "Français", it: "Italiano" };
+const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  es: "Español",
+  fr: "Français",
+  it: "Italiano",
+  pt: "Português",
+  de: "Deutsch",
+};
 
 export function WeekStartRow(): ReactElement {
   const { t } = useTranslator();

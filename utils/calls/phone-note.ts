@@ -1,12 +1,12 @@
 import { isPossiblePhoneNumber, isSupportedCountry, parseIncompletePhoneNumber } from "libphonenumber-js/min";
 
 const DIGIT = String.raw`[\d\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]`;
-/** A time or a range of times, such as "18:00", "6-8pm" or "18-20h", or a date with its year. */
+/** A time or a range of times, such as "18:00", "6-8pm", "18-20h" or "18.00-20.00 Uhr", or a date with its year. */
 const TIME_OR_DATE_PATTERN =
-  /(?<![\d.-])(?:(?:\d\d?\s?[-–]\s?)?(?:2[0-4]|[01]?\d)(?::\d\d|\s?h(?:\d\d|rs?)?\b|\s?[ap]\.?m\b)|\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\1\d{4}(?![./-]?\d))/gi;
-/** Groups of digits, joined by punctuation or by a space within the line. A bracketed group is an area code. */
+  /(?<![\d.-])(?:(?:\d\d?(?:\.\d\d)?\s?[-–]\s?)?(?:2[0-4]|[01]?\d)(?::\d\d|(?:\.\d\d)?\s?uhr\b|\s?h(?:\d\d|rs?)?\b|\s?[ap]\.?m\b)|\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\1\d{4}(?![./-]?\d))/gi;
+/** Groups of digits, joined by punctuation or by a space within the line. An area code is "(202)" or "030 / ". */
 const DIGIT_RUN_PATTERN = new RegExp(
-  String.raw`\+?(?:\(${DIGIT}+\)|${DIGIT}+)(?:(?:[./\u2010-\u2015-]|[^\S\n])?(?:\(${DIGIT}+\)|${DIGIT}))*`,
+  String.raw`\+?(?:\(${DIGIT}+\)|0\d{2,4} / (?=\d)|${DIGIT}+)(?:(?:[./\u2010-\u2015-]|[^\S\n])?(?:\(${DIGIT}+\)|${DIGIT}))*`,
   "g",
 );
 /** A local number has no area code, so the library does not know its length. */

@@ -19,14 +19,14 @@ export function formatDuration(totalMinutes: number): string {
 
 const HOURS_AND_MINUTES_PATTERNS = [
   /^(\d*):([0-5]\d)$/,
-  /^(\d+)\s*h\s*([0-5]?\d)\s*(?:m|min)?$/i,
-  /^()(\d+)\s*(?:m|min)$/i,
+  /^(\d+)\s*(?:h|std\.?)\s*([0-5]?\d)\s*(?:m|min\.?)?$/i,
+  /^()(\d+)\s*(?:m|min\.?)$/i,
 ];
-const DECIMAL_HOURS_PATTERN = /^(\d+[.,]?|\d*[.,]\d+)\s*h?$/i;
+const DECIMAL_HOURS_PATTERN = /^(\d+[.,]?|\d*[.,]\d+)\s*(?:h|std\.?)?$/i;
 
 /**
- * Parses typed hours as a number of minutes: "12", "12.5", "12,5", "12:30", "12h", "12h30" or "45 min", in the digits
- * of any keyboard. Returns undefined for any other text.
+ * Parses typed hours as a number of minutes: "12", "12.5", "12,5", "12:30", "12h", "12h30", "12 Std." or "45 min", in
+ * the digits of any keyboard. Returns undefined for any other text.
  */
 export function parseDuration(typedText: string): number | undefined {
   const text = normalizeTypedNumber(typedText);

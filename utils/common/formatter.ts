@@ -75,9 +75,14 @@ export function createFormatter({ localeTag, uses24HourClock, usesMiles }: AppLo
   };
 }
 
-/** Spanish, French and Italian write month and weekday names in lower case, except at the start of a heading. */
+/** The Romance languages write month and weekday names in lower case, except at the start of a heading. */
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Leaves the other letters, because German capitalizes nouns inside a sentence. */
+export function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
 export function preventLineBreaks(text: string): string {

@@ -2,7 +2,7 @@ import type { DayDelta } from "@/schemas/day-entry";
 import { MAX_COUNT } from "@/schemas/limits";
 import type { LocalDate } from "@/schemas/primitives";
 import { formatDuration, splitMinutes } from "@/utils/common/duration";
-import { capitalizeFirstLetter } from "@/utils/common/formatter";
+import { capitalizeFirstLetter, lowercaseFirstLetter } from "@/utils/common/formatter";
 import { countDaysBetween, getYearKey } from "@/utils/common/local-date";
 import type { Translator } from "@/utils/common/translator";
 
@@ -50,11 +50,11 @@ export function describeDayLimit({ t, formatDate }: Translator, { date, figure }
 /** Returns "today", "tomorrow", "yesterday", "3 days ago" or the date, for use inside a sentence. */
 export function describeDateInSentence({ t, formatDate }: Translator, date: LocalDate, today: LocalDate): string {
   const elapsedDayCount = countDaysBetween(date, today);
-  if (elapsedDayCount === -1) return t("common.tomorrow").toLowerCase();
-  if (elapsedDayCount === 0) return t("common.today").toLowerCase();
-  if (elapsedDayCount === 1) return t("common.yesterday").toLowerCase();
+  if (elapsedDayCount === -1) return lowercaseFirstLetter(t("common.tomorrow"));
+  if (elapsedDayCount === 0) return lowercaseFirstLetter(t("common.today"));
+  if (elapsedDayCount === 1) return lowercaseFirstLetter(t("common.yesterday"));
   if (elapsedDayCount > 1 && elapsedDayCount <= MAX_RELATIVE_DAY_COUNT) {
-    return t("common.daysAgo", { count: elapsedDayCount }).toLowerCase();
+    return lowercaseFirstLetter(t("common.daysAgo", { count: elapsedDayCount }));
   }
   return formatDate(date, getYearKey(date) === getYearKey(today) ? "shortWeekdayDate" : "shortDateYear");
 }

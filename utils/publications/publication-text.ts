@@ -57,13 +57,14 @@ export function describeOwnership(
   return publication.kind === "video" ? t("publications.alreadyShown") : t("publications.alreadyHas");
 }
 
+/** Matches the displayed title and the stored one, which is English for a built-in publication. */
 export function searchPublications(
   translator: Translator,
   publications: readonly Publication[],
   query: string,
 ): readonly Publication[] {
   return filterBySearchQuery(publications, query, (publication) =>
-    normalizeSearchText(getPublicationTitle(translator, publication)),
+    normalizeSearchText(`${getPublicationTitle(translator, publication)} ${publication.title}`),
   );
 }
 

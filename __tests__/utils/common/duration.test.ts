@@ -18,6 +18,8 @@ test.each([
   ["12h30", 750],
   [" 1 H 05 min ", 65],
   ["45 min", 45],
+  ["1,5 Std.", 90],
+  ["2 Std. 15 Min.", 135],
 ])("parses %s as %i minutes", (text, expectedMinutes) => {
   expect(parseDuration(text)).toBe(expectedMinutes);
 });

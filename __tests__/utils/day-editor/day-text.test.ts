@@ -1,4 +1,5 @@
 import { TODAY } from "@/__tests__/support/test-context";
+import { createTranslateFunction } from "@/config/i18n";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { describeDayLimit, describeDuration, describeFigures, describeRelativeDate } from "@/utils/day-editor/day-text";
 
@@ -36,4 +37,8 @@ test.each([
   ["2026-12-21", "Dec 21, 2026"],
 ])("on 21 January 2027, describes %s as %j", (date, expectedText) => {
   expect(describeRelativeDate(ENGLISH_TRANSLATOR, date, TODAY)).toBe(expectedText);
+});
+
+test("keeps the capital of the noun in a German relative date", () => {
+  expect(describeRelativeDate({ t: createTranslateFunction("de") }, "2027-01-19", TODAY)).toBe("Vor 2 Tagen");
 });

@@ -1,4 +1,5 @@
 import { createPublicationFixture } from "@/__tests__/support/fixtures";
+import { createTranslateFunction } from "@/config/i18n";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
 import {
@@ -24,6 +25,14 @@ test("describes neither a count of 0 nor an unknown publication", () => {
 
 test("searches the displayed titles", () => {
   expect(searchPublications(ENGLISH_TRANSLATOR, publications, "other tract")).toMatchObject([{ id: "other-tract" }]);
+});
+
+test.each(["familia", "family"])("%j finds both family titles in Spanish", (query) => {
+  const translator = { t: createTranslateFunction("es") };
+  expect(searchPublications(translator, publications, query)).toMatchObject([
+    { id: "brochure-family" },
+    { id: "tract-family" },
+  ]);
 });
 
 test("has one section for each kind", () => {
