@@ -84,13 +84,13 @@ export function CalendarContent({ params }: { params: TabParamList["Calendar"] }
           {prompt?.position === "aboveMonth" && prompt.element}
           <MonthCard />
           <CalendarHint />
+          {prompt?.position === "belowMonth" && prompt.element}
         </Column>
         <SelectedDayPage
           onSummaryLayout={({ nativeEvent }) => (metrics.current.summaryHeight = nativeEvent.layout.height)}
           onTimeAdded={() => scrollToSummary(snackbarInset)}
           onStudied={() => scrollToSummary(snackbarInset + FIRST_ROWS_HEIGHT)}
         />
-        {prompt?.position === "belowSelectedDay" && prompt.element}
       </Column>
     </ScreenScrollView>
   );

@@ -10,7 +10,7 @@ import { findDueReportMonth } from "@/utils/reports/due-report";
 
 interface CalendarPrompt {
   isDue: boolean;
-  position: "aboveMonth" | "belowSelectedDay";
+  position: "aboveMonth" | "belowMonth";
   element: ReactElement;
 }
 
@@ -24,7 +24,7 @@ export function useCalendarPrompt(): CalendarPrompt | undefined {
   const prompts: CalendarPrompt[] = [
     { isDue: isReportDue, position: "aboveMonth", element: <ReportCard month={shiftMonth(getMonthKey(today), -1)} /> },
     { isDue: backupPromptKind !== undefined, position: "aboveMonth", element: <BackupPrompt /> },
-    { isDue: isWelcomeDue, position: "belowSelectedDay", element: <WelcomeCard /> },
+    { isDue: isWelcomeDue, position: "belowMonth", element: <WelcomeCard /> },
   ];
   return prompts.find(({ isDue }) => isDue);
 }

@@ -15,6 +15,7 @@ import { createDestinationFormSchema } from "@/utils/reports/destination-form";
 import { getReportDestination } from "@/utils/reports/report-destination";
 
 import { CHANNEL_ICONS } from "./channel-icons";
+import { OwnNameField } from "./own-name-field";
 
 interface DestinationSheetProps {
   /** Makes the sheet a step of sending: it also asks for a missing own name, and calls this after saving. */
@@ -56,17 +57,7 @@ export function DestinationSheet({ onSend }: DestinationSheetProps): ReactElemen
       hasUnsavedChanges={formState.isDirty}
       onSave={submitForm}
     >
-      {isNameRequired && (
-        <FormTextField
-          control={control}
-          name="publisherName"
-          label={t("submission.ownName")}
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
-          testID="publisher-name-input"
-        />
-      )}
+      {isNameRequired && <OwnNameField control={control} name="publisherName" />}
       <ChipGroup
         label={t("submission.destination.row")}
         options={REPORT_CHANNELS.map((value) => ({

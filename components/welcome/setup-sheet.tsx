@@ -5,10 +5,11 @@ import { z } from "zod";
 
 import { MonthTotalsTable } from "@/components/reports/month-totals-table";
 import { useMonthTotalsForm } from "@/components/reports/use-month-totals-form";
+import { OwnNameField } from "@/components/submission/own-name-field";
 import { ReportReminderSwitch } from "@/components/submission/report-reminder-switch";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { Column } from "@/components/ui/layout";
-import { FieldLabel, FormTextField } from "@/components/ui/text-field";
+import { FieldLabel } from "@/components/ui/text-field";
 import { useCloseSheet } from "@/hooks/use-overlays";
 import { useServiceContext, useSetting } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
@@ -54,16 +55,7 @@ export function SetupSheet({ initialRole }: { initialRole: SetupRoleName }): Rea
       hasUnsavedChanges={formState.isDirty || totalsForm.isDirty}
       onSave={submitForm}
     >
-      <FormTextField
-        control={control}
-        name="publisherName"
-        label={t("submission.ownName")}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        returnKeyType="done"
-        testID="publisher-name-input"
-      />
+      <OwnNameField control={control} name="publisherName" />
       <SetupRoleFields setupRole={setupRole} currentMonth={currentMonth} onChange={setSetupRole} />
       {totalsForm.months.length > 0 && (
         <Column gap="xs">

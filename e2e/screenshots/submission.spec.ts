@@ -1,4 +1,4 @@
-import { test } from "../support/app-page";
+import { expect, test } from "../support/app-page";
 import { submitFigure } from "../support/reports";
 import { captureScreen } from "../support/screenshot";
 
@@ -62,5 +62,6 @@ test("a pioneer sets up in January", async ({ app }) => {
   await app.tapElements("empty-month-open");
   await app.fillField("month-total-2026-11-minutes", "50:75");
   await app.tapElements("sheet-save");
+  await expect(app.getElement("month-total-2026-11-minutes")).toBeFocused();
   await captureScreen(app, "earlier-months-invalid");
 });
