@@ -40,11 +40,11 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}/native.json`])),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: "1",
+    buildNumber: "2",
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",

@@ -35,43 +35,44 @@ function listReminderTexts(app) {
   return app.page.evaluate(async () => (await window.doorleaf.notifications.listPending()).map(({ body }) => body));
 }
 
-test("acceptance 11: a backup returns all calls, days and notes after a reinstall", async ({
-  app,
-  productionServer,
-}) => {
-  await makeFirstBackup(app, productionServer);
-  const expectedShards = await readRecordShards(app);
+test(
+  "a backup returns all calls, days and notes after a reinstall",
+  { tag: "@acceptance" },
+  async ({ app, productionServer }) => {
+    await makeFirstBackup(app, productionServer);
+    const expectedShards = await readRecordShards(app);
 
-  await reinstallApp(app, productionServer);
-  expect(await readRecordShards(app)).toEqual({});
-  await app.tapElements("restore-button");
-  await signIn(app, productionServer);
-  await app.tapElements("restore-confirm");
-  await expect(app.getText("Backup restored")).toBeVisible();
+    await reinstallApp(app, productionServer);
+    expect(await readRecordShards(app)).toEqual({});
+    await app.tapElements("restore-button");
+    await signIn(app, productionServer);
+    await app.tapElements("restore-confirm");
+    await expect(app.getText("Backup restored")).toBeVisible();
 
-  expect(await readRecordShards(app)).toEqual(expectedShards);
-  await expect.poll(() => listReminderTexts(app)).toContain("Meet the group at the Kingdom Hall");
-  await app.tapElements("tab-calendar");
-  await expect(app.getText("Bring the large-print Bible")).toBeVisible();
-  await app.tapElements("tab-calls");
-  await expect(app.getElement("call-row").filter({ hasText: "Nadia Haddad" })).toBeVisible();
-});
+    expect(await readRecordShards(app)).toEqual(expectedShards);
+    await expect.poll(() => listReminderTexts(app)).toContain("Meet the group at the Kingdom Hall");
+    await app.tapElements("tab-calendar");
+    await expect(app.getText("Bring the large-print Bible")).toBeVisible();
+    await app.tapElements("tab-calls");
+    await expect(app.getElement("call-row").filter({ hasText: "Nadia Haddad" })).toBeVisible();
+  },
+);
 
-test("acceptance 12: an offline backup shows its message and changes no data", async ({
-  app,
-  context,
-  productionServer,
-}) => {
-  await makeFirstBackup(app, productionServer);
-  const initialWriteCount = await getWriteCount(app);
+test(
+  "an offline backup shows its message and changes no data",
+  { tag: "@acceptance" },
+  async ({ app, context, productionServer }) => {
+    await makeFirstBackup(app, productionServer);
+    const initialWriteCount = await getWriteCount(app);
 
-  await app.page.unrouteAll();
-  await context.setOffline(true);
-  await app.tapElements("backup-now-button");
+    await app.page.unrouteAll();
+    await context.setOffline(true);
+    await app.tapElements("backup-now-button");
 
-  await expect(app.getText(OFFLINE_MESSAGE)).toBeVisible();
-  expect(await getWriteCount(app)).toBe(initialWriteCount);
-});
+    await expect(app.getText(OFFLINE_MESSAGE)).toBeVisible();
+    expect(await getWriteCount(app)).toBe(initialWriteCount);
+  },
+);
 
 test("an offline backup while signed out shows its message before any prompt", async ({ app, context, devServer }) => {
   await app.openApp({ seed: "sample", api: devServer.url });

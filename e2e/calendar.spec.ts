@@ -1,13 +1,17 @@
 import { expect, test } from "./support/app-page";
 
-test("acceptance 1: a fresh install shows the current month, blank cells and zero totals", async ({ app }) => {
-  await app.openApp();
-  await expect(app.getElement("month-label")).toHaveText("January 2027");
-  await expect(app.page.getByTestId(/^day-cell-/)).toHaveText(Array(42).fill(/^\d{1,2}$/));
-  await expect(app.getElement("month-summary")).toHaveText("0:00Hours0Placements0Videos0Return visits0Studies");
-});
+test(
+  "a fresh install shows the current month, blank cells and zero totals",
+  { tag: "@acceptance" },
+  async ({ app }) => {
+    await app.openApp();
+    await expect(app.getElement("month-label")).toHaveText("January 2027");
+    await expect(app.page.getByTestId(/^day-cell-/)).toHaveText(Array(42).fill(/^\d{1,2}$/));
+    await expect(app.getElement("month-summary")).toHaveText("0:00Hours0Placements0Videos0Return visits0Studies");
+  },
+);
 
-test("acceptance 2: a double tap on the label returns to the current month", async ({ app }) => {
+test("a double tap on the label returns to the current month", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await app.tapElements("next-month", "next-month");
   await expect(app.getElement("month-label")).toHaveText("March 2027");
@@ -15,7 +19,7 @@ test("acceptance 2: a double tap on the label returns to the current month", asy
   await expect(app.getElement("month-label")).toHaveText("January 2027");
 });
 
-test("acceptance 3: an edited day shows in its cell and in the month strip", async ({ app }) => {
+test("an edited day shows in its cell and in the month strip", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await app.doubleTapElement("day-cell-2027-01-05");
   await app.fillField("hours-input", "2");
@@ -25,7 +29,7 @@ test("acceptance 3: an edited day shows in its cell and in the month strip", asy
   await expect(app.getElement("month-summary")).toContainText("2:30Hours1Placements");
 });
 
-test("acceptance 4: a confirmed shake zeroes the day and keeps its note", async ({ app }) => {
+test("a confirmed shake zeroes the day and keeps its note", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await app.tapElements(
     "day-cell-2027-01-05",
@@ -47,7 +51,7 @@ test("acceptance 4: a confirmed shake zeroes the day and keeps its note", async 
   await expect(app.getElement("month-summary")).toContainText("0:00Hours0Placements");
 });
 
-test("acceptance 5: the timer survives a restart", async ({ app }) => {
+test("the timer survives a restart", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await app.tapElements("timer-start");
   await expect(app.getElement("timer-stop")).toBeVisible();

@@ -7,7 +7,7 @@ async function addCall(app, name, ...optionIds) {
   await app.tapElements(...optionIds, "save-button");
 }
 
-test("acceptance 6: a new call has its priority badge, route icon and map pin", async ({ app }) => {
+test("a new call has its priority badge, route icon and map pin", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await addCall(app, "Ana Costa", "priority-option-high", "magazine-route-switch");
   await expect(app.getElement("call-row")).toContainText(/Ana Costa.*High/);
@@ -18,7 +18,7 @@ test("acceptance 6: a new call has its priority badge, route icon and map pin", 
   await expect(app.getElement("map-pin")).toBeInViewport();
 });
 
-test("acceptance 7: the High filter shows one of three calls", async ({ app }) => {
+test("the High filter shows one of three calls", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await addCall(app, "Ana", "priority-option-high");
   await addCall(app, "Ben");
@@ -28,7 +28,7 @@ test("acceptance 7: the High filter shows one of three calls", async ({ app }) =
   await expect(app.getElement("call-row")).toHaveText([/Ana/]);
 });
 
-test("acceptance 8: a custom book appears in the placement picker under Books", async ({ app }) => {
+test("a custom book appears in the placement picker under Books", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await app.tapElements("tab-settings", "library-link", "new-publication-button");
   await app.fillField("publication-title-input", "Sample Study Guide");

@@ -6,7 +6,7 @@ async function tapChartBar({ page }: AppPage, barIndex: number) {
   await page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
 }
 
-test("acceptance 9: a Month edit from 10:00 to 12:00 adds 2 hours to the chosen day", async ({ app }) => {
+test("a Month edit from 10:00 to 12:00 adds 2 hours to the chosen day", { tag: "@acceptance" }, async ({ app }) => {
   await app.openApp();
   await app.tapElements("edit-day-button");
   await app.fillField("hours-input", "10");

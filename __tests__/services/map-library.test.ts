@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import { bundlePack } from "@/__tests__/support/map-fixtures";
 import { createPackBytes, TILE_SIZE_BYTES } from "@/__tests__/support/pack-bytes";
 import { createTestContext } from "@/__tests__/support/test-context";
@@ -122,4 +124,10 @@ test("removeRegion deletes the region's files", async () => {
   const { addPack, removeRegion } = await loadLibrary(adapters);
   await removeRegion((await addPack(await createValleyPack())).region);
   expect(adapters.mapFiles.contentsByPath.size).toBe(FILES_PER_REGION);
+});
+
+test("installs a region file that version 1.0 built", async () => {
+  const { addPack, listNames } = await loadLibrary(adapters);
+  await addPack(new Uint8Array(readFileSync("__tests__/fixtures/v1/region.pmtiles")));
+  expect(listNames()).toContain("Wrenfield");
 });

@@ -2,8 +2,8 @@ import { setTimeout as delay } from "node:timers/promises";
 
 import { expect, test as baseTest, type Page } from "@playwright/test";
 
-/** Thursday, 21 January 2027, 9:41 in the configured time zone. */
-const DEFAULT_NOW = "2027-01-21T09:41:00-08:00";
+/** 9:41 in the configured time zone, on Thursday, 21 January 2027 or on `TEST_DAY_OF_MONTH` of that month. */
+const DEFAULT_NOW = `2027-01-${(process.env.TEST_DAY_OF_MONTH ?? "21").padStart(2, "0")}T09:41:00-08:00`;
 const DOUBLE_TAP_GAP_MS = 100;
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_RELEASE_DELAY_MS = 150;

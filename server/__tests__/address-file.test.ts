@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import { parseAddressFile } from "@/server/src/places/address-file";
 
 import { ADDRESS_FILE_HEADER, createAddressRow, formatAddressFile } from "./support/address-fixtures";
@@ -31,4 +33,9 @@ test.each([
 
 test("rejects a file that is not UTF-8", () => {
   expect(() => parseAddressFile(Buffer.from(TEXT, "latin1"))).toThrow("utf-8");
+});
+
+test("reads an address file that version 1.0 built", () => {
+  const { addresses } = parseAddressFile(readFileSync("server/__tests__/fixtures/v1-addresses.jsonl"));
+  expect(addresses).toMatchObject([{ street: "Mill Road", houseNumber: "3" }, { street: "Mill Road" }]);
 });
