@@ -3,7 +3,12 @@ import type { CallSortOrder } from "@/schemas/call-list-view";
 import type { CallRecord } from "@/schemas/records";
 import { searchCalls, sortByRank } from "@/utils/calls/call-search";
 import { sortCalls } from "@/utils/calls/call-sort";
-import { getCallRecord, listActiveCallRecords, listActiveCalls, listRetainedCalls } from "@/utils/records/call-records";
+import {
+  getCallRecord,
+  listRetainedCallRecords,
+  listActiveCalls,
+  listRetainedCalls,
+} from "@/utils/records/call-records";
 
 import { useRecords } from "./use-records";
 
@@ -28,7 +33,7 @@ export function useCallRecord(callId: string | undefined): CallRecord | undefine
  */
 export function useSearchedCalls(query: string, sortOrder: CallSortOrder, origin?: Coordinates): readonly Call[] {
   const calls = useRetainedCalls();
-  const callRecords = useRecords((records) => listActiveCallRecords(records));
+  const callRecords = useRecords((records) => listRetainedCallRecords(records));
   const sortedCalls = sortCalls(calls, sortOrder, origin);
   if (query.trim() === "") return sortedCalls.filter(({ isArchived }) => !isArchived);
   const matchingCalls = new Set(searchCalls(callRecords, query).map(({ call }) => call));

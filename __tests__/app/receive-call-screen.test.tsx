@@ -5,14 +5,14 @@ import { CALL_FILE_TEXT, createCallFileText } from "@/__tests__/support/call-fil
 import { openFileWithApp, setPickedFile } from "@/__tests__/support/device-files";
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { advanceTimers, emitDeviceEvent, fillField, pressElements, renderApp } from "@/__tests__/support/render-app";
-import { listActiveCallRecords } from "@/utils/records/call-records";
+import { listRetainedCallRecords } from "@/utils/records/call-records";
 
 function launchWithFile(content = CALL_FILE_TEXT) {
   return renderApp({ arrangeAdapters: (adapters) => openFileWithApp(adapters, content) });
 }
 
 async function loadCallRecords({ loadStoredRecords }) {
-  return listActiveCallRecords(await loadStoredRecords());
+  return listRetainedCallRecords(await loadStoredRecords());
 }
 
 test("previews the person, visits and placements of the file that launched the app", async () => {

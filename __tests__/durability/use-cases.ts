@@ -20,7 +20,7 @@ import { shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { getDayDraft } from "@/utils/day-editor/day-draft";
 import { listNotesFrom } from "@/utils/notes/notes";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
-import { listActiveCallRecords } from "@/utils/records/call-records";
+import { listRetainedCallRecords } from "@/utils/records/call-records";
 import { listRecords } from "@/utils/records/collections";
 import { createSharePacket } from "@/utils/sharing/share-packet";
 
@@ -33,7 +33,7 @@ const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits
 /** Returns random arguments that refer to the current records of `context`. */
 export function createArgumentSource(context, random, snapshot) {
   const records = context.recordStore.getState();
-  const callRecords = listActiveCallRecords(records);
+  const callRecords = listRetainedCallRecords(records);
   const callRecord = callRecords.length > 0 ? random.drawItem(callRecords) : MISSING_CALL_RECORD;
   const drawDate = () =>
     shiftDate(toLocalDate(context.adapters.clock.getNow()), random.drawItem([1, 0, 0, -1, -2, -30]));

@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { NextLessonChip } from "@/components/appointments/next-lesson-chip";
+import { StudyFollowUpButtons } from "@/components/appointments/study-follow-up-buttons";
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
@@ -18,7 +16,6 @@ import { AgendaCallRow } from "./agenda-call-row";
 export function LinkedCallRow({ call, visit }: { call: Call; visit: Visit | undefined }): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const navigation = useNavigation();
   const today = useToday();
 
   if (!visit) {
@@ -34,13 +31,7 @@ export function LinkedCallRow({ call, visit }: { call: Call; visit: Visit | unde
   }
   return (
     <AgendaCallRow call={call} subtitle={t("studies.studiedToday")} subtitleColor="success" testID="agenda-linked-row">
-      <IconButton
-        label={t("notes.add")}
-        icon="note-edit-outline"
-        onPress={() => navigation.navigate("VisitEditor", { callId: call.id, visitId: visit.id })}
-        testID="study-note-button"
-      />
-      <NextLessonChip call={call} visit={visit} />
+      <StudyFollowUpButtons call={call} visit={visit} />
     </AgendaCallRow>
   );
 }

@@ -5,11 +5,11 @@ import { OccurrenceSheet } from "@/components/appointments/occurrence-sheet";
 import { useScheduleActions } from "@/components/appointments/use-schedule-actions";
 import { useCallActions } from "@/components/calls/use-call-actions";
 import { Button } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
 import { useCallRecord } from "@/hooks/use-calls";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import type { PlannedVisit } from "@/utils/appointments/agenda";
 import { describeLesson, describeOverdue, joinDetails } from "@/utils/appointments/appointment-text";
 import { isStudying } from "@/utils/appointments/studies";
@@ -27,6 +27,7 @@ export function PlannedVisitRow({ call, occurrence, onStudied }: PlannedVisitRow
   const translator = useTranslator();
   const { t, formatTime } = translator;
   const today = useToday();
+  const { isLargeText } = useWidthClass();
   const openSheet = useOpenSheet();
   const { visit, notAtHome } = useCallActions(call.id);
   const { markStudied } = useScheduleActions(call.id);
@@ -62,9 +63,12 @@ export function PlannedVisitRow({ call, occurrence, onStudied }: PlannedVisitRow
     >
       {isDue ? (
         <>
-          <IconButton
-            label={`${notAtHome.title}, ${title}`}
-            icon={notAtHome.icon}
+          <Button
+            label={notAtHome.title}
+            accessibilityLabel={`${notAtHome.title}, ${title}`}
+            variant="text"
+            icon={isLargeText ? undefined : notAtHome.icon}
+            isLabelHidden={!isLargeText}
             onPress={notAtHome.onPress}
             testID="agenda-not-at-home-button"
           />

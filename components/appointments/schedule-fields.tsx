@@ -13,6 +13,7 @@ import { FieldLabel, TextField } from "@/components/ui/text-field";
 import { SPACING } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { INTERVAL_WEEK_COUNTS, type Schedule, type Slot } from "@/schemas/appointment";
 import { MAX_TOPIC_LENGTH } from "@/schemas/limits";
 import type { LocalDate } from "@/schemas/primitives";
@@ -92,6 +93,7 @@ function AppointmentFields({
 export function ScheduleFields({ schedule, initialSchedule, visitDate, onChange }: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
+  const { isNarrow } = useWidthClass();
   const [scope, setScope] = useState<MoveScope>("single");
   const { nextVisit } = schedule;
   const time = schedule.appointment?.time;
@@ -121,6 +123,7 @@ export function ScheduleFields({ schedule, initialSchedule, visitDate, onChange 
         options={presets}
         selectedValue={presets.find(({ date }) => date === nextVisit)?.value}
         onSelect={(selectedValue) => setDate(presets.find(({ value }) => value === selectedValue)?.date ?? today)}
+        columnCount={isNarrow ? 2 : undefined}
         testID="next-visit"
       />
       {nextVisit === undefined ? (

@@ -29,7 +29,7 @@ export function TimePresets({
 }: PropsWithChildren<TimePresetsProps>): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const { isLargeText } = useWidthClass();
+  const { isNarrow, isLargeText } = useWidthClass();
 
   function formatPreset(totalMinutes: number): string {
     const parts = splitMinutes(totalMinutes);
@@ -47,7 +47,7 @@ export function TimePresets({
           accessibilityLabel={t("calendar.preset.add", { duration: describeDuration(translator, minutes) })}
           isFlexible
           isRepeatable={isRepeatable}
-          columnCount={isLargeText ? 3 : undefined}
+          columnCount={isLargeText || (isNarrow && children) ? 3 : undefined}
           onPress={() => onAdd(minutes)}
           testID={`${testID}-${minutes}`}
         />

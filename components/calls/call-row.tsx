@@ -46,6 +46,8 @@ export function CallRow({
       <PriorityBadge priority={call.priority} />
     </Row>
   );
+  // Two badges leave a name too little room on a narrow screen.
+  const isStacked = isLargeText || (isNarrow && isStudying(call));
   const maxLineCount = isLargeText ? 3 : 2;
   const subtitleText = subtitle !== "" && (
     <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
@@ -63,7 +65,7 @@ export function CallRow({
 
   return (
     <Touchable {...touchableProps} label={labelParts.filter(Boolean).join(", ")} style={[styles.row, style]}>
-      {hasAvatar && !isNarrow && <CallAvatar call={call} />}
+      {hasAvatar && !isLargeText && <CallAvatar call={call} />}
       <Column isFlexible style={styles.lines}>
         <Row gap="sm">
           <Row isFlexible gap="xs">
@@ -74,11 +76,11 @@ export function CallRow({
               <Icon name="newspaper-variant-outline" size={17} color="accent" testID="route-icon" />
             )}
           </Row>
-          {!isLargeText && badge}
+          {!isStacked && badge}
         </Row>
-        {isLargeText && subtitleText}
+        {isStacked && subtitleText}
         <Row isWrapping isJustified style={styles.lastLine}>
-          {isLargeText ? badge : subtitleText || <View />}
+          {isStacked ? badge : subtitleText || <View />}
           {detail && (
             <AppText variant="secondary" color={detail.color ?? "textSecondary"} weight={detail.weight}>
               {detail.text}

@@ -1,12 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { NextLessonChip } from "@/components/appointments/next-lesson-chip";
+import { StudyFollowUpButtons } from "@/components/appointments/study-follow-up-buttons";
 import { StudySheet } from "@/components/appointments/study-sheet";
 import { useScheduleActions } from "@/components/appointments/use-schedule-actions";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
 import { IconText } from "@/components/ui/icon-text";
 import { Column, Row } from "@/components/ui/layout";
 import { SPACING } from "@/constants/theme";
@@ -24,21 +22,12 @@ import { useCallActions } from "./use-call-actions";
 /** Replaces Studied once today's study is recorded, and offers a note and the next lesson. */
 function StudyFollowUp({ call, visit }: { call: Call; visit: Visit }): ReactElement {
   const { t } = useTranslator();
-  const navigation = useNavigation();
   return (
     <Row isJustified isWrapping>
       <IconText icon="check" color="success" weight="semibold">
         {t("studies.studiedToday")}
       </IconText>
-      <Row gap="xs">
-        <IconButton
-          label={t("notes.add")}
-          icon="note-edit-outline"
-          onPress={() => navigation.navigate("VisitEditor", { callId: call.id, visitId: visit.id })}
-          testID="study-note-button"
-        />
-        <NextLessonChip call={call} visit={visit} />
-      </Row>
+      <StudyFollowUpButtons call={call} visit={visit} />
     </Row>
   );
 }

@@ -76,16 +76,17 @@ function createLinkedItem({ call, visits }: CallRecord, date: LocalDate): Agenda
   };
 }
 
-function compareItems(left: AgendaItem, right: AgendaItem): number {
-  const [leftCall, rightCall] = [left, right].map((item) => (item.type === "note" ? undefined : item.call));
-  return (
-    compareValues(left.time, right.time) ||
-    compareValues(
-      leftCall && PRIORITIES.indexOf(leftCall.priority),
-      rightCall && PRIORITIES.indexOf(rightCall.priority),
-    ) ||
-    compareValues(leftCall?.name, rightCall?.name)
-  );
+/** Returns a key that orders by time, then by priority and name. A note follows the calls of its time. */
+function getSortKey(item: AgendaItem): string {
+  const rank = item.type === "note" ? PRIORITIES.length : `${PRIORITIES.indexOf(item.call.priority)} ${item.call.name}`;
+  return `${item.time ?? "24:00"} ${rank}`;
+}
+
+function sortItems(items: readonly AgendaItem[]): AgendaItem[] {
+  return items
+    .map((item) => ({ item, key: getSortKey(item) }))
+    .sort((left, right) => compareValues(left.key, right.key))
+    .map(({ item }) => item);
 }
 
 interface AgendaSources {
@@ -116,7 +117,7 @@ export function buildAgenda({
   const [recordedRecords, otherRecords] = partition(linkedCallRecords, ({ call }) => call.id === recordedCallId);
   const toLinkedItem = (callRecord: CallRecord): AgendaItem => createLinkedItem(callRecord, date);
   return [
-    ...[...plannedItems, ...recordedRecords.map(toLinkedItem), ...noteItems].sort(compareItems),
+    ...sortItems([...plannedItems, ...recordedRecords.map(toLinkedItem), ...noteItems]),
     ...otherRecords.map(toLinkedItem),
   ];
 }

@@ -14,7 +14,8 @@ import { scheduleFieldSchema } from "./schedule-form";
 
 /** Not a valid id, so no publication has it. */
 export const NO_PUBLICATION = "-";
-const USUAL_PUBLICATION_ID = "book-enjoy-life";
+/** The publications written for Bible studies. The first is the default. */
+const COURSE_IDS = ["book-enjoy-life", "brochure-enjoy-life"];
 
 export const studyFormSchema = z.object({
   publicationId: z.string(),
@@ -33,7 +34,7 @@ export function listStudyPublications(catalog: PublicationCatalog, selectedId?: 
   });
 }
 
-/** Returns the values of the call's study. A new study is weekly, in the book or brochure that was last left there. */
+/** Returns the values of the call's study. A new study is weekly, in the course that was last left there. */
 export function toStudyFormValues(
   { call, visits }: CallRecord,
   catalog: PublicationCatalog,
@@ -47,9 +48,10 @@ export function toStudyFormValues(
   );
   if (study) return { publicationId: study.publicationId ?? NO_PUBLICATION, lesson: study.lesson ?? 0, schedule };
 
-  const offeredIds = new Set(listStudyPublications(catalog).map(({ id }) => id));
-  const candidateIds = [USUAL_PUBLICATION_ID, ...visits.flatMap(({ placements }) => Object.keys(placements))];
-  return { publicationId: candidateIds.findLast((id) => offeredIds.has(id)) ?? NO_PUBLICATION, lesson: 1, schedule };
+  const leftIds = visits.flatMap(({ placements }) => Object.keys(placements));
+  const courseIds = COURSE_IDS.filter((id) => catalog.get(id)?.hidden === false);
+  const publicationId = leftIds.findLast((id) => courseIds.includes(id)) ?? courseIds[0] ?? NO_PUBLICATION;
+  return { publicationId, lesson: 1, schedule };
 }
 
 export function toStudyDetails({ publicationId, lesson }: StudyFormValues): Pick<Study, "publicationId" | "lesson"> {

@@ -4,7 +4,7 @@ import type { Success } from "@/types/result";
 import { pickChangedFields } from "@/utils/common/changed-fields";
 import { applyDayDeltas, getDayFigures, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { diffFigures } from "@/utils/day-editor/day-figures";
-import { listActiveCallRecords, putCallRecord } from "@/utils/records/call-records";
+import { listRetainedCallRecords, putCallRecord } from "@/utils/records/call-records";
 import { createCollection, createCollections, listRecords } from "@/utils/records/collections";
 import { listDanglingReferences, listMissingKeys } from "@/utils/records/references";
 import { getLastVisitDate } from "@/utils/visits/visit-dates";
@@ -48,7 +48,7 @@ function addReferencedRecords(merged: RecordLists, lists: MergeInputs<RecordList
 }
 
 function recalculateLastVisits(records: Records): Records {
-  return listActiveCallRecords(records)
+  return listRetainedCallRecords(records)
     .filter(({ call, visits }) => call.lastVisit !== getLastVisitDate(visits))
     .map(({ call, visits }) => ({ call: { ...call, lastVisit: getLastVisitDate(visits) }, visits }))
     .reduce(putCallRecord, records);

@@ -2,7 +2,7 @@ import { COLLECTIONS, mapCollections, type CollectionName, type RecordTypes } fr
 import type { RecordCounts } from "@/schemas/record-counts";
 import { SCHEMA_VERSION, type Collections, type RecordLists, type Records } from "@/schemas/records";
 import type { Snapshot } from "@/schemas/snapshot";
-import { listActiveCallRecords } from "@/utils/records/call-records";
+import { listRetainedCallRecords } from "@/utils/records/call-records";
 import { createCollections, listRecords } from "@/utils/records/collections";
 import { repairReferences } from "@/utils/records/references";
 
@@ -27,7 +27,7 @@ export function convertSnapshotToRecords(snapshot: Snapshot): BackedUpRecords {
 }
 
 export function countRecords(records: BackedUpRecords): RecordCounts {
-  const callRecords = listActiveCallRecords(records);
+  const callRecords = listRetainedCallRecords(records);
   return {
     calls: callRecords.length,
     visits: callRecords.flatMap(({ visits }) => visits).length,

@@ -43,8 +43,8 @@ export function removeCallRecord(records: Records, callId: string): Records {
   return putGroup(putGroup(records, "calls", callId, []), "visits", callId, []);
 }
 
-/** Returns the call records that are not marked deleted. The array is stable until a call or a visit changes. */
-export function listActiveCallRecords({ calls, visits }: CallCollections): readonly CallRecord[] {
+/** Returns the records of `listRetainedCalls`. The array is stable until a call or a visit changes. */
+export function listRetainedCallRecords({ calls, visits }: CallCollections): readonly CallRecord[] {
   return joinRetainedCalls(calls)(visits);
 }
 
