@@ -1,5 +1,3 @@
-import { round } from "es-toolkit/math/round";
-
 import type { Coordinates } from "@/schemas/call";
 import { type Bounds, TILE_SIZE_PIXELS } from "@/schemas/tile-pack";
 import { projectToWorld, unprojectFromWorld } from "@/utils/map/web-mercator";
@@ -20,7 +18,7 @@ export function projectCoordinates(coordinates: Coordinates): Point {
 /** Rounds to six decimals, which is about 0.1 m. */
 export function unprojectPoint([x, y]: Point): Coordinates {
   const { lat, lng } = unprojectFromWorld({ x, y });
-  return { lat: round(lat, 6), lng: round(lng, 6) };
+  return { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
 }
 
 export function projectBounds({ west, south, east, north }: Bounds): Box {
