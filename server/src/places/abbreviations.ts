@@ -67,3 +67,10 @@ const FULL_WORDS_BY_ABBREVIATION = new Map<string, string[]>(
 export function expandAbbreviation(word: string): string[] {
   return [word, ...(FULL_WORDS_BY_ABBREVIATION.get(word) ?? [])];
 }
+
+const FULL_WORDS = new Set([...FULL_WORDS_BY_ABBREVIATION.values()].flat());
+
+/** Returns whether `word` is common enough in addresses to have an abbreviation, as "street" and "north" are. */
+export function isCommonWord(word: string): boolean {
+  return FULL_WORDS.has(word);
+}

@@ -1,4 +1,5 @@
 import { sortBy } from "es-toolkit/array/sortBy";
+import { memoize } from "es-toolkit/function/memoize";
 import { sum } from "es-toolkit/math/sum";
 
 import type { Coordinates } from "@/schemas/call";
@@ -40,7 +41,7 @@ function hasMisplacedNumber(queryWords: readonly string[], name: string): boolea
   return index > 0 && /^\d/.test(firstNameWord);
 }
 
-export function calculateTextCost(queryWords: readonly string[], { name, locality, postcode }: Street): number {
+function calculateTextCost(queryWords: readonly string[], { name, locality, postcode }: Street): number {
   const nameWords = listSearchWords(name);
   const areaWords = listSearchWords(`${locality ?? ""} ${postcode ?? ""}`);
 
@@ -59,6 +60,13 @@ export function calculateTextCost(queryWords: readonly string[], { name, localit
   const nameMatchCount = wordCosts.filter((cost) => cost === WORD_COSTS.nameWord).length;
   const repeatedMatchCount = Math.max(0, nameMatchCount - splitWords(name).length);
   return sum(wordCosts) + repeatedMatchCount + (hasMisplacedNumber(queryWords, name) ? MISPLACED_NUMBER_COST : 0);
+}
+
+/** Returns the text cost of a street for `queryWords`. Many candidates have the same text, which is scored once. */
+export function createTextScorer(queryWords: readonly string[]): (street: Street) => number {
+  return memoize((street: Street) => calculateTextCost(queryWords, street), {
+    getCacheKey: ({ name, locality, postcode }) => [name, locality, postcode].join("\n"),
+  });
 }
 
 /** Returns whether both are parts of one street. */

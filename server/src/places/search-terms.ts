@@ -1,4 +1,4 @@
-import { expandAbbreviation } from "./abbreviations";
+import { expandAbbreviation, isCommonWord } from "./abbreviations";
 import { listJoinedWords, toAreaToken } from "./address-tokens";
 import type { SearchTerm } from "./place-repository";
 import type { ParsedQuery } from "./query-parser";
@@ -16,8 +16,10 @@ export function buildSearchTerms({ words, houseNumber }: ParsedQuery, correction
   return words.map((word, index) => {
     const isLast = index === words.length - 1;
     const isNumeric = /^\d+$/.test(word);
+    // A prefix search reads every street that it matches, which for "street" is most of the index.
+    const isInnerPrefix = word.length >= MIN_INNER_PREFIX_LENGTH && !isCommonWord(word);
     // Without a house number, the "2" of "Main Street 2" must not match the start of a postcode.
-    const isPrefix = isNumeric ? isLast && houseNumber !== undefined : isLast || word.length >= MIN_INNER_PREFIX_LENGTH;
+    const isPrefix = isNumeric ? isLast && houseNumber !== undefined : isLast || isInnerPrefix;
     const correctedWords = corrections.get(word) ?? [];
     const correctedPrefixes = correctedWords.filter(({ length }) => isLast && length >= MIN_CORRECTED_PREFIX_LENGTH);
     const listTokens = (text: string): string[] => (index === 0 ? [text] : [text, toAreaToken(text)]);

@@ -2,7 +2,7 @@ import type { Coordinates } from "@/schemas/call";
 import type { Place, StreetPlace } from "@/schemas/places-api";
 
 import { getBaseNumber, normalizeHouseNumber, toNumberToken } from "./address-tokens";
-import { calculateTextCost, NUMBER_COSTS, rankMatches, type Match } from "./match-ranking";
+import { createTextScorer, NUMBER_COSTS, rankMatches, type Match } from "./match-ranking";
 import { convertToStreetPlace, createAddressPlace, createApproximatePlace } from "./place-label";
 import type { PlaceRepository, SearchTerm } from "./place-repository";
 import { parseQuery, type ParsedQuery } from "./query-parser";
@@ -26,10 +26,11 @@ async function findStreetMatches(
 ): Promise<Match[]> {
   if (needsKnownNumber) return [];
   const streets = await repository.findStreets(terms, MAX_CANDIDATE_COUNT, position);
+  const getTextCost = createTextScorer(words);
   return streets.map((street) => ({
     street,
     typedNumber: houseNumber,
-    textCost: calculateTextCost(words, street),
+    textCost: getTextCost(street),
     numberCost: houseNumber === undefined ? NUMBER_COSTS.notTyped : NUMBER_COSTS.unknown,
   }));
 }
@@ -50,18 +51,18 @@ async function findAddressMatches(
   const addresses = (await repository.findAddresses(streetIds, baseNumber))
     .filter((address) => normalizeHouseNumber(address.houseNumber).startsWith(typedNumber))
     .sort((left, right) => left.houseNumber.localeCompare(right.houseNumber));
-  return streets.flatMap((street) => {
-    const textCost = calculateTextCost(words, street);
-    return addresses
+  const getTextCost = createTextScorer(words);
+  return streets.flatMap((street) =>
+    addresses
       .filter(({ streetId }) => streetId === street.id)
       .map((address) => ({
         street,
         address,
-        textCost,
+        textCost: getTextCost(street),
         numberCost:
           normalizeHouseNumber(address.houseNumber) === typedNumber ? NUMBER_COSTS.equal : NUMBER_COSTS.withSuffix,
-      }));
-  });
+      })),
+  );
 }
 
 async function findMatches(scope: SearchScope, queries: ParsedQuery[], corrections: Corrections): Promise<Match[]> {
