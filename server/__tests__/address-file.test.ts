@@ -36,6 +36,6 @@ test("rejects a file that is not UTF-8", () => {
 });
 
 test("reads an address file that version 1.0 built", () => {
-  const { addresses } = parseAddressFile(readFileSync("server/__tests__/fixtures/v1-addresses.jsonl"));
-  expect(addresses).toMatchObject([{ street: "Mill Road", houseNumber: "3" }, { street: "Mill Road" }]);
+  const { rows } = parseAddressFile(readFileSync("server/__tests__/fixtures/v1-addresses.jsonl"));
+  expect(rows).toMatchObject([{ street: "Mill Road", houseNumber: "3" }, { street: "Mill Road" }]);
 });
