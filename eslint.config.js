@@ -79,6 +79,8 @@ module.exports = defineConfig([
       ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((config) => config.rules)),
       "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      // A module of the app can be required where it is first used, to keep it out of the launch.
+      "@typescript-eslint/no-require-imports": ["error", { allow: ["^@/", "^\\./"] }],
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
     },
   },
@@ -99,11 +101,10 @@ module.exports = defineConfig([
     },
   },
   {
-    // These evaluate a screen or a language on first use, with React Navigation's untyped `require` pattern.
-    files: ["app/*-navigator.tsx", "config/i18n.ts"],
+    // React Navigation's `getComponent` pattern is untyped.
+    files: ["app/*-navigator.tsx"],
     rules: {
       "import/no-unresolved": ["error", { commonjs: true }],
-      "@typescript-eslint/no-require-imports": "off",
       "@typescript-eslint/no-unsafe-member-access": "off",
       "@typescript-eslint/no-unsafe-return": "off",
     },

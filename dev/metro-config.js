@@ -12,7 +12,7 @@ function createMetroConfig(projectDirectory) {
   config.resolver.assetExts = appConfig.resolver.assetExts;
   // Build output, such as a new screenshot, must not trigger a refresh.
   const outputPattern = path.join(repositoryDirectory, "dist", path.sep).replace(/\W/g, "\\$&");
-  config.resolver.blockList = [config.resolver.blockList, new RegExp(`^${outputPattern}`)].flat();
+  config.resolver.blockList = [appConfig.resolver.blockList, new RegExp(`^${outputPattern}`)].flat();
   return config;
 }
 

@@ -5,8 +5,9 @@ import type { MapRegion } from "@/schemas/map";
 import type { Adapters } from "@/types/adapters";
 import type { Failure, Success } from "@/types/result";
 import { sortRegions } from "@/utils/map-regions/map-regions";
-import { openTilePack, type TilePack } from "@/utils/map-regions/tile-pack";
+import type { TilePack } from "@/utils/map-regions/tile-pack";
 
+import { loadTilePackReader } from "./lazy-modules";
 import { deleteRegionDirectory, extractRegion, recoverRegions } from "./region-files";
 import { createStreetDownloads, type StreetDownloads } from "./street-downloads";
 
@@ -67,7 +68,7 @@ export function createMapLibrary(adapters: Adapters): MapLibrary {
     const file = await mapFiles.openPackFile(uri).catch(() => null);
     if (!file) return { ok: false, reason: "unreadableFile" };
     try {
-      const result = await openTilePack(file.readRange);
+      const result = await loadTilePackReader().openTilePack(file.readRange);
       return result.ok ? await installPack(result.pack, isBundled) : result;
     } finally {
       file.close();

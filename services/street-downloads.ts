@@ -9,9 +9,9 @@ import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
 import { CancellationError } from "@/utils/common/task-progress";
 import { formatAreaId } from "@/utils/map-regions/area-tiles";
-import { openTilePack } from "@/utils/map-regions/tile-pack";
 
 import { installArea, readAreas, recoverAreas, uninstallArea } from "./area-files";
+import { loadTilePackReader } from "./lazy-modules";
 
 /** The part of one square's progress that its transfer takes. The rest is its extraction. */
 const TRANSFER_FRACTION = 0.7;
@@ -67,7 +67,9 @@ export function createStreetDownloads(adapters: Adapters): StreetDownloads {
   const refreshAreas = (): void => store.setState({ areas: readAreas(mapFiles) });
 
   async function installPackBytes(area: MapArea, bytes: Uint8Array, options: TaskOptions): Promise<AreaResult> {
-    const result = await openTilePack((offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)));
+    const result = await loadTilePackReader().openTilePack((offset, length) =>
+      Promise.resolve(bytes.subarray(offset, offset + length)),
+    );
     if (!result.ok) return { ok: false, reason: result.reason === "newerFormat" ? "newerFormat" : "serverError" };
     try {
       await installArea(adapters, area, result.pack, options);

@@ -6,11 +6,11 @@ import { COLLECTION_NAMES } from "@/schemas/collections";
 import type { BackupKey } from "@/schemas/encrypted-snapshot";
 import type { Records } from "@/schemas/records";
 import type { Snapshot } from "@/schemas/snapshot";
+import { loadSnapshotEncryption } from "@/services/lazy-modules";
 import type { ServiceContext } from "@/services/service-context";
 import type { Failure, Success } from "@/types/result";
 import { hasBackedUpChanges } from "@/utils/backup/backup-changes";
 import { countRecords, createSnapshot } from "@/utils/backup/snapshot";
-import { encryptSnapshot } from "@/utils/backup/snapshot-encryption";
 import { yieldToEventLoop } from "@/utils/common/task-progress";
 
 import type { StartStage } from "./backup-context";
@@ -64,7 +64,15 @@ export async function createBackup(
     schemaVersion: snapshot.schemaVersion,
   };
   if (!key) return { meta, body: snapshot };
-  return { meta, body: await encryptSnapshot(adapters.cryptography, jsonBytes, key, startStage("encrypting")) };
+  return {
+    meta,
+    body: await loadSnapshotEncryption().encryptSnapshot(
+      adapters.cryptography,
+      jsonBytes,
+      key,
+      startStage("encrypting"),
+    ),
+  };
 }
 
 /** Describes a finished copy of `content`, which is outdated at once if `current` changed while it was made. */

@@ -2,8 +2,8 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 
 import type { BackupMeta } from "@/schemas/backup-api";
 import { backupKeySchema, SALT_BYTES, type BackupKey, type EncryptedSnapshot } from "@/schemas/encrypted-snapshot";
+import { loadSnapshotEncryption } from "@/services/lazy-modules";
 import type { ServiceContext } from "@/services/service-context";
-import { deriveBackupKey } from "@/utils/backup/snapshot-encryption";
 
 import type { BackupContext, BackupResult } from "./backup-context";
 import { updateStateOrCancel } from "./backup-state";
@@ -22,7 +22,7 @@ export function writeBackupKey(context: ServiceContext, key: BackupKey): Promise
 
 export function createBackupKey({ adapters, prompts }: BackupContext, password: string): Promise<BackupKey> {
   const salt = bytesToHex(adapters.cryptography.generateRandomBytes(SALT_BYTES));
-  return deriveBackupKey(password, salt, prompts.startStage("derivingKey"));
+  return loadSnapshotEncryption().deriveBackupKey(password, salt, prompts.startStage("derivingKey"));
 }
 
 /** Sets the password of later backups, or removes it when `password` is null. Earlier backups keep theirs. */
@@ -49,7 +49,7 @@ export async function resolveDecryptionKey(
   let isRetry = false;
   while (key?.keyId !== keyId) {
     const password = await prompts.askPassword(meta, isRetry);
-    key = await deriveBackupKey(password, salt, prompts.startStage("derivingKey"));
+    key = await loadSnapshotEncryption().deriveBackupKey(password, salt, prompts.startStage("derivingKey"));
     isRetry = true;
   }
   return key;

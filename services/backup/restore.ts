@@ -10,12 +10,12 @@ import {
 } from "@/schemas/encrypted-snapshot";
 import { SCHEMA_VERSION, type Records } from "@/schemas/records";
 import type { Snapshot } from "@/schemas/snapshot";
+import { loadSnapshotEncryption } from "@/services/lazy-modules";
 import type { ServiceContext } from "@/services/service-context";
 import type { Success, Undo, WriteFailure } from "@/types/result";
 import { getChangeTimes, hasBackedUpChanges, markOutdated } from "@/utils/backup/backup-changes";
 import { findFullerBackup, isMuchSmaller } from "@/utils/backup/backup-conflict";
 import { convertSnapshotToRecords, countRecords, type BackedUpRecords } from "@/utils/backup/snapshot";
-import { decryptSnapshot } from "@/utils/backup/snapshot-encryption";
 import { mergeRecords } from "@/utils/backup/snapshot-merge";
 import { parseSnapshot, type SnapshotFailure } from "@/utils/backup/snapshot-validation";
 
@@ -76,7 +76,7 @@ async function openBackup(
   if (!envelope.success) return { ok: false, reason: "corrupt" };
 
   const key = await resolveDecryptionKey(context, meta, envelope.data);
-  const decryption = await decryptSnapshot(
+  const decryption = await loadSnapshotEncryption().decryptSnapshot(
     context.adapters.cryptography,
     envelope.data,
     key,
