@@ -8,6 +8,7 @@ import { applyFigureEdits } from "@/services/reports";
 import { addVisit, deleteVisit, updateVisit } from "@/services/visits";
 import { sumVisitContributions } from "@/utils/day-editor/day-contributions";
 import { getDayDraft } from "@/utils/day-editor/day-draft";
+import { applyDayDeltas } from "@/utils/day-editor/day-entries";
 import { subtractFigures, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 import { listRecords } from "@/utils/records/collections";
 
@@ -65,6 +66,33 @@ describe("two return visits lowered to 1 by hand", () => {
     const { visits, days } = context.recordStore.getState();
     await (await deleteVisit(context, toKey("visit-1"))).undo();
     expect(context.recordStore.getState()).toMatchObject({ visits, days });
+  });
+});
+
+describe("two return visits that version 1.0 lowered to 1", () => {
+  function createVersion1Context() {
+    const records = createRecordsFixture({ calls: [createCallFixture()], visits: [{}, {}] });
+    const deltas = [{ date: TODAY, delta: { returnVisits: -1 } }];
+    return createTestContext({ records: applyDayDeltas(records, deltas, new Date(NOW)).records });
+  }
+
+  test.each(["visit-1", "visit-2"])("leave 1 when %s is deleted", async (id) => {
+    const context = await createVersion1Context();
+    await deleteVisit(context, toKey(id));
+    expect(getReturnVisits(context)).toBe(1);
+  });
+
+  test("leave 1 when one becomes a Not at home", async () => {
+    const context = await createVersion1Context();
+    await updateVisit(context, toKey("visit-1"), createVisitInput({ outcome: "notAtHome" }));
+    expect(getReturnVisits(context)).toBe(1);
+  });
+
+  test("leave 1 when a third is added and deleted", async () => {
+    const context = await createVersion1Context();
+    const { key } = await addVisit(context, CALL_ID, createVisitInput());
+    await deleteVisit(context, key);
+    expect(getReturnVisits(context)).toBe(1);
   });
 });
 

@@ -1,16 +1,25 @@
+import { groupBy } from "es-toolkit/array/groupBy";
+
 import type { DayFigures } from "@/schemas/day-entry";
 import type { LocalDate } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Visit, VisitContribution } from "@/schemas/visit";
-import { listRecords } from "@/utils/records/collections";
+import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 
 import { addFigures, hasNonZeroFigure, ZERO_FIGURES } from "./day-figures";
 
 export type ContributionFields = Pick<Visit, "contribution" | "dayEntryDate" | "deduction">;
 
+// Cached by shard, so that a write does not read every visit again.
+const groupByEntryDate = memoizeByReference((shard: readonly Visit[]) =>
+  groupBy(shard, ({ dayEntryDate }) => dayEntryDate ?? ""),
+);
+
 /** Returns the visits whose stored contribution is part of the entry of `date`. */
 export function listContributingVisits(records: Pick<Records, "visits">, date: LocalDate): Visit[] {
-  return listRecords(records.visits).filter((visit) => visit.dayEntryDate === date);
+  return Object.keys(records.visits)
+    .sort()
+    .flatMap((shardName) => groupByEntryDate(records.visits[shardName] ?? [])[date] ?? []);
 }
 
 export function sumContributions(visits: readonly Visit[]): DayFigures {

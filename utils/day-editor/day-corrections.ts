@@ -75,6 +75,11 @@ function fitVisitsToDay(records: Records, date: LocalDate): Omit<DayCorrection, 
   };
 }
 
+/** Version 1.0 lowered a day by hand without lowering what its visits added. This does so for `date`. */
+export function deductEarlierCorrections(records: Records, date: LocalDate | undefined): Records {
+  return date ? applyVisitChanges(records, fitVisitsToDay(records, date).visitChanges) : records;
+}
+
 function isCountLowered({ delta }: DatedDelta): boolean {
   return hasNonZeroFigure({ ...subtractFigures({}, delta), minutes: 0, creditMinutes: 0 });
 }

@@ -2,7 +2,12 @@ import type { CallRecord, Records } from "@/schemas/records";
 import type { Visit } from "@/schemas/visit";
 import type { Failure, Success } from "@/types/result";
 import { toLocalDate } from "@/utils/common/local-date";
-import { revertDayCorrection, transferContribution, type DayCorrection } from "@/utils/day-editor/day-corrections";
+import {
+  deductEarlierCorrections,
+  revertDayCorrection,
+  transferContribution,
+  type DayCorrection,
+} from "@/utils/day-editor/day-corrections";
 import { applyDayDeltas, type DatedDelta, type DayLimitFailure } from "@/utils/day-editor/day-entries";
 import { negateDelta } from "@/utils/day-editor/day-figures";
 import { filterPlacements, hasUnknownPublication } from "@/utils/publications/placements";
@@ -37,13 +42,18 @@ function listReversalDeltas(visit: Visit | undefined): DatedDelta[] {
   return visit?.contribution ? [{ date: visit.date, delta: negateDelta(visit.contribution) }] : [];
 }
 
+function findEntryDate(records: Records, { id, callId }: VisitKey): Visit["dayEntryDate"] {
+  return getCallRecord(records, callId)?.visits.find((visit) => visit.id === id)?.dayEntryDate;
+}
+
 /** Adds the visit `key`, or edits it when it exists, and updates its call, its day and its month. */
 export function putVisit(
-  records: Records,
+  storedRecords: Records,
   key: VisitKey,
   input: VisitInput,
   now: Date,
 ): Success<{ records: Records }> | VisitFailure {
+  const records = [findEntryDate(storedRecords, key), input.date].reduce(deductEarlierCorrections, storedRecords);
   const callRecord = getCallRecord(records, key.callId);
   if (!callRecord) return NOT_FOUND;
   const storedVisit = callRecord.visits.find(({ id }) => id === key.id);
@@ -76,10 +86,11 @@ export function putVisit(
 
 /** Deletes the visit `key`, reverses what it changed in its call, and subtracts its contribution from its day, never below 0. */
 export function removeVisit(
-  records: Records,
+  storedRecords: Records,
   key: VisitKey,
   now: Date,
 ): Success<{ records: Records } & RemovedVisit> | VisitFailure {
+  const records = deductEarlierCorrections(storedRecords, findEntryDate(storedRecords, key));
   const callRecord = getCallRecord(records, key.callId);
   const visit = callRecord?.visits.find(({ id }) => id === key.id);
   if (!callRecord || !visit) return NOT_FOUND;
