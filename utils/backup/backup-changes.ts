@@ -34,7 +34,8 @@ export function recordChangeTime(previous: Records, next: Records, now: Date): R
   const times = getChangeTimes(previous);
   const { lastBackup, lastFileBackup } = next.device;
   const nextTimes: ChangeTimes = {
-    firstChangeAt: times.firstChangeAt ?? changedAt,
+    // Settings alone are not worth a prompt, so the week starts with the first record.
+    firstChangeAt: times.firstChangeAt ?? (hasRecords(next) ? changedAt : undefined),
     lastBackup: lastBackup === previous.device.lastBackup ? markOutdated(times.lastBackup, changedAt) : lastBackup,
     lastFileBackup:
       lastFileBackup === previous.device.lastFileBackup ? markOutdated(lastFileBackup, changedAt) : lastFileBackup,

@@ -40,6 +40,13 @@ test("is hidden on a phone with settings and no records", async () => {
   expect(findPrompt("2027-03-01")).toBeUndefined();
 });
 
+test("is hidden on the day of the first record, however old the settings are", async () => {
+  await updateSettings(context, { appearance: "dark" });
+  setDate("2027-03-01");
+  await changeRecords(context);
+  expect(findPrompt("2027-03-01")).toBeUndefined();
+});
+
 describe("after a change on 21 January", () => {
   beforeEach(() => changeRecords(context));
 
