@@ -1,3 +1,4 @@
+import type { House } from "@/schemas/places-api";
 import {
   MAX_DOORS_PER_TERRITORY,
   type AttemptOutcome,
@@ -10,8 +11,8 @@ import type { Failure, Success, Undo, WriteFailure } from "@/types/result";
 import { toLocalDate } from "@/utils/common/local-date";
 import { upsertById } from "@/utils/common/upsert-by-id";
 import { NOT_FOUND } from "@/utils/records/call-records";
-import { appendAttempt, markDoor } from "@/utils/territories/door-attempts";
-import { excludeExistingDoors, type NewDoor } from "@/utils/territories/street-form";
+import { addAttempt, createAttempt } from "@/utils/territories/door-attempts";
+import { addHousePositions, excludeExistingDoors, type NewDoor } from "@/utils/territories/street-form";
 import {
   getTerritoryRecords,
   NO_TERRITORY_RECORDS,
@@ -69,11 +70,12 @@ export function finishTerritory(context: ServiceContext, territoryId: string): P
   }));
 }
 
-/** Adds or replaces `street`, and adds those of `newDoors` that it lacks. */
+/** Adds or replaces `street`, and adds those of `newDoors` that it lacks. Its doors take their positions from `houses`. */
 export function saveStreet(
   context: ServiceContext,
   street: Street,
   newDoors: readonly NewDoor[],
+  houses: readonly House[] = [],
 ): Promise<TerritoryResult> {
   const { id: streetId, territoryId } = street;
   return changeTerritory(context, territoryId, ({ territories, streets, doors }) => {
@@ -86,7 +88,10 @@ export function saveStreet(
       ...door,
       attempts: [],
     }));
-    return { streets: upsertById(streets, street), doors: [...doors, ...addedDoors] };
+    return {
+      streets: upsertById(streets, street),
+      doors: addHousePositions([...doors, ...addedDoors], streetId, houses),
+    };
   });
 }
 
@@ -102,15 +107,13 @@ export function recordAttempt(
   key: DoorKey,
   outcome: AttemptOutcome,
 ): Promise<TerritoryResult> {
-  const now = context.adapters.clock.getNow();
-  return changeTerritory(context, key.territoryId, (current) =>
-    markDoor(current, key.id, (door) => appendAttempt(door, outcome, now)),
-  );
+  const attempt = createAttempt(outcome, context.adapters.clock.getNow());
+  return changeTerritory(context, key.territoryId, (current) => addAttempt(current, key.id, attempt));
 }
 
+/** A do-not-call is often copied from a list before the user is at its door, so it does not move the walk. */
 export function markDoNotCall(context: ServiceContext, key: DoorKey): Promise<TerritoryResult> {
-  const doNotCallDate = toLocalDate(context.adapters.clock.getNow());
-  return changeTerritory(context, key.territoryId, (current) => markDoor(current, key.id, () => ({ doNotCallDate })));
+  return updateDoor(context, key, { doNotCallDate: toLocalDate(context.adapters.clock.getNow()) });
 }
 
 /** Corrects a door without moving its street's walk. */

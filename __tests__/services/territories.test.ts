@@ -40,6 +40,7 @@ describe("the next door", () => {
     ["is across the street at the end of a side", bothSides, ["1", "3", "5"], "6"],
     ["leads back down the other side", bothSides, ["1", "3", "5", "6"], "4"],
     ["is a skipped one when no other is left", ["1", "3", "5", "7"], ["1", "5", "7"], "3"],
+    ["stays ahead after a correction of an earlier door", bothSides, ["1", "3", "1"], "5"],
     ["is absent when every door was tried", ["1", "green gate"], ["1", "green gate"], undefined],
   ])("%s", async (_title, labels, triedLabels, expectedLabel) => {
     const context = await openTerritory({ labels });
@@ -49,6 +50,13 @@ describe("the next door", () => {
 
   test("skips a do-not-call", async () => {
     const context = await openTerritory({ doorFields: { 7: { doNotCallDate: TODAY } } });
+    await recordAt(context, "5");
+    expect(getNextLabel(context)).toBe("9");
+  });
+
+  test("skips a do-not-call that was marked just before", async () => {
+    const context = await openTerritory();
+    await markDoNotCall(context, createDoorFixture("7"));
     await recordAt(context, "5");
     expect(getNextLabel(context)).toBe("9");
   });
@@ -91,6 +99,12 @@ test.each([
   const expectedTerritory = getStoredTerritory(context);
   await (await changeTerritory(context)).undo();
   expect(getStoredTerritory(await restartContext(context))).toEqual(expectedTerritory);
+});
+
+test("a typed door gets its position when its street is chosen from the address data", async () => {
+  const context = await openTerritory({ labels: ["11A"] });
+  await saveStreet(context, STREET, [], [{ houseNumber: "11 a", lat: 1, lng: 2 }]);
+  expect(getDoor(context, "11A")).toMatchObject({ lat: 1, lng: 2 });
 });
 
 test("Undo of an attempt keeps a note that was written since", async () => {

@@ -50,6 +50,7 @@ export function DoorCell({ door, isCurrent, onPress }: DoorCellProps): ReactElem
         color={isCurrent && isUntried ? "accent" : foreground}
         maxFontScale={MAX_CELL_FONT_SCALE}
         numberOfLines={2}
+        style={styles.label}
       >
         {door.label}
       </CompactText>
@@ -103,6 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   dashed: { borderStyle: "dashed", borderColor: colors.textTertiary },
   current: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
   currentCall: { borderColor: colors.accent, boxShadow: `inset 0 0 0 2.5px ${colors.surface}` },
+  label: { paddingHorizontal: 3 },
   caption: { gap: 1 },
   captionText: { fontSize: 10, letterSpacing: -0.1 },
   noteDot: {

@@ -80,12 +80,10 @@ function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & 
         onCameraChange={setCamera}
         onPress={() => selectDoor(undefined)}
       />
-      <StreetsNotice offer={offer} style={styles.notice} />
-      {locationFailure && (
-        <View style={styles.notice}>
-          <LocationBanner failure={locationFailure} onRetry={() => void moveToUser()} />
-        </View>
-      )}
+      <View style={styles.notices}>
+        <StreetsNotice offer={offer} />
+        {locationFailure && <LocationBanner failure={locationFailure} onRetry={() => void moveToUser()} />}
+      </View>
       <MapControls camera={camera} viewport={viewport} onCameraChange={setCamera} onLocate={moveToUser} />
     </>
   );
@@ -106,5 +104,5 @@ export function TerritoryMap(props: TerritoryMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { position: "absolute", top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
+  notices: { position: "absolute", gap: SPACING.sm, top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
 });

@@ -54,8 +54,9 @@ export function useStreetEditor(territoryId: string, storedStreet: Street | unde
   const bounds = parseBounds(values);
   const canLookUp = addressLookup === "on" && kind === "street" && location !== null;
   const [lookup, retryLookup] = useHouseLookup(canLookUp ? { name, location } : undefined, bounds);
+  const mappedHouses = lookup.status === "found" ? lookup.houses : undefined;
   // Without a range, a new street takes all of its houses and a stored one takes none.
-  const houses = lookup.status === "found" && (bounds || !storedStreet) ? lookup.houses : undefined;
+  const houses = bounds || !storedStreet ? mappedHouses : undefined;
   const newDoors = listNewDoors(
     values,
     doors.filter(({ streetId }) => streetId === id),
@@ -63,7 +64,8 @@ export function useStreetEditor(territoryId: string, storedStreet: Street | unde
   );
 
   const saveForm = form.handleSubmit(async (validValues) => {
-    if (lookup.status === "loading" && (bounds || !storedStreet)) {
+    const isLocationNew = location?.lat !== storedStreet?.lat;
+    if (lookup.status === "loading" && (bounds || isLocationNew)) {
       return showSnackbar({ message: t("territories.editor.loadingHouses") });
     }
     if (!newDoors.ok) return showSnackbar({ message: describeNewDoors(translator, newDoors) });
@@ -77,7 +79,7 @@ export function useStreetEditor(territoryId: string, storedStreet: Street | unde
       walk: storedStreet?.walk,
       ...location,
     };
-    const result = await saveStreet(context, street, newDoors.doors);
+    const result = await saveStreet(context, street, newDoors.doors, mappedHouses);
     if (!result.ok) {
       const message = t("territories.editor.error.territoryLimit", {
         max: translator.formatNumber(MAX_DOORS_PER_TERRITORY),

@@ -121,6 +121,15 @@ export function excludeExistingDoors(doors: readonly NewDoor[], existingDoors: r
   return uniqBy(doors, ({ label }) => getLabelKey(label)).filter(({ label }) => !existingKeys.has(getLabelKey(label)));
 }
 
+/** Gives each door of `streetId` that lacks a position the position of the house with its number. */
+export function addHousePositions(doors: readonly Door[], streetId: string, houses: readonly House[]): Door[] {
+  const housesByKey = new Map(houses.map((house) => [getLabelKey(house.houseNumber), house]));
+  return doors.map((door) => {
+    const house = door.streetId === streetId && door.lat === undefined && housesByKey.get(getLabelKey(door.label));
+    return house ? { ...door, lat: house.lat, lng: house.lng } : door;
+  });
+}
+
 /** Returns the doors that the form adds. With `houses`, the range selects among them instead of counting. */
 export function listNewDoors(
   values: StreetFormValues,
