@@ -33,6 +33,9 @@ export function StackNavigator(): ReactElement {
         getComponent={() => require("./stack/street-editor-screen").StreetEditorScreen}
       />
       <Stack.Screen name="Backup" getComponent={() => require("./stack/backup-screen").BackupScreen} />
+      <Stack.Screen name="Import" getComponent={() => require("./stack/import-screen").ImportScreen} />
+      <Stack.Screen name="ImportFile" getComponent={() => require("./stack/import-file-screen").ImportFileScreen} />
+      <Stack.Screen name="Export" getComponent={() => require("./stack/export-screen").ExportScreen} />
       <Stack.Screen name="NameAndGoal" getComponent={() => require("./stack/name-and-goal-screen").NameAndGoalScreen} />
       <Stack.Screen name="MyWeek" getComponent={() => require("./stack/my-week-screen").MyWeekScreen} />
       <Stack.Screen

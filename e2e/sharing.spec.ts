@@ -42,7 +42,8 @@ test("acceptance 10: a call shared from one device is imported on another with i
 test("imports a call file chosen in the document picker", async ({ app }) => {
   await app.openApp();
   await app.tapElements("tab-settings");
-  await app.chooseFile("import-call-link", "call-file.json", CALL_FILE_TEXT);
+  await app.tapElements("import-records-link");
+  await app.chooseFile("import-file-button", "call-file.json", CALL_FILE_TEXT);
   await app.tapElements("receive-import");
   await expect(app.getElement("call-detail-screen")).toContainText("Zoë Marchetti");
 });

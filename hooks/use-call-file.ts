@@ -30,15 +30,15 @@ export function useClassifiedFile(request: FileRequest): ClassifiedFile | undefi
   return response?.request === request ? response.result : undefined;
 }
 
-/** Returns a function that opens the document picker and shows the chosen file on the Receive screen. */
-export function usePickCallFile(): () => void {
+/** Returns a function that opens the document picker and shows the chosen file on `screenName`. */
+export function usePickFile(screenName: "ReceiveCall" | "ImportFile"): () => void {
   const { t } = useTranslator();
   const { files, logError } = useAdapters();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
   return () =>
     void files.pickFile().then(
-      (file) => file && navigation.navigate("ReceiveCall", { uri: file.uri }),
+      (file) => file && navigation.navigate(screenName, { uri: file.uri }),
       (error: unknown) => {
         logError("pickFile", error);
         showSnackbar({ message: t("sharing.receive.pickerFailed") });

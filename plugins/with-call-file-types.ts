@@ -1,10 +1,17 @@
 import type { ConfigPlugin } from "expo/config-plugins";
 
 /** Bluetooth delivers a call file as text, and some mail and chat apps give a JSON attachment no specific type. */
-const ANDROID_MIME_TYPES = ["application/json", "text/plain", "application/octet-stream"];
-const IOS_CONTENT_TYPES = ["public.json", "public.plain-text"];
+const ANDROID_MIME_TYPES = [
+  "application/json",
+  "text/plain",
+  "application/octet-stream",
+  "text/csv",
+  "text/comma-separated-values",
+  "text/tab-separated-values",
+];
+const IOS_CONTENT_TYPES = ["public.json", "public.plain-text", "public.delimited-values-text"];
 
-/** Lists the app under "Open with" for call files. */
+/** Lists the app under "Open with" for call files, backups and spreadsheets. */
 export const withCallFileTypes: ConfigPlugin = (config) => ({
   ...config,
   android: {

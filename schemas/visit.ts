@@ -39,7 +39,7 @@ export const visitSchema = z.object({
   deduction: visitContributionSchema.optional(),
   /** How the visit changed its call. Deleting the visit reverses this. */
   planChange: z.object({ before: callPlanSchema, after: callPlanSchema }).optional(),
-  /** True for a visit received in a call file. It never counts toward this publisher's totals. */
+  /** True for a visit from a call file, a spreadsheet or another app. It has no contribution. */
   isImported: z.boolean().optional(),
 });
 export type Visit = z.infer<typeof visitSchema>;

@@ -42,6 +42,10 @@ export type StackParamList = {
   /** Without `streetId`, adds a street. */
   StreetEditor: { territoryId: string; streetId?: string };
   Backup: undefined;
+  Import: undefined;
+  /** Previews the spreadsheet or the other app's backup at `uri`. */
+  ImportFile: { uri: string };
+  Export: undefined;
   NameAndGoal: undefined;
   MyWeek: undefined;
   /** Without `callId`, routes the calls of the map's display mode. */

@@ -27,6 +27,7 @@ import { createSharePacket } from "@/utils/sharing/share-packet";
 import { APPOINTMENT_USE_CASES } from "./appointment-use-cases";
 import { REPORT_USE_CASES } from "./report-use-cases";
 import { TERRITORY_USE_CASES } from "./territory-use-cases";
+import { TRANSFER_USE_CASES } from "./transfer-use-cases";
 
 const MISSING_CALL_RECORD = { call: createCallFixture({ id: "missing" }), visits: [] };
 
@@ -75,6 +76,7 @@ export function createArgumentSource(context, random, snapshot) {
 export const USE_CASES = {
   ...APPOINTMENT_USE_CASES,
   ...TERRITORY_USE_CASES,
+  ...TRANSFER_USE_CASES,
   adjustDays: (context, { date, otherDate, amount }) =>
     adjustDays(context, [
       { date, delta: { minutes: amount } },

@@ -22,7 +22,8 @@ export function ReceiveCallScreen({ route, navigation }: StackScreenProps<"Recei
   });
   useEffect(() => {
     if (file?.kind === "backup") startRestore(file.content);
-  }, [file]);
+    if (file?.kind === "records") navigation.replace("ImportFile", route.params);
+  }, [file, navigation, route.params]);
 
   const result = file?.kind === "call" ? file.result : undefined;
   if (result?.ok) return <ReceivedCall sharedCall={result.sharedCall} />;

@@ -6,7 +6,6 @@ import { NameAndGoalRow } from "@/components/goals/name-and-goal-row";
 import { LeadTimeRow } from "@/components/notes/lead-time-row";
 import { AppearanceRow, LanguageRow, ShakeRow, TimerBarRow, WeekStartRow } from "@/components/settings/preference-rows";
 import { SettingsSection } from "@/components/settings/settings-section";
-import { ImportCallRow } from "@/components/sharing/import-call-controls";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen, ScreenScrollView } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/screen-headers";
@@ -27,7 +26,20 @@ export function SettingsScreen({ navigation }: TabScreenProps<"Settings">): Reac
             onPress={() => navigation.navigate("PublicationLibrary")}
             testID="library-link"
           />
-          <ImportCallRow />
+        </SettingsSection>
+        <SettingsSection title={t("transfer.section")}>
+          <ListRow
+            icon="tray-arrow-down"
+            title={t("transfer.title")}
+            onPress={() => navigation.navigate("Import")}
+            testID="import-records-link"
+          />
+          <ListRow
+            icon="tray-arrow-up"
+            title={t("transfer.export.title")}
+            onPress={() => navigation.navigate("Export")}
+            testID="export-link"
+          />
         </SettingsSection>
         <SettingsSection title={t("common.tabs.calendar")}>
           <LeadTimeRow />

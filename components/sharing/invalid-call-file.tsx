@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScrollView } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { usePickCallFile } from "@/hooks/use-call-file";
+import { usePickFile } from "@/hooks/use-call-file";
 import { useTranslator } from "@/hooks/use-translator";
 import { MAX_CALL_FILE_MEGABYTES } from "@/schemas/share-packet";
 import type { CallFileFailure } from "@/services/call-import";
 
 export function InvalidCallFile({ failure }: { failure: CallFileFailure }): ReactElement {
   const { t } = useTranslator();
-  const pickCallFile = usePickCallFile();
+  const pickCallFile = usePickFile("ReceiveCall");
   const title = t("sharing.receive.invalid");
   const cause =
     failure.reason === "invalidField"

@@ -1,15 +1,12 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Row } from "@/components/ui/layout";
-import { SPACING } from "@/constants/theme";
+import { ScreenFooter } from "@/components/ui/screen-footer";
 import { useRetainedCalls } from "@/hooks/use-calls";
 import { useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
-import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import type { SharedCall } from "@/schemas/share-packet";
@@ -31,8 +28,6 @@ function useDuplicateCall({ call }: SharedCall): Call | undefined {
 
 /** A valid call file, with Import and Discard. */
 export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
@@ -49,11 +44,7 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
   }
 
   const actions = (
-    <Row
-      gap="sm"
-      isWrapping
-      style={[styles.actions, { marginBottom: -insets.bottom, paddingBottom: insets.bottom + SPACING.md }]}
-    >
+    <ScreenFooter>
       <Button
         label={t("sharing.receive.discard")}
         variant="tonal"
@@ -67,7 +58,7 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
         onPress={handleImport}
         testID="receive-import"
       />
-    </Row>
+    </ScreenFooter>
   );
 
   return (
@@ -97,7 +88,3 @@ export function ReceivedCall({ sharedCall }: { sharedCall: SharedCall }): ReactE
     </ReceiveFrame>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  actions: { padding: SPACING.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-}));

@@ -1,7 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useStartRestore } from "@/components/backup/use-backup-flow";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -20,7 +20,7 @@ export function WelcomeCard(): ReactElement {
   const { t } = useTranslator();
   const context = useServiceContext();
   const openSheet = useOpenSheet();
-  const startRestore = useStartRestore();
+  const navigation = useNavigation();
 
   return (
     <Card testID="welcome-card" style={styles.card}>
@@ -57,7 +57,13 @@ export function WelcomeCard(): ReactElement {
         />
       </Row>
       <Row isWrapping style={styles.links}>
-        <Button label={t("welcome.restore")} variant="text" onPress={startRestore} testID="welcome-restore" />
+        <Button
+          label={t("welcome.bringIn")}
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate("Import")}
+          testID="import-records-link"
+        />
       </Row>
     </Card>
   );
@@ -68,5 +74,5 @@ const styles = StyleSheet.create({
   header: { alignItems: "flex-start" },
   dismiss: { marginRight: -SPACING.md },
   title: { paddingVertical: 11 },
-  links: { justifyContent: "center", columnGap: SPACING.lg },
+  links: { justifyContent: "center" },
 });

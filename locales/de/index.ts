@@ -26,6 +26,7 @@ import studies from "./studies.json";
 import submission from "./submission.json";
 import territories from "./territories.json";
 import timer from "./timer.json";
+import transfer from "./transfer.json";
 import validation from "./validation.json";
 import visits from "./visits.json";
 import welcome from "./welcome.json";
@@ -59,6 +60,7 @@ export const de = {
   submission,
   territories,
   timer,
+  transfer,
   validation,
   visits,
   welcome,

@@ -1,0 +1,94 @@
+import type { DayFigures } from "@/schemas/day-entry";
+import { MAX_COUNT } from "@/schemas/limits";
+import { MAX_REPORT_COMMENTS_LENGTH } from "@/schemas/monthly-report";
+import type { MonthKey, Placements } from "@/schemas/primitives";
+import { PLACEMENT_KINDS } from "@/schemas/publication";
+import { toSingleLine } from "@/utils/common/single-line";
+import { sumPlacements } from "@/utils/publications/placements";
+
+import { createDayCollector } from "../day-collector";
+import { isMonthKey, type ImportedAnswers } from "../import-batch";
+import { countReferencesOfKind, parseTitleReference, toTitleReference } from "../title-references";
+import { parseTime } from "./cell-dates";
+import { parseBoolean, parseCount, parseHours, parseTitles } from "./cell-values";
+import type { RowConverter, RowReader } from "./row-reader";
+import type { Field } from "./terms";
+
+function readCount(row: RowReader, field: Field): number {
+  return row.read(field, parseCount, "invalidCount") ?? 0;
+}
+
+function parsePlacementTitles(cell: string): Placements | undefined {
+  const placements = parseTitles(cell);
+  const hasVideo = Object.keys(placements ?? {}).some((reference) => parseTitleReference(reference).kind === "video");
+  return hasVideo ? undefined : placements;
+}
+
+/** Each count includes the more specific ones beside it. Placements of no stated kind become tracts. */
+function readPlacements(row: RowReader, isUndated: boolean): Placements {
+  if (isUndated) row.keepCell("titles");
+  const placements = (!isUndated && row.readOrKeep("titles", parsePlacementTitles)) || {};
+  const addUntitled = (reference: string, count: number): void => {
+    if (count > 0) placements[reference] = (placements[reference] ?? 0) + count;
+  };
+  for (const kind of PLACEMENT_KINDS) {
+    addUntitled(toTitleReference(kind), readCount(row, kind) - countReferencesOfKind(placements, kind));
+  }
+  addUntitled(toTitleReference("tract"), readCount(row, "placements") - sumPlacements(placements));
+  return placements;
+}
+
+function readFigures(row: RowReader, isUndated: boolean): DayFigures {
+  return {
+    minutes: (row.read("hours", parseHours, "invalidDuration") ?? 0) + readCount(row, "minutes"),
+    creditMinutes: row.read("credit", parseHours, "invalidDuration") ?? 0,
+    placements: readPlacements(row, isUndated),
+    videos: readCount(row, "videos"),
+    returnVisits: readCount(row, "returnVisits"),
+    studies: readCount(row, "studies"),
+  };
+}
+
+/** In a row for a whole month, the studies are the report's number of Bible studies unless a column states that. */
+function readAnswers(row: RowReader, month: MonthKey): ImportedAnswers {
+  const studiesField = row.hasColumn("reportedStudies") ? "reportedStudies" : "studies";
+  const bibleStudies = row.read(studiesField, parseCount, "invalidCount");
+  if (bibleStudies !== undefined && bibleStudies > MAX_COUNT) throw row.createError("invalidCount", studiesField);
+  const hasParticipated = row.readOrKeep("participated", parseBoolean);
+  const comments = [...row.listTexts("notes"), ...row.listKeptLines()].join("\n");
+  return {
+    month,
+    bibleStudies,
+    hasParticipated,
+    comments: row.limitText("notes", MAX_REPORT_COMMENTS_LENGTH, comments),
+  };
+}
+
+/** Converts a sheet with a row for each day, outing or month. Rows of one period are summed. */
+export function createDayConverter(): RowConverter {
+  const days = createDayCollector();
+  const answersByMonth = new Map<MonthKey, ImportedAnswers>();
+
+  function addRow(row: RowReader): void {
+    const period = row.read("date", row.parsePeriod, "invalidDate");
+    if (period === undefined) throw row.createError("missingValue", "date");
+    const isUndated = isMonthKey(period);
+    const figures = readFigures(row, isUndated);
+    const hasLabel = !isUndated && figures.creditMinutes > 0;
+    if (!hasLabel) row.keepCell("creditLabel");
+    const answers = isUndated ? readAnswers(row, period) : undefined;
+    const creditLabel = hasLabel ? toSingleLine(row.getText("creditLabel")) : "";
+    if (!days.addToPeriod(period, figures, creditLabel)) throw row.createError("dayLimit");
+
+    if (!answers) {
+      row.keepCell("reportedStudies");
+      row.keepCell("participated");
+      const time = row.readOrKeep("noteTime", parseTime);
+      days.addNote({ date: period, time, text: [...row.listTexts("notes"), ...row.listKeptLines()].join("\n") });
+    } else if (answers.comments !== "" || (answers.bibleStudies ?? answers.hasParticipated) !== undefined) {
+      answersByMonth.set(period, answers);
+    }
+  }
+
+  return { addRow, getResult: () => ({ ...days.getResult(), answers: [...answersByMonth.values()] }) };
+}
