@@ -28,6 +28,12 @@ test("offers the next lesson after Studied", async () => {
   expect(await loadStoredCalls()).toMatchObject([{ study: { lesson: 13 } }]);
 });
 
+test("stops offering Undo of Studied once its note is opened", async () => {
+  await renderCalls();
+  await pressElements("agenda-main-button", "study-note-button");
+  expect(screen.queryByTestId("undo-button")).toBeNull();
+});
+
 test("removes the mark of a later week that is skipped", async () => {
   await renderCalls();
   expect(screen.getByTestId("day-cell-2027-01-28")).toHaveAccessibleName(/1 visit planned/);

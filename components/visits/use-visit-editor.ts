@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useDiscardPrompt } from "@/components/ui/use-discard-prompt";
-import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useOverlayStores, useShowSnackbar } from "@/hooks/use-overlays";
 import type { PressAction } from "@/hooks/use-press";
 import { useServiceContext } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
@@ -38,6 +38,7 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   const context = useServiceContext();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
+  const { snackbarStore } = useOverlayStores();
   const today = useToday();
 
   const isCountedOn = (date: LocalDate): boolean => isCountedByDefault(context.recordStore.getState(), date, today);
@@ -50,6 +51,9 @@ export function useVisitEditor(callRecord: CallRecord, visit: Visit | undefined)
   const resolver = zodResolver(createVisitFormSchema(t));
   const form = useForm({ resolver, defaultValues: initialValues });
   const markSaved = useDiscardPrompt(form.formState.isDirty);
+
+  // An Undo that is still offered could delete or change the visit behind this form.
+  useEffect(() => snackbarStore.getState().expireSnackbar(), [snackbarStore]);
 
   /** Until the user sets "Count as return visit", it follows the default for the chosen date. */
   function setDate(date: LocalDate): void {
