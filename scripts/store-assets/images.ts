@@ -14,9 +14,11 @@ const CAPTIONS_BY_SCREEN = {
   calls: ["Know who to", "call on next"],
   call: ["Remember", "every visit"],
   map: ["Find your calls,", "even offline"],
-  "reports-month": ["Your report,", "ready to send"],
+  "calendar-report-publisher": ["Your report,", "sent in one tap"],
+  street: ["One tap", "a door"],
+  "reports-month": ["See where", "your plan leads"],
 };
-const README_SCREENS = ["light/calendar", "light/calls", "light/map", "dark/reports-year"];
+const README_SCREENS = ["light/calendar", "light/call", "light/street", "dark/reports-year"];
 
 async function drawScreen(
   context: SKRSContext2D,
