@@ -5,6 +5,7 @@ import { endStudy, moveVisit, saveSchedule, setCallArchived, setStudyPaused, ski
 import { addVisit, deleteVisit, recordStudy, setNextLesson } from "@/services/visits";
 import { getStoredOccurrence } from "@/utils/appointments/occurrences";
 import { ZERO_FIGURES } from "@/utils/day-editor/day-figures";
+import { buildSubmissionReport } from "@/utils/reports/submission-report";
 
 const getLastVisit = (context) => getStoredCallRecord(context).visits.at(-1);
 const getPlan = (context) => {
@@ -91,6 +92,15 @@ describe("Studied", () => {
     await undo();
     expect(getStoredCall(context)).toMatchObject({ nextVisit: TODAY, appointment: { time: "17:00" } });
   });
+});
+
+test("four studies with one student hand in 1", async () => {
+  const context = await createStudyContext({ nextVisit: "2027-01-07" });
+  for (const date of ["2027-01-07", "2027-01-14", TODAY, "2027-01-28"]) {
+    context.adapters.clock.setNow(`${date}T17:00`);
+    await recordStudy(context, CALL_ID);
+  }
+  expect(buildSubmissionReport(context.recordStore.getState(), "2027-01").bibleStudies).toBe(1);
 });
 
 test("a return visit between two studies leaves the next study", async () => {
