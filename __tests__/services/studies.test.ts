@@ -100,7 +100,7 @@ test("four studies with one student hand in 1", async () => {
     context.adapters.clock.setNow(`${date}T17:00`);
     await recordStudy(context, CALL_ID);
   }
-  expect(buildSubmissionReport(context.recordStore.getState(), "2027-01").bibleStudies).toBe(1);
+  expect(buildSubmissionReport(context.recordStore.getState(), "2027-01").figures.bibleStudies).toBe(1);
 });
 
 test("a return visit between two studies leaves the next study", async () => {
