@@ -4,12 +4,14 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import type { StackParamList } from "@/types/navigation";
 
+import { DayEditorScreen } from "./stack/day-editor-screen";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 /**
  * `getComponent` evaluates a screen's modules when it first opens, which shortens the launch.
+ * The Day Editor is the exception, because it follows most launches.
  * No screen uses a modal presentation: iOS would draw it above the app's sheets.
  */
 export function StackNavigator(): ReactElement {
@@ -17,7 +19,7 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="DayEditor" getComponent={() => require("./stack/day-editor-screen").DayEditorScreen} />
+      <Stack.Screen name="DayEditor" component={DayEditorScreen} />
       <Stack.Screen name="CallDetail" getComponent={() => require("./stack/call-detail-screen").CallDetailScreen} />
       <Stack.Screen name="ReceiveCall" getComponent={() => require("./stack/receive-call-screen").ReceiveCallScreen} />
       <Stack.Screen name="CallEditor" getComponent={() => require("./stack/call-editor-screen").CallEditorScreen} />

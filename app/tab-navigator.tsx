@@ -13,6 +13,7 @@ import { CompactText } from "@/components/ui/compact-text";
 import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { useAdapters } from "@/hooks/use-adapters";
+import { useHasBeenIdle } from "@/hooks/use-has-been-idle";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
@@ -43,6 +44,8 @@ export function TabNavigator(): ReactElement {
   const { haptics } = useAdapters();
   const insets = useSafeAreaInsets();
   const today = useToday();
+  // Calls and Reports mount in the background after the launch, which more than halves the time to open them.
+  const hasBeenIdle = useHasBeenIdle();
   const dueCallCount = useRecords((records) => countDueCalls(listActiveCalls(records), today));
 
   function getTabOptions(
@@ -95,7 +98,10 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Calls"
         getComponent={() => require("./tabs/calls-screen").CallsScreen}
-        options={getTabOptions("calls", "account-multiple-outline", "account-multiple", dueCallCount)}
+        options={{
+          ...getTabOptions("calls", "account-multiple-outline", "account-multiple", dueCallCount),
+          lazy: !hasBeenIdle,
+        }}
       />
       <Tab.Screen
         name="Map"
@@ -105,7 +111,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Reports"
         getComponent={() => require("./tabs/reports-screen").ReportsScreen}
-        options={getTabOptions("reports", "chart-box-outline", "chart-box")}
+        options={{ ...getTabOptions("reports", "chart-box-outline", "chart-box"), lazy: !hasBeenIdle }}
       />
       <Tab.Screen
         name="Settings"

@@ -9,4 +9,8 @@ export const nativeLifecycle: AppLifecycle = {
     });
     return () => subscription.remove();
   },
+  subscribeToNextIdle: (listener) => {
+    const callbackId = requestIdleCallback(listener);
+    return () => cancelIdleCallback(callbackId);
+  },
 };

@@ -1,3 +1,5 @@
+import { once } from "es-toolkit/function/once";
+
 import type { AppLifecycle, DeviceLocale, Linking, Localization } from "@/types/adapters/device";
 
 import { createEventSource } from "./event-source";
@@ -7,11 +9,18 @@ export const APP_SETTINGS_URL = "app-settings:";
 
 export interface FakeLifecycle extends AppLifecycle {
   enterForeground: () => void;
+  enterIdle: () => void;
 }
 
 export function createFakeLifecycle(): FakeLifecycle {
-  const events = createEventSource();
-  return { subscribeToForeground: events.subscribe, enterForeground: () => events.emit() };
+  const foregroundEvents = createEventSource();
+  const idleEvents = createEventSource();
+  return {
+    subscribeToForeground: foregroundEvents.subscribe,
+    enterForeground: () => foregroundEvents.emit(),
+    subscribeToNextIdle: (listener) => idleEvents.subscribe(once(listener)),
+    enterIdle: () => idleEvents.emit(),
+  };
 }
 
 export interface FakeLocalization extends Localization {

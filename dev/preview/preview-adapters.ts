@@ -8,6 +8,7 @@ import { generateRecords, type DatasetName } from "@/dev/sample-data/generated-r
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { seedStorage } from "@/dev/sample-data/seed-storage";
 import { createHttpClient } from "@/lib/http-client";
+import { nativeLifecycle } from "@/lib/lifecycle";
 import type { Records } from "@/schemas/records";
 import { EMPTY_RECORDS } from "@/utils/records/empty-records";
 
@@ -78,6 +79,8 @@ export async function createPreviewAdapters(parameters: URLSearchParams): Promis
     adapters.notifications.permission.status = "granted";
     adapters.location.permission.status = "granted";
   }
+  // Safari has no idle callbacks.
+  if ("requestIdleCallback" in window) adapters.lifecycle.subscribeToNextIdle = nativeLifecycle.subscribeToNextIdle;
   document.addEventListener("visibilitychange", () => {
     if (!document.hidden) adapters.lifecycle.enterForeground();
   });

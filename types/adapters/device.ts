@@ -9,6 +9,8 @@ export interface Clock {
 
 export interface AppLifecycle {
   subscribeToForeground: (listener: () => void) => Unsubscribe;
+  /** Calls `listener` once, when the JavaScript thread next has no work. */
+  subscribeToNextIdle: (listener: () => void) => Unsubscribe;
 }
 
 /** 0 is Sunday. */
