@@ -20,7 +20,7 @@ export const GERMAN_TEXTS: Texts = {
     keptHeading: "Bleibt erhalten",
     keptItems: "Die Einträge auf deinem Handy und Backups, die du als Datei gespeichert hast.",
     codeTitle: "Sieh in dein Postfach",
-    codeSentTo: "Wir haben den Code gesendet an",
+    codeSentTo: "Der Code ging an",
     codeLabel: "8-stelliger Code",
     deleteAccount: "Konto und Backups löschen",
     warning: "Das lässt sich nicht rückgängig machen.",
