@@ -17,6 +17,14 @@ test("the list is dragged up over the map", async ({ app }) => {
   await expect.poll(() => getTopOffset(app.getElement("nearby-header"))).toBeLessThan(100);
 });
 
+test("the list keeps its height under another screen", async ({ app }) => {
+  await openMap(app);
+  await app.tapElements("route-button");
+  await expect(app.getElement("nearby-header")).toBeHidden();
+  await app.tapElements("back-button");
+  await expect(app.getElement("map-call-row").nth(1)).toBeInViewport();
+});
+
 test("dragging the map in the Call Editor moves the pin", async ({ app }) => {
   await openMap(app);
   await app.tapElements("tab-calls", "new-call-button");

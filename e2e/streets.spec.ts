@@ -14,6 +14,6 @@ test("an empty install gets the streets with one tap and has them offline after 
   await app.page.evaluate(() => (window.doorleaf.network.isOffline = true));
   await app.tapElements("tab-map");
   await waitForTiles(app);
-  await expect(app.getElement("map-attribution")).not.toContainText("Natural Earth");
+  await expect(app.getElement("map-attribution")).toContainText("Fictional sample town");
   await expect(app.getElement("scale-bar")).toBeHidden();
 });

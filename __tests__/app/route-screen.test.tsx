@@ -2,8 +2,8 @@ import { screen, within } from "@testing-library/react-native";
 
 import { createCallFixture } from "@/__tests__/support/fixtures";
 import { createPinnedCall } from "@/__tests__/support/map-fixtures";
-import { emitDeviceEvent, fillField, pressElements, pressText } from "@/__tests__/support/render-app";
-import { listLabels, renderMap } from "@/__tests__/support/render-map";
+import { emitDeviceEvent, fillField, pressElements, pressText, renderApp } from "@/__tests__/support/render-app";
+import { layOutMaps, listLabels, renderMap } from "@/__tests__/support/render-map";
 import { TODAY } from "@/__tests__/support/test-context";
 
 const CALLS = [
@@ -123,6 +123,29 @@ describe("a started route", () => {
     const adapters = await openRoute();
     await pressElements("start-route-button", "back-button", "route-button", "start-route-button");
     expect(listOpenedLegs(adapters)[1]).toEqual(["Ana"]);
+  });
+
+  async function restartAndOpenRoute(app, now) {
+    const records = await app.loadStoredRecords();
+    screen.unmount();
+    await renderApp({ records, now, views: { TileMap: null } });
+    await pressElements("tab-map");
+    await layOutMaps();
+    await pressElements("route-button");
+  }
+
+  test("survives a restart a week later", async () => {
+    const app = await renderMap({ calls: CALLS });
+    await pressElements("route-button", "start-route-button");
+    await restartAndOpenRoute(app, "2027-01-28T09:00:00");
+    expect(screen.getByTestId("start-route-button")).toHaveTextContent("Navigate to stop 5");
+  });
+
+  test("ends with the day on which its last leg was opened", async () => {
+    const app = await renderMap({ calls: CALLS });
+    await pressElements("route-button", "start-route-button", "start-route-button");
+    await restartAndOpenRoute(app, "2027-01-22T09:00:00");
+    expect(screen.queryByTestId("route-progress")).toBeNull();
   });
 
   test("repeats no stop after a finished one is removed", async () => {

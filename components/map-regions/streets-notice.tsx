@@ -23,7 +23,7 @@ export const FAILURE_ICONS: Record<StreetFailureReason, IconName> = {
   diskFull: "harddisk",
 };
 
-/** The offer as one row, for the top of a map or a list. Renders nothing without an offer. */
+/** The offer as one row, for the top of a map or a list. It gets the view first, and renders nothing without an offer. */
 export function StreetsNotice({
   offer,
   style,
@@ -36,7 +36,8 @@ export function StreetsNotice({
   const { t } = translator;
   const { isNarrow, isLargeText } = useWidthClass();
   if (!offer) return null;
-  const { areas, failureReason, isDownloading, startDownload } = offer;
+  const { viewAreas, failureReason, isDownloading, startDownload } = offer;
+  const areas = viewAreas.length > 0 ? viewAreas : offer.areas;
   const size = describeEstimatedSize(translator, Math.max(1, areas.length));
   const row = failureReason
     ? {

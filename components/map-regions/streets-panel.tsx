@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Column, Row } from "@/components/ui/layout";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
+import type { PressAction } from "@/hooks/use-press";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslator } from "@/hooks/use-translator";
 import { getAreaWidthMeters } from "@/utils/map-regions/street-coverage";
@@ -17,7 +18,13 @@ import { FAILURE_ICONS } from "./streets-notice";
 import type { ActiveStreetOffer } from "./use-street-offer";
 
 /** The full offer: what is missing, its size, what the request reveals, and a choice of the view alone. */
-export function StreetsPanel({ offer, onDismiss }: { offer: ActiveStreetOffer; onDismiss?: () => void }): ReactElement {
+export function StreetsPanel({
+  offer,
+  onDismiss,
+}: {
+  offer: ActiveStreetOffer;
+  onDismiss?: PressAction;
+}): ReactElement {
   const styles = useStyles();
   const translator = useTranslator();
   const { t, formatDistance } = translator;

@@ -4,16 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { StreetsNotice } from "@/components/map-regions/streets-notice";
-import { StreetsPanel } from "@/components/map-regions/streets-panel";
 import { useStreetOffer } from "@/components/map-regions/use-street-offer";
 import { EmptyState } from "@/components/ui/empty-state";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
 import { useIsMapDrawn } from "@/hooks/use-map-library";
-import { useRecords, useServiceContext } from "@/hooks/use-records";
+import { useRecords } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { Call } from "@/schemas/call";
-import { updateDeviceState } from "@/services/settings";
 import type { Size } from "@/types/adapters/map";
 import type { TabParamList } from "@/types/navigation";
 import { isPinned } from "@/utils/common/distance";
@@ -46,7 +44,6 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
   const { t } = useTranslator();
   const { isNarrow, isLargeText } = useWidthClass();
   const navigation = useNavigation();
-  const context = useServiceContext();
   const isOfferDismissed = useRecords(({ device }) => device.isStreetOfferDismissed);
   const safeTop = useSafeAreaInsets().top;
   const hasCalls = calls.length > 0;
@@ -56,12 +53,9 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
   const callMap = useCallMap(calls, viewport, routeParams);
   const markers = useCallMarkers(calls, callMap, viewport);
   const { camera, setCamera, selectedCall, clearSelection } = callMap;
-  const hasRoomForPanel = hasCalls && !selectedCall && !isNarrow && !isOfferDismissed;
-  const pins = hasRoomForPanel ? calls.filter(isPinned) : [];
+  const hasList = hasCalls && !selectedCall;
+  const pins = hasList && !isOfferDismissed ? calls.filter(isPinned) : [];
   const offer = useStreetOffer({ view: { camera, viewport }, pins, locateUser: callMap.moveToUser });
-  const streetsPanel = hasRoomForPanel && offer && (
-    <StreetsPanel offer={offer} onDismiss={() => void updateDeviceState(context, { isStreetOfferDismissed: true })} />
-  );
   // A tall card moves the map's controls up to the chips.
   const hasRoomForChips = !(isNarrow && selectedCall);
   const controls = useIsMapDrawn() && (
@@ -82,7 +76,9 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
         {hasCalls && hasRoomForChips && (
           <DisplayModeChips displayMode={callMap.displayMode} onChange={callMap.changeDisplayMode} />
         )}
-        {!hasRoomForPanel && <StreetsNotice offer={offer} style={[styles.notice, isNarrow && styles.besideControls]} />}
+        {!hasList && hasRoomForChips && (
+          <StreetsNotice offer={offer} style={[styles.notice, isNarrow && styles.besideControls]} />
+        )}
       </View>
       {!hasCalls && (
         <MapPanel minHeight={bottomInset} controls={controls}>
@@ -99,9 +95,7 @@ export function CallMapView({ calls, size, routeParams }: CallMapViewProps): Rea
           <PinCard call={selectedCall} onClose={clearSelection} />
         </MapPanel>
       )}
-      {hasCalls && !selectedCall && (
-        <NearbySheet callMap={callMap} viewport={viewport} controls={controls} streetsPanel={streetsPanel} />
-      )}
+      {hasList && <NearbySheet callMap={callMap} viewport={viewport} controls={controls} streetOffer={offer} />}
     </>
   );
 }

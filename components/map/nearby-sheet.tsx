@@ -1,10 +1,13 @@
 import BottomSheet, { useBottomSheetScrollableCreator, type BottomSheetBackgroundProps } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { LocationBanner } from "@/components/calls/location-banner";
+import { StreetsNotice } from "@/components/map-regions/streets-notice";
+import { StreetsPanel } from "@/components/map-regions/streets-panel";
+import type { ActiveStreetOffer } from "@/components/map-regions/use-street-offer";
 import { AppText } from "@/components/ui/app-text";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -14,9 +17,11 @@ import { Row } from "@/components/ui/layout";
 import { SheetHandle } from "@/components/ui/sheet-handle";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/theme";
+import { useRecords, useServiceContext } from "@/hooks/use-records";
 import { useStartedRoute } from "@/hooks/use-started-route";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
+import { updateDeviceState } from "@/services/settings";
 import type { Viewport } from "@/utils/map/map-camera";
 
 import { usePanelStyles } from "./map-panel";
@@ -39,8 +44,8 @@ interface NearbySheetProps {
   viewport: Viewport;
   /** Rendered above the sheet, and moved with it. */
   controls: ReactNode;
-  /** Leads the sheet while streets are missing, and then has its main button. */
-  streetsPanel: ReactNode;
+  /** Leads the sheet as a panel. Once dismissed, or where a panel has no room, it is the list's first row. */
+  streetOffer: ActiveStreetOffer | undefined;
 }
 
 /** The draggable list of calls by distance. */
@@ -48,21 +53,26 @@ export function NearbySheet({
   callMap,
   viewport: { height, insets },
   controls,
-  streetsPanel,
+  streetOffer,
 }: NearbySheetProps): ReactElement {
   const panelStyles = usePanelStyles();
   const { t } = useTranslator();
   const { isNarrow, isLargeText } = useWidthClass();
   const isRouteStarted = useStartedRoute() !== undefined;
   const navigation = useNavigation();
+  const context = useServiceContext();
+  const isOfferDismissed = useRecords(({ device }) => device.isStreetOfferDismissed);
   const ScrollComponent = useBottomSheetScrollableCreator();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
+  const wasCovered = useRef(false);
+  const [mountCount, setMountCount] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const { displayMode, pinnedCalls, unpinnedCalls, location } = callMap;
 
+  const hasStreetsPanel = streetOffer !== undefined && !isNarrow && !isOfferDismissed;
   const expandedHeight = height - insets.top;
-  const defaultSnapHeight = Math.max(insets.bottom, headerHeight + (streetsPanel ? SPACING.xs : MIN_TOUCH_SIZE));
+  const defaultSnapHeight = Math.max(insets.bottom, headerHeight + (hasStreetsPanel ? SPACING.xs : MIN_TOUCH_SIZE));
   const snapPoints = [headerHeight, defaultSnapHeight, expandedHeight];
   const defaultSnapTop = height - defaultSnapHeight;
   const sheetTop = useSharedValue(defaultSnapTop);
@@ -70,11 +80,16 @@ export function NearbySheet({
     transform: [{ translateY: Math.max(sheetTop.get(), defaultSnapTop) - height }],
   }));
 
-  // The library can pick another snap point when they change, as they do with the height of the streets panel.
-  const restoreSnapPoint = useEffectEvent(() =>
-    sheetRef.current?.snapToIndex(isExpanded ? EXPANDED_INDEX : DEFAULT_SNAP_INDEX),
-  );
-  useEffect(() => restoreSnapPoint(), [headerHeight]);
+  function handleHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const isCovered = layout.height === 0;
+    // A covered screen can report an empty layout, from which the library derives a wrong position. It starts anew.
+    if (wasCovered.current && !isCovered) {
+      setMountCount(mountCount + 1);
+      setIsExpanded(false);
+    }
+    wasCovered.current = isCovered;
+    if (!isCovered) setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, layout.height));
+  }
 
   const sections = [
     { key: "pinned", title: "", items: pinnedCalls },
@@ -92,6 +107,7 @@ export function NearbySheet({
         {controls}
       </Animated.View>
       <BottomSheet
+        key={mountCount}
         ref={sheetRef}
         index={DEFAULT_SNAP_INDEX}
         snapPoints={snapPoints}
@@ -107,13 +123,14 @@ export function NearbySheet({
       >
         {/* The list renders every row that fits, and the sheet has no height until it has measured itself. */}
         <View style={[styles.content, { maxHeight: expandedHeight }]}>
-          <View
-            onLayout={({ nativeEvent }) => setHeaderHeight(Math.max(INITIAL_HEADER_HEIGHT, nativeEvent.layout.height))}
-          >
+          <View onLayout={handleHeaderLayout}>
             <SheetHandle />
-            {streetsPanel && (
+            {hasStreetsPanel && (
               <>
-                {streetsPanel}
+                <StreetsPanel
+                  offer={streetOffer}
+                  onDismiss={() => updateDeviceState(context, { isStreetOfferDismissed: true })}
+                />
                 <Divider />
               </>
             )}
@@ -135,7 +152,7 @@ export function NearbySheet({
               </Touchable>
               <Button
                 label={t(isRouteStarted && !isNarrow ? "route.resume" : "route.title")}
-                variant={streetsPanel ? "tonal" : "filled"}
+                variant={hasStreetsPanel ? "tonal" : "filled"}
                 icon="directions"
                 isLabelHidden={isLargeText}
                 onPress={() => navigation.navigate("Route")}
@@ -149,11 +166,14 @@ export function NearbySheet({
             scrollResetKey={displayMode}
             renderScrollComponent={ScrollComponent}
             ListHeaderComponent={
-              location.failure && (
-                <View style={styles.banner}>
-                  <LocationBanner failure={location.failure} onRetry={location.requestPosition} />
-                </View>
-              )
+              <>
+                <StreetsNotice offer={hasStreetsPanel ? undefined : streetOffer} style={styles.notice} />
+                {location.failure && (
+                  <View style={styles.banner}>
+                    <LocationBanner failure={location.failure} onRetry={location.requestPosition} />
+                  </View>
+                )}
+              </>
             }
             ListEmptyComponent={
               <View style={styles.banner}>
@@ -183,5 +203,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: SPACING.lg },
   header: { paddingVertical: SPACING.sm },
   summary: { flexGrow: 1, flexBasis: "45%", justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs, boxShadow: "none" },
   banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -113,7 +113,13 @@ export function RouteCallRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: SPACING.xs, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   stopRow: { paddingLeft: SPACING.sm },
-  numberFrame: { alignItems: "center", justifyContent: "center", minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  numberFrame: {
+    paddingHorizontal: SPACING.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   number: {
     flexShrink: 0,
     overflow: "hidden",

@@ -12,8 +12,8 @@ test("getting the streets", async ({ app, devServer }) => {
   await captureScreen(app, "streets-first-use");
   await saveCallAt(app, "Marta Blum", { lat: lat + 0.002, lng: lng - 0.002 });
   await saveCallAt(app, "Ines Carrasco", { lat, lng });
-  await app.page.clock.runFor(5000);
   await app.tapElements("tab-map");
+  await expect(app.getElement("snackbar")).toBeHidden();
   await captureScreen(app, "streets-offer");
 
   await app.page.evaluate(() => (window.doorleaf.network.isOffline = true));

@@ -16,6 +16,8 @@ import { containsPoint, hasStreets } from "./map-regions";
 
 /** Below this zoom, a view spans a province, and its centre does not say which streets the user needs. */
 const MIN_VIEW_ZOOM = 10;
+/** Below this zoom, a view whose centre has streets does not need the squares around it. */
+const MIN_NEIGHBOR_ZOOM = 14;
 /** A view with more squares counts as its central square alone. */
 const MAX_VIEW_AREA_COUNT = 9;
 /** The part of the view's width and height in which a missing square is worth a download. */
@@ -86,7 +88,9 @@ export function listMissingViewAreas(
 ): MapArea[] {
   if (camera.zoom < MIN_VIEW_ZOOM || isInRegion(regions, getVisibleCenter(camera, viewport))) return [];
   const areaIds = new Set(areas.map(({ area }) => formatAreaId(area)));
-  return listViewAreas(camera, viewport).filter((area) => !areaIds.has(formatAreaId(area)));
+  const isMissing = (area: MapArea): boolean => !areaIds.has(formatAreaId(area));
+  if (camera.zoom < MIN_NEIGHBOR_ZOOM && !isMissing(getAreaAt(getVisibleCenter(camera, viewport)))) return [];
+  return listViewAreas(camera, viewport).filter(isMissing);
 }
 
 /** Returns the closed outline of the group of adjacent `areas` that has the northernmost one. */

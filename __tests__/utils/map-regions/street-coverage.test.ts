@@ -11,6 +11,7 @@ const UTRECHT = { lat: 52.0907, lng: 5.1214 };
 const UTRECHT_AREA = { x: 4212, y: 2702 };
 const VIEWPORT = createViewport({ width: 390, height: 500 });
 const NO_COVERAGE = { regions: [], areas: [] };
+const DOWNLOADED = { regions: [], areas: [{ area: UTRECHT_AREA }] };
 const REGION = { maxZoom: 17, bounds: { west: 5, south: 52, east: 6, north: 53 } };
 
 test("finds the square of a position", () => {
@@ -25,7 +26,7 @@ test.each([
   ["nothing", NO_COVERAGE, 1],
   ["the world map", { regions: [{ ...REGION, maxZoom: 5 }], areas: [] }, 1],
   ["a region", { regions: [REGION], areas: [] }, 0],
-  ["its square", { regions: [], areas: [{ area: UTRECHT_AREA }] }, 0],
+  ["its square", DOWNLOADED, 0],
 ])("counts the uncovered positions on a phone that has %s", (_title, coverage, expectedCount) => {
   expect(filterUncovered(coverage, [UTRECHT])).toHaveLength(expectedCount);
 });
@@ -39,7 +40,12 @@ describe("the missing squares of a view", () => {
   });
 
   test("omit a downloaded one", () => {
-    expect(listAreas(13, { regions: [], areas: [{ area: UTRECHT_AREA }] })).not.toContainEqual(UTRECHT_AREA);
+    const nearEastEdge = { ...UTRECHT, lng: 5.141 };
+    expect(listAreas(17, DOWNLOADED, nearEastEdge)).toEqual([{ ...UTRECHT_AREA, x: 4213 }]);
+  });
+
+  test("are none for a wide view of a downloaded one", () => {
+    expect(listAreas(13, DOWNLOADED)).toEqual([]);
   });
 
   test("are only the central one for a whole city", () => {
