@@ -29,7 +29,7 @@ async function getStreets(testId = "get-streets-button") {
 
 test("shows the calls without streets and the size, and requests nothing", async () => {
   const { downloadMapArea } = await openMap();
-  expect(screen.getByTestId("streets-panel")).toHaveTextContent(/3 calls have no streets yet.*About \d+\sMB/);
+  expect(screen.getByTestId("coverage-notice")).toHaveTextContent(/3 calls have no streets yet.*About \d+\sMB/);
   expect(downloadMapArea).not.toHaveBeenCalled();
 });
 
@@ -42,7 +42,7 @@ test("draws any number of squares with two layers", async () => {
 test("leaves the far calls without streets when only the view is chosen", async () => {
   await openMap();
   await getStreets("get-view-streets-button");
-  expect(screen.getByTestId("streets-panel")).toHaveTextContent(/2 calls have no streets yet/);
+  expect(screen.getByTestId("coverage-notice")).toHaveTextContent(/2 calls have no streets yet/);
 });
 
 test("shows a scale bar until the view has streets", async () => {

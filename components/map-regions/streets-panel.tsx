@@ -35,7 +35,7 @@ export function StreetsPanel({
   const title = callCount > 0 ? t("mapRegions.streets.calls", { count: callCount }) : t("mapRegions.streets.missing");
 
   return (
-    <Column gap="sm" testID="streets-panel" style={styles.panel}>
+    <Column gap="sm" testID="coverage-notice" style={styles.panel}>
       <Row gap="md">
         <View style={[styles.badge, failureReason && styles.failureBadge]}>
           <Icon

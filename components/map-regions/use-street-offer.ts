@@ -1,6 +1,7 @@
 import { useAdapters } from "@/hooks/use-adapters";
 import { useIsMapDrawn, useMapLibrary, useStreetCoverage, useStreetState } from "@/hooks/use-map-library";
 import { useShowSnackbar } from "@/hooks/use-overlays";
+import { useDevicePosition } from "@/hooks/use-position";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Coordinates } from "@/schemas/call";
 import type { MapArea } from "@/schemas/map-areas-api";
@@ -43,6 +44,7 @@ export function useStreetOffer({ view, pins = [], locateUser }: StreetOfferOptio
   const { haptics } = useAdapters();
   const showSnackbar = useShowSnackbar();
   const { streets } = useMapLibrary();
+  const { position } = useDevicePosition();
   const isMapDrawn = useIsMapDrawn();
   const coverage = useStreetCoverage();
   const uncoveredPins = useUncoveredPins(pins);
@@ -51,9 +53,9 @@ export function useStreetOffer({ view, pins = [], locateUser }: StreetOfferOptio
   const isDownloading = useStreetState((state) => state.progress !== undefined);
 
   async function downloadAreas(areas: readonly MapArea[]): Promise<void> {
-    const position = areas.length === 0 ? await locateUser?.() : undefined;
-    if (areas.length === 0 && !position) return;
-    const result = await streets.downloadAreas(position ? [getAreaAt(position)] : areas);
+    const userPosition = areas.length === 0 ? await locateUser?.() : undefined;
+    if (areas.length === 0 && !userPosition) return;
+    const result = await streets.downloadAreas(userPosition ? [getAreaAt(userPosition)] : areas);
     if (!result.ok) return;
     haptics.playFeedback("success");
     showSnackbar({
@@ -61,7 +63,7 @@ export function useStreetOffer({ view, pins = [], locateUser }: StreetOfferOptio
     });
   }
 
-  const missingViewAreas = view ? listMissingViewAreas(coverage, view.camera, view.viewport) : [];
+  const missingViewAreas = view ? listMissingViewAreas(coverage, view.camera, view.viewport, position) : [];
   const { unavailableAreas, ...offer } = planStreetOffer(missingViewAreas, uncoveredPins, unavailableAreaIds);
   const hasFailed = (area: MapArea): boolean => failure?.areaIds.includes(formatAreaId(area)) === true;
   const actions = { isDownloading, startDownload: (areas: readonly MapArea[]) => void downloadAreas(areas) };

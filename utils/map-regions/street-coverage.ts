@@ -5,10 +5,10 @@ import { range } from "es-toolkit/math/range";
 
 import type { Coordinates } from "@/schemas/call";
 import type { DownloadedArea, MapRegion } from "@/schemas/map";
-import { AREA_GRID_SIZE, type MapArea } from "@/schemas/map-areas-api";
+import { AREA_GRID_SIZE, AREA_ZOOM, type MapArea } from "@/schemas/map-areas-api";
 import type { MapCamera } from "@/types/adapters/map";
 import { calculateDistanceMeters } from "@/utils/common/distance";
-import { getCameraBounds, getVisibleCenter, type MapView, type Viewport } from "@/utils/map/map-camera";
+import { getCameraBounds, getVisibleCenter, isInView, type MapView, type Viewport } from "@/utils/map/map-camera";
 import { projectToWorld, unprojectFromWorld } from "@/utils/map/web-mercator";
 
 import { formatAreaId } from "./area-tiles";
@@ -80,12 +80,19 @@ function listViewAreas(camera: MapCamera, viewport: Viewport): MapArea[] {
   return sortAreas([getAreaAt(center), ...(areas.length > MAX_VIEW_AREA_COUNT ? [] : areas)]);
 }
 
-/** Returns the squares in view that have no streets, the central one first. A view of a region has none. */
+/**
+ * Returns the squares in view that have no streets, the central one first. A view of a region has none.
+ * A wide view that shows the user's `position` stands for her square, because its centre may be empty country.
+ */
 export function listMissingViewAreas(
-  { regions, areas }: StreetCoverage,
+  coverage: StreetCoverage,
   camera: MapCamera,
   viewport: Viewport,
+  position?: Coordinates,
 ): MapArea[] {
+  const { regions, areas } = coverage;
+  if (position && camera.zoom < AREA_ZOOM && isInView(position, { camera, viewport }, 1))
+    return filterUncovered(coverage, [position]).map(getAreaAt);
   if (camera.zoom < MIN_VIEW_ZOOM || isInRegion(regions, getVisibleCenter(camera, viewport))) return [];
   const areaIds = new Set(areas.map(({ area }) => formatAreaId(area)));
   const isMissing = (area: MapArea): boolean => !areaIds.has(formatAreaId(area));

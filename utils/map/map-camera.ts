@@ -118,11 +118,11 @@ export function toZoom(longitudeSpan: number, width: number): number {
   return Math.log2(toLongitudeSpan(0, width) / longitudeSpan);
 }
 
-/** Returns whether `coordinates` lie in the part of the view that `fitCamera` fills. */
-export function isInView(coordinates: Coordinates, { camera, viewport }: MapView): boolean {
+/** Returns whether `coordinates` lie in the central `fraction` of the uncovered view. */
+export function isInView(coordinates: Coordinates, { camera, viewport }: MapView, fraction = FIT_FRACTION): boolean {
   const [center, point] = [projectToWorld(getVisibleCenter(camera, viewport)), projectToWorld(coordinates)];
   const { width, height, insets } = viewport;
-  const scale = (2 * getWorldSize(camera.zoom)) / FIT_FRACTION;
+  const scale = (2 * getWorldSize(camera.zoom)) / fraction;
   return (
     Math.abs(getHorizontalOffset(center, point)) * scale <= width &&
     Math.abs(center.y - point.y) * scale <= height - insets.top - insets.bottom

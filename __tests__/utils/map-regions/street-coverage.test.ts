@@ -56,6 +56,11 @@ describe("the missing squares of a view", () => {
     expect(listAreas(7)).toEqual([]);
   });
 
+  test("are the user's own for a wide view that shows her", () => {
+    const camera = { center: { lat: 52, lng: 5 }, zoom: 8 };
+    expect(listMissingViewAreas(NO_COVERAGE, camera, VIEWPORT, UTRECHT)).toEqual([UTRECHT_AREA]);
+  });
+
   test("continue across the antimeridian", () => {
     expect(listAreas(17, NO_COVERAGE, { lat: -16.8, lng: 179.9999 }).map(({ x }) => x)).toEqual([8191, 0]);
   });
