@@ -52,6 +52,7 @@ test("bring in spreadsheets", async ({ app }) => {
   await app.tapElements("import-column-5");
   await captureScreen(app, "import-column");
   await app.restartApp();
+  await app.tapElements("tab-settings", "address-lookup-switch");
   await openFileWithApp(app, "Date,Hours\n03/04/2026,1.5");
   await captureScreen(app, "import-date-order");
   await openFileWithApp(app, "Ana Ruiz,3 Mill Road\nBao Chen,5 Mill Road");
