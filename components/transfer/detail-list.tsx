@@ -27,7 +27,9 @@ function DetailSheet<Item>({ title, items, describeItem, testID }: DetailListPro
         sections={[{ key: "all", title: "", items: entries }]}
         renderItem={({ item }) => (
           <PaddedRow>
-            <ListRow {...describeItem(item)} />
+            <Column accessible tabIndex={0}>
+              <ListRow {...describeItem(item)} />
+            </Column>
           </PaddedRow>
         )}
         isInSheet

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { useEnableReminders } from "@/components/backup/use-restore-effects";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
@@ -37,6 +38,7 @@ export function ImportPreview({ initialSource }: { initialSource: UnlockedSource
   const translator = useTranslator();
   const { t } = translator;
   const context = useServiceContext();
+  const enableReminders = useEnableReminders();
   const getDisplayedTitle: GetDisplayedTitle = (publication) => getPublicationTitle(translator, publication);
   const [source, setSource] = useState(initialSource);
   const [choice, setChoice] = useState<ConflictChoice>("keep");
@@ -54,6 +56,7 @@ export function ImportPreview({ initialSource }: { initialSource: UnlockedSource
     if (!outcome.ok) return;
     context.adapters.haptics.playFeedback("success");
     setCompletedImport(outcome);
+    if (outcome.plan.calls.some(({ appointment }) => appointment?.remind)) void enableReminders();
   }
 
   function handleUndone(): void {

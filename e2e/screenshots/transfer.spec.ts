@@ -67,7 +67,8 @@ test("bring in spreadsheets", async ({ app }) => {
   await app.tapElements("import-pins-start");
   await captureScreen(app, "import-pins-failed");
   await app.page.evaluate(() => void (window.doorleaf.files.readBytes = () => new Promise(() => {})));
-  await openFileWithApp(app, CALLS_CSV);
+  await app.tapElements("import-done", "tab-settings", "import-records-link");
+  await app.chooseFile("import-file-button", "calls.csv", CALLS_CSV);
   await captureScreen(app, "import-reading");
 });
 

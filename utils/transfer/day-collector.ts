@@ -3,18 +3,24 @@ import { chunk } from "es-toolkit/array/chunk";
 import type { DayDelta, DayFigures } from "@/schemas/day-entry";
 import { MAX_COUNT, MAX_MINUTES_PER_DAY, MAX_NOTE_LENGTH } from "@/schemas/limits";
 import { MAX_CREDIT_LABEL_LENGTH } from "@/schemas/monthly-report";
-import type { LocalDate, MonthKey } from "@/schemas/primitives";
+import type { LocalDate } from "@/schemas/primitives";
 import { PLACEMENT_KINDS } from "@/schemas/publication";
 import { addFigures, hasNonZeroFigure, ZERO_FIGURES } from "@/utils/day-editor/day-figures";
 
-import { isMonthKey, type ImportBatch, type ImportedFigures, type ImportedNote } from "./import-batch";
+import {
+  isMonthKey,
+  type DateOrMonth,
+  type ImportBatch,
+  type ImportedFigures,
+  type ImportedNote,
+} from "./import-batch";
 import { countReferencesOfKind } from "./title-references";
 
 const MAX_DAYS_PER_MONTH = 31;
 
 export interface DayCollector {
   /** Adds `delta` to its period. Returns false, and adds nothing, when the sum would pass a limit. */
-  addToPeriod: (period: LocalDate | MonthKey, delta: DayDelta, creditLabel?: string) => boolean;
+  addToPeriod: (period: DateOrMonth, delta: DayDelta, creditLabel?: string) => boolean;
   /** Ignores an empty text, and splits one that is too long into several notes. */
   addNote: (note: ImportedNote) => void;
   getResult: () => Pick<ImportBatch, "figures" | "notes">;
@@ -53,7 +59,7 @@ export function createDayCollector(): DayCollector {
     return dayLabel;
   }
 
-  function addToPeriod(period: LocalDate | MonthKey, delta: DayDelta, label = ""): boolean {
+  function addToPeriod(period: DateOrMonth, delta: DayDelta, label = ""): boolean {
     if (!hasNonZeroFigure(delta)) return true;
     const previous = figuresByPeriod.get(period);
     const figures = addFigures(previous?.figures ?? ZERO_FIGURES, delta);

@@ -2,14 +2,16 @@ import type { CalendarNote } from "@/schemas/calendar-note";
 import type { Call } from "@/schemas/call";
 import type { DayFigures } from "@/schemas/day-entry";
 import type { MonthlyReport } from "@/schemas/monthly-report";
-import type { LocalDate, MonthKey } from "@/schemas/primitives";
 import type { Settings } from "@/schemas/settings";
 import type { Door, Street, Territory } from "@/schemas/territory";
 import type { Visit } from "@/schemas/visit";
 
+/** A `LocalDate` or a `MonthKey`. */
+export type DateOrMonth = string;
+
 export interface ImportedFigures {
   /** A month stands for its undated figures. */
-  period: LocalDate | MonthKey;
+  period: DateOrMonth;
   figures: DayFigures;
   creditLabel: string;
 }
@@ -103,6 +105,6 @@ export const EMPTY_BATCH: ImportBatch = {
   omissions: {},
 };
 
-export function isMonthKey(period: LocalDate | MonthKey): boolean {
+export function isMonthKey(period: DateOrMonth): boolean {
   return period.length === "YYYY-MM".length;
 }

@@ -41,6 +41,11 @@ test("keeps a first name that is part of the last name", async () => {
   expect((await convertFirstCall("Name;Vorname\nJansen;Jan")).name).toBe("Jan Jansen");
 });
 
+test("tells a person called Soma from a total", async () => {
+  const { calls } = await convertContent("Name,Address\nSoma,3 Mill Road\nTotal,1");
+  expect(calls.map(({ call }) => call.name)).toEqual(["Soma"]);
+});
+
 test("joins the parts of an address", async () => {
   const text = "Name;Straße;Hausnummer;PLZ;Ort\nAna;Hauptstraße;7;10115;Berlin";
   expect((await convertFirstCall(text)).address).toBe("Hauptstraße 7, 10115 Berlin");

@@ -79,6 +79,11 @@ test("keeps a month's row undated", async () => {
   expect(listMinutes(await convertContent("Month,Hours\nMarch 2026,52"))).toEqual([["2026-03", 3120]]);
 });
 
+test("keeps the comments of two rows of one month", async () => {
+  const { answers } = await convertContent("Month,Hours,Notes\n2026-03,1,Ill\n2026-03,2,Away");
+  expect(answers).toMatchObject([{ comments: "Ill\nAway" }]);
+});
+
 test("keeps a quoted line break", async () => {
   expect((await convertContent('Date,Hours,Notes\n2026-03-14,1,"Cart\r\nRain"')).notes[0].text).toBe("Cart\nRain");
 });

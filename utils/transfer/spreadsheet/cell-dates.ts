@@ -3,6 +3,7 @@ import type { LocalDate, LocalTime, MonthKey } from "@/schemas/primitives";
 import { shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { normalizeSearchText } from "@/utils/common/search-text";
 
+import type { DateOrMonth } from "../import-batch";
 import { findMonthNumber } from "./terms";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
@@ -37,7 +38,7 @@ function createDate(yearText = "", monthNumber: number, day: number): LocalDate 
   return isValid ? `${month}-${padNumber(day)}` : undefined;
 }
 
-function parseNumericPeriod(numbers: readonly string[], order: DateOrder): LocalDate | MonthKey | undefined {
+function parseNumericPeriod(numbers: readonly string[], order: DateOrder): DateOrMonth | undefined {
   const [first = "", second = "", third] = numbers;
   const isYearFirst = first.length === 4;
   if (third === undefined) {
@@ -49,7 +50,7 @@ function parseNumericPeriod(numbers: readonly string[], order: DateOrder): Local
   return createDate(third, Number(monthNumber), Number(day));
 }
 
-function parseNamedPeriod(monthNumber: number, numbers: readonly string[]): LocalDate | MonthKey | undefined {
+function parseNamedPeriod(monthNumber: number, numbers: readonly string[]): DateOrMonth | undefined {
   const [first = "", second] = numbers;
   if (second === undefined) return first.length === 4 ? createMonthKey(first, monthNumber) : undefined;
   const [year, day] = first.length === 4 ? [first, second] : [second, first];
@@ -60,7 +61,7 @@ function parseNamedPeriod(monthNumber: number, numbers: readonly string[]): Loca
  * Parses a date or a month: "2026-03-04", "4/3/26", "Wed, 4 March 2026", a serial date, "2026-03" or "March 2026".
  * `order` applies only where the day and the month are both numbers before the year.
  */
-export function parsePeriod(cell: string, order: DateOrder): LocalDate | MonthKey | undefined {
+export function parsePeriod(cell: string, order: DateOrder): DateOrMonth | undefined {
   const [, isoYear, isoMonth, isoDay] = ISO_DATE_PATTERN.exec(cell) ?? [];
   if (isoYear) return createDate(isoYear, Number(isoMonth), Number(isoDay));
   if (INSTANT_PATTERN.test(cell)) return Number.isNaN(Date.parse(cell)) ? undefined : toLocalDate(new Date(cell));

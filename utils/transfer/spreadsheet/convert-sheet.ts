@@ -6,6 +6,7 @@ import { getOrCreate } from "../match-keys";
 import { forEachInSlices, scaleProgress } from "../slices";
 import { createCallConverter } from "./call-rows";
 import { createDateOrderDetector, type DateOrder } from "./cell-dates";
+import { parseNumber } from "./cell-values";
 import { hasRequiredFields, type SheetKind, type SheetLayout } from "./columns";
 import { createDayConverter } from "./day-rows";
 import { createDoorConverter } from "./door-rows";
@@ -67,9 +68,12 @@ function hasTotalWord(cell: string): boolean {
 
 /** A total has its word where the date or the name would be, or in any cell of a row without a date. */
 function isTotalRow(kind: SheetKind, { cells }: TableRow, row: RowReader): boolean {
-  if (kind !== "days") {
-    const firstCell = cells.find(Boolean) ?? "";
-    return row.getText("callId") === "" && kind === "calls" && findTermValue(firstCell, ["total"]) !== undefined;
+  if (kind === "doors") return false;
+  if (kind === "calls") {
+    // "Soma" is also a name, so the rest of the row must be sums.
+    const [firstCell = "", ...otherCells] = cells.filter(Boolean);
+    const isTotalWord = findTermValue(firstCell, ["total"]) !== undefined;
+    return isTotalWord && row.getText("callId") === "" && otherCells.every((cell) => parseNumber(cell) !== undefined);
   }
   const dateCell = row.getText("date");
   return dateCell === "" ? cells.some(hasTotalWord) : /[a-z]{3}/i.test(dateCell) && hasTotalWord(dateCell);

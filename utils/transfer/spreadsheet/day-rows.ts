@@ -50,12 +50,12 @@ function readFigures(row: RowReader, isUndated: boolean): DayFigures {
 }
 
 /** In a row for a whole month, the studies are the report's number of Bible studies unless a column states that. */
-function readAnswers(row: RowReader, month: MonthKey): ImportedAnswers {
+function readAnswers(row: RowReader, month: MonthKey, earlier: ImportedAnswers | undefined): ImportedAnswers {
   const studiesField = row.hasColumn("reportedStudies") ? "reportedStudies" : "studies";
-  const bibleStudies = row.read(studiesField, parseCount, "invalidCount");
+  const bibleStudies = row.read(studiesField, parseCount, "invalidCount") ?? earlier?.bibleStudies;
   if (bibleStudies !== undefined && bibleStudies > MAX_COUNT) throw row.createError("invalidCount", studiesField);
-  const hasParticipated = row.readOrKeep("participated", parseBoolean);
-  const comments = [...row.listTexts("notes"), ...row.listKeptLines()].join("\n");
+  const hasParticipated = row.readOrKeep("participated", parseBoolean) ?? earlier?.hasParticipated;
+  const comments = [earlier?.comments, ...row.listTexts("notes"), ...row.listKeptLines()].filter(Boolean).join("\n");
   return {
     month,
     bibleStudies,
@@ -76,7 +76,7 @@ export function createDayConverter(): RowConverter {
     const figures = readFigures(row, isUndated);
     const hasLabel = !isUndated && figures.creditMinutes > 0;
     if (!hasLabel) row.keepCell("creditLabel");
-    const answers = isUndated ? readAnswers(row, period) : undefined;
+    const answers = isUndated ? readAnswers(row, period, answersByMonth.get(period)) : undefined;
     const creditLabel = hasLabel ? toSingleLine(row.getText("creditLabel")) : "";
     if (!days.addToPeriod(period, figures, creditLabel)) throw row.createError("dayLimit");
 

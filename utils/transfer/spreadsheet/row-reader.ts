@@ -1,7 +1,7 @@
 import type { Coordinates } from "@/schemas/call";
-import type { LocalDate, MonthKey } from "@/schemas/primitives";
+import type { LocalDate } from "@/schemas/primitives";
 
-import { isMonthKey, type ImportBatch, type ImportProblem, type ProblemCause } from "../import-batch";
+import { isMonthKey, type DateOrMonth, type ImportBatch, type ImportProblem, type ProblemCause } from "../import-batch";
 import { parsePeriod, type DateOrder } from "./cell-dates";
 import { parseNumber } from "./cell-values";
 import type { TableRow } from "./table";
@@ -111,7 +111,7 @@ export class RowReader {
     return undefined;
   }
 
-  readonly parsePeriod = (cell: string): LocalDate | MonthKey | undefined => parsePeriod(cell, this.columns.dateOrder);
+  readonly parsePeriod = (cell: string): DateOrMonth | undefined => parsePeriod(cell, this.columns.dateOrder);
 
   readonly parseDate = (cell: string): LocalDate | undefined => {
     const period = this.parsePeriod(cell);
