@@ -1,4 +1,5 @@
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
+import { LRUCache } from "lru-cache";
 
 import { FONT_FILES } from "../runtime-files";
 
@@ -7,8 +8,10 @@ export interface Font {
   size: number;
 }
 
+const MAX_CACHED_WIDTH_COUNT = 50_000;
+
 const measuringContext = createCanvas(1, 1).getContext("2d");
-const textWidthCache = new Map<string, number>();
+const textWidthCache = new LRUCache<string, number>({ max: MAX_CACHED_WIDTH_COUNT });
 
 /** The font registry belongs to the process, so worker threads see these fonts too. */
 export function registerFonts(): void {

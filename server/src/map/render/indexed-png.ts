@@ -15,7 +15,10 @@ const PNG_SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
 const INDEXED_IMAGE_FIELDS = Buffer.of(8, 3, 0, 0, 0);
 /** Each row starts with its filter type, which is 0 for none. */
 const ROW_BYTES = TILE_SIZE_PIXELS + 1;
+const PIXEL_BYTES = 4;
 const RGB_COLOR_COUNT = 2 ** 24;
+/** A third faster than the default level, for 4% more bytes. */
+const DEFLATE_LEVEL = 5;
 
 /** The colours that often meet, and the number of intermediate colours that anti-alias each pair. */
 const BLENDS: [foreground: MapColorName, backgrounds: MapColorName[], stepCount: number][] = [
@@ -114,17 +117,18 @@ export function encodePaletteChunk(themeName: ThemeName): Buffer {
 /** Returns a PNG with the light palette, given the RGBA pixels of a tile that was drawn in `KEY_COLORS`. */
 export function encodeTile(pixels: DataView): Uint8Array {
   const rows = new Uint8Array(ROW_BYTES * TILE_SIZE_PIXELS);
-  for (let y = 0; y < TILE_SIZE_PIXELS; y++) {
-    for (let x = 0; x < TILE_SIZE_PIXELS; x++) {
-      const pixel = pixels.getUint32(4 * (y * TILE_SIZE_PIXELS + x)) >>> 8;
-      rows[y * ROW_BYTES + 1 + x] = (paletteIndexCache[pixel] ||= findPaletteIndex(pixel) + 1) - 1;
+  let pixelOffset = 0;
+  for (let rowStart = 0; rowStart < rows.length; rowStart += ROW_BYTES) {
+    for (let index = rowStart + 1; index < rowStart + ROW_BYTES; index++, pixelOffset += PIXEL_BYTES) {
+      const pixel = pixels.getUint32(pixelOffset) >>> 8;
+      rows[index] = (paletteIndexCache[pixel] ||= findPaletteIndex(pixel) + 1) - 1;
     }
   }
   return Buffer.concat([
     PNG_SIGNATURE,
     encodeChunk("IHDR", encodeUint32(TILE_SIZE_PIXELS), encodeUint32(TILE_SIZE_PIXELS), INDEXED_IMAGE_FIELDS),
     encodePaletteChunk("light"),
-    encodeChunk("IDAT", deflateSync(rows)),
+    encodeChunk("IDAT", deflateSync(rows, { level: DEFLATE_LEVEL })),
     encodeChunk("IEND"),
   ]);
 }

@@ -5,7 +5,7 @@ import { clamp } from "es-toolkit/math/clamp";
 import { clipPolyline } from "lineclip";
 
 import { createCollisionIndex } from "./collision-index";
-import type { Font } from "./fonts";
+import { type Font, measureTextWidth } from "./fonts";
 import type { Feature } from "../features";
 import {
   type Box,
@@ -88,9 +88,13 @@ const SHAPE_GENERATORS: Record<LabelStyle["placement"], GenerateShapes> = {
   },
 
   *line({ text, paths }, { font }, { anchorBox }) {
-    const measuredText = measureGlyphs(text, font);
+    const textWidth = measureTextWidth(text, font);
     const visiblePaths = joinPaths(paths).flatMap((path) => clipPolyline(path, anchorBox));
-    for (const path of visiblePaths.map(measurePath)) {
+    const longPaths = visiblePaths.map(measurePath).filter(({ length }) => length >= textWidth);
+    // Most streets are shorter than their name, and measuring its glyphs is slow.
+    if (longPaths.length === 0) return;
+    const measuredText = measureGlyphs(text, font);
+    for (const path of longPaths) {
       for (const distance of listIntervalCenters(path.length, LINE_LABEL_SPACING_PIXELS)) {
         yield* LINE_LABEL_SHIFTS_PIXELS.flatMap((shift) => shapeLineLabel(measuredText, path, distance + shift) ?? []);
       }
