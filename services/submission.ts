@@ -6,7 +6,7 @@ import type { MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import type { Success, Undo, WriteFailure } from "@/types/result";
 import { getMonthKey, toLocalDate } from "@/utils/common/local-date";
-import { applyReportChanges, type ReportChanges } from "@/utils/records/monthly-reports";
+import { applyReportChanges, getMonthlyReport, type ReportChanges } from "@/utils/records/monthly-reports";
 import { findFirstUseMonth } from "@/utils/reports/due-report";
 import {
   buildSubmissionReport,
@@ -57,7 +57,9 @@ export function markReportSent(
   month: MonthKey,
   figures: SubmissionFigures,
 ): Promise<ReportChangeResult> {
-  return updateReport(context, month, () => createSubmissionChanges(figures, context.adapters.clock.getNow()));
+  return updateReport(context, month, (records) =>
+    createSubmissionChanges(figures, context.adapters.clock.getNow(), getMonthlyReport(records, month).submission),
+  );
 }
 
 export function markReportNotSent(context: ServiceContext, month: MonthKey): Promise<ReportChangeResult> {

@@ -73,6 +73,12 @@ test("a change after sending shows Changed since sent", async () => {
   expect(screen.getByText("Changed since sent")).toBeOnTheScreen();
 });
 
+test("Reports does not call a month before the first use unsent", async () => {
+  await renderDueReport();
+  await pressElements("tab-reports", "report-period-previous", "report-period-previous");
+  expect(screen.getByTestId("hand-in-card")).not.toHaveTextContent(/Not sent/);
+});
+
 describe("the reminder", () => {
   test("is scheduled for 9:00 on the 1st when set-up turns it on", async () => {
     const { adapters } = await renderApp();

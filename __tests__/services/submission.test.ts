@@ -1,10 +1,11 @@
 import { CALL_ID, createCallFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
-import { createPioneerRecords } from "@/__tests__/support/report-fixtures";
+import { changeReport, createPioneerRecords } from "@/__tests__/support/report-fixtures";
 import { createTestContext, restartContext, TODAY } from "@/__tests__/support/test-context";
 import { deleteCall, purgeDeletedCalls } from "@/services/calls";
 import { deliverReport } from "@/services/report-delivery";
 import { applyFigureEdits } from "@/services/reports";
 import { adjustBibleStudies, markReportSent, recordFirstUse, saveReportAnswers } from "@/services/submission";
+import { calculateMonthTotals } from "@/utils/day-editor/totals";
 import { putCallLink } from "@/utils/records/call-links";
 import { getReportDestination } from "@/utils/reports/report-destination";
 import { buildSubmissionReport } from "@/utils/reports/submission-report";
@@ -100,6 +101,47 @@ describe("status", () => {
     await saveReportAnswers(context, MONTH, { comments: "Away" });
     await undo();
     expect(getReport(context)).toMatchObject({ status: "notSent", figures: { comments: "Away" } });
+  });
+});
+
+describe("a report that version 1.0 sent with 1 Bible study for two linked students", () => {
+  function createUpgradedContext() {
+    const dates = { "call-1": "2027-01-05", "call-2": "2027-01-12" };
+    const records = Object.entries(dates).reduce(
+      (linked, [callId, date]) => putCallLink(linked, { date, callId, isManual: true }),
+      createRecordsFixture({
+        calls: Object.keys(dates).map((id) => createCallFixture({ id })),
+        days: { "2027-01-05": { studies: 1 }, "2027-01-12": { studies: 1 } },
+      }),
+    );
+    const submission = {
+      sentAt: "2027-01-20T12:00:00.000Z",
+      figures: { hasParticipated: true, bibleStudies: 1, comments: "" },
+      totals: calculateMonthTotals(records, MONTH),
+    };
+    return createTestContext({ records: changeReport(records, MONTH, { submission }) });
+  }
+
+  test("stays sent with that number", async () => {
+    expect(getReport(await createUpgradedContext())).toMatchObject({ status: "sent", figures: { bibleStudies: 1 } });
+  });
+
+  test("stays sent when it is sent again", async () => {
+    const context = await createUpgradedContext();
+    await markSent(context);
+    expect(getReport(context).status).toBe("sent");
+  });
+
+  test("can be corrected to 2", async () => {
+    const context = await createUpgradedContext();
+    await adjustBibleStudies(context, MONTH, 1);
+    expect(getReport(context)).toMatchObject({ status: "changed", figures: { bibleStudies: 2 } });
+  });
+
+  test("follows the records once the month's studies change", async () => {
+    const context = await createUpgradedContext();
+    await editDay(context, "studies", 3);
+    expect(getReport(context).figures.bibleStudies).toBe(3);
   });
 });
 

@@ -13,6 +13,7 @@ import { useReportRecords } from "@/hooks/use-report-records";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { MonthKey } from "@/schemas/primitives";
+import { isReportTracked } from "@/utils/reports/due-report";
 import { buildSubmissionReport, type ReportStatus } from "@/utils/reports/submission-report";
 import {
   describeCarriedMinutes,
@@ -50,6 +51,7 @@ export function SubmissionCard({ month, runAfterEdit }: SubmissionCardProps): Re
     describeSubmission(translator, report),
   ].filter((note) => note !== "");
   const isSent = report.status === "sent";
+  const isStatusKnown = report.submission !== undefined || isReportTracked(records, month);
 
   return (
     <Card testID="hand-in-card">
@@ -57,7 +59,9 @@ export function SubmissionCard({ month, runAfterEdit }: SubmissionCardProps): Re
         <AppText role="heading" variant="overline" color="textSecondary">
           {t("reports.submission.title")}
         </AppText>
-        <Badge label={t(`reports.submission.status.${report.status}`)} tone={STATUS_TONES[report.status]} />
+        {isStatusKnown && (
+          <Badge label={t(`reports.submission.status.${report.status}`)} tone={STATUS_TONES[report.status]} />
+        )}
       </Row>
       <Row gap="md" isWrapping>
         {listSubmissionLines(translator, report.figures).map(({ name, text }) => (

@@ -32,6 +32,17 @@ function hasActivity(records: Records, month: MonthKey): boolean {
   return Object.values(otherTotals).some((total) => total > 0);
 }
 
+/**
+ * Returns the number of Bible studies that applies without an override. Version 1.0 derived it by another rule, so a
+ * report that it sent keeps the sent number until the month's total of studies changes.
+ */
+function getDefaultBibleStudies(records: Records, month: MonthKey, derivedStudies: BibleStudies): number {
+  const { submission } = getMonthlyReport(records, month);
+  return submission?.totals?.studies === calculateMonthTotals(records, month).studies
+    ? submission.figures.bibleStudies
+    : derivedStudies.count;
+}
+
 function buildCreditFigures(records: Records, month: MonthKey): Partial<SubmissionFigures> {
   const labelledCredits = listLabelledCredits(records, month);
   const { creditMinutes } = calculateMonthTotals(records, month);
@@ -50,7 +61,7 @@ export function buildSubmissionReport(records: Records, month: MonthKey): Submis
   const reportedHours = calculateReportedHours(records, month);
   const figures: SubmissionFigures = {
     hasParticipated: hasParticipated ?? isActive,
-    bibleStudies: bibleStudies ?? derivedStudies.count,
+    bibleStudies: bibleStudies ?? getDefaultBibleStudies(records, month, derivedStudies),
     ...(reportedHours && { hours: reportedHours.hours, ...buildCreditFigures(records, month) }),
     comments,
   };
@@ -69,11 +80,16 @@ export function buildSubmissionReport(records: Records, month: MonthKey): Submis
 export function createAnswerChanges(records: Records, month: MonthKey, answers: Partial<ReportAnswers>): ReportChanges {
   const changes: ReportChanges = { ...answers };
   if (answers.hasParticipated === hasActivity(records, month)) changes.hasParticipated = undefined;
-  if (answers.bibleStudies === deriveBibleStudies(records, month).count) changes.bibleStudies = undefined;
+  const defaultBibleStudies = getDefaultBibleStudies(records, month, deriveBibleStudies(records, month));
+  if (answers.bibleStudies === defaultBibleStudies) changes.bibleStudies = undefined;
   return changes;
 }
 
-/** Returns the changes that mark `figures` as sent at `sentAt`. */
-export function createSubmissionChanges(figures: SubmissionFigures, sentAt: Date): ReportChanges {
-  return { submission: { sentAt: sentAt.toISOString(), figures }, isDismissed: undefined };
+/** Returns the changes that mark `figures` as sent at `sentAt`. They keep the `totals` of `previousSubmission`. */
+export function createSubmissionChanges(
+  figures: SubmissionFigures,
+  sentAt: Date,
+  previousSubmission?: MonthlyReport["submission"],
+): ReportChanges {
+  return { submission: { ...previousSubmission, sentAt: sentAt.toISOString(), figures }, isDismissed: undefined };
 }

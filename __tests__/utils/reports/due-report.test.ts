@@ -17,6 +17,11 @@ test("the earliest day of version 1.0 records stands for the first use", () => {
   expect(findDueReportMonth(oldRecords, "2027-03-01")).toBe("2027-02");
 });
 
+test("a number entered for an earlier month does not move the first use of version 1.0 records", () => {
+  const oldRecords = createRecordsFixture({ days: { "2027-03-01": { minutes: 60 } } });
+  expect(findDueReportMonth(changeReport(oldRecords, "2027-02", { bibleStudies: 3 }), "2027-03-02")).toBeUndefined();
+});
+
 test("a sent report is not due", () => {
   expect(findDueReportMonth(markSent(records, "2027-02"), "2027-03-01")).toBeUndefined();
 });
