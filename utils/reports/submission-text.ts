@@ -1,14 +1,16 @@
 import { MINUTES_PER_HOUR } from "@/schemas/limits";
 import type { LabelledCredit, SubmissionFigures } from "@/schemas/monthly-report";
+import type { MonthKey } from "@/schemas/primitives";
 import type { Records } from "@/schemas/records";
 import { getCallTitle } from "@/utils/calls/call-text";
 import { formatDuration } from "@/utils/common/duration";
+import { shiftMonth } from "@/utils/common/local-date";
 import { getServiceYearBounds } from "@/utils/common/report-period";
 import type { Translator } from "@/utils/common/translator";
 import { describeDuration } from "@/utils/day-editor/day-text";
 import { findActiveCalls } from "@/utils/records/call-records";
 
-import type { SubmissionReport } from "./submission-report";
+import { buildSubmissionReport, type SubmissionReport } from "./submission-report";
 
 interface SubmissionLine {
   name: Exclude<keyof SubmissionFigures, "comments" | "labelledCredits">;
@@ -43,13 +45,25 @@ export function describeComments(translator: Translator, { labelledCredits, comm
   return [describeLabelledCredits(translator, labelledCredits), comments].filter(Boolean).join(". ");
 }
 
-/** Returns the students' names, and says when their number is an estimate or was changed by hand. */
+/** Returns a phrase such as "2 in January" about the month before `month`, or "" when that had no Bible study. */
+function describePreviousStudies({ t, formatMonth }: Translator, records: Records, month: MonthKey): string {
+  const previousMonth = shiftMonth(month, -1);
+  const { bibleStudies } = buildSubmissionReport(records, previousMonth).figures;
+  if (bibleStudies === 0) return "";
+  return t("submission.students.previousMonth", { number: bibleStudies, month: formatMonth(previousMonth, "month") });
+}
+
+/**
+ * Returns the students' names, and says when their number is an estimate or was changed by hand. For a month without
+ * recorded studies, whose number starts at 0, it gives the previous month's number.
+ */
 export function describeStudents(
   translator: Translator,
   records: Records,
-  { figures, derivedStudies }: SubmissionReport,
+  { month, figures, derivedStudies }: SubmissionReport,
 ): string {
   const { t } = translator;
+  if (derivedStudies.count === 0) return describePreviousStudies(translator, records, month);
   const names = findActiveCalls(records, derivedStudies.callIds).map((call) => getCallTitle(translator, call));
   const nameList =
     names.length > 1

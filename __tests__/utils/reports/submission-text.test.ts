@@ -46,6 +46,10 @@ describe("the note on the students", () => {
     expect(buildNote(changeReport(records, MONTH, { bibleStudies: 3 }))).toBe("In your records: Nadia and Bao");
   });
 
+  test("gives the previous month's number when none is recorded", () => {
+    expect(buildNote(changeReport(createRecordsFixture(), "2026-12", { bibleStudies: 2 }))).toBe("2 in December");
+  });
+
   test("says when their number is an estimate", () => {
     expect(buildNote(createRecordsFixture({ days: { "2027-01-05": { studies: 2 } } }))).toBe(
       "An estimate: please check",
