@@ -16,7 +16,7 @@ import { PromptRow } from "./prompt-row";
 import { useBackupFlow } from "./use-backup-flow";
 
 /** Returns the kind of the backup row that is due, if any. */
-export function useBackupPromptKind(): BackupPromptKind | undefined {
+function useBackupPromptKind(): BackupPromptKind | undefined {
   const today = useToday();
   return useRecords((records) => findBackupPrompt(records, today));
 }

@@ -8,6 +8,7 @@ import { Card, Divider } from "@/components/ui/card";
 import { SPACING } from "@/constants/theme";
 import { useCalendar } from "@/hooks/use-calendar";
 import { useToday } from "@/hooks/use-today";
+import { useWidthClass } from "@/hooks/use-width-class";
 
 import { MonthGrid } from "./month-grid";
 import { MonthSummary } from "./month-summary";
@@ -17,15 +18,19 @@ export function MonthCard(): ReactElement {
   const today = useToday();
   const month = useCalendar((state) => state.visibleMonth);
   const shiftVisibleMonth = useCalendar((state) => state.shiftVisibleMonth);
+  const { isLargeText } = useWidthClass();
+  // With large text the summary wraps, and a row below it is off screen.
+  const sharedRow = <MonthSharedRow month={month} />;
   return (
     <Card style={styles.card}>
       <WeekdayHeader />
       <MonthGrid month={month} onSwipe={(monthCount) => shiftVisibleMonth(monthCount, today)} />
+      {isLargeText && sharedRow}
       <Divider />
       <MonthSummary month={month} />
       <UndatedNote months={[month]} align="center" style={styles.note} />
       <MonthGoal month={month} />
-      <MonthSharedRow month={month} />
+      {!isLargeText && sharedRow}
     </Card>
   );
 }

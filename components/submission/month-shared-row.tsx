@@ -11,6 +11,7 @@ import type { MonthKey } from "@/schemas/primitives";
 import { saveReportAnswers } from "@/services/submission";
 import { getMonthKey } from "@/utils/common/local-date";
 import { getMonthRole } from "@/utils/goals/roles";
+import { isSetupDue } from "@/utils/goals/setup-role";
 import { buildSubmissionReport } from "@/utils/reports/submission-report";
 
 /** A publisher's "I shared" under Calendar's month strip. It waits until the welcome card has asked for her role. */
@@ -19,8 +20,7 @@ export function MonthSharedRow({ month }: { month: MonthKey }): ReactElement | n
   const context = useServiceContext();
   const today = useToday();
   const isPublisher = useRecords(
-    ({ settings, device }) =>
-      device.isWelcomeDismissed && getMonthRole(settings.roleChanges, month).role === "publisher",
+    (records) => !isSetupDue(records) && getMonthRole(records.settings.roleChanges, month).role === "publisher",
   );
   const hasParticipated = useRecords(
     (records) => isPublisher && buildSubmissionReport(records, month).figures.hasParticipated,

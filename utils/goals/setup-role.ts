@@ -1,4 +1,5 @@
 import type { MonthKey } from "@/schemas/primitives";
+import type { Records } from "@/schemas/records";
 import type { Role, RoleChange } from "@/schemas/report-settings";
 import { getServiceYearBounds, listServiceYearMonths } from "@/utils/common/report-period";
 
@@ -15,6 +16,11 @@ export type SetupRoleName = (typeof SETUP_ROLE_NAMES)[number];
 export interface SetupRole extends RoleChange {
   role: SetupRoleName;
   scope: RoleScope;
+}
+
+/** Returns whether the user has neither chosen a role nor dismissed the question. */
+export function isSetupDue({ device, settings }: Records): boolean {
+  return !device.isWelcomeDismissed && settings.roleChanges.length === 0;
 }
 
 /** Returns the defaults of `role`: a full-time pioneer since September, and an auxiliary pioneer for this month. */
