@@ -72,6 +72,19 @@ test("a week planned from the goal bar shows where the month leads", async ({ ap
   await expect(app.getElement("month-forecast")).toHaveText("Plan reaches 2:00");
 });
 
+test("a planned day keeps the five usual presets on the line of the plan's preset", async ({ app }) => {
+  await app.openApp({ seed: "sample", now: "2027-01-21T09:00:00-08:00" });
+  const getTop = async (testId: string) => (await app.getElement(testId).boundingBox()).y;
+  const planTop = await getTop("day-preset-plan");
+  expect([await getTop("day-preset-90"), await getTop("day-preset-180")]).toEqual([planTop, planTop]);
+});
+
+test("the welcome card is in the first view of a 320×568 screen", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp();
+  await expect(app.getElement("welcome-card")).toBeInViewport({ ratio: 1 });
+});
+
 test("a pioneer who starts in January hands in her hours with the minutes carried from 2026", async ({ app, page }) => {
   await app.openApp({ now: "2027-01-24T19:00:00-08:00" });
   await app.tapElements("welcome-goal");

@@ -117,7 +117,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.full,
     backgroundColor: colors.accentTint1,
   },
-  flexibleChip: { paddingHorizontal: 6 },
+  flexibleChip: { paddingHorizontal: SPACING.xs },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   dashed: { borderStyle: "dashed", borderColor: colors.accent },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
