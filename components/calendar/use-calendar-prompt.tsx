@@ -7,8 +7,8 @@ import { useCalendar } from "@/hooks/use-calendar";
 import { useRecords } from "@/hooks/use-records";
 import { useToday } from "@/hooks/use-today";
 import { useWidthClass } from "@/hooks/use-width-class";
-import { findCalendarPrompt, type CalendarPromptName } from "@/utils/calendar/calendar-prompt";
 import { getMonthKey, shiftMonth } from "@/utils/common/local-date";
+import { findCalendarPrompt, type CalendarPromptName } from "@/utils/prompts/calendar-prompt";
 
 interface CalendarPrompt {
   position: "aboveMonth" | "belowMonth";

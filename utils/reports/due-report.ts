@@ -23,11 +23,15 @@ export function isReportTracked(records: Records, month: MonthKey): boolean {
   return firstUseMonth !== undefined && firstUseMonth <= month && !getMonthlyReport(records, month).isImported;
 }
 
-/** Returns the previous month while its report is unsent, or has changed since it was sent. */
+/** Returns whether the report of `month` is still to be handed in, or has changed since it was. */
+export function isReportPending(records: Records, month: MonthKey): boolean {
+  return isReportTracked(records, month) && buildSubmissionReport(records, month).status !== "sent";
+}
+
+/** Returns the previous month while its report is pending. */
 export function findPendingReportMonth(records: Records, today: LocalDate): MonthKey | undefined {
   const month = shiftMonth(getMonthKey(today), -1);
-  const isPending = isReportTracked(records, month) && buildSubmissionReport(records, month).status !== "sent";
-  return isPending ? month : undefined;
+  return isReportPending(records, month) ? month : undefined;
 }
 
 /** Returns the previous month while its report is pending and its card has not been dismissed. */

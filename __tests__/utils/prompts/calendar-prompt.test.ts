@@ -1,6 +1,6 @@
 import { createRecordsFixture } from "@/__tests__/support/fixtures";
 import { changeReport, createRoleChange, markSent } from "@/__tests__/support/report-fixtures";
-import { findCalendarPrompt } from "@/utils/calendar/calendar-prompt";
+import { findCalendarPrompt } from "@/utils/prompts/calendar-prompt";
 
 const records = createRecordsFixture({ days: { "2027-01-05": { minutes: 60 } } });
 
