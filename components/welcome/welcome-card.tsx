@@ -11,6 +11,7 @@ import { SPACING } from "@/constants/theme";
 import { useOpenSheet } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWidthClass } from "@/hooks/use-width-class";
 import { updateDeviceState } from "@/services/settings";
 
 import { SetupSheet } from "./setup-sheet";
@@ -21,6 +22,7 @@ export function WelcomeCard(): ReactElement {
   const context = useServiceContext();
   const openSheet = useOpenSheet();
   const navigation = useNavigation();
+  const { isNarrow } = useWidthClass();
 
   return (
     <Card testID="welcome-card" style={styles.card}>
@@ -56,7 +58,7 @@ export function WelcomeCard(): ReactElement {
           testID="welcome-goal"
         />
       </Row>
-      <Row isWrapping style={styles.links}>
+      <Row isWrapping style={[styles.links, isNarrow && styles.wrappedLinks]}>
         <Button
           label={t("welcome.bringIn")}
           variant="text"
@@ -75,4 +77,5 @@ const styles = StyleSheet.create({
   dismiss: { marginRight: -SPACING.md },
   title: { paddingVertical: 11 },
   links: { justifyContent: "center" },
+  wrappedLinks: { paddingVertical: SPACING.sm },
 });
