@@ -4,7 +4,13 @@ import type { LocalDate } from "@/schemas/primitives";
 import type { Study } from "@/schemas/study";
 import type { Undo } from "@/types/result";
 import type { Occurrence } from "@/utils/appointments/occurrences";
-import { moveOccurrence, pickSchedule, setRepeatInterval, skipOccurrence } from "@/utils/appointments/schedule-changes";
+import {
+  advanceSchedule,
+  moveOccurrence,
+  pickSchedule,
+  setRepeatInterval,
+  skipOccurrence,
+} from "@/utils/appointments/schedule-changes";
 import { getPauseChanges, getResumeChanges } from "@/utils/appointments/studies";
 import { toLocalDate } from "@/utils/common/local-date";
 
@@ -79,10 +85,14 @@ export function endStudy(context: ServiceContext, callId: string): Promise<Undoa
   return changeCallWithUndo(context, callId, (call) => ({ study: undefined, ...setRepeatInterval(call, undefined) }));
 }
 
+/** A restored series continues from today, so that the weeks in the archive do not become overdue. */
 export function setCallArchived(
   context: ServiceContext,
   callId: string,
   isArchived: boolean,
 ): Promise<UndoableCallResult> {
-  return changeCallWithUndo(context, callId, () => ({ isArchived: isArchived || undefined }));
+  return changeCallWithUndo(context, callId, (call, today) => {
+    if (isArchived) return { isArchived };
+    return { isArchived: undefined, ...(call.appointment?.intervalWeeks && advanceSchedule(call, today)) };
+  });
 }

@@ -1,6 +1,6 @@
-import { CALL_ID, createNoteFixture } from "@/__tests__/support/fixtures";
-import { createStudyContext } from "@/__tests__/support/study-fixtures";
-import { TODAY } from "@/__tests__/support/test-context";
+import { CALL_ID, createNoteFixture, createRecordsFixture } from "@/__tests__/support/fixtures";
+import { createStudyContext, createStudyFixture } from "@/__tests__/support/study-fixtures";
+import { createTestContext, TODAY } from "@/__tests__/support/test-context";
 import { setTimeZone } from "@/__tests__/support/time-zones";
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { setCallArchived, setStudyPaused } from "@/services/appointments";
@@ -50,6 +50,21 @@ test("does not remind again at the time of the visit", async () => {
   context.adapters.notifications.deliverDueNotifications();
   await listReconciled(context);
   expect((await listReconciled(context))[0].date).toBe("2027-01-28");
+});
+
+test("gives 15 weekly studies four weeks of reminders each", async () => {
+  const calls = Array.from({ length: 15 }, (_, index) => createStudyFixture({ id: `study-${index}` }));
+  const notifications = await listReconciled(await createTestContext({ records: createRecordsFixture({ calls }) }));
+  expect(notifications.filter(({ date }) => date === "2027-02-11")).toHaveLength(15);
+});
+
+test("gives a series the share of overdue single visits", async () => {
+  const overdueFields = { nextVisit: "2027-01-07", appointment: { time: "10:00", remind: true } };
+  const overdueCalls = Array.from({ length: 20 }, (_, index) =>
+    createStudyFixture({ id: `overdue-${index}`, ...overdueFields }),
+  );
+  const records = createRecordsFixture({ calls: [createStudyFixture(), ...overdueCalls] });
+  expect(await listReconciled(await createTestContext({ records }))).toHaveLength(60);
 });
 
 test("shares the limit of 60 with notes, nearest first", async () => {

@@ -61,7 +61,7 @@ export function DayAgenda({ date, onStudied }: { date: LocalDate; onStudied: () 
   const calls = useActiveCalls();
   const monthNotes = useRecords((records) => listGroup(records, "notes", getMonthKey(date)));
   const linkedCallRecords = useRecords(useShallow((records) => listLinkedCallRecords(records, date)));
-  const [recordedCallId, setRecordedCallId] = useState<string>();
+  const [recordedCallIds, setRecordedCallIds] = useState<string[]>([]);
 
   const plannedVisits = listPlannedVisits(calls, date, today);
   const notes = listDayNotes(monthNotes, date);
@@ -70,7 +70,7 @@ export function DayAgenda({ date, onStudied }: { date: LocalDate; onStudied: () 
     plannedVisits,
     notes,
     linkedCallRecords,
-    recordedCallId: date === today ? recordedCallId : undefined,
+    recordedCallIds: date === today ? recordedCallIds : [],
   });
   const items = limitUntimedVisits(allItems, MAX_UNTIMED_VISITS);
 
@@ -80,7 +80,7 @@ export function DayAgenda({ date, onStudied }: { date: LocalDate; onStudied: () 
   }
 
   function handleStudied(callId: string): void {
-    setRecordedCallId(callId);
+    setRecordedCallIds([...recordedCallIds, callId]);
     onStudied();
   }
 

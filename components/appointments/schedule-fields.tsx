@@ -43,11 +43,13 @@ function AppointmentFields({
   const translator = useTranslator();
   const { t } = translator;
   const { topic = "", remind = false, intervalWeeks, movedFrom } = schedule.appointment ?? {};
+  // Another interval starts a series at `slot`.
+  const weeklyDate = intervalWeeks === 1 ? (movedFrom ?? slot).date : slot.date;
   const repeatOptions = [
     { value: 0 as const, title: t("agenda.repeat.never") },
     ...INTERVAL_WEEK_COUNTS.map((value) => ({
       value,
-      title: describeRepeat(translator, value, (movedFrom ?? slot).date),
+      title: describeRepeat(translator, value, weeklyDate),
     })),
   ];
   return (
@@ -115,6 +117,13 @@ export function ScheduleFields({ schedule, initialSchedule, visitDate, onChange 
     setSlot(slot, nextScope);
   }
 
+  /** The first time given to a series applies to all of it. */
+  function handleTimeChange(slot: Slot): void {
+    const isFirstTime = time === undefined && initialSchedule.appointment?.time === undefined;
+    const isDateMoved = slot.date !== initialSchedule.nextVisit || schedule.appointment?.movedFrom !== undefined;
+    handleScopeChange(isFirstTime && !isDateMoved ? "series" : scope, slot);
+  }
+
   return (
     <Column>
       <FieldLabel label={t("visits.nextVisit")} />
@@ -147,7 +156,7 @@ export function ScheduleFields({ schedule, initialSchedule, visitDate, onChange 
           <FieldError message={nextVisit < (visitDate ?? nextVisit) ? t("visits.failure.earlyNextVisit") : undefined} />
           <OptionalTimeRow
             slot={{ date: nextVisit, time }}
-            onChange={(nextTime) => setSlot({ date: nextVisit, time: nextTime })}
+            onChange={(nextTime) => handleTimeChange({ date: nextVisit, time: nextTime })}
           />
           {isSeriesMoved(schedule, initialSchedule) && (
             <>

@@ -70,7 +70,7 @@ export function NextVisitButtons({ callRecord }: { callRecord: CallRecord }): Re
     occurrence && intervalWeeks
       ? [
           {
-            label: t(intervalWeeks === 1 ? "agenda.skipWeek" : "agenda.skip"),
+            label: t(intervalWeeks === 1 && occurrence.date >= today ? "agenda.skipWeek" : "agenda.skip"),
             onPress: () => actions.skip(occurrence),
             testID: "skip-visit-button",
           },

@@ -94,8 +94,8 @@ interface AgendaSources {
   plannedVisits: readonly PlannedVisit[];
   notes: readonly CalendarNote[];
   linkedCallRecords: readonly CallRecord[];
-  /** The call whose visit was just recorded. Its linked item keeps the position of its planned one. */
-  recordedCallId?: string;
+  /** The calls whose visits were just recorded. Each linked item keeps the position of its planned one. */
+  recordedCallIds?: readonly string[];
 }
 
 /**
@@ -107,14 +107,14 @@ export function buildAgenda({
   plannedVisits,
   notes,
   linkedCallRecords,
-  recordedCallId,
+  recordedCallIds = [],
 }: AgendaSources): AgendaItem[] {
   const plannedItems = plannedVisits.map(({ call, occurrence }): AgendaItem => {
     const time = occurrence.date === date ? occurrence.time : undefined;
     return { type: "planned", key: `planned/${call.id}`, time, call, occurrence };
   });
   const noteItems = notes.map((note): AgendaItem => ({ type: "note", key: `note/${note.id}`, time: note.time, note }));
-  const [recordedRecords, otherRecords] = partition(linkedCallRecords, ({ call }) => call.id === recordedCallId);
+  const [recordedRecords, otherRecords] = partition(linkedCallRecords, ({ call }) => recordedCallIds.includes(call.id));
   const toLinkedItem = (callRecord: CallRecord): AgendaItem => createLinkedItem(callRecord, date);
   return [
     ...sortItems([...plannedItems, ...recordedRecords.map(toLinkedItem), ...noteItems]),

@@ -36,9 +36,9 @@ export function advanceSchedule(schedule: Schedule, startDate: LocalDate): Sched
   return storeOccurrence(schedule, findOccurrenceFrom(schedule, startDate));
 }
 
-/** Puts the next visit at `slot`, and starts any series again from there. */
+/** Puts the next visit at `slot`, and starts any series again from there. Exceptions apply to the dates that remain. */
 export function restartSchedule(schedule: Schedule, { date, time }: Slot): Schedule {
-  return updateAppointment({ ...schedule, nextVisit: date }, { time, movedFrom: undefined, exceptions: undefined });
+  return updateAppointment({ ...schedule, nextVisit: date }, { time, movedFrom: undefined });
 }
 
 /** Starts a series at the next visit or, without `intervalWeeks`, ends the series with it. */

@@ -41,12 +41,15 @@ function describeAppointment({ t }: Translator, call: Call): string {
 
 function listAppointmentEvents(records: ReminderRecords, today: LocalDate): ReminderEvent[] {
   const calls = listActiveCalls(records).filter(({ nextVisit, appointment }) => nextVisit && appointment?.remind);
+  const seriesCount = calls.filter(({ appointment }) => appointment?.intervalWeeks && appointment.time).length;
   // A weekly series takes a larger share of the schedule than the others, by the ratio of their intervals at most.
-  const maxCountPerCall = Math.ceil(MAX_SCHEDULED_REMINDERS / calls.length) * Math.max(...INTERVAL_WEEK_COUNTS);
+  const maxCountPerSeries =
+    Math.ceil(MAX_SCHEDULED_REMINDERS / Math.max(1, seriesCount)) * Math.max(...INTERVAL_WEEK_COUNTS);
   return calls.flatMap((call) => {
     const occurrences = generateOccurrences(call, today);
     const describe: ReminderEvent["describe"] = (translator) => ({ body: describeAppointment(translator, call) });
-    return Array.from({ length: maxCountPerCall }, () => occurrences.next().value).flatMap((occurrence) =>
+    const length = call.appointment?.intervalWeeks ? maxCountPerSeries : 1;
+    return Array.from({ length }, () => occurrences.next().value).flatMap((occurrence) =>
       occurrence?.time === undefined
         ? []
         : [{ id: call.id, date: occurrence.date, time: occurrence.time, call, describe }],

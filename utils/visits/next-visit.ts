@@ -23,12 +23,17 @@ const MAX_USUAL_GAP_DAYS = 35;
 
 type HeldVisit = Pick<Visit, "date" | "outcome">;
 
-/** Returns whether `visit` takes the place of the call's next visit: it was due, or it was held early. */
+/**
+ * Returns whether `visit` replaces the call's next visit: that was due, or is at most half an interval away, counted
+ * from its date or from the one that it was moved from. An earlier visit is an extra one.
+ */
 function isNextVisitFulfilled(call: Call, { date, outcome }: HeldVisit, intervalWeeks: number | undefined): boolean {
   if (call.nextVisit === undefined || call.nextVisit <= date) return true;
   if (intervalWeeks === undefined || (isStudying(call) && outcome !== "study")) return false;
   const seriesDate = call.appointment?.movedFrom?.date ?? call.nextVisit;
-  return countDaysBetween(date, seriesDate) < intervalWeeks * DAYS_PER_WEEK;
+  return [call.nextVisit, seriesDate].some(
+    (plannedDate) => Math.abs(countDaysBetween(date, plannedDate)) <= (intervalWeeks * DAYS_PER_WEEK) / 2,
+  );
 }
 
 /** Returns the call's schedule after the answered `visit`: a series advances, and a single due date is cleared. */

@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit/predicate/isEqual";
 
-import type { Appointment } from "@/schemas/appointment";
+import type { Appointment, Schedule } from "@/schemas/appointment";
 import type { Call } from "@/schemas/call";
 import type { CallRecord } from "@/schemas/records";
 import type { CallPlan, Visit } from "@/schemas/visit";
@@ -26,10 +26,12 @@ function isSameValue(left: unknown, right: unknown): boolean {
   return isEqual(JSON.parse(JSON.stringify([left])), JSON.parse(JSON.stringify([right])));
 }
 
-/** Applies `change` to each field of `plan` that still has its `before` value. A changed date keeps its details. */
+/** Applies `change` to each field of `plan` that still has its `before` value. A moved visit keeps its details. */
 function applyPlanChange(plan: CallPlan, { before, after }: PlanChange): CallPlan {
   const lesson = plan.lesson === before.lesson ? after.lesson : plan.lesson;
-  if (plan.nextVisit !== before.nextVisit) return { ...plan, lesson };
+  const isMoved =
+    plan.nextVisit !== before.nextVisit || !isSameValue(plan.appointment?.movedFrom, before.appointment?.movedFrom);
+  if (isMoved) return { ...plan, lesson };
   if (after.nextVisit === undefined) return { lesson };
 
   const fieldNames = Object.keys({ ...before.appointment, ...after.appointment }) as (keyof Appointment)[];
@@ -62,6 +64,17 @@ export function reapplyPlanChange(callRecord: CallRecord, visit: Visit): CallRec
   return visit.planChange ? applyAfterVisit(callRecord, visit, visit.planChange) : callRecord;
 }
 
+/**
+ * Returns the schedule after the edit `input` of the newest visit. `baseCall` is `call` without that visit's change.
+ * A schedule that only followed from the visit follows the edit. One that the user chose stays, unless it is now past.
+ */
+function resolveEditedSchedule(call: Call, baseCall: Call, input: VisitInput, storedVisit: Visit): Schedule {
+  const schedule = pickSchedule(call);
+  if (isSameValue(schedule, resolveSchedule(baseCall, storedVisit))) return resolveSchedule(baseCall, input);
+  const isPast = input.date !== storedVisit.date && (call.nextVisit ?? input.date) < input.date;
+  return isPast ? resolveSchedule(call, input) : schedule;
+}
+
 function calculatePlan(callRecord: CallRecord, baseCall: Call, input: VisitInput, storedVisit?: Visit): CallPlan {
   const { call } = callRecord;
   const isStudy = input.outcome === "study" && call.study !== undefined;
@@ -69,11 +82,11 @@ function calculatePlan(callRecord: CallRecord, baseCall: Call, input: VisitInput
   if (input.nextVisit === null) return { lesson };
   if (input.nextVisit !== undefined) return { nextVisit: input.nextVisit, appointment: input.appointment, lesson };
 
-  const isAlreadyResolved =
-    storedVisit !== undefined &&
-    isNewestVisit(callRecord, storedVisit.id, storedVisit) &&
-    (input.date === storedVisit.date || (call.nextVisit ?? input.date) >= input.date);
-  return { ...(isAlreadyResolved ? pickSchedule(call) : resolveSchedule(call, input)), lesson };
+  const schedule =
+    storedVisit && isNewestVisit(callRecord, storedVisit.id, storedVisit)
+      ? resolveEditedSchedule(call, baseCall, input, storedVisit)
+      : resolveSchedule(call, input);
+  return { ...schedule, lesson };
 }
 
 /** Stores `visit`, made from `input`, and updates the call's plan. Only the newest answered visit sets that plan. */

@@ -44,7 +44,7 @@ describe("a call that was visited today", () => {
   });
 
   test("keeps its position just after it was recorded", () => {
-    expect(listAgendaKeys({ calls, linkedCallRecords, recordedCallId: "visited" })).toEqual([
+    expect(listAgendaKeys({ calls, linkedCallRecords, recordedCallIds: ["visited"] })).toEqual([
       "linked/visited",
       "planned/due",
     ]);

@@ -73,6 +73,11 @@ test("restarts the whole series on another weekday", () => {
   expect(listSlots(schedule)).toEqual(["01-26 10:00", "02-02 10:00"]);
 });
 
+test("keeps a skip when the whole series gets another time", () => {
+  const schedule = restartSchedule(skipDate(WEEKLY, "2027-01-28"), { date: TODAY, time: "17:00" });
+  expect(listSlots(schedule)).toEqual(["01-21 17:00", "02-04 17:00"]);
+});
+
 test.each([
   [TODAY, { minimumDate: TODAY, maximumDate: "2027-01-27" }],
   ["2027-02-04", { minimumDate: "2027-01-29", maximumDate: "2027-02-10" }],
