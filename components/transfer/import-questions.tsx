@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import type { OptionListProps } from "@/components/ui/option-sheet";
 import { SPACING } from "@/constants/theme";
 import { useTranslator } from "@/hooks/use-translator";
+import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { CONFLICT_CHOICES, type ConflictChoice } from "@/utils/transfer/import-plan";
 import { DATE_ORDERS, parsePeriod, type DateOrder } from "@/utils/transfer/spreadsheet/cell-dates";
 
@@ -54,7 +55,13 @@ export function DateOrderQuestion({ ambiguousCell, order, onSelect }: DateOrderQ
   const { t, formatDate } = useTranslator();
   const options = DATE_ORDERS.flatMap((value) => {
     const date = parsePeriod(ambiguousCell, value);
-    return date ? { value, title: formatDate(date, "fullDate"), subtitle: t(`transfer.dateOrder.${value}`) } : [];
+    return date
+      ? {
+          value,
+          title: capitalizeFirstLetter(formatDate(date, "fullDate")),
+          subtitle: t(`transfer.dateOrder.${value}`),
+        }
+      : [];
   });
   return (
     <QuestionCard
