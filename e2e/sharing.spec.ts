@@ -31,7 +31,7 @@ test("acceptance 10: a call shared from one device is imported on another with i
   await expect(recipient.getElement("call-row")).toHaveText([/Nadia Haddad/]);
   await recipient.tapElements("call-row");
   await expect(recipient.getElement("visit-row")).toHaveText([
-    /Bible study.*Received.*Finished lesson 11/,
+    /Bible study.*Lesson 11.*Imported/,
     /Not at home/,
     /Return visit.*Enjoy Life Forever!/,
     /First call.*Is Anyone Listening to Our Prayers\?/,

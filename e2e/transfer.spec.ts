@@ -5,7 +5,7 @@ import { CALLS_CSV, DAYS_CSV } from "../__tests__/support/transfer-files";
 
 test("a spreadsheet of days is previewed, imported and kept after a restart", async ({ app }) => {
   await app.openApp({ now: "2026-12-10T09:00:00" });
-  await app.tapElements("import-records-link");
+  await app.tapElements("welcome-import");
   await app.chooseFile("import-file-button", "hours.csv", DAYS_CSV);
   await expect(app.getElement("import-months")).toContainText("3:45");
   await app.tapElements("import-confirm", "import-done");
@@ -15,7 +15,7 @@ test("a spreadsheet of days is previewed, imported and kept after a restart", as
 
 test("pasted cells without headers are imported once their columns are named, and undone", async ({ app }) => {
   await app.openApp();
-  await app.tapElements("import-records-link", "import-paste-button");
+  await app.tapElements("welcome-import", "import-paste-button");
   await app.fillField("import-paste-input", "Ana Ruiz\t3 Mill Road\nBao Chen\t5 Mill Road");
   await app.page.getByRole("button", { name: "Continue" }).tap();
   await app.tapElements("import-column-0", "option-name", "import-confirm", "import-undo");

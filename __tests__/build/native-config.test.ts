@@ -91,9 +91,14 @@ test("delivers an opened file to the running Android activity", () => {
   expect(mainActivity.$["android:launchMode"]).toBe("singleTask");
 });
 
-test("opens copies of call files from other iOS apps", () => {
+test("opens copies of call files and spreadsheets from other iOS apps", () => {
   expect(ios.infoPlist).toMatchObject({
-    CFBundleDocumentTypes: [{ LSHandlerRank: "Alternate", LSItemContentTypes: ["public.json", "public.plain-text"] }],
+    CFBundleDocumentTypes: [
+      {
+        LSHandlerRank: "Alternate",
+        LSItemContentTypes: ["public.json", "public.plain-text", "public.delimited-values-text"],
+      },
+    ],
     LSSupportsOpeningDocumentsInPlace: false,
   });
 });

@@ -64,7 +64,7 @@ export function WelcomeCard(): ReactElement {
           variant="text"
           isCompact
           onPress={() => navigation.navigate("Import")}
-          testID="import-records-link"
+          testID="welcome-import"
         />
       </Row>
     </Card>

@@ -26,7 +26,7 @@ const BACKUP = createWitnessWorkBackup({
 test("bring in a locked backup", async ({ app }) => {
   await app.openApp();
   await captureScreen(app, "import-welcome");
-  await app.tapElements("import-records-link");
+  await app.tapElements("welcome-import");
   await captureScreen(app, "import-start");
   await app.tapElements("import-paste-button");
   await captureScreen(app, "import-paste");
