@@ -33,6 +33,10 @@ export const nativeCryptography: Cryptography = {
     // `ciphertext()` always returns bytes: the native modules read `outputFormat`, not the typed `encoding` option.
     return (await sealedData.combined("base64")).slice(NONCE_BASE64_LENGTH);
   },
-  decryptBytes: async (ciphertext, secret, nonce) =>
-    aesDecryptAsync(AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES), await AESEncryptionKey.import(secret)),
+  decryptBytes: async (ciphertext, secret, nonce) => {
+    const sealedData = AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES);
+    const output = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(secret));
+    // Before Android 10, `Cipher.getOutputSize` includes the tag, and the module returns that whole zero-padded buffer.
+    return output.subarray(0, sealedData.combinedSize - NONCE_BYTES - TAG_BYTES);
+  },
 };

@@ -1,4 +1,4 @@
-import { aesEncryptAsync, getRandomValues } from "expo-crypto";
+import { aesDecryptAsync, aesEncryptAsync, getRandomValues } from "expo-crypto";
 import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 
 import { nativeCryptography, nativeSecureStorage } from "@/lib/security";
@@ -6,7 +6,11 @@ import { nativeCryptography, nativeSecureStorage } from "@/lib/security";
 jest.mock("expo-crypto", () => ({
   getRandomValues: jest.fn((bytes) => bytes.fill(7)),
   AESEncryptionKey: { import: async (secret) => secret },
+  AESSealedData: {
+    fromParts: (nonce, ciphertext) => ({ combinedSize: nonce.length + Buffer.byteLength(ciphertext, "base64") }),
+  },
   aesEncryptAsync: jest.fn(),
+  aesDecryptAsync: jest.fn(),
 }));
 jest.mock("expo-secure-store", () => ({
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
@@ -38,4 +42,15 @@ test("returns the ciphertext and tag without the nonce that precedes them in the
   }));
   const ciphertext = await nativeCryptography.encryptBytes(new Uint8Array(4), new Uint8Array(32), nonce);
   expect(ciphertext).toBe(ciphertextWithTag.toString("base64"));
+});
+
+test.each([
+  ["iOS and Android 10", 0],
+  ["Android 9", 16],
+])("returns exactly the plaintext on %s, whose output has %i bytes of padding", async (_system, paddingByteCount) => {
+  const plaintext = [1, 2, 0];
+  aesDecryptAsync.mockResolvedValue(Uint8Array.of(...plaintext, ...new Uint8Array(paddingByteCount)));
+  const ciphertext = Buffer.alloc(plaintext.length + 16).toString("base64");
+  const bytes = await nativeCryptography.decryptBytes(ciphertext, new Uint8Array(32), new Uint8Array(12));
+  expect([...bytes]).toEqual(plaintext);
 });
