@@ -1,3 +1,4 @@
+import { delay } from "es-toolkit/promise/delay";
 import { composeAsync } from "expo-mail-composer";
 import { shareAsync } from "expo-sharing";
 import { sendSMSAsync } from "expo-sms";
@@ -5,11 +6,15 @@ import { Platform, Share } from "react-native";
 
 import type { Mail, Sharing, TextMessages } from "@/types/adapters/sharing";
 
+/** Longer than the share sheet takes to open, or to fail to. */
+const SHARE_TIMEOUT_MS = 1000;
+
 export const nativeSharing: Sharing = {
   supportsBluetooth: Platform.OS === "android",
   shareFile: ({ uri, mimeType, dialogTitle }) => shareAsync(uri, { mimeType, dialogTitle }),
   shareText: async ({ subject, body }) => {
-    await Share.share({ title: subject, message: body }, { subject });
+    // On iOS, the promise stays pending when the user picks an app and cancels there (`RCTActionSheetManager`).
+    await Promise.race([Share.share({ title: subject, message: body }, { subject }), delay(SHARE_TIMEOUT_MS)]);
   },
 };
 

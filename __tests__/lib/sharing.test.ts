@@ -23,6 +23,18 @@ test("passes a text's subject in the field of each platform", async () => {
   expect(share).toHaveBeenCalledWith({ title: "Subject", message: "Body" }, { subject: "Subject" });
 });
 
+test("resolves a text share whose native promise stays pending", async () => {
+  jest.spyOn(Share, "share").mockReturnValue(new Promise(() => {}));
+  const sharing = nativeSharing.shareText(TEXT);
+  jest.advanceTimersByTime(1000);
+  await expect(sharing).resolves.toBeUndefined();
+});
+
+test("rejects when the share sheet fails to open", async () => {
+  jest.spyOn(Share, "share").mockRejectedValue(new Error("Failed to open share dialog"));
+  await expect(nativeSharing.shareText(TEXT)).rejects.toThrow("Failed to open");
+});
+
 test("attaches files to a mail draft", async () => {
   await nativeMail.composeMail({ ...TEXT, recipients: [], attachmentUris: [URI] });
   expect(composeAsync).toHaveBeenCalledWith({ ...TEXT, recipients: [], attachments: [URI] });

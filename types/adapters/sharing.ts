@@ -15,6 +15,7 @@ export interface Sharing {
   /** Whether the share sheet lists Bluetooth. Only Android's does. */
   supportsBluetooth: boolean;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Can resolve while the share sheet is still open. */
   shareText: (text: SharedText) => Promise<void>;
 }
 
