@@ -41,6 +41,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: "2",
+    infoPlist: { LSApplicationQueriesSchemes: ["tel"] },
   },
   android: {
     package: APPLICATION_ID,

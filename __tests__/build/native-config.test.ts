@@ -103,6 +103,10 @@ test("opens copies of call files and spreadsheets from other iOS apps", () => {
   });
 });
 
+test("lets iOS answer whether the device can place calls", () => {
+  expect(ios.infoPlist.LSApplicationQueriesSchemes).toContain("tel");
+});
+
 test("declares the app's languages to iOS", () => {
   expect(ios.infoPlist.CFBundleLocalizations).toEqual(["en", "es", "fr", "it", "pt", "de"]);
 });
