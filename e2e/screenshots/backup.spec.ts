@@ -166,12 +166,8 @@ test("rejected codes and uploads", async ({ app, devServer }) => {
 test("backup file states", async ({ app, devServer }) => {
   const { meta } = readFixture("backup-file");
   const snapshot = readFixture("snapshot");
-  await app.openApp({ seed: "sample", api: devServer.url });
-  await app.page.evaluate(() =>
-    window.doorleaf.storage.setItem("doorleaf/generation/1/device", '{"hasQuarantinedData":true}'),
-  );
-  await app.restartApp();
-  await app.tapElements("tab-settings", "backup-link", "backup-file-save-row");
+  await app.openApp({ seed: "sample", api: devServer.url, unreadableKey: "doorleaf/generation/1/month/2026-11" });
+  await app.tapElements("damage-continue", "tab-settings", "backup-link", "backup-file-save-row");
   await captureState(app, "confirm-accept", "backup-incomplete");
   await app.tapElements("confirm-accept");
   await app.fillField("backup-password-input", "olive");
