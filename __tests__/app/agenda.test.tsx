@@ -95,6 +95,29 @@ test.each([
   expect(screen.getByTestId("next-visit")).toHaveTextContent(expectedRepeat);
 });
 
+test("moves today's study when the previous one was missed", async () => {
+  await openCall({ calls: [createStudyFixture({ nextVisit: "2027-01-14" })] });
+  await pressElements("next-visit");
+  await pickDateTime("appointment-time", `${TODAY}T18:00`);
+  await pressElements("sheet-save");
+  expect(screen.getByTestId("next-visit")).toHaveTextContent(/Today, 6:00/);
+});
+
+test("gives the first time of a series to all of it", async () => {
+  await openCall({ calls: [createStudyFixture({ appointment: { intervalWeeks: 1 } })] });
+  await pressElements("next-visit", "appointment-add-time");
+  await pickDateTime("appointment-time", `${TODAY}T18:00`);
+  await pressElements("sheet-save", "studied-button");
+  expect(screen.getByTestId("next-visit")).toHaveTextContent(/Jan 28, 6:00/);
+});
+
+test("keeps the order of the rows after two studies", async () => {
+  const appointment = { time: "18:00", intervalWeeks: 1 };
+  await renderCalls([createStudyFixture(), createStudyFixture({ id: "later", name: "Bao Nguyen", appointment })]);
+  await pressElements("agenda-main-button", "agenda-main-button");
+  expect(screen.getByTestId("day-agenda")).toHaveTextContent(/Nadia.*Studied today.*Bao.*Studied today/);
+});
+
 test("lists an archived call only in a search", async () => {
   await openCall();
   await pressElements("call-menu-button", "call-action-archive", "back-button");

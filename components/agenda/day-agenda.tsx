@@ -102,7 +102,7 @@ export function DayAgenda({ date, onStudied }: { date: LocalDate; onStudied: () 
   }
 
   return (
-    <Column testID="day-agenda">
+    <Column testID="day-agenda" style={date > today && styles.futureAgenda}>
       {items.map((item, index) => (
         <Fragment key={item.key}>
           {index > 0 && item.type !== "note" && items[index - 1]?.type !== "note" && <Divider />}
@@ -132,5 +132,6 @@ export function DayAgenda({ date, onStudied }: { date: LocalDate; onStudied: () 
 }
 
 const styles = StyleSheet.create({
+  futureAgenda: { paddingTop: SPACING.xs },
   note: { paddingVertical: SPACING.xs },
 });

@@ -18,6 +18,7 @@ import { INTERVAL_WEEK_COUNTS, type Schedule, type Slot } from "@/schemas/appoin
 import { MAX_TOPIC_LENGTH } from "@/schemas/limits";
 import type { LocalDate } from "@/schemas/primitives";
 import { describeRepeat } from "@/utils/appointments/appointment-text";
+import { findOccurrenceFrom } from "@/utils/appointments/occurrences";
 import { EMPTY_SCHEDULE, setRepeatInterval, updateAppointment } from "@/utils/appointments/schedule-changes";
 import { changeSlot, isSeriesMoved, MOVE_SCOPES, type MoveScope } from "@/utils/appointments/schedule-form";
 import { getLaterDate, shiftDate } from "@/utils/common/local-date";
@@ -43,6 +44,8 @@ function AppointmentFields({
   const translator = useTranslator();
   const { t } = translator;
   const { topic = "", remind = false, intervalWeeks, movedFrom } = schedule.appointment ?? {};
+  // An overdue series still reminds of its coming visits.
+  const upcomingSlot = findOccurrenceFrom(schedule, useToday()) ?? slot;
   // Another interval starts a series at `slot`.
   const weeklyDate = intervalWeeks === 1 ? (movedFrom ?? slot).date : slot.date;
   const repeatOptions = [
@@ -67,8 +70,8 @@ function AppointmentFields({
       {slot.time !== undefined && (
         <>
           <ReminderSwitch
-            date={slot.date}
-            time={slot.time}
+            date={upcomingSlot.date}
+            time={upcomingSlot.time ?? slot.time}
             isOn={remind}
             onChange={(isOn) => onChange(updateAppointment(schedule, { remind: isOn }))}
             testID="appointment-remind"

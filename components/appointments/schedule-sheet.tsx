@@ -6,10 +6,11 @@ import { z } from "zod";
 import { FormSheet } from "@/components/ui/form-sheet";
 import { useCloseSheet, useShowSnackbar } from "@/hooks/use-overlays";
 import { useServiceContext } from "@/hooks/use-records";
+import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Call } from "@/schemas/call";
 import { saveSchedule } from "@/services/appointments";
-import { pickSchedule } from "@/utils/appointments/schedule-changes";
+import { storeCurrentOccurrence } from "@/utils/appointments/schedule-changes";
 import { scheduleFieldSchema } from "@/utils/appointments/schedule-form";
 
 import { ScheduleFields } from "./schedule-fields";
@@ -21,7 +22,8 @@ export function ScheduleSheet({ call }: { call: Call }): ReactElement {
   const context = useServiceContext();
   const closeSheet = useCloseSheet();
   const showSnackbar = useShowSnackbar();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { schedule: pickSchedule(call) } });
+  const initialSchedule = storeCurrentOccurrence(call, useToday());
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { schedule: initialSchedule } });
 
   const handleSave = form.handleSubmit(async ({ schedule }) => {
     const result = await saveSchedule(context, call.id, schedule);
@@ -36,7 +38,7 @@ export function ScheduleSheet({ call }: { call: Call }): ReactElement {
         control={form.control}
         name="schedule"
         render={({ field }) => (
-          <ScheduleFields schedule={field.value} initialSchedule={call} onChange={field.onChange} />
+          <ScheduleFields schedule={field.value} initialSchedule={initialSchedule} onChange={field.onChange} />
         )}
       />
     </FormSheet>

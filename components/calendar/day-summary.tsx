@@ -10,10 +10,12 @@ import { useToday } from "@/hooks/use-today";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWidthClass } from "@/hooks/use-width-class";
 import type { LocalDate } from "@/schemas/primitives";
+import { countDueCalls } from "@/utils/appointments/agenda";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import { getDayOfMonth } from "@/utils/common/local-date";
 import { getDayEntry } from "@/utils/day-editor/day-entries";
 import { describeFigures } from "@/utils/day-editor/day-text";
+import { listActiveCalls } from "@/utils/records/call-records";
 
 /** The heading of the selected day's page: its date, its figures and Edit. */
 export function DaySummary({ date }: { date: LocalDate }): ReactElement {
@@ -23,6 +25,9 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
   const today = useToday();
   const { isNarrow, isLargeText } = useWidthClass();
   const entry = useRecords((records) => getDayEntry(records, date));
+  const hasDueCalls = useRecords((records) => date === today && countDueCalls(listActiveCalls(records), today) > 0);
+  // A second line would push the second visit of today's agenda off the first screen.
+  const maxLineCount = hasDueCalls && !isNarrow ? 1 : undefined;
   const headingParts = [formatDate(date, "weekday"), date === today ? t("common.today") : formatDate(date, "month")];
   const emptySummary = date > today ? t("calendar.futureDay") : t("calendar.emptyDay");
 
@@ -31,7 +36,7 @@ export function DaySummary({ date }: { date: LocalDate }): ReactElement {
       <AppText role="heading" weight="semibold">
         {headingParts.map(capitalizeFirstLetter).join(" · ")}
       </AppText>
-      <AppText variant="secondary" color="textSecondary" testID="day-summary">
+      <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount} testID="day-summary">
         {entry ? describeFigures(translator, entry).join(" · ") : emptySummary}
       </AppText>
     </>

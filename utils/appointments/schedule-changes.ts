@@ -4,7 +4,7 @@ import type { Appointment, IntervalWeeks, Schedule, Slot } from "@/schemas/appoi
 import type { LocalDate } from "@/schemas/primitives";
 import { getLaterDate, shiftDate } from "@/utils/common/local-date";
 
-import { findOccurrenceFrom, listOccurrences, type Occurrence } from "./occurrences";
+import { findOccurrenceFrom, getCurrentOccurrence, listOccurrences, type Occurrence } from "./occurrences";
 
 /** Has both keys, so that spreading it over a call clears that call's schedule. */
 export const EMPTY_SCHEDULE: Schedule = { nextVisit: undefined, appointment: undefined };
@@ -34,6 +34,11 @@ function storeOccurrence(schedule: Schedule, occurrence: Occurrence | undefined)
 /** Drops every occurrence before `startDate`. */
 export function advanceSchedule(schedule: Schedule, startDate: LocalDate): Schedule {
   return storeOccurrence(schedule, findOccurrenceFrom(schedule, startDate));
+}
+
+/** Makes today's occurrence, which stands for the missed ones, the next visit. Without one, nothing changes. */
+export function storeCurrentOccurrence(schedule: Schedule, today: LocalDate): Schedule {
+  return storeOccurrence(schedule, getCurrentOccurrence(schedule, today));
 }
 
 /** Puts the next visit at `slot`, and starts any series again from there. Exceptions apply to the dates that remain. */

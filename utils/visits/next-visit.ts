@@ -63,10 +63,13 @@ export function findUsualInterval({ call, visits }: CallRecord): IntervalWeeks |
   return minBy(INTERVAL_WEEK_COUNTS, (weekCount) => Math.abs(weekCount * DAYS_PER_WEEK - gapDays));
 }
 
-/** Returns the schedule to offer with a new `visit`. Without a series, it books the usual interval, unless that is past. */
+/**
+ * Returns the schedule to offer with a new `visit`. Without a series or a paused study, it books the usual interval,
+ * unless that is past.
+ */
 export function proposeSchedule(callRecord: CallRecord, visit: HeldVisit, today: LocalDate): Schedule {
   const { call } = callRecord;
-  if (call.appointment?.intervalWeeks !== undefined) return resolveSchedule(call, visit);
+  if (call.appointment?.intervalWeeks !== undefined || call.study?.pausedSchedule) return resolveSchedule(call, visit);
 
   const isStudy = visit.outcome === "study";
   const weekCount = findUsualInterval(callRecord) ?? (isStudy ? 1 : undefined);

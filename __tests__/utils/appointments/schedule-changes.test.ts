@@ -1,7 +1,13 @@
 import { TODAY } from "@/__tests__/support/test-context";
 import { setTimeZone, TIME_ZONES } from "@/__tests__/support/time-zones";
 import { findOccurrenceFrom, getCurrentOccurrence, listOccurrences } from "@/utils/appointments/occurrences";
-import { getMoveRange, moveOccurrence, restartSchedule, skipOccurrence } from "@/utils/appointments/schedule-changes";
+import {
+  getMoveRange,
+  moveOccurrence,
+  restartSchedule,
+  skipOccurrence,
+  storeCurrentOccurrence,
+} from "@/utils/appointments/schedule-changes";
 
 const WEEKLY = { nextVisit: TODAY, appointment: { time: "16:00", intervalWeeks: 1 } };
 const MISSED = { ...WEEKLY, nextVisit: "2026-12-31" };
@@ -41,6 +47,13 @@ test("skipping today's occurrence also drops the missed ones", () => {
 
 test("skipping an overdue occurrence books the coming one", () => {
   expect(skipOccurrence(MISSED, getCurrentOccurrence(MISSED, "2027-01-19"), "2027-01-19").nextVisit).toBe(TODAY);
+});
+
+test.each([
+  ["today's occurrence", TODAY, TODAY],
+  ["the first missed occurrence on another weekday", "2027-01-19", MISSED.nextVisit],
+])("stores %s as the current one of a missed series", (_description, today, expectedDate) => {
+  expect(storeCurrentOccurrence(MISSED, today)).toEqual({ ...MISSED, nextVisit: expectedDate });
 });
 
 test("moves the next occurrence alone", () => {

@@ -35,6 +35,11 @@ test("proposes the usual interval at the same time, without the old topic", () =
   });
 });
 
+test("proposes nothing while a study is paused", () => {
+  const callRecord = createCallRecord({ study: { pausedSchedule: {} } }, ["2027-01-07", "2027-01-14"], "study");
+  expect(proposeSchedule(callRecord, { date: TODAY, outcome: "returnVisit" }, TODAY).nextVisit).toBeUndefined();
+});
+
 test("proposes a next visit that is not due yet", () => {
   const callRecord = createCallRecord({ nextVisit: "2027-01-23" }, ["2027-01-16"]);
   expect(proposeSchedule(callRecord, { date: TODAY, outcome: "returnVisit" }, TODAY).nextVisit).toBe("2027-01-23");
