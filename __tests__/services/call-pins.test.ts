@@ -11,6 +11,7 @@ describe("placeAddress", () => {
   const OTHER_NEAR = { label: "3 Mill Road, Ashby", lat: 40.1, lng: 0, isExact: true };
   const FAR = { label: "3 Mill Road, Springfield", lat: 52, lng: 0, isExact: true };
   const JOINED = { ...NEAR, label: "Oudegracht 158, Utrecht" };
+  const WITH_POSTCODE = { ...NEAR, label: "Dorpsstraat 10, 3734AA Den Dolder" };
 
   async function findPlace(address, places, addressLookup = "on") {
     const context = await createTestContext();
@@ -24,6 +25,9 @@ describe("placeAddress", () => {
     ["a street written in two words", "Oude Gracht 158", [JOINED], JOINED],
     ["the near one of two namesakes", "3 Mill Road", [NEAR, FAR], NEAR],
     ["a far building in the typed locality", "3 Mill Road, Springfield", [NEAR, FAR], FAR],
+    ["a locality followed by its state", "3 Mill Road, Wrenfield NV", [NEAR], NEAR],
+    ["a postcode without its locality", "Dorpsstraat 10, 3734 AA", [WITH_POSTCODE], WITH_POSTCODE],
+    ["a comma after the number", "3, Mill Road", [NEAR], NEAR],
   ])("places %s", async (_title, address, places, place) => {
     expect(await findPlace(address, places)).toEqual({ ok: true, place });
   });
@@ -35,6 +39,8 @@ describe("placeAddress", () => {
     ["a longer house number", "3 Mill Road", [{ ...NEAR, label: "31 Mill Road, Wrenfield" }]],
     ["two near buildings", "3 Mill Road", [NEAR, OTHER_NEAR]],
     ["a far namesake", "3 Mill Road", [FAR]],
+    ["a building in another locality", "3 Mill Road, Rye", [NEAR]],
+    ["a locality that shares one word", "Dorpsstraat 10, Den Ham", [WITH_POSTCODE]],
   ])("rejects %s", async (_title, address, places) => {
     expect(await findPlace(address, places)).toEqual({ ok: false, reason: "notFound" });
   });

@@ -54,6 +54,7 @@ describeContract((openApi) => {
       ["3921 Lumo Circle, Randallstown MD 21133", "3921 Lumo Circle, Randallstown 21133"],
       ["3921 Lumo Circle Randallstown MD", "3921 Lumo Circle, Randallstown 21133"],
       ["3921 Lumo Circle, Randallstown Maryland 21133-1234", "3921 Lumo Circle, Randallstown 21133"],
+      ["3921 Lumo Circle, Randallstown, MD", "3921 Lumo Circle, Randallstown 21133"],
       ["Mariastraat 43-BS", "Mariastraat 43-BS, 3511LN Utrecht"],
       ["Mariastraat 43 bs", "Mariastraat 43-BS, 3511LN Utrecht"],
       ["Jansveld 13, 3512 BD Utrecht", "Jansveld 13, 3512BD Utrecht"],
@@ -62,6 +63,10 @@ describeContract((openApi) => {
       ["Alkali Flat 5", "Alkali Flat 5, 3500AA Utrecht"],
     ])("%s finds its building", async (query, label) => {
       expect((await getPlaces(query))[0]).toMatchObject({ label, isExact: true });
+    });
+
+    test("a locality of three letters is not dropped as a state code", async () => {
+      expect(await getPlaces("Jansveld 13, Ede")).toEqual([]);
     });
 
     test("an unknown number keeps its unit", async () => {

@@ -11,8 +11,9 @@ const UNIT_ID = String.raw`(?:\p{L}?-?\d{1,5}(?:-\d{1,4}|-?\p{L})?|\p{L})(?![\p{
 const ONE_UNIT = String.raw`(?:(?<!\p{L})(?:${UNIT_DESIGNATORS})(?!\p{L})\.? ?#?|#) ?${UNIT_ID}`;
 const UNIT_PATTERN = new RegExp(`${ONE_UNIT}(?:,? ${ONE_UNIT})?`, "iu");
 
-/** The code of a state or province, such as "MD" or "NSW", after the locality and before any postcode. */
-const STATE_CODE_PATTERN = /(?<=,.*) \p{L}{2,3}(?=,? \p{L}?\d|$)|(?<=(?: \S+){3}) \p{L}{2}(?= \d{5}|$)/u;
+/** The code of a state or province, such as "MD" or "NSW", before a postcode or after the locality. "Rye" alone is none. */
+const STATE_CODE_PATTERN =
+  /(?<=,.*) \p{L}{2,3}(?=,? \p{L}?\d)|(?<=,.*\S) \p{L}{2,3}$|(?<=(?: \S+){3}) \p{L}{2}(?= \d{5}|$)/u;
 /** The "-1234" of the ZIP+4 code "21133-1234". */
 const ZIP_EXTENSION_PATTERN = /(?<=\b\d{5})-\d{4}\b/;
 const TRAILING_POSTCODE_PATTERN = /(?<=,.*)\b\d{4,6}$/;
