@@ -25,6 +25,8 @@ import { describeDoorStatus } from "@/utils/territories/territory-text";
 
 import { BuildingPin, DoorPin } from "./door-pin";
 
+/** At `STREET_ZOOM`, one pin covers five terraced houses. */
+const DOOR_ZOOM = STREET_ZOOM + 1;
 const PIN_FRAME = { anchor: "center", size: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE } } as const;
 
 interface TerritoryMapProps {
@@ -42,7 +44,7 @@ function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & 
   const viewport = createViewport(size);
   const doors = view.doors.filter(hasPosition);
   const buildings = view.streets.filter(({ kind }) => kind === "building").filter(hasPosition);
-  const [camera, setCamera] = useState(fitCamera([...doors, ...buildings], viewport) ?? fallbackCamera);
+  const [camera, setCamera] = useState(fitCamera([...doors, ...buildings], viewport, DOOR_ZOOM) ?? fallbackCamera);
   const [locationFailure, setLocationFailure] = useState<LocationFailure>();
   const offer = useStreetOffer({ view: { camera, viewport } });
 

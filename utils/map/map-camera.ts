@@ -68,10 +68,14 @@ export function zoomCamera(camera: MapCamera, zoomDelta: number, viewport: Viewp
 }
 
 /**
- * Returns the closest camera, up to `STREET_ZOOM`, that shows all of `positions` in the uncovered part of `viewport`,
+ * Returns the closest camera, up to `maxZoom`, that shows all of `positions` in the uncovered part of `viewport`,
  * or undefined when `positions` is empty.
  */
-export function fitCamera(positions: readonly Coordinates[], viewport: Viewport): MapCamera | undefined {
+export function fitCamera(
+  positions: readonly Coordinates[],
+  viewport: Viewport,
+  maxZoom = STREET_ZOOM,
+): MapCamera | undefined {
   const points = positions.map(projectToWorld);
   const [firstPoint] = points;
   if (!firstPoint) return undefined;
@@ -84,7 +88,7 @@ export function fitCamera(positions: readonly Coordinates[], viewport: Viewport)
   const worldSize =
     FIT_FRACTION * Math.min(width / (maxX - minX), (height - insets.top - insets.bottom) / (maxY - minY));
   const center = unprojectPoint({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 });
-  return centerCamera(center, Math.min(STREET_ZOOM, Math.log2(worldSize / TILE_SIZE_POINTS)), viewport);
+  return centerCamera(center, Math.min(maxZoom, Math.log2(worldSize / TILE_SIZE_POINTS)), viewport);
 }
 
 /** Returns a fitted `camera` at an integer zoom, at which tiles are drawn unscaled. */

@@ -28,6 +28,10 @@ test("fits one position at street zoom", () => {
   expect(fitCamera([BERLIN], createViewport(SIZE))).toEqual({ center: NEAR_BERLIN, zoom: STREET_ZOOM });
 });
 
+test("fits one position at the given maximum zoom", () => {
+  expect(fitCamera([BERLIN], VIEWPORT, MAX_ZOOM).zoom).toBe(MAX_ZOOM);
+});
+
 test("fits positions across the antimeridian", () => {
   const positions = [179.9, -179.7].map((lng) => ({ lat: -16.8, lng }));
   expect(fitCamera(positions, VIEWPORT).center.lng).toBeCloseTo(-179.9);
