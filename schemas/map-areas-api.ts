@@ -19,16 +19,14 @@
  */
 import { z } from "zod";
 
-import { BYTES_PER_MEGABYTE } from "./limits";
-
 export const AREA_ZOOM = 13;
 export const AREA_GRID_SIZE = 2 ** AREA_ZOOM;
 
 /** The longest time for which the server holds a request, and sends nothing, while the square is rendered. */
 export const MAX_AREA_WAIT_MS = 45_000;
 
-/** The size of a typical town's pack, for display before any request. The phone stores both themes, so twice this. */
-export const ESTIMATED_AREA_BYTES = 5 * BYTES_PER_MEGABYTE;
+/** From a small town's pack to a city centre's, for display before any request. The phone stores twice this. */
+export const ESTIMATED_AREA_MEGABYTES = { min: 2, max: 12 };
 
 const gridIndexSchema = z
   .int()

@@ -29,7 +29,7 @@ async function getStreets(testId = "get-streets-button") {
 
 test("shows the calls without streets and the size, and requests nothing", async () => {
   const { downloadMapArea } = await openMap();
-  expect(screen.getByTestId("coverage-notice")).toHaveTextContent(/3 calls have no streets yet.*About \d+\sMB/);
+  expect(screen.getByTestId("coverage-notice")).toHaveTextContent(/3 calls have no streets yet.*About \d+–\d+\sMB/);
   expect(downloadMapArea).not.toHaveBeenCalled();
 });
 

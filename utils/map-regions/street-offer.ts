@@ -1,6 +1,5 @@
 import type { Coordinates } from "@/schemas/call";
-import { ESTIMATED_AREA_BYTES, type MapArea } from "@/schemas/map-areas-api";
-import { describeSize } from "@/utils/common/size-text";
+import { ESTIMATED_AREA_MEGABYTES, type MapArea } from "@/schemas/map-areas-api";
 import type { Translator } from "@/utils/common/translator";
 
 import { formatAreaId } from "./area-tiles";
@@ -34,6 +33,7 @@ export function planStreetOffer(
   };
 }
 
-export function describeEstimatedSize(translator: Translator, areaCount: number): string {
-  return describeSize(translator, areaCount * ESTIMATED_AREA_BYTES);
+export function describeEstimatedSize({ t, formatNumber }: Translator, areaCount: number): string {
+  const { min, max } = ESTIMATED_AREA_MEGABYTES;
+  return t("common.size.megabytes", { size: `${formatNumber(areaCount * min)}–${formatNumber(areaCount * max)}` });
 }
