@@ -35,7 +35,7 @@ const REGION_HASH_LENGTH = 12;
 
 export interface BuildRegionOptions
   extends
-    Pick<ConvertExtractOptions, "extractPath" | "bounds" | "reportProgress">,
+    Pick<ConvertExtractOptions, "extractPath" | "bounds" | "reportProgress" | "reportWarning">,
     Pick<BuildTilesOptions, "packPath" | "workerCount"> {
   name: string;
   addressPath: string;

@@ -4,7 +4,7 @@ import { parseArgs } from "node:util";
 
 import { convertExtract } from "./map/import/convert-extract";
 import { deriveExtractName } from "./map/import/extract-name";
-import { createProgressReporter } from "./map/import/progress";
+import { createProgressReporter, printWarning } from "./map/import/progress";
 import { openDatabase } from "./postgres/database";
 import { importExtract, removeExtract } from "./postgres/postgres-map-import";
 import type { Database } from "./postgres/tables";
@@ -14,7 +14,11 @@ import { readSettings, serverSettingsSchema } from "./settings";
 const USAGE = "usage: npm run map:import -- EXTRACT.osm.pbf [--name NAME]\n       npm run map:import -- --remove NAME";
 
 async function runImport(database: Database, extractPath: string, name: string): Promise<void> {
-  const batches = convertExtract({ extractPath, reportProgress: createProgressReporter() });
+  const batches = convertExtract({
+    extractPath,
+    reportProgress: createProgressReporter(),
+    reportWarning: printWarning,
+  });
   const { areaCount, addressCount, replacedCount } = await importExtract(database, name, batches).catch(
     (error: unknown) => {
       throw new Error(`Nothing was imported from ${extractPath}: ${describeError(error)}`, { cause: error });

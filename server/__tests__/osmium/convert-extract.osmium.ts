@@ -10,6 +10,7 @@ jest.mock("@/server/src/map/import/world-features", () => ({ loadWorldFeatures: 
 
 const DISTANT_COORDINATES = { lat: 39.5, lng: -98.5 };
 const MISSING_NODE_ID = 999;
+const MISSING_WAY_ID = 998;
 
 const addStreet = ({ addWay }) => addWay(parsePath("0,0 50,50 100,100"), { highway: "residential" });
 
@@ -79,6 +80,27 @@ test("splits a way at a node that the extract lacks", async () => {
   }, TEST_BOUNDS);
   const [{ paths }] = (await convertFile(extractPath)).listFeatures("primary");
   expect(paths.map((path) => path.length)).toEqual([2, 2]);
+});
+
+describe("a named multipolygon", () => {
+  async function listWarnings(otherMemberIds) {
+    const extractPath = writeExtract((builder) => {
+      addStreet(builder);
+      const ringId = builder.addWay(parsePath("10,10 40,10 40,40 10,10"));
+      builder.addRelation([ringId, ...otherMemberIds], { type: "multipolygon", natural: "water", name: "Long Lake" });
+    }, TEST_BOUNDS);
+    const warnings = [];
+    await convertFile(extractPath, { reportWarning: (message) => warnings.push(message) });
+    return warnings;
+  }
+
+  test("is named in a warning when the extract lacks a member", async () => {
+    expect(await listWarnings([MISSING_WAY_ID])).toEqual([expect.stringContaining("(1 with a name): Long Lake.")]);
+  });
+
+  test("causes no warning when it is complete", async () => {
+    expect(await listWarnings([])).toEqual([]);
+  });
 });
 
 test("sorts an extract whose elements are out of order", async () => {

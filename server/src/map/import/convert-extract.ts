@@ -30,7 +30,7 @@ import { type ChunkBuffer, createChunkBuffer } from "./chunk-buffer";
 import { type Coverage, type CoveredSquare, createCoverage, getSquareKey } from "./coverage";
 import { findMostFrequentName } from "./locality-names";
 import { MapBuildError } from "./map-build-error";
-import type { ReportProgress } from "./progress";
+import type { Reporters } from "./progress";
 import { type Extract, openExtract } from "./read-extract";
 import { createShapeFeatures } from "./shape-features";
 import { createShapeSpool, isCoastline, PARTITION_ZOOM, type ShapeSpool } from "./shape-spool";
@@ -50,7 +50,7 @@ export type ExtractBatch =
   | { type: "bounds"; bounds: Bounds; hasCity: boolean }
   | { type: "partition"; areas: NamedArea[]; addressRows: AddressRow[]; isNumberFirst: boolean };
 
-export interface ConvertExtractOptions {
+export interface ConvertExtractOptions extends Reporters {
   extractPath: string;
   /** Crops the bounds in the file's header. With neither, the bounds are the extent of the data. */
   bounds?: Bounds;
@@ -58,7 +58,6 @@ export interface ConvertExtractOptions {
   includesEmptySquares?: boolean;
   /** Called as soon as the bounds are known, and can throw to reject them. */
   validateBounds?: (bounds: Bounds) => void;
-  reportProgress: ReportProgress;
 }
 
 interface Stores {
@@ -144,7 +143,7 @@ async function convertPartition(
 
 async function* convertInDirectory(options: ConvertExtractOptions, directory: string): AsyncGenerator<ExtractBatch> {
   const { extractPath, includesEmptySquares, validateBounds, reportProgress } = options;
-  const extract = await openExtract(extractPath, directory, reportProgress);
+  const extract = await openExtract(extractPath, directory, options);
   const { headerBounds } = extract;
   const knownBounds =
     options.bounds && headerBounds ? intersectBounds(options.bounds, headerBounds) : (options.bounds ?? headerBounds);

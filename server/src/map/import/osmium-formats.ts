@@ -50,9 +50,13 @@ function readOplTags(line: string): Tags {
   return Object.fromEntries(readOplList(line, "T").map((tag) => tag.split("=").map(unescapeText))) as Tags;
 }
 
-export function parseOplRelation(line: string): { tags: Tags; memberIds: number[] } {
-  const memberIds = readOplList(line, "M").map((member) => createElementId(member, /\d+/.exec(member)?.[0]));
-  return { tags: readOplTags(line), memberIds };
+export function parseOplRelation(line: string): { elementId: number; tags: Tags; memberIds: number[] } {
+  const parseElementId = (text: string): number => createElementId(text, /\d+/.exec(text)?.[0]);
+  return {
+    elementId: parseElementId(line),
+    tags: readOplTags(line),
+    memberIds: readOplList(line, "M").map(parseElementId),
+  };
 }
 
 /** Returns what an extract has of a way that leaves it, or undefined when `line` is not such a way. */

@@ -7,14 +7,15 @@ import { z } from "zod";
 import { type Bounds, boundsSchema } from "@/schemas/tile-pack";
 
 import { MapBuildError } from "./map-build-error";
-import { EXPORT_CONFIG } from "./osm-tags";
+import { EXPORT_CONFIG, getAreaKind } from "./osm-tags";
 import { runOsmium, streamOsmium } from "./osmium";
 import { parseCroppedWay, parseExportedShape, parseOplRelation } from "./osmium-formats";
-import type { ReportProgress } from "./progress";
+import type { Reporters } from "./progress";
 import type { Shape } from "./shape";
 
 const OPL_OUTPUT = ["--output-format", "opl,add_metadata=false"];
 const READ_STAGE = "Reading the extract";
+const MAX_LISTED_AREA_COUNT = 10;
 
 const fileInfoSchema = z.object({
   header: z.object({ boxes: z.array(z.array(z.number())) }),
@@ -27,30 +28,48 @@ export interface Extract {
   readShapes: () => AsyncGenerator<Shape[]>;
 }
 
+/** By element id. */
+interface Relations {
+  /** Of the members of `associatedStreet` relations, which `osmium export` omits. */
+  streetNames: Map<number | undefined, string>;
+  /** Of the multipolygons that the map draws. `osmium export` silently omits one with a missing member. */
+  areaNames: Map<number | undefined, string>;
+}
+
 async function sortExtract(extractPath: string, temporaryDirectory: string): Promise<string> {
   const sortedPath = path.join(temporaryDirectory, "sorted.osm.pbf");
   await runOsmium(["sort", "--strategy", "multipass", "--output", sortedPath, extractPath]);
   return sortedPath;
 }
 
-/** `osmium export` omits `associatedStreet` relations, which name the street of their members. */
-async function readStreetNames(extractPath: string): Promise<Map<number | undefined, string>> {
-  const namesByElementId = new Map<number | undefined, string>();
-  const args = ["tags-filter", "--omit-referenced", ...OPL_OUTPUT, extractPath, "r/type=associatedStreet"];
-  for await (const lines of streamOsmium(args)) {
-    for (const { tags, memberIds } of lines.map(parseOplRelation)) {
-      if (tags.name) for (const memberId of memberIds) namesByElementId.set(memberId, tags.name);
+async function readRelations(extractPath: string): Promise<Relations> {
+  const relations: Relations = { streetNames: new Map(), areaNames: new Map() };
+  const filter = "r/type=associatedStreet,multipolygon";
+  for await (const lines of streamOsmium(["tags-filter", "--omit-referenced", ...OPL_OUTPUT, extractPath, filter])) {
+    for (const { elementId, tags, memberIds } of lines.map(parseOplRelation)) {
+      if (!tags.name) continue;
+      if (tags.type === "associatedStreet")
+        for (const memberId of memberIds) relations.streetNames.set(memberId, tags.name);
+      else if (getAreaKind(tags)) relations.areaNames.set(elementId, tags.name);
     }
   }
-  return namesByElementId;
+  return relations;
+}
+
+function describeOmittedAreas(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_AREA_COUNT).join(", ");
+  return (
+    `incomplete or invalid multipolygons are not drawn (${names.length} with a name): ${listedNames}. ` +
+    "An extract that is cut with `osmium extract --strategy smart` keeps multipolygons complete."
+  );
 }
 
 async function* readShapes(
   extractPath: string,
   temporaryDirectory: string,
-  reportProgress: ReportProgress,
+  { reportProgress, reportWarning }: Reporters,
 ): AsyncGenerator<Shape[]> {
-  const streetNames = await readStreetNames(extractPath);
+  const { streetNames, areaNames: omittedAreaNames } = await readRelations(extractPath);
   const configPath = path.join(temporaryDirectory, "export.json");
   await writeFile(configPath, JSON.stringify(EXPORT_CONFIG));
   const getIndexArgs = (fileName: string): string[] => [
@@ -72,7 +91,10 @@ async function* readShapes(
   ];
   for await (const lines of streamOsmium(exportArgs, handleStderr)) {
     const shapes = lines.map(parseExportedShape);
-    for (const { tags, elementId } of shapes) tags["addr:street"] ??= streetNames.get(elementId);
+    for (const { tags, elementId } of shapes) {
+      tags["addr:street"] ??= streetNames.get(elementId);
+      omittedAreaNames.delete(elementId);
+    }
     yield shapes;
   }
 
@@ -84,14 +106,16 @@ async function* readShapes(
     }
   }
   reportProgress(READ_STAGE, 100, 100);
+  if (omittedAreaNames.size > 0) reportWarning?.(describeOmittedAreas([...omittedAreaNames.values()]));
 }
 
 /** Checks the whole file. An unsorted one is sorted into `temporaryDirectory`, which also holds the node index. */
 export async function openExtract(
   extractPath: string,
   temporaryDirectory: string,
-  reportProgress: ReportProgress,
+  reporters: Reporters,
 ): Promise<Extract> {
+  const { reportProgress } = reporters;
   if (!statSync(extractPath, { throwIfNoEntry: false })?.isFile()) {
     throw new MapBuildError(`${extractPath} does not exist or is not a file`);
   }
@@ -106,6 +130,6 @@ export async function openExtract(
   const [west, south, east, north] = header.boxes[0] ?? [];
   return {
     headerBounds: boundsSchema.safeParse({ west, south, east, north }).data,
-    readShapes: () => readShapes(sortedPath, temporaryDirectory, reportProgress),
+    readShapes: () => readShapes(sortedPath, temporaryDirectory, reporters),
   };
 }
