@@ -66,3 +66,10 @@ test("swiping a row closes the row that was open", async ({ app }) => {
   await app.tapElements("call-action-share");
   await expect(app.getElement("share-call-sheet")).toContainText("Benjamin Okafor");
 });
+
+test("the list of 2,000 calls mounts no more rows while a call covers it", async ({ app, page }) => {
+  await app.openApp({ seed: "large" });
+  await app.tapElements("tab-calls", "call-row", "back-button");
+  await expect(app.getElement("call-row").first()).toBeVisible();
+  expect(await page.getByTestId("call-row").count()).toBeLessThan(40);
+});

@@ -3,6 +3,12 @@
   scrollbar-width: none;
 }
 
+/* On a phone a covered screen keeps its layout. Without one, FlashList measures rows of no height and mounts them all. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .desktop-preview {
   display: flex;
   flex: 1;
