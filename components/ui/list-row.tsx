@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from "./touchable";
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  "role" | "aria-checked" | "aria-expanded" | "disabled" | "isDimmed" | "isRepeatable" | "isRepeatable" | "testID"
+  "role" | "aria-checked" | "aria-expanded" | "disabled" | "isDimmed" | "isRepeatable" | "testID"
 > {
   title: string;
   subtitle?: string;
