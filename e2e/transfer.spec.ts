@@ -29,3 +29,15 @@ test("calls opened from another app are placed by address", async ({ app, devSer
   await app.tapElements("import-confirm", "import-pins-start");
   await expect(app.getElement("import-pins-result")).toContainText("1 of 2 placed on the map");
 });
+
+test("imported calls are exported with their phone numbers as text", async ({ app }) => {
+  await app.openApp();
+  await openFileWithApp(app, "Name,Phone\nAna,+31 6 1234 5678\nBao,0612345678");
+  await app.tapElements("import-confirm", "import-done", "tab-settings", "export-link", "export-calls");
+  await app.page.waitForFunction(() => window.doorleaf.sharing.sharedFiles.length > 0);
+  const text = await app.page.evaluate(async () => {
+    const { files, sharing } = window.doorleaf;
+    return new TextDecoder().decode(await files.readBytes(sharing.sharedFiles[0].uri));
+  });
+  expect(text).toMatch(/,'\+31 6 1234 5678,.*\r\n.*,'0612345678,/);
+});

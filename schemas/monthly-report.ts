@@ -57,8 +57,8 @@ export const monthlyReportSchema = z.object({
   isDismissed: z.boolean().optional(),
   /** True for a month brought in from another app. It is never offered for sending. */
   isImported: z.boolean().optional(),
-  /** Identifies the imported figures that were added to existing ones, so that a second import skips them. */
-  mergedImports: createArraySchema(z.string()).optional(),
+  /** Identifies the imported figures, so that a second import skips them even after an edit. */
+  importFingerprints: createArraySchema(z.string()).optional(),
   /** When the report was marked as sent, and its figures at that time. Only version 1.0 wrote `totals`. */
   submission: z
     .object({ sentAt: timestampSchema, figures: submissionFiguresSchema, totals: totalsSchema.optional() })

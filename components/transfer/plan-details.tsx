@@ -7,9 +7,8 @@ import { formatDuration } from "@/utils/common/duration";
 import { capitalizeFirstLetter } from "@/utils/common/formatter";
 import type { Translator } from "@/utils/common/translator";
 import { OMISSION_KINDS, type ImportBatch, type ImportProblem } from "@/utils/transfer/import-batch";
-import { listMonthTotals, type ImportSummary } from "@/utils/transfer/import-summary";
+import { DUPLICATE_KINDS, listMonthTotals, type ImportSummary } from "@/utils/transfer/import-summary";
 import { abbreviateText } from "@/utils/transfer/spreadsheet/column-samples";
-import { SHEET_KINDS } from "@/utils/transfer/spreadsheet/columns";
 
 import { DetailList, type DetailRow } from "./detail-list";
 
@@ -51,7 +50,10 @@ export function PlanDetails({ batch, summary, unusedColumnCount }: PlanDetailsPr
   const translator = useTranslator();
   const { t, formatMonth, formatNumber } = translator;
   const omissions = [
-    ...SHEET_KINDS.map((kind) => ({ title: t(`transfer.duplicate.${kind}`), count: summary.duplicateCounts[kind] })),
+    ...DUPLICATE_KINDS.map((kind) => ({
+      title: t(`transfer.duplicate.${kind}`),
+      count: summary.duplicateCounts[kind],
+    })),
     ...OMISSION_KINDS.map((kind) => ({ title: t(`transfer.omission.${kind}`), count: batch.omissions[kind] ?? 0 })),
     { title: t("transfer.columns.unusedCount"), count: unusedColumnCount },
   ].filter(({ count }) => count > 0);

@@ -40,7 +40,7 @@ export async function previewImport(
   const today = toLocalDate(context.adapters.clock.getNow());
   const result: SheetResult =
     source.kind === "sheet"
-      ? await convertSheet(source, conversionOptions)
+      ? await convertSheet(source, today, conversionOptions)
       : { ok: true, batch: await convertWitnessWork(source.backup, today, conversionOptions) };
   if (!result.ok) return result;
   const plan = await planBatch(context, result.batch, { ...options, ...scaleProgress(options, CONVERSION_SHARE, 1) });

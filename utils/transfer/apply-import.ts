@@ -1,5 +1,6 @@
 import { groupBy } from "es-toolkit/array/groupBy";
 import { partition } from "es-toolkit/array/partition";
+import { union } from "es-toolkit/array/union";
 
 import type { DayDelta, DayFigures } from "@/schemas/day-entry";
 import type { MonthlyReport } from "@/schemas/monthly-report";
@@ -67,9 +68,7 @@ function addToReport(records: Records, report: MonthlyReport, imported: Imported
   if (creditLabel !== "" && storedFigures.creditMinutes === 0) {
     updated.creditLabels = { ...report.creditLabels, [period]: creditLabel };
   }
-  if (hasNonZeroFigure(storedFigures)) {
-    updated.mergedImports = [...(report.mergedImports ?? []), getFingerprint(period, figures)];
-  }
+  updated.importFingerprints = union(report.importFingerprints ?? [], [getFingerprint(period, figures)]);
   return updated;
 }
 
@@ -79,7 +78,7 @@ function createReports(plan: ImportPlan, addedFigures: ImportedFigures[], curren
   const answersByMonth = Object.fromEntries(plan.answers.map((answers) => [answers.month, answers]));
   return Object.keys({ ...figuresByMonth, ...answersByMonth }).map((month) => {
     const report: MonthlyReport = { ...getMonthlyReport(plan.base, month), ...answersByMonth[month] };
-    // The current month, and one that the user has kept here, are still hers to hand in.
+    // The current month, and one that the user has kept here, can still be submitted.
     if (month < currentMonth && isMonthEmpty(plan.base, month)) report.isImported = true;
     return (figuresByMonth[month] ?? []).reduce((updated, figures) => addToReport(plan.base, updated, figures), report);
   });

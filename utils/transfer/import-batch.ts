@@ -108,3 +108,7 @@ export const EMPTY_BATCH: ImportBatch = {
 export function isMonthKey(period: DateOrMonth): boolean {
   return period.length === "YYYY-MM".length;
 }
+
+export function hasAnswer({ hasParticipated, bibleStudies, comments }: ImportedAnswers): boolean {
+  return hasParticipated !== undefined || bibleStudies !== undefined || comments !== "";
+}

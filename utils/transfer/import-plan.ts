@@ -12,14 +12,14 @@ import { applyRoleChange } from "@/utils/goals/roles";
 import { getPublicationCatalog, type GetDisplayedTitle } from "@/utils/publications/publication-catalog";
 import { getMonthlyReport } from "@/utils/records/monthly-reports";
 
-import type { ImportBatch, ImportedAnswers, ImportedSettings } from "./import-batch";
+import { hasAnswer, type ImportBatch, type ImportedAnswers, type ImportedSettings } from "./import-batch";
 import { planCalls, type PlannedCalls } from "./plan-calls";
 import { planFigures, planNotes, type PlannedFigures } from "./plan-days";
 import { planTerritories, type PlannedTerritories } from "./plan-territories";
 import { scaleProgress } from "./slices";
 import { createTitleResolver } from "./title-references";
 
-/** What happens to imported figures where there already is time. */
+/** What happens to imported figures that conflict with stored ones. */
 export const CONFLICT_CHOICES = ["keep", "add"] as const;
 export type ConflictChoice = (typeof CONFLICT_CHOICES)[number];
 
@@ -42,9 +42,8 @@ export interface ImportPlan extends PlannedCalls, PlannedTerritories {
 
 /** Returns whether the user has entered neither a figure nor an answer for `month`. */
 export function isMonthEmpty(records: Records, month: MonthKey): boolean {
-  const { hasParticipated, bibleStudies, comments } = getMonthlyReport(records, month);
-  const hasAnswer = hasParticipated !== undefined || bibleStudies !== undefined || comments !== "";
-  return !hasAnswer && Object.values(calculateMonthTotals(records, month)).every((total) => total === 0);
+  if (hasAnswer(getMonthlyReport(records, month))) return false;
+  return Object.values(calculateMonthTotals(records, month)).every((total) => total === 0);
 }
 
 /** Puts the imported roles of the months before the user's first role ahead of hers. */

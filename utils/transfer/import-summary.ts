@@ -9,15 +9,17 @@ import { calculateTotals } from "@/utils/day-editor/totals";
 
 import { isMonthKey, type ImportBatch, type ImportProblem } from "./import-batch";
 import { listAddedFigures, type ConflictChoice, type ImportPlan } from "./import-plan";
-import type { SheetKind } from "./spreadsheet/columns";
 
 export const COUNTED_KINDS = ["days", "months", "calls", "visits", "notes", "doors"] as const;
 export type CountedKind = (typeof COUNTED_KINDS)[number];
 
+export const DUPLICATE_KINDS = ["days", "answers", "calls", "doors"] as const;
+type DuplicateKind = (typeof DUPLICATE_KINDS)[number];
+
 export interface ImportSummary {
   addedCounts: Record<CountedKind, number>;
   /** What the file holds and the phone already has. */
-  duplicateCounts: Record<SheetKind, number>;
+  duplicateCounts: Record<DuplicateKind, number>;
   conflictCount: number;
   hasAdditions: boolean;
   problems: ImportProblem[];
@@ -42,6 +44,7 @@ export function summarizeImport(plan: ImportPlan, choice: ConflictChoice): Impor
     addedCounts,
     duplicateCounts: {
       days: batch.figures.length - plan.figures.length,
+      answers: batch.answers.length - plan.answers.length,
       calls: batch.calls.length - plan.calls.length,
       doors: doorCount - plan.doors.length - plan.rejectedDoorCount,
     },

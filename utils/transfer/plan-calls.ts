@@ -24,6 +24,28 @@ interface CallPlanContext {
   now: Date;
 }
 
+function getPhoneKey({ name, phoneNote }: ImportedCall["call"]): string {
+  return getCallKey({ name, phoneNote, address: "" });
+}
+
+/** Matches by `getCallKey`, and the rest by name and phone, which recognizes a call whose address was edited. */
+function matchStoredCalls(
+  records: Records,
+  importedCalls: readonly ImportedCall[],
+): Map<ImportedCall, Call | undefined> {
+  const storedCalls = listRetainedCalls(records);
+  if (storedCalls.length === 0) return new Map();
+  const takeByCallKey = createMatcher(storedCalls, getCallKey);
+  const matches = new Map(importedCalls.map((imported) => [imported, takeByCallKey(getCallKey(imported.call))]));
+  const matchedCalls = new Set(matches.values());
+  const remainingCalls = storedCalls.filter((call) => call.name && call.phoneNote && !matchedCalls.has(call));
+  const takeByPhoneKey = createMatcher(remainingCalls, getPhoneKey);
+  for (const [imported, storedCall] of matches) {
+    if (!storedCall) matches.set(imported, takeByPhoneKey(getPhoneKey(imported.call)));
+  }
+  return matches;
+}
+
 /** Returns the calls and visits that `records` lack. A stored call keeps its fields. */
 export async function planCalls(
   records: Records,
@@ -34,7 +56,7 @@ export async function planCalls(
   const planned: PlannedCalls = { calls: [], visits: [], studiedCalls: [] };
   if (importedCalls.length === 0) return planned;
   const timestamp = now.toISOString();
-  const takeStoredCall = createMatcher(listRetainedCalls(records), getCallKey);
+  const matches = matchStoredCalls(records, importedCalls);
 
   function addCall({ call, visits }: ImportedCall): string {
     const id = generateId();
@@ -52,7 +74,7 @@ export async function planCalls(
   }
 
   await forEachInSlices(importedCalls, options, (importedCall) => {
-    const storedCall = takeStoredCall(getCallKey(importedCall.call));
+    const storedCall = matches.get(importedCall);
     const callId = storedCall?.id ?? addCall(importedCall);
     // Visits match by date alone, so that one whose notes were edited is not added again.
     const takeStoredVisit = createMatcher(storedCall ? listGroup(records, "visits", callId) : [], ({ date }) => date);

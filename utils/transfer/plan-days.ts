@@ -16,8 +16,10 @@ import { createMatcher, getMatchKey } from "./match-keys";
 import { forEachInSlices } from "./slices";
 import type { TitleResolver } from "./title-references";
 
+const COUNT_NAMES = ["placements", "videos", "returnVisits", "studies"] as const;
+
 export interface PlannedFigures extends ImportedFigures {
-  /** True when the period already has time, so that the user chooses whether to add to it. */
+  /** True when the period may already include these figures, so that the user chooses whether to add them. */
   hasConflict: boolean;
   /** True when the sum with the stored day would pass a daily limit. Such figures are never added. */
   exceedsLimit: boolean;
@@ -27,7 +29,7 @@ export function getPeriodFigures(records: Records, period: string): DayFigures {
   return isMonthKey(period) ? getUndatedFigures(records, period) : getDayFigures(records, period);
 }
 
-/** Returns a value for `MonthlyReport.mergedImports`. It ignores titles, which depend on the language. */
+/** Returns a value for `MonthlyReport.importFingerprints`. It ignores titles, which depend on the language. */
 export function getFingerprint(period: string, figures: DayFigures): string {
   const { minutes, creditMinutes, placements, videos, returnVisits, studies } = calculateTotals([figures]);
   return [period, minutes, creditMinutes, placements, videos, returnVisits, studies].join(":");
@@ -37,16 +39,22 @@ function isAlreadyImported(records: Records, { period, figures }: ImportedFigure
   const storedFigures = getPeriodFigures(records, period);
   if (!hasNonZeroFigure(storedFigures)) return false;
   const fingerprint = getFingerprint(period, figures);
-  const { mergedImports = [] } = getMonthlyReport(records, getMonthKey(period));
-  return fingerprint === getFingerprint(period, storedFigures) || mergedImports.includes(fingerprint);
+  const { importFingerprints = [] } = getMonthlyReport(records, getMonthKey(period));
+  return fingerprint === getFingerprint(period, storedFigures) || importFingerprints.includes(fingerprint);
 }
 
-/** An undated total may already include any day of its month, and the reverse. */
-function hasStoredTime(records: Records, period: string): boolean {
-  const overlappingFigures = isMonthKey(period)
-    ? [calculateMonthTotals(records, period)]
-    : [getDayFigures(records, period), getUndatedFigures(records, getMonthKey(period))];
-  return overlappingFigures.some(({ minutes, creditMinutes }) => minutes + creditMinutes > 0);
+/**
+ * Returns whether the period has time, or a count that `figures` have too.
+ * An undated total may already include any day of its month, and the reverse.
+ */
+function hasConflict(records: Records, { period, figures }: ImportedFigures): boolean {
+  const stored = isMonthKey(period)
+    ? calculateMonthTotals(records, period)
+    : calculateTotals([getDayFigures(records, period), getUndatedFigures(records, getMonthKey(period))]);
+  const imported = calculateTotals([figures]);
+  return (
+    stored.minutes + stored.creditMinutes > 0 || COUNT_NAMES.some((name) => stored[name] > 0 && imported[name] > 0)
+  );
 }
 
 /** Returns the `importedFigures` that `records` lack, with publication ids in place of title references. */
@@ -70,7 +78,7 @@ export async function planFigures(
     plannedFigures.push({
       ...imported,
       figures,
-      hasConflict: hasStoredTime(records, imported.period),
+      hasConflict: hasConflict(records, imported),
       exceedsLimit: exceedsDayLimit(imported.period, figures),
     });
   });

@@ -56,8 +56,22 @@ test("makes one call of the rows of one person", async () => {
   expect(calls.map(({ visits }) => visits.length)).toEqual([2]);
 });
 
+test("keeps namesakes with different notes apart in a sheet without visits", async () => {
+  expect((await convertContent("Name,Notes\nMaria,Red door\nMaria,By the park")).calls).toHaveLength(2);
+});
+
+test("puts the postal code after the town when its column is", async () => {
+  const text = "Name,Address,City,ZIP\nAna,3 Mill Road,Maplewood,55109";
+  expect((await convertFirstCall(text)).address).toBe("3 Mill Road, Maplewood 55109");
+});
+
 test("keeps an unreadable detail in the notes", async () => {
   expect((await convertFirstCall("Name,Next visit\nAna,after lunch")).notes).toBe("Next visit: after lunch");
+});
+
+test("makes no visit of a future date", async () => {
+  const { calls } = await convertContent("Name,Date\nAna,2099-01-05");
+  expect(calls).toMatchObject([{ call: { notes: "Date: 2099-01-05" }, visits: [] }]);
 });
 
 test("reports a name that is too long", async () => {

@@ -43,6 +43,7 @@ test.each([
   "Saturday, March 14, 2026",
   "14 de março de 2026",
   "14. März 2026",
+  "14. Mrz 26",
   "2026-03-14 09:30",
   "46095",
 ])("reads the date %s", async (date) => {
@@ -77,6 +78,33 @@ test.each(["Total,1", "Total March 2026,1", ",1,Gesamt"])("counts the row %s as 
 
 test("keeps a month's row undated", async () => {
   expect(listMinutes(await convertContent("Month,Hours\nMarch 2026,52"))).toEqual([["2026-03", 3120]]);
+});
+
+test.each(["Mar-26", "Mrz 26", "mar/26", "2026-03-01"])("reads %s in a column of months as a month", async (cell) => {
+  expect(listMinutes(await convertContent(`Month,Hours\n${cell},12`))).toEqual([["2026-03", 720]]);
+});
+
+test("counts a month's row that repeats the sum of its days as a total", async () => {
+  const batch = await convertContent("Date,Hours\n2026-03-14,1\n2026-03-15,2\nMarch 2026,3");
+  expect(batch).toMatchObject({
+    figures: [{ period: "2026-03-14" }, { period: "2026-03-15" }],
+    omissions: { totalRows: 1 },
+  });
+});
+
+test("keeps the comment of a month's total", async () => {
+  const { answers } = await convertContent("Date,Hours,Notes\n2026-03-14,1\nMarch 2026,1,Ill");
+  expect(answers).toMatchObject([{ comments: "Ill" }]);
+});
+
+test("keeps exported undated hours that equal the sum of the days", async () => {
+  const batch = await convertContent("Date,Hours\n2026-03-14,1\n2026-03 (whole month),1");
+  expect(listMinutes(batch)).toContainEqual(["2026-03", 60]);
+});
+
+test("reads a pasted cell that starts with a quotation", async () => {
+  const { notes } = await convertContent('Date\tHours\tNotes\n2026-03-14\t1\t"Awake!" left');
+  expect(notes).toMatchObject([{ text: '"Awake!" left' }]);
 });
 
 test("keeps the comments of two rows of one month", async () => {

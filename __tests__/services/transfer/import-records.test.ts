@@ -81,6 +81,34 @@ describe("a day that already has time", () => {
   });
 });
 
+test("does not add a day again after it was edited", async () => {
+  const context = await createTestContext();
+  await importContent(context, DAYS_CSV);
+  await applyFigureEdits(context, [{ date: DATE, figure: "minutes", difference: 20 }]);
+  await importContent(context, DAYS_CSV, "add");
+  expect(getStoredFigures(context, DATE).minutes).toBe(170);
+});
+
+test("keeps the count of a day without time", async () => {
+  const context = await createContext({ days: { [DATE]: { returnVisits: 1 } } });
+  await importContent(context, `Date,Return visits\n${DATE},2`, "keep");
+  expect(getStoredFigures(context, DATE).returnVisits).toBe(1);
+});
+
+test("reports the answers that it skips for a month with figures", async () => {
+  const { plan } = await previewContent(await createContextWithTime(), "Month,Hours,Notes\n2026-11,5,Ill");
+  expect(summarizeImport(plan, "add").duplicateCounts.answers).toBe(1);
+});
+
+test("recognizes a call with an edited address by its name and phone", async () => {
+  const call = createCallFixture({ name: "Ana", address: "5 Mill Road", phoneNote: "555 0100" });
+  const { plan } = await previewContent(
+    await createContext({ calls: [call] }),
+    "Name,Address,Phone\nAna,Mill Rd,555-0100",
+  );
+  expect(plan.calls).toEqual([]);
+});
+
 test("does not count the days of a month whose total the user entered", async () => {
   const context = await createTestContext();
   await saveMonthTotals(context, [{ month: "2026-11", minutes: 225 }]);

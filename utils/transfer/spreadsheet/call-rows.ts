@@ -57,7 +57,9 @@ function readAddress(row: RowReader): string {
   if (row.getText("address").includes(VALUE_SEPARATOR)) row.keepCell("address");
   const isNumberFirst = row.isBefore("houseNumber", "street");
   const street = isNumberFirst ? joinMissingParts("houseNumber", "street") : joinMissingParts("street", "houseNumber");
-  const lines = [...fullAddress.split("\n"), street, joinMissingParts("postalCode", "city")];
+  const isCityFirst = row.isBefore("city", "postalCode");
+  const locality = isCityFirst ? joinMissingParts("city", "postalCode") : joinMissingParts("postalCode", "city");
+  const lines = [...fullAddress.split("\n"), street, locality];
   return row.limitText("address", MAX_ADDRESS_LENGTH, lines.map(toSingleLine).filter(Boolean).join(", "));
 }
 
@@ -97,8 +99,8 @@ function readScheduleAndStudy(row: RowReader): Schedule & Pick<CallFields, "stud
 }
 
 function readVisits(row: RowReader): ImportedVisit[] {
-  const firstDate = row.readOrKeep("firstVisit", row.parseDate);
-  const date = row.readOrKeep("visitDate", row.parseDate);
+  const firstDate = row.readOrKeep("firstVisit", row.parsePastDate);
+  const date = row.readOrKeep("visitDate", row.parsePastDate);
   const visits: ImportedVisit[] = [];
   if (firstDate && firstDate !== date)
     visits.push({ date: firstDate, outcome: "firstCall", notes: "", placements: {} });
@@ -137,14 +139,21 @@ function readCallFields(row: RowReader): Partial<CallFields> & Pick<CallFields, 
   };
 }
 
+/** In a sheet without visits, only the notes distinguish namesakes who have no address or phone. */
+function getPersonKey(row: RowReader, fields: Parameters<typeof getCallKey>[0]): string {
+  const callId = row.getText("callId");
+  if (callId !== "") return [callId, fields.name, fields.address].join("\n");
+  const isNameOnly = fields.address === "" && !fields.phoneNote && !row.hasColumn("visitDate");
+  return [getCallKey(fields), ...(isNameOnly ? row.listTexts("notes") : [])].join("\n");
+}
+
 /** Converts a sheet with a row for each person or visit. Of one person's rows, the last value of a field wins. */
 export function createCallConverter(): RowConverter {
   const callsByKey = new Map<string, ImportedCall>();
 
   function addRow(row: RowReader): void {
     const fields = readCallFields(row);
-    const callId = row.getText("callId");
-    const key = callId === "" ? getCallKey(fields) : [callId, fields.name, fields.address].join("\n");
+    const key = getPersonKey(row, fields);
     const previous = callsByKey.get(key);
     if (!previous && fields.name === "" && fields.address === "" && fields.lat === undefined) {
       throw row.createError("missingPerson");

@@ -1,9 +1,9 @@
 import { MONTHS_PER_YEAR } from "@/constants/time";
 import type { LocalDate, LocalTime, MonthKey } from "@/schemas/primitives";
-import { shiftDate, toLocalDate } from "@/utils/common/local-date";
+import { getMonthKey, shiftDate, toLocalDate } from "@/utils/common/local-date";
 import { normalizeSearchText } from "@/utils/common/search-text";
 
-import type { DateOrMonth } from "../import-batch";
+import { isMonthKey, type DateOrMonth } from "../import-batch";
 import { findMonthNumber } from "./terms";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
@@ -20,6 +20,7 @@ const SERIAL_EPOCH_DATE = "1899-12-30";
 const ISO_DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:\d\d)$/;
 const SERIAL_PATTERN = /^(\d{5})(?:[.,]\d+)?$/;
+const SHORT_MONTH_PATTERN = /^(\D+)(\d\d)$/;
 const TIME_PATTERN = /(?:^|[\sT])(\d{1,2})[:h]([0-5]\d)(?::[\d.]+)?\s*(?:([ap])\.?\s?m\.?)?$/i;
 
 const padNumber = (value: number): string => String(value).padStart(2, "0");
@@ -77,6 +78,15 @@ export function parsePeriod(cell: string, order: DateOrder): DateOrMonth | undef
   return monthNumber && numbers.length < 3
     ? parseNamedPeriod(monthNumber, numbers)
     : parseNumericPeriod(numbers, order);
+}
+
+/** Like `parsePeriod`, for a column of months. A spreadsheet saves a month as "Mar-26" or as its first day. */
+export function parseMonthCell(cell: string, order: DateOrder): DateOrMonth | undefined {
+  const [, monthName = "", year] = SHORT_MONTH_PATTERN.exec(cell) ?? [];
+  const monthNumber = findMonthNumber(monthName);
+  if (year && monthNumber) return createMonthKey(year, monthNumber);
+  const period = parsePeriod(cell, order);
+  return period && !isMonthKey(period) && period.endsWith("-01") ? getMonthKey(period) : period;
 }
 
 /** Parses the time of day at the end of `cell`: "16:30", "16h30" or "4:30:00 PM". */

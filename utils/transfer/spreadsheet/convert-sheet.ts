@@ -1,3 +1,4 @@
+import type { LocalDate } from "@/schemas/primitives";
 import type { Failure, Success } from "@/types/result";
 import type { TaskOptions } from "@/types/task";
 
@@ -80,7 +81,7 @@ function isTotalRow(kind: SheetKind, { cells }: TableRow, row: RowReader): boole
 }
 
 /** Converts the rows below the header. A row that cannot be read becomes a problem, and the others are imported. */
-export async function convertSheet(sheet: Sheet, options: TaskOptions = {}): Promise<SheetResult> {
+export async function convertSheet(sheet: Sheet, today: LocalDate, options: TaskOptions = {}): Promise<SheetResult> {
   const { kind, fields, headerIndex } = sheet.layout;
   if (!hasRequiredFields(sheet.layout)) return { ok: false, reason: "missingColumns" };
   const rows = listDataRows(sheet);
@@ -96,7 +97,14 @@ export async function convertSheet(sheet: Sheet, options: TaskOptions = {}): Pro
   const { order, ambiguousCell } = detector.getResult();
   if (ambiguousCell && !sheet.dateOrder) return { ok: false, reason: "ambiguousDate", ambiguousCell };
 
-  const columns = { headers, columnIndexesByField, dateOrder: (ambiguousCell && sheet.dateOrder) || order };
+  const hasMonthColumn = findTermValue(headers[fields.indexOf("date")] ?? "", ["month"]) !== undefined;
+  const columns = {
+    headers,
+    columnIndexesByField,
+    dateOrder: (ambiguousCell && sheet.dateOrder) || order,
+    today,
+    hasMonthColumn,
+  };
   const headerCells = sheet.rows[headerIndex]?.cells;
   const converter = CONVERTERS[kind]();
   const problems: ImportProblem[] = [];
@@ -117,6 +125,7 @@ export async function convertSheet(sheet: Sheet, options: TaskOptions = {}): Pro
       problems.push(error.problem);
     }
   });
-  const batch = { ...EMPTY_BATCH, ...converter.getResult(), problems, omissions: { totalRows: totalRowCount } };
-  return { ok: true, batch, ambiguousCell };
+  const result = converter.getResult();
+  const omissions = { totalRows: totalRowCount + (result.omissions?.totalRows ?? 0) };
+  return { ok: true, batch: { ...EMPTY_BATCH, ...result, problems, omissions }, ambiguousCell };
 }

@@ -1,13 +1,18 @@
+import { groupBy } from "es-toolkit/array/groupBy";
+import { partition } from "es-toolkit/array/partition";
+import { sumBy } from "es-toolkit/math/sumBy";
+
 import type { DayFigures } from "@/schemas/day-entry";
 import { MAX_COUNT } from "@/schemas/limits";
 import { MAX_REPORT_COMMENTS_LENGTH } from "@/schemas/monthly-report";
 import type { MonthKey, Placements } from "@/schemas/primitives";
 import { PLACEMENT_KINDS } from "@/schemas/publication";
+import { getMonthKey } from "@/utils/common/local-date";
 import { toSingleLine } from "@/utils/common/single-line";
 import { sumPlacements } from "@/utils/publications/placements";
 
 import { createDayCollector } from "../day-collector";
-import { isMonthKey, type ImportedAnswers } from "../import-batch";
+import { hasAnswer, isMonthKey, type ImportBatch, type ImportedAnswers, type ImportedFigures } from "../import-batch";
 import { countReferencesOfKind, parseTitleReference, toTitleReference } from "../title-references";
 import { parseTime } from "./cell-dates";
 import { parseBoolean, parseCount, parseHours, parseTitles } from "./cell-values";
@@ -64,10 +69,25 @@ function readAnswers(row: RowReader, month: MonthKey, earlier: ImportedAnswers |
   };
 }
 
+/** Returns those of `months` whose undated hours only repeat the sum of their days. */
+function findSubtotalMonths(figures: readonly ImportedFigures[], months: ReadonlySet<MonthKey>): Set<string> {
+  const figuresByMonth = groupBy(figures, ({ period }) => getMonthKey(period));
+  return new Set(
+    [...months].filter((month) => {
+      const [undated, dated] = partition(figuresByMonth[month] ?? [], ({ period }) => period === month);
+      const [undatedMinutes, datedMinutes] = [undated, dated].map((entries) =>
+        sumBy(entries, (entry) => entry.figures.minutes),
+      );
+      return undatedMinutes !== 0 && undatedMinutes === datedMinutes;
+    }),
+  );
+}
+
 /** Converts a sheet with a row for each day, outing or month. Rows of one period are summed. */
 export function createDayConverter(): RowConverter {
   const days = createDayCollector();
   const answersByMonth = new Map<MonthKey, ImportedAnswers>();
+  const possibleSubtotalMonths = new Set<MonthKey>();
 
   function addRow(row: RowReader): void {
     const period = row.read("date", row.parsePeriod, "invalidDate");
@@ -79,16 +99,32 @@ export function createDayConverter(): RowConverter {
     const answers = isUndated ? readAnswers(row, period, answersByMonth.get(period)) : undefined;
     const creditLabel = hasLabel ? toSingleLine(row.getText("creditLabel")) : "";
     if (!days.addToPeriod(period, figures, creditLabel)) throw row.createError("dayLimit");
+    // An export marks its undated figures with "(whole month)".
+    if (isUndated && !row.getText("date").endsWith(")")) possibleSubtotalMonths.add(period);
 
     if (!answers) {
       row.keepCell("reportedStudies");
       row.keepCell("participated");
       const time = row.readOrKeep("noteTime", parseTime);
       days.addNote({ date: period, time, text: [...row.listTexts("notes"), ...row.listKeptLines()].join("\n") });
-    } else if (answers.comments !== "" || (answers.bibleStudies ?? answers.hasParticipated) !== undefined) {
+    } else if (hasAnswer(answers)) {
       answersByMonth.set(period, answers);
     }
   }
 
-  return { addRow, getResult: () => ({ ...days.getResult(), answers: [...answersByMonth.values()] }) };
+  function getResult(): Partial<ImportBatch> {
+    const { figures, notes } = days.getResult();
+    const subtotalMonths = findSubtotalMonths(figures, possibleSubtotalMonths);
+    return {
+      figures: figures.filter(({ period }) => !subtotalMonths.has(period)),
+      notes,
+      // A subtotal of studies counts sessions, not students.
+      answers: [...answersByMonth.values()]
+        .map((answers) => (subtotalMonths.has(answers.month) ? { ...answers, bibleStudies: undefined } : answers))
+        .filter(hasAnswer),
+      omissions: { totalRows: subtotalMonths.size },
+    };
+  }
+
+  return { addRow, getResult };
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from "@/schemas/call";
 import type { LocalDate } from "@/schemas/primitives";
 
 import { isMonthKey, type DateOrMonth, type ImportBatch, type ImportProblem, type ProblemCause } from "../import-batch";
-import { parsePeriod, type DateOrder } from "./cell-dates";
+import { parseMonthCell, parsePeriod, type DateOrder } from "./cell-dates";
 import { parseNumber } from "./cell-values";
 import type { TableRow } from "./table";
 import type { Field } from "./terms";
@@ -16,6 +16,9 @@ export interface SheetColumns {
   headers: readonly string[];
   columnIndexesByField: ReadonlyMap<Field, readonly number[]>;
   dateOrder: DateOrder;
+  today: LocalDate;
+  /** True when the header of the date column is "Month". */
+  hasMonthColumn: boolean;
 }
 
 /** Rejects a row. */
@@ -111,11 +114,19 @@ export class RowReader {
     return undefined;
   }
 
-  readonly parsePeriod = (cell: string): DateOrMonth | undefined => parsePeriod(cell, this.columns.dateOrder);
+  readonly parsePeriod = (cell: string): DateOrMonth | undefined => {
+    const { dateOrder, hasMonthColumn } = this.columns;
+    return hasMonthColumn ? parseMonthCell(cell, dateOrder) : parsePeriod(cell, dateOrder);
+  };
 
   readonly parseDate = (cell: string): LocalDate | undefined => {
     const period = this.parsePeriod(cell);
     return period && !isMonthKey(period) ? period : undefined;
+  };
+
+  readonly parsePastDate = (cell: string): LocalDate | undefined => {
+    const date = this.parseDate(cell);
+    return date && date <= this.columns.today ? date : undefined;
   };
 
   private getColumnIndex(field: Field): number | undefined {

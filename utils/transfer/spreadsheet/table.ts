@@ -44,6 +44,15 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
 }
 
+/** Copied cells are not quoted for a quotation mark, so Papa Parse would reject one such as `"Awake!" left`. */
+function escapeLeadingQuotes(text: string, delimiter: string): string {
+  if (delimiter !== "\t") return text;
+  return text.replace(
+    /(^|\t)("[^"\t\n]+" *[^"\s][^\t\n]*)/gm,
+    (_match, prefix: string, cell: string) => `${prefix}"${cell.replaceAll('"', '""')}"`,
+  );
+}
+
 function toTableRows(cellRows: readonly string[][], firstRowNumber: number): TableRow[] {
   return cellRows
     .map((cells, index) => ({
@@ -86,7 +95,7 @@ export function parseTable(rawText: string, { signal, onProgress }: TaskOptions 
   const rows: TableRow[] = [];
   let rowCount = 0;
   return new Promise((resolve) => {
-    Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+    Papa.parse<string[]>(escapeLeadingQuotes(removeSpacesBeforeQuotes(text, delimiter), delimiter), {
       delimiter,
       newline: "\n",
       chunkSize: CHUNK_LENGTH,

@@ -37,9 +37,13 @@ const VALUE_RANKS = new Map(
     rankTerms(ALL_TERMS.map(({ values }) => values[value])),
   ]),
 );
-const MONTH_NAMES = ALL_TERMS.flatMap(({ months }) =>
-  months.map((name, index) => ({ key: getTermKey(name), monthNumber: index + 1 })),
-);
+const MONTH_NAMES = [
+  ...ALL_TERMS.flatMap(({ months }) =>
+    months.map((name, index) => ({ key: getTermKey(name), monthNumber: index + 1 })),
+  ),
+  // German Excel's abbreviation is not a prefix of the name.
+  { key: "mrz", monthNumber: 3 },
+];
 
 export function getFieldName(field: Field, language: TermLanguage): string {
   return TERMS[language].fields[field][0] ?? field;
