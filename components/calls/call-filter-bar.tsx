@@ -40,7 +40,6 @@ export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilt
     testID: "studying-filter",
   };
   const chips: ChipProps[] = [
-    ...(counts.studying > 0 || filter.isStudying ? [studyingChip] : []),
     ...PRIORITIES.map((priority) => ({
       label: t(`calls.priority.${priority}`),
       dotColor: getPriorityColor(priority),
@@ -49,6 +48,7 @@ export function CallFilterBar({ filter, counts, matchCount, onChange }: CallFilt
       onPress: () => onChange((current) => togglePriority(current, priority)),
       testID: `priority-filter-${priority}`,
     })),
+    ...(counts.studying > 0 || filter.isStudying ? [studyingChip] : []),
     {
       label: t("calls.magazineRoute"),
       icon: "newspaper-variant-outline",

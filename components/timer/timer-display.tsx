@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Column, Row } from "@/components/ui/layout";
-import { RADII } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useElapsedTime } from "@/hooks/use-elapsed-time";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useToday } from "@/hooks/use-today";
@@ -41,7 +41,7 @@ export function TimerDisplay({ timer }: { timer: TimerState }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  display: { gap: 7 },
+  display: { gap: 7, paddingLeft: SPACING.xs },
   dot: { width: 8, height: 8, borderRadius: RADII.full, backgroundColor: colors.switchTrack },
   runningDot: { backgroundColor: colors.success },
 }));
