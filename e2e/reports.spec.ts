@@ -85,7 +85,7 @@ test("the welcome card is in the first view of a 320×568 screen", async ({ app,
   await expect(app.getElement("welcome-card")).toBeInViewport({ ratio: 1 });
 });
 
-test("a pioneer who starts in January hands in her hours with the minutes carried from 2026", async ({ app, page }) => {
+test("a pioneer who starts in January submits her hours with the minutes carried from 2026", async ({ app, page }) => {
   await app.openApp({ now: "2027-01-24T19:00:00-08:00" });
   await app.tapElements("welcome-goal");
   await app.fillField("publisher-name-input", "Ruth Abara");

@@ -51,7 +51,7 @@ export function adjustBibleStudies(
   });
 }
 
-/** Records `figures` as handed in. They are a parameter because the month can change while the message is open. */
+/** Records `figures` as submitted. They are a parameter because the month can change while the message is open. */
 export function markReportSent(
   context: ServiceContext,
   month: MonthKey,

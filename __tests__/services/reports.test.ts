@@ -52,7 +52,7 @@ describe("an undated total", () => {
 });
 
 describe("earlier months", () => {
-  test("hand in the Bible studies that were entered", async () => {
+  test("submit the Bible studies that were entered", async () => {
     const context = await createTestContext();
     await saveMonthTotals(context, [{ month: SEPTEMBER, minutes: 3120, bibleStudies: 3 }]);
     const { figures } = buildSubmissionReport(context.recordStore.getState(), SEPTEMBER);

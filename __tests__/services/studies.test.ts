@@ -94,7 +94,7 @@ describe("Studied", () => {
   });
 });
 
-test("four studies with one student hand in 1", async () => {
+test("four studies with one student submit 1", async () => {
   const context = await createStudyContext({ nextVisit: "2027-01-07" });
   for (const date of ["2027-01-07", "2027-01-14", TODAY, "2027-01-28"]) {
     context.adapters.clock.setNow(`${date}T17:00`);

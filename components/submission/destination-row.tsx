@@ -8,7 +8,7 @@ import { describeDestination, getReportDestination } from "@/utils/reports/repor
 
 import { DestinationSheet } from "./destination-sheet";
 
-/** Shows how reports are handed in, and opens the sheet that changes it. */
+/** Shows how reports are submitted, and opens the sheet that changes it. */
 export function DestinationRow(rowProps: Pick<ListRowProps, "title" | "icon" | "testID">): ReactElement {
   const translator = useTranslator();
   const openSheet = useOpenSheet();

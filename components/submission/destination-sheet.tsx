@@ -22,7 +22,7 @@ interface DestinationSheetProps {
   onSend?: () => void;
 }
 
-/** Asks how, and to whom, reports are handed in. */
+/** Asks how, and to whom, reports are submitted. */
 export function DestinationSheet({ onSend }: DestinationSheetProps): ReactElement {
   const { t } = useTranslator();
   const context = useServiceContext();

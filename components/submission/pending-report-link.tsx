@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { useTranslator } from "@/hooks/use-translator";
 import type { MonthKey } from "@/schemas/primitives";
 
-/** Points from another period to the month whose report is still to be handed in. */
+/** Points from another period to the month whose report is still to be submitted. */
 export function PendingReportLink({ month, onPress }: { month: MonthKey; onPress: () => void }): ReactElement {
   const { t, formatMonth } = useTranslator();
   return (

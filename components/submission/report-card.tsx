@@ -32,7 +32,7 @@ const TEST_IDS = {
   credit: "report-card-credit",
 };
 
-/** Calendar's prompt for a report that is due. It shows every figure that its Send hands in. */
+/** Calendar's prompt for a report that is due. It shows every figure that its Send submits. */
 export function ReportCard({ month }: { month: MonthKey }): ReactElement {
   const translator = useTranslator();
   const { t, formatMonth } = translator;

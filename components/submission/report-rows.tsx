@@ -36,7 +36,7 @@ interface ReportRowsProps {
   testIDs: Record<"shared" | "studies" | "hours" | "credit", string>;
 }
 
-/** Every figure of a report to hand in. An answer is stored as soon as it changes. `children` are further rows. */
+/** Every figure of a report to submit. An answer is stored as soon as it changes. `children` are further rows. */
 export function ReportRows({ report, testIDs, children }: PropsWithChildren<ReportRowsProps>): ReactElement {
   const translator = useTranslator();
   const { t } = translator;

@@ -18,7 +18,7 @@ import { applyReportChanges } from "@/utils/records/monthly-reports";
 import { buildSubmissionReport, createSubmissionChanges } from "@/utils/reports/submission-report";
 import { applyUndatedDeltas } from "@/utils/reports/undated-figures";
 
-/** The sample publisher hands in her report by this day of the month. */
+/** The sample publisher submits her report by this day of the month. */
 const LAST_UNSENT_DAY_OF_MONTH = 10;
 const UNDATED_MINUTES = 180;
 

@@ -2,7 +2,7 @@ import { expect, test } from "../support/app-page";
 import { submitFigure } from "../support/reports";
 import { captureScreen } from "../support/screenshot";
 
-test("a pioneer hands in her report", async ({ app }) => {
+test("a pioneer submits her report", async ({ app }) => {
   await app.openApp({ seed: "sample", now: "2027-01-06T09:41:00-08:00" });
   await captureScreen(app, "calendar-report-due");
   await app.tapElements("report-card-open");
@@ -23,7 +23,7 @@ test("a pioneer hands in her report", async ({ app }) => {
   await captureScreen(app, "reports-changed-and-capped", { height: 1200 });
 });
 
-test("a publisher sets up and hands in her report", async ({ app, page }) => {
+test("a publisher sets up and submits her report", async ({ app, page }) => {
   await app.openApp();
   await app.tapElements("welcome-publisher");
   await captureScreen(app, "setup-publisher");

@@ -5,7 +5,7 @@ import { countDaysBetween, toLocalDate, toLocalTime } from "@/utils/common/local
 import { describeSize } from "@/utils/common/size-text";
 import type { Translator } from "@/utils/common/translator";
 
-/** Returns text such as "24 calls, 86 days". Someone who only hands in reports gets "3 calls, 12 reports". */
+/** Returns text such as "24 calls, 86 days". Someone who only submits reports gets "3 calls, 12 reports". */
 export function describeCounts({ t }: Translator, { calls, days, monthlyReports }: RecordCounts): string {
   const activity =
     days === 0 && monthlyReports > 0

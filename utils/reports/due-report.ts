@@ -23,7 +23,7 @@ export function isReportTracked(records: Records, month: MonthKey): boolean {
   return firstUseMonth !== undefined && firstUseMonth <= month && !getMonthlyReport(records, month).isImported;
 }
 
-/** Returns whether the report of `month` is still to be handed in, or has changed since it was. */
+/** Returns whether the report of `month` is still to be submitted, or has changed since it was. */
 export function isReportPending(records: Records, month: MonthKey): boolean {
   return isReportTracked(records, month) && buildSubmissionReport(records, month).status !== "sent";
 }

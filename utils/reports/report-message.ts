@@ -20,7 +20,7 @@ function buildMessage({ t }: Translator, { settings }: Records, title: string, l
   return { subject: name ? `${title} (${name})` : title, body: [...headerLines, "", ...lines].join("\n") };
 }
 
-/** Returns the report to hand in as plain text. It holds only the lines that the report's sheet shows. */
+/** Returns the report to submit as plain text. It holds only the lines that the report's sheet shows. */
 export function buildSubmissionMessage(
   translator: Translator,
   records: Records,

@@ -6,7 +6,7 @@ import { getMonthlyReport } from "@/utils/records/monthly-reports";
 
 export const REPORT_REMINDER_TIME = "09:00";
 
-/** Returns the 1sts from `today` on, for a year, each with the month that is then still to be handed in. */
+/** Returns the 1sts from `today` on, for a year, each with the month that is then still to be submitted. */
 export function listReportReminders(
   records: Pick<Records, "settings" | "monthlyReports">,
   today: LocalDate,

@@ -40,7 +40,7 @@ export function describeLabelledCredits(translator: Translator, credits: readonl
   return credits.map(({ label, minutes }) => `${label} ${describeDuration(translator, minutes)}`).join(", ");
 }
 
-/** Returns the comments to hand in: the labelled credit, then the user's own text. */
+/** Returns the comments to submit: the labelled credit, then the user's own text. */
 export function describeComments(translator: Translator, { labelledCredits, comments }: SubmissionFigures): string {
   return [describeLabelledCredits(translator, labelledCredits), comments].filter(Boolean).join(". ");
 }

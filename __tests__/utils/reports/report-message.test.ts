@@ -21,7 +21,7 @@ const settings = { publisherName: "Ana Costa", roleChanges: [createRoleChange("2
 const buildSubmission = (records, month = "2027-01") =>
   buildSubmissionMessage(ENGLISH_TRANSLATOR, records, buildSubmissionReport(records, month));
 
-describe("the report to hand in", () => {
+describe("the report to submit", () => {
   test("of a pioneer has her role and whole hours, and no totals", () => {
     expect(buildSubmission(createRecordsFixture({ days, settings })).body.split("\n")).toEqual([
       "Field service report: January 2027",

@@ -84,10 +84,10 @@ export function createDoorConverter(): RowConverter {
     const { streets } = getOrCreate(territoriesByKey, territoryKey, () => ({ territory, streets: [] }));
     if (street.name === "") return;
     const streetKey = `${territoryKey}\n${getStreetKey(street)}`;
-    const { doors } = getOrCreate(streetsByKey, streetKey, () => append(streets, { street, doors: [] }));
+    const { doors } = getOrCreate(streetsByKey, streetKey, () => appendItem(streets, { street, doors: [] }));
     if (door.label === "") return;
     const doorKey = `${streetKey}\n${getLabelKey(door.label)}`;
-    const collectedDoor = getOrCreate(doorsByKey, doorKey, () => append(doors, { ...door, attempts: [] }));
+    const collectedDoor = getOrCreate(doorsByKey, doorKey, () => appendItem(doors, { ...door, attempts: [] }));
     collectedDoor.attempts.push(...door.attempts);
     collectedDoor.attempts.sort((left, right) => compareValues(left.date + left.time, right.date + right.time));
     collectedDoor.note ??= door.note;
@@ -97,7 +97,7 @@ export function createDoorConverter(): RowConverter {
   return { addRow, getResult: () => ({ territories: [...territoriesByKey.values()] }) };
 }
 
-function append<Item>(items: Item[], item: NoInfer<Item>): Item {
+function appendItem<Item>(items: Item[], item: NoInfer<Item>): Item {
   items.push(item);
   return item;
 }

@@ -103,7 +103,7 @@ async function* convertShapes(
     if (buffer.getPointCount() >= MAX_BUFFERED_POINT_COUNT) yield { type: "chunks", chunks: buffer.takeChunks() };
     await spool.flushIfFull();
   }
-  await spool.flush();
+  await spool.flushBuffer();
   return hasCity;
 }
 

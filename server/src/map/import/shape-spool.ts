@@ -20,7 +20,7 @@ export interface ShapeSpool {
   /** Keeps `shape` if addresses or the coast need it. */
   addShape: (shape: Shape) => void;
   /** Writes the shapes that were added since the last call. */
-  flush: () => Promise<void>;
+  flushBuffer: () => Promise<void>;
   flushIfFull: () => Promise<void>;
   readPartition: (partition: TileCoordinates) => Promise<Shape[]>;
 }
@@ -46,7 +46,7 @@ export function createShapeSpool(directory: string): ShapeSpool {
   const getFilePath = (key: string): string => path.join(directory, `${key}.jsonl`);
   let pendingCharacterCount = 0;
 
-  async function flush(): Promise<void> {
+  async function flushBuffer(): Promise<void> {
     for (const [key, lines] of pendingLinesByKey) await appendFile(getFilePath(key), lines.join(""));
     pendingLinesByKey.clear();
     pendingCharacterCount = 0;
@@ -66,10 +66,10 @@ export function createShapeSpool(directory: string): ShapeSpool {
       }
     },
 
-    flush,
+    flushBuffer,
 
     async flushIfFull() {
-      if (pendingCharacterCount >= MAX_PENDING_CHARACTER_COUNT) await flush();
+      if (pendingCharacterCount >= MAX_PENDING_CHARACTER_COUNT) await flushBuffer();
     },
 
     async readPartition(partition) {
