@@ -15,13 +15,13 @@ import {
 
 const OFFLINE_MESSAGE = "Backup needs a connection";
 
-/** Returns the stored months and call buckets by name, without the notification ids, which belong to one install. */
+/** Returns the stored months, call buckets and territories by name, without the notification ids, which belong to one install. */
 async function readRecordShards(app) {
   const entries = await app.page.evaluate(() => [...window.doorleaf.storage.values]);
   const omitNotificationId = (key, value) => (key === "notificationId" ? undefined : value);
   return Object.fromEntries(
     entries.flatMap(([key, json]) => {
-      const name = /(month|calls)\/.+/.exec(key)?.[0];
+      const name = /(month|calls|territory)\/.+/.exec(key)?.[0];
       return name ? [[name, JSON.parse(json, omitNotificationId)]] : [];
     }),
   );

@@ -117,12 +117,12 @@ export function RestoreSheet({
           ]}
         />
       )}
-      <CountTable {...counts} />
       <Banner
         tone={hasLocalRecords ? "warning" : "accent"}
         title={isMuchSmaller ? t("backup.confirmation.muchSmaller") : undefined}
         message={consequences.filter(Boolean).join(" ")}
       />
+      <CountTable {...counts} />
     </Sheet>
   );
 }

@@ -153,8 +153,7 @@ export function NearbySheet({
               <Button
                 label={t(isRouteStarted && !isNarrow ? "route.resume" : "route.title")}
                 variant={hasStreetsPanel ? "tonal" : "filled"}
-                icon="directions"
-                isLabelHidden={isLargeText}
+                icon={isLargeText ? undefined : "directions"}
                 onPress={() => navigation.navigate("Route")}
                 testID="route-button"
               />
