@@ -73,7 +73,7 @@ export function RestoreSheet({
   meta,
   isMuchSmaller,
   fullerBackup,
-  isPasswordAdopted,
+  isPasswordReused,
   onChoose,
   ...counts
 }: RestoreSheetProps): ReactElement {
@@ -81,10 +81,7 @@ export function RestoreSheet({
   const { t } = translator;
   const closeSheet = useCloseSheet();
   const hasLocalRecords = COUNTED_SECTIONS.some((section) => counts.localCounts[section] > 0);
-  const consequences = [
-    t("backup.confirmation.warning"),
-    isPasswordAdopted && t("backup.confirmation.passwordAdopted"),
-  ];
+  const consequences = [t("backup.confirmation.warning"), isPasswordReused && t("backup.confirmation.passwordReused")];
   return (
     <Sheet
       title={t("backup.confirmation.title")}

@@ -52,7 +52,7 @@ export interface RestorePreview {
   /** An earlier backup that holds much more. */
   fullerBackup?: BackupMeta;
   /** True when later backups will use this backup's password. */
-  isPasswordAdopted: boolean;
+  isPasswordReused: boolean;
 }
 
 /** The questions of a backup flow. Each rejects with `CancellationError` when the user dismisses it. */

@@ -130,7 +130,7 @@ export async function restoreBackup(
     localCounts,
     isMuchSmaller: isMuchSmaller(sum(Object.values(counts)), sum(Object.values(localCounts))),
     fullerBackup,
-    isPasswordAdopted: backupProtection === "password",
+    isPasswordReused: backupProtection === "password",
   });
   if (fullerBackup && choice === "openFuller") return restoreFromServer(context, fullerBackup.id, serverBackups);
 
