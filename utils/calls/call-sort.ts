@@ -1,21 +1,17 @@
 import { PRIORITIES, type Call, type Coordinates } from "@/schemas/call";
 import type { CallSortOrder } from "@/schemas/call-list-view";
-import { compareValues } from "@/utils/common/compare-values";
 import { getCallDistanceMeters } from "@/utils/common/distance";
 import { memoizeByReference } from "@/utils/common/memoize-by-reference";
 import { normalizeSearchText } from "@/utils/common/search-text";
-
-type SortKey = string | number | undefined;
+import { padNumbers, sortByKey, type SortKey } from "@/utils/common/sort-by-key";
 
 /** Compared by code unit, because each `Intl.Collator` comparison crosses into native code in Hermes. */
 export const getNameSortKey = memoizeByReference((call: Call) => normalizeSearchText(call.name));
 
-const PADDED_DIGIT_COUNT = 10;
-
 /** Returns a key that orders by name or else by street, and numbers by value: 2, 9, 10. */
 const getTitleSortKey = memoizeByReference((call: Call) => {
   const title = getNameSortKey(call) || normalizeSearchText(call.address).replace(/^(\d\S*)\s+(.+)/, "$2 $1");
-  return title.replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, "0"));
+  return padNumbers(title);
 });
 
 const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates | undefined) => SortKey> = {
@@ -26,14 +22,6 @@ const SORT_KEY_GETTERS: Record<CallSortOrder, (call: Call, origin: Coordinates |
   priority: (call) => PRIORITIES.indexOf(call.priority),
   distance: getCallDistanceMeters,
 };
-
-/** A stable sort that calls `getKey` once for each call. */
-function sortByKey(calls: readonly Call[], getKey: (call: Call) => SortKey): Call[] {
-  return calls
-    .map((call) => ({ call, key: getKey(call) }))
-    .sort((left, right) => compareValues(left.key, right.key))
-    .map(({ call }) => call);
-}
 
 const sortByName = memoizeByReference((calls: readonly Call[]) => sortByKey(calls, getTitleSortKey));
 

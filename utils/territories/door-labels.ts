@@ -1,12 +1,10 @@
 import { range } from "es-toolkit/math/range";
 
-import { compareValues } from "@/utils/common/compare-values";
 import { normalizeSearchText } from "@/utils/common/search-text";
+import { padNumbers, sortByKey } from "@/utils/common/sort-by-key";
 
 export const SIDES = ["all", "odd", "even"] as const;
 export type Side = (typeof SIDES)[number];
-
-const PADDED_NUMBER_LENGTH = 10;
 
 /** Returns a key that is equal for labels that differ only in case, accents and punctuation: "11A", "11 a", "11-A". */
 export function getLabelKey(label: string): string {
@@ -15,13 +13,7 @@ export function getLabelKey(label: string): string {
 
 /** Sorts by `getLabel`, with numbers in numeric order: 9, 11, 11A, green gate. */
 export function sortByLabel<Item>(items: readonly Item[], getLabel: (item: Item) => string): Item[] {
-  return items
-    .map((item) => ({
-      item,
-      key: getLabelKey(getLabel(item)).replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, "0")),
-    }))
-    .sort((left, right) => compareValues(left.key, right.key))
-    .map(({ item }) => item);
+  return sortByKey(items, (item) => padNumbers(getLabelKey(getLabel(item))));
 }
 
 /** Returns the number with which `label` starts. */
