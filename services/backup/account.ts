@@ -2,7 +2,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { updateDeviceState } from "@/services/settings";
 
 import type { BackupContext, BackupResult } from "./backup-context";
-import { deleteSecret, readSecret, writeSecret } from "./secrets";
+import { deleteAccountSecrets, deleteSecret, readSecret, writeSecret } from "./secrets";
 import {
   listBackups,
   readSession,
@@ -37,10 +37,6 @@ export async function revokePendingTokens(context: ServiceContext): Promise<void
   } catch (error) {
     logError("revokePendingTokens", error);
   }
-}
-
-async function deleteAccountSecrets(context: ServiceContext): Promise<void> {
-  await Promise.all([deleteSecret(context, "token"), deleteSecret(context, "backupKey")]);
 }
 
 /** Finds out, without a prompt, whether the session and the last backup still exist. */

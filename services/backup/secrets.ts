@@ -13,6 +13,10 @@ export function deleteSecret({ adapters }: ServiceContext, name: SecretName): Pr
   return adapters.secureStorage.removeItem(SECRET_KEYS[name]);
 }
 
+export async function deleteAccountSecrets(context: ServiceContext): Promise<void> {
+  await Promise.all([deleteSecret(context, "token"), deleteSecret(context, "backupKey")]);
+}
+
 /** Returns null for a secret that is missing, unreadable or from an earlier install, so the user is asked again. */
 export async function readSecret({ adapters, recordStore }: ServiceContext, name: SecretName): Promise<string | null> {
   if (!recordStore.getState().device.installId) return null;
@@ -26,7 +30,7 @@ export async function readSecret({ adapters, recordStore }: ServiceContext, name
 export async function writeSecret(context: ServiceContext, name: SecretName, value: string): Promise<void> {
   const { adapters, recordStore } = context;
   if (!recordStore.getState().device.installId) {
-    await Promise.all([deleteSecret(context, "token"), deleteSecret(context, "backupKey")]);
+    await deleteAccountSecrets(context);
     await updateStateOrCancel(context, { installId: adapters.generateId() });
   }
   await adapters.secureStorage.setItem(SECRET_KEYS[name], value);
