@@ -19,8 +19,9 @@ import type { TerritoryView } from "@/hooks/use-territory";
 import { useTranslator } from "@/hooks/use-translator";
 import type { LocationFailure } from "@/services/location";
 import type { MapMarker, Size } from "@/types/adapters/map";
+import { isPinned } from "@/utils/common/distance";
 import { createViewport, fitCamera, STREET_ZOOM } from "@/utils/map/map-camera";
-import { hasPosition, selectVisiblePins } from "@/utils/territories/door-pins";
+import { selectVisiblePins } from "@/utils/territories/door-pins";
 import { describeDoorStatus } from "@/utils/territories/territory-text";
 
 import { BuildingPin, DoorPin } from "./door-pin";
@@ -42,8 +43,8 @@ function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & 
   const { refreshPosition } = useDevicePosition();
   const fallbackCamera = useFallbackCamera();
   const viewport = createViewport(size);
-  const doors = view.doors.filter(hasPosition);
-  const buildings = view.streets.filter(({ kind }) => kind === "building").filter(hasPosition);
+  const doors = view.doors.filter(isPinned);
+  const buildings = view.streets.filter(({ kind }) => kind === "building").filter(isPinned);
   const [camera, setCamera] = useState(fitCamera([...doors, ...buildings], viewport, DOOR_ZOOM) ?? fallbackCamera);
   const [locationFailure, setLocationFailure] = useState<LocationFailure>();
   const offer = useStreetOffer({ view: { camera, viewport } });
@@ -95,7 +96,7 @@ function DoorMap({ view, currentDoorId, selectDoor, size }: TerritoryMapProps & 
 export function TerritoryMap(props: TerritoryMapProps): ReactElement {
   const { t } = useTranslator();
   const { doors, streets } = props.view;
-  if (doors.some(hasPosition) || streets.some((street) => street.kind === "building" && hasPosition(street))) {
+  if (doors.some(isPinned) || streets.some((street) => street.kind === "building" && isPinned(street))) {
     return <MapFrame renderContent={(size) => <DoorMap {...props} size={size} />} />;
   }
   return (

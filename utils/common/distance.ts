@@ -20,8 +20,8 @@ export function getCallCoordinates({ lat, lng }: Pick<Call, "lat" | "lng">): Coo
 
 export type PinnedCall = Call & Coordinates;
 
-export function isPinned(call: Call): call is PinnedCall {
-  return getCallCoordinates(call) !== undefined;
+export function isPinned<Item extends Partial<Coordinates>>(item: Item): item is Item & Coordinates {
+  return getCallCoordinates(item) !== undefined;
 }
 
 /** Returns undefined when `origin` is unknown or `call` has no coordinates. */

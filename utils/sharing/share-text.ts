@@ -19,7 +19,7 @@ export function createCallFileStem(callName: string, uniqueSuffix: string): stri
 }
 
 /** Replaces line breaks and other control characters, which would end a mail header. */
-function toSingleLine(text: string): string {
+function toMailHeaderText(text: string): string {
   return text.replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, " ").trim();
 }
 
@@ -63,7 +63,7 @@ export function describeSharedCall(translator: Translator, sharedCall: SharedCal
   const { call } = sharedCall;
   const paragraphs = [describeDetails(translator, call), call.notes, ...describeVisits(translator, sharedCall)];
   return {
-    subject: translator.t("sharing.mail.subject", { name: toSingleLine(getCallTitle(translator, call)) }),
+    subject: translator.t("sharing.mail.subject", { name: toMailHeaderText(getCallTitle(translator, call)) }),
     body: paragraphs.filter(Boolean).join("\n\n"),
   };
 }

@@ -11,10 +11,6 @@ const STATUS_ORDER: readonly DoorStatus[] = ["doNotCall", "notAtHome", "tryLater
 /** The space that one pin needs, in points. */
 const PIN_SPACING = { x: 34, y: 24 };
 
-export function hasPosition<Item extends Partial<Coordinates>>(item: Item): item is Item & Coordinates {
-  return item.lat !== undefined && item.lng !== undefined;
-}
-
 /** Returns the `doors` in view, below `MAX_ZOOM` without those that would overlap. `currentDoorId` is never omitted. */
 export function selectVisiblePins<Item extends Coordinates & { id: string; status: DoorStatus }>(
   doors: readonly Item[],

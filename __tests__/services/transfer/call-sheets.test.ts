@@ -1,7 +1,8 @@
 import { convertContent } from "@/__tests__/support/transfer";
 import { CALLS_CSV } from "@/__tests__/support/transfer-files";
+import { LANGUAGES } from "@/schemas/settings";
 import { SHEET_FIELDS, SHEET_KINDS, guessFields } from "@/utils/transfer/spreadsheet/columns";
-import { getFieldName, TERM_LANGUAGES } from "@/utils/transfer/spreadsheet/terms";
+import { getFieldName } from "@/utils/transfer/spreadsheet/terms";
 
 const convertFirstCall = async (text, changes) => (await convertContent(text, changes)).calls[0].call;
 
@@ -12,7 +13,7 @@ test("reads a call with its last visit", async () => {
   });
 });
 
-test.each(TERM_LANGUAGES.flatMap((language) => SHEET_KINDS.map((kind) => [language, kind])))(
+test.each(LANGUAGES.flatMap((language) => SHEET_KINDS.map((kind) => [language, kind])))(
   "each %s header of %s names its own field",
   (language, kind) => {
     const headers = SHEET_FIELDS[kind].map((field) => getFieldName(field, language));

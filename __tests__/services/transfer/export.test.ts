@@ -8,6 +8,7 @@ import { exportCsv, importContent, importIntoEmptyStore, previewContent } from "
 import { ENGLISH_TRANSLATOR } from "@/dev/fakes/english-translator";
 import { createSampleRecords } from "@/dev/sample-data/sample-records";
 import { PRIORITIES } from "@/schemas/call";
+import { LANGUAGES } from "@/schemas/settings";
 import { VISIT_OUTCOMES } from "@/schemas/visit";
 import { shiftDate } from "@/utils/common/local-date";
 import { listRetainedCallRecords } from "@/utils/records/call-records";
@@ -15,7 +16,6 @@ import { listRecords } from "@/utils/records/collections";
 import { buildSubmissionReport } from "@/utils/reports/submission-report";
 import { summarizeImport } from "@/utils/transfer/import-summary";
 import { SHEET_KINDS } from "@/utils/transfer/spreadsheet/columns";
-import { TERM_LANGUAGES } from "@/utils/transfer/spreadsheet/terms";
 
 const DECIMAL_COMMA_TRANSLATOR = { ...ENGLISH_TRANSLATOR, formatNumber: new Intl.NumberFormat("de").format };
 const SAMPLE_RECORDS = createSampleRecords(new Date(NOW));
@@ -90,7 +90,7 @@ describe("random records", () => {
     visits: fc.array(visit, { maxLength: 3 }),
   });
   const format = fc.record({
-    language: fc.constantFrom(...TERM_LANGUAGES),
+    language: fc.constantFrom(...LANGUAGES),
     translator: fc.constantFrom(ENGLISH_TRANSLATOR, DECIMAL_COMMA_TRANSLATOR),
   });
 

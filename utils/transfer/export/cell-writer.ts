@@ -1,8 +1,9 @@
 import type { Placements } from "@/schemas/primitives";
+import type { Language } from "@/schemas/settings";
 import type { GetDisplayedTitle, PublicationCatalog } from "@/utils/publications/publication-catalog";
 import { isOtherPublication } from "@/utils/publications/publication-text";
 
-import { getValueName, type Field, type TermLanguage, type TermValue } from "../spreadsheet/terms";
+import { getValueName, type Field, type TermValue } from "../spreadsheet/terms";
 
 /** A number is written in the user's notation, and a string as it is. User text must pass through `escapeText`. */
 export type ExportRow = Partial<Record<Field, string | number>>;
@@ -21,7 +22,7 @@ export interface CellWriter {
 }
 
 export function createCellWriter(
-  language: TermLanguage,
+  language: Language,
   catalog: PublicationCatalog,
   getDisplayedTitle: GetDisplayedTitle,
 ): CellWriter {

@@ -2,6 +2,7 @@ import { chunk } from "es-toolkit/array/chunk";
 import Papa from "papaparse";
 
 import type { Records } from "@/schemas/records";
+import type { Language } from "@/schemas/settings";
 import type { TaskOptions } from "@/types/task";
 import type { Translator } from "@/utils/common/translator";
 import { getPublicationCatalog } from "@/utils/publications/publication-catalog";
@@ -13,7 +14,7 @@ import { createCellWriter } from "./cell-writer";
 import { createDayTable } from "./day-table";
 import { createDoorTable } from "./door-table";
 import type { SheetKind } from "../spreadsheet/columns";
-import { getFieldName, type TermLanguage } from "../spreadsheet/terms";
+import { getFieldName } from "../spreadsheet/terms";
 
 const TABLE_CREATORS = { days: createDayTable, calls: createCallTable, doors: createDoorTable };
 /** Without it, Excel reads the file in the system's legacy encoding. */
@@ -23,7 +24,7 @@ const ROWS_PER_CHUNK = 500;
 
 export interface CsvFormat {
   translator: Translator;
-  language: TermLanguage;
+  language: Language;
 }
 
 /** Returns the records of `kind` as CSV. As Excel expects, a locale with a decimal comma gets semicolons. */

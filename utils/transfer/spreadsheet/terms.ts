@@ -4,15 +4,14 @@ import es from "@/constants/spreadsheet-terms/es.json";
 import fr from "@/constants/spreadsheet-terms/fr.json";
 import it from "@/constants/spreadsheet-terms/it.json";
 import pt from "@/constants/spreadsheet-terms/pt.json";
+import type { Language } from "@/schemas/settings";
 
 import { getMatchKey } from "../match-keys";
 
 /** The headers and cell values of each language. The first term of a list is the one that is shown and exported. */
-const TERMS = { en, es, fr, it, pt, de } satisfies Record<string, typeof en>;
+const TERMS = { en, es, fr, it, pt, de } satisfies Record<Language, typeof en>;
 const ALL_TERMS = Object.values(TERMS);
 
-export type TermLanguage = keyof typeof TERMS;
-export const TERM_LANGUAGES = Object.keys(TERMS) as TermLanguage[];
 export type Field = keyof typeof en.fields;
 export type TermValue = keyof typeof en.values;
 
@@ -45,11 +44,11 @@ const MONTH_NAMES = [
   { key: "mrz", monthNumber: 3 },
 ];
 
-export function getFieldName(field: Field, language: TermLanguage): string {
+export function getFieldName(field: Field, language: Language): string {
   return TERMS[language].fields[field][0] ?? field;
 }
 
-export function getValueName(value: TermValue, language: TermLanguage): string {
+export function getValueName(value: TermValue, language: Language): string {
   return TERMS[language].values[value][0] ?? value;
 }
 
