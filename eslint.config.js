@@ -50,7 +50,8 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "tsconfig.json" } }, "import/ignore": ["node_modules"] },
     rules: {
       eqeqeq: "error",
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // Oxlint runs this rule.
+      "import/namespace": "off",
       "import/no-restricted-paths": ["error", { zones: importZones }],
       "import/order": [
         "error",
@@ -74,9 +75,8 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
-    languageOptions: { parserOptions: { project: "tsconfig.json", tsconfigRootDir: __dirname } },
     rules: {
-      ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((config) => config.rules)),
+      ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
       "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       // A module of the app can be required where it is first used, to keep it out of the launch.
@@ -101,23 +101,17 @@ module.exports = defineConfig([
     },
   },
   {
-    // React Navigation's `getComponent` pattern is untyped.
+    // `tsc` does not resolve the `require` in React Navigation's `getComponent` pattern.
     files: ["app/*-navigator.tsx"],
-    rules: {
-      "import/no-unresolved": ["error", { commonjs: true }],
-      "@typescript-eslint/no-unsafe-member-access": "off",
-      "@typescript-eslint/no-unsafe-return": "off",
-    },
+    rules: { "import/no-unresolved": ["error", { commonjs: true }] },
   },
   {
-    // A fake implements an asynchronous interface synchronously, and the preview's controls mutate the fakes.
+    // The preview's controls mutate the fakes.
     files: ["dev/**"],
-    rules: { "@typescript-eslint/require-await": "off", "react-hooks/immutability": "off" },
+    rules: { "react-hooks/immutability": "off" },
   },
   {
-    // Nothing imports these files, so they cannot be in a cycle, and the rule walks all their imports for each one.
-    files: ["**/*.{test,spec}.{ts,tsx}", "benchmarks/{app,map,screens,server}/**"],
-    rules: { "import/no-cycle": "off" },
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
   },
-  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);
