@@ -72,6 +72,8 @@ const ES_MODULE_PACKAGES = [
 const nodeProject = {
   ...sharedConfig,
   testEnvironment: "<rootDir>/__tests__/support/time-zone-environment.js",
+  // A global is slow to read inside Jest's sandbox, and validation and deep equality read these most.
+  sandboxInjectedGlobals: ["Array", "Math", "Object", "Symbol"],
   transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
 };

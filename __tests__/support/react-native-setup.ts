@@ -4,6 +4,9 @@ import { configure } from "@testing-library/react-native";
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 
+// React captures a stack for each element in development. This is V8's default, which Jest raises to 100.
+Error.stackTraceLimit = 10;
+
 // The mocks that these libraries publish for their native views.
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 jest.mock(
