@@ -1,12 +1,14 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-import { expect, test as baseTest, type Page } from "@playwright/test";
+import { expect, test as baseTest, type Locator, type Page } from "@playwright/test";
 
 /** 9:41 in the configured time zone, on Thursday, 21 January 2027 or on `TEST_DAY_OF_MONTH` of that month. */
 const DEFAULT_NOW = `2027-01-${(process.env.TEST_DAY_OF_MONTH ?? "21").padStart(2, "0")}T09:41:00-08:00`;
 const DOUBLE_TAP_GAP_MS = 100;
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_RELEASE_DELAY_MS = 150;
+/** React Navigation puts an unfocused tab behind the focused one, where Playwright still counts it as visible. */
+const OUTSIDE_UNFOCUSED_TABS_SELECTOR = ':not([style*="z-index: -1"] *)';
 
 /** Drives the preview by test id, with touch input. */
 export class AppPage {
@@ -33,11 +35,11 @@ export class AppPage {
 
   /** Returns the visible elements with `testId`. */
   getElement(testId: string) {
-    return this.page.getByTestId(testId).filter({ visible: true });
+    return this.filterVisible(this.page.getByTestId(testId));
   }
 
   getText(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true });
+    return this.filterVisible(this.page.getByText(text));
   }
 
   /** Taps the first visible element of each test id, in order. */
@@ -99,6 +101,10 @@ export class AppPage {
     // A finger that leaves while moving starts a fling, and Chromium uses the next tap only to stop it.
     await this.page.waitForTimeout(SWIPE_RELEASE_DELAY_MS);
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  private filterVisible(locator: Locator) {
+    return locator.and(this.page.locator(OUTSIDE_UNFOCUSED_TABS_SELECTOR)).filter({ visible: true });
   }
 
   private async prepareTouch(testId: string) {
